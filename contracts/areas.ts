@@ -1,0 +1,9 @@
+/** Every area's endpoints, one export per line. */
+export { authApi } from './auth';
+export { businessApi } from './business';
+export { dashboardApi } from './dashboard';
+export { posApi } from './pos';
+export { productsApi } from './products';
+export { registersApi } from './registers';
+export { salesApi } from './sales';
+export { syncApi } from './sync';

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import express from 'express';
+import { z } from 'zod';
+import type { StandIns } from '../standIns/createStandIns';
+import { STAND_IN_MODES } from '../standIns/standIn';
+import { renderConsolePage } from './renderConsolePage';
+
+const modeChangeSchema = z.object({ mode: z.enum(STAND_IN_MODES) });
+
+/** Listens on loopback only, because it shows everyone's sign-in codes. */
+export async function startConsole(standIns: StandIns, port: number): Promise<Server> {
+  const app = express();
+  app.get('/', (_request, response) => void response.send(renderConsolePage(standIns)));
+
+  app.get('/mail', (request, response) => {
+    const { to } = request.query;
+    const messages = standIns.mailbox.listMessages(typeof to === 'string' ? to : undefined);
+    response.json(messages.map(({ subject, text }) => ({ subject, text })));
+  });
+
+  app.put('/stand-ins/:role', express.json(), (request, response) => {
+    const roles = Object.keys(standIns.switches);
+    const control = Object.values(standIns.switches).find(
+      ({ role }) => role === request.params.role,
+    );
+    const change = modeChangeSchema.safeParse(request.body);
+    if (!control) {
+      response.status(404).json({ error: `role must be one of ${roles.join(', ')}` });
+    } else if (!change.success) {
+      response.status(422).json({ error: `mode must be one of ${STAND_IN_MODES.join(', ')}` });
+    } else {
+      control.mode = change.data.mode;
+      response.json({ role: control.role, mode: control.mode });
+    }
+  });
+
+  const server = app.listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}

@@ -1,0 +1,41 @@
+import { Pool } from 'pg';
+import type { DestinationStream } from 'pino';
+import { createLogger } from '@persiana/server/logger';
+import { parseSettings } from '@persiana/server/settings';
+import { startServer } from '@persiana/server/startServer';
+import { createDatabaseIfMissing } from './database';
+import { createStandIns } from './standIns/createStandIns';
+
+const STAND_IN_POOL_SIZE = 3;
+
+interface DevServerOptions {
+  environment: Record<string, string | undefined>;
+  standInTimeoutMs: number;
+  logDestination?: DestinationStream;
+}
+
+export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
+
+/** The real server, built from stand-ins. Development, tests and benchmarks all start it here. */
+export async function startDevServer(options: DevServerOptions) {
+  const settings = parseSettings(options.environment);
+  const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+
+  const pool = new Pool({ connectionString: settings.DATABASE_URL, max: STAND_IN_POOL_SIZE });
+  pool.on('error', (err) => logger.warn({ err }, 'stand-in database connection lost'));
+  const standIns = await createStandIns(pool, options.standInTimeoutMs);
+  const server = await startServer({ settings, logger, services: standIns.services });
+
+  return {
+    port: server.port,
+    url: `http://localhost:${server.port}`,
+    runtime: server.runtime,
+    standIns,
+    pool,
+    async stop() {
+      await server.stop();
+      await pool.end();
+    },
+  };
+}

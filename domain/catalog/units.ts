@@ -1,0 +1,22 @@
+import { formatQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
+
+export const UNITS = ['unit', 'kg', 'm', 'l'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const UNIT_LABELS: Record<Unit, string> = {
+  unit: 'Unidad',
+  kg: 'Kilo',
+  m: 'Metro',
+  l: 'Litro',
+};
+
+export const UNIT_SYMBOLS: Record<Unit, string> = { unit: 'u.', kg: 'kg', m: 'm', l: 'l' };
+
+export function formatQuantityWithUnit(quantity: Quantity, unit: Unit): string {
+  return `${formatQuantity(quantity)}\u00a0${UNIT_SYMBOLS[unit]}`;
+}
+
+/** Only goods sold by weight, length or volume can be sold in fractions. */
+export function isSellableQuantity(quantity: Quantity, unit: Unit): boolean {
+  return quantity > 0 && (unit !== 'unit' || quantity % ONE_UNIT === 0);
+}

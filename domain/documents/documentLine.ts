@@ -1,0 +1,23 @@
+import type { Unit } from '../catalog/units';
+import type { Centavos } from '../numbers/money';
+import type { Quantity } from '../numbers/quantity';
+import type { VatRate } from '../tax/vat';
+
+/** A line as a document or a receipt shows it. Amounts include VAT. */
+export interface DocumentLine {
+  variantId: string | null;
+  name: string;
+  unit: Unit;
+  quantity: Quantity;
+  unitPrice: Centavos;
+  discount: Centavos;
+  surcharge: Centavos;
+  total: Centavos;
+  vatRate: VatRate;
+}
+
+/** Drops every other property, so that costs never reach a document. */
+export function toDocumentLine(line: DocumentLine): DocumentLine {
+  const { variantId, name, unit, quantity, unitPrice, discount, surcharge, total, vatRate } = line;
+  return { variantId, name, unit, quantity, unitPrice, discount, surcharge, total, vatRate };
+}

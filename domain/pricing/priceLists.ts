@@ -1,0 +1,33 @@
+import type { Centavos } from '../numbers/money';
+import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
+
+export const PRICE_LIST_KINDS = ['retail', 'wholesale', 'custom'] as const;
+export type PriceListKind = (typeof PRICE_LIST_KINDS)[number];
+
+export interface PriceListRule {
+  id: string;
+  /** Null only for the retail list, where every chain of lists ends. */
+  baseListId: string | null;
+  /** Added to the base list's price: −1500 is 15% cheaper. */
+  adjustmentRate: Rate;
+}
+
+export interface VariantPrices {
+  /** The retail price. */
+  price: Centavos;
+  listPrices: Record<string, Centavos>;
+}
+
+/** A variant's own price in a list, or else its base list's price adjusted. Null means retail. */
+export function resolveListPrice(
+  variant: VariantPrices,
+  priceListId: string | null,
+  priceLists: readonly PriceListRule[],
+): Centavos {
+  const priceList = priceLists.find((candidate) => candidate.id === priceListId);
+  if (!priceList?.baseListId) return variant.price;
+  const ownPrice = variant.listPrices[priceList.id];
+  if (ownPrice !== undefined) return ownPrice;
+  const basePrice = resolveListPrice(variant, priceList.baseListId, priceLists);
+  return applyRate(basePrice, FULL_RATE + priceList.adjustmentRate);
+}

@@ -1,0 +1,45 @@
+import { sumBy } from 'es-toolkit';
+import { formatMoney, type Centavos } from '../numbers/money';
+import { RuleViolation } from '../RuleViolation';
+
+export const PAYMENT_METHODS = ['cash', 'terminal', 'transfer', 'account', 'online'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  cash: 'Efectivo',
+  terminal: 'Tarjeta',
+  transfer: 'Transferencia',
+  account: 'Cuenta corriente',
+  online: 'Pago online',
+};
+
+export interface Payment {
+  method: PaymentMethod;
+  /** The part of the total that this payment covers. It never includes change. */
+  amount: Centavos;
+  /** Cash handed over by the customer, when it exceeds `amount`. */
+  tendered: Centavos | null;
+  reference: string | null;
+}
+
+export function computeChange(payments: readonly Payment[]): Centavos {
+  return sumBy(payments, (payment) => (payment.tendered ?? payment.amount) - payment.amount);
+}
+
+export function assertPaymentsCoverTotal(payments: readonly Payment[], total: Centavos): void {
+  const paid = sumBy(payments, (payment) => payment.amount);
+  if (paid !== total) {
+    const message = `Los pagos suman ${formatMoney(paid)} y el total es ${formatMoney(total)}.`;
+    throw new RuleViolation('payment_mismatch', message, 'payments');
+  }
+  for (const { method, amount, tendered } of payments) {
+    if (tendered === null) continue;
+    if (method !== 'cash') {
+      throw new RuleViolation('invalid_tender', 'Solo el efectivo lleva vuelto.', 'payments');
+    }
+    if (tendered < amount) {
+      const message = `Faltan ${formatMoney(amount - tendered)} en efectivo.`;
+      throw new RuleViolation('invalid_tender', message, 'payments');
+    }
+  }
+}

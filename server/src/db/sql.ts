@@ -1,0 +1,44 @@
+/** Builders for set-based SQL. Every interpolated value becomes a bind parameter. */
+import { memoize, snakeCase } from 'es-toolkit';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import { tokenizeText } from '@persiana/domain/text/search';
+
+export { empty, join, raw, sql, type Sql };
+
+const toColumnName = memoize(snakeCase);
+
+/**
+ * One INSERT for any number of rows of a business. The columns are the keys of the first row, so all
+ * rows must have the same keys. `table` and the keys must never come from user input.
+ */
+export function buildInsert(table: string, businessId: string, rows: readonly object[]): Sql {
+  const columns = raw(
+    Object.keys(rows[0] ?? {})
+      .map((key) => `"${toColumnName(key)}"`)
+      .join(', '),
+  );
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const [key, value] of Object.entries(row)) {
+      if (value !== null) record[toColumnName(key)] = value;
+    }
+    return record;
+  });
+  return sql`
+    INSERT INTO ${raw(table)} (business_id, ${columns})
+    SELECT ${businessId}::uuid, ${columns}
+    FROM json_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(records)})`;
+}
+
+/** `AND condition` when the filter has a value, and nothing otherwise. */
+export function buildFilter(value: unknown, condition: Sql): Sql {
+  return value === undefined || value === null ? empty : sql`AND (${condition})`;
+}
+
+/** Matches a `search_text` column that has a word starting with each word of `search`. */
+export function buildSearchFilter(column: Sql, search: string | undefined): Sql {
+  const words = tokenizeText(search ?? '');
+  if (words.length === 0) return empty;
+  const query = words.map((word) => `${word}:*`).join(' & ');
+  return sql`AND search_vector(${column}) @@ ${query}::tsquery`;
+}

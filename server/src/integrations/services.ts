@@ -1,0 +1,19 @@
+import type { Mailer } from './mailer';
+import type { TaxAuthority } from './taxAuthority';
+
+/** The outside services that each business connects to with a credential of its own. */
+export interface Integrations {
+  tax: TaxAuthority;
+}
+
+export type IntegrationRole = keyof Integrations;
+
+/** Binds a service to a business's credential. Null means that the business is not connected. */
+export type Connectors = {
+  [Role in IntegrationRole]: (credential: string | null) => Integrations[Role] | null;
+};
+
+export interface Services {
+  mail: Mailer;
+  connectors: Connectors;
+}

@@ -1,0 +1,20 @@
+import { createSmtpMailer } from './integrations/smtpMailer';
+import { createLogger } from './logger';
+import { runEntryPoint, stopOnSignal } from './runEntryPoint';
+import { parseProductionSettings } from './settings';
+import { startServer } from './startServer';
+
+runEntryPoint(async () => {
+  const settings = parseProductionSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const server = await startServer({
+    settings,
+    logger,
+    services: {
+      mail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      connectors: { tax: () => null },
+    },
+  });
+  logger.info({ port: server.port }, 'listening');
+  stopOnSignal(server.stop);
+});

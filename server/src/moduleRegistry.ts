@@ -1,0 +1,8 @@
+import * as moduleList from './moduleList';
+import type { ServerModule } from './serverModule';
+
+const MODULES = Object.values<ServerModule>({ ...moduleList });
+
+export const ROUTES = MODULES.flatMap((module) => module.routes ?? []);
+export const JOB_HANDLERS = MODULES.flatMap((module) => module.jobs ?? []);
+export const INTEGRITY_CHECKS = MODULES.flatMap((module) => module.checks ?? []);

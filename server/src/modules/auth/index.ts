@@ -1,0 +1,20 @@
+import { authApi } from '@persiana/contracts/auth';
+import { definePublicRoute, defineSignedInRoute } from '../../http/route';
+import type { ServerModule } from '../../serverModule';
+import { describeSession } from './findSessionByToken';
+import { purgeExpiredCredentialsJob } from './purgeExpiredCredentials';
+import { requestSignInCode } from './requestSignInCode';
+import { signOut } from './signOut';
+import { verifySignInCode } from './verifySignInCode';
+
+export { findSessionByToken } from './findSessionByToken';
+
+export const authModule: ServerModule = {
+  routes: [
+    definePublicRoute(authApi.requestSignInCode, requestSignInCode),
+    definePublicRoute(authApi.verifySignInCode, verifySignInCode),
+    defineSignedInRoute(authApi.getSession, async ({ session }) => describeSession(session)),
+    defineSignedInRoute(authApi.signOut, signOut),
+  ],
+  jobs: [purgeExpiredCredentialsJob],
+};

@@ -1,0 +1,1 @@
+export { connectIntegration } from './connectIntegration';

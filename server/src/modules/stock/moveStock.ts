@@ -1,0 +1,119 @@
+import { sortBy } from 'es-toolkit';
+import { v5 as uuidv5 } from 'uuid';
+import type { Quantity } from '@persiana/domain/numbers/quantity';
+import type { LotKey } from '@persiana/domain/stock/lots';
+import type { StockMovementReason } from '@persiana/domain/stock/movementReasons';
+import { generateId } from '../../db/model';
+import type { TransactionScope } from '../../db/scope';
+import { buildInsert, sql } from '../../db/sql';
+import { recordAudit, type AuditEvent } from '../audit';
+
+export interface LotChange extends LotKey {
+  branchId: string;
+  variantId: string;
+  /** The variant's name, for the audit log. */
+  name: string;
+  /** Signed change of the quantity on hand. */
+  quantity: Quantity;
+  /** Signed change of the reserved quantity. */
+  reserved?: Quantity;
+}
+
+interface MovementCause {
+  reason: StockMovementReason;
+  referenceId: string;
+  note?: string | null;
+}
+
+type NetChange = Required<LotChange> & { lotId: string };
+
+interface LotTotals {
+  id: string;
+  quantity: Quantity;
+  reserved: Quantity;
+  isNew: boolean;
+}
+
+function getLotId({ branchId, variantId, batchCode, expiry }: LotChange): string {
+  return uuidv5(JSON.stringify([variantId, batchCode, expiry]), branchId);
+}
+
+/** One change per lot, in the order in which lots are locked. */
+function mergeByLot(changes: readonly LotChange[]): NetChange[] {
+  const changesByLot = new Map<string, NetChange>();
+  for (const change of changes) {
+    const lotId = getLotId(change);
+    const earlier = changesByLot.get(lotId);
+    changesByLot.set(lotId, {
+      ...change,
+      lotId,
+      quantity: change.quantity + (earlier?.quantity ?? 0),
+      reserved: (change.reserved ?? 0) + (earlier?.reserved ?? 0),
+    });
+  }
+  const netChanges = [...changesByLot.values()];
+  return sortBy(
+    netChanges.filter((change) => change.quantity !== 0 || change.reserved !== 0),
+    ['lotId'],
+  );
+}
+
+async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
+  const rows = changes.map((change) => {
+    const { lotId, branchId, variantId, batchCode, expiry, quantity, reserved } = change;
+    return { id: lotId, branchId, variantId, batchCode, expiry, quantity, reserved };
+  });
+  const totals = await scope.query<LotTotals>(sql`
+    ${buildInsert('stock_lots', scope.businessId, rows)}
+    ON CONFLICT (id) DO UPDATE SET
+      quantity = stock_lots.quantity + excluded.quantity,
+      reserved = stock_lots.reserved + excluded.reserved
+    RETURNING id, quantity, reserved, xmax = 0 AS is_new`);
+  return new Map(totals.map((lot) => [lot.id, lot]));
+}
+
+function describeChange(change: NetChange, lot: LotTotals, cause: MovementCause): AuditEvent {
+  const { quantity, reserved, isNew } = lot;
+  return {
+    action: isNew ? 'create' : 'update',
+    entity: 'stockLot',
+    entityId: lot.id,
+    branchId: change.branchId,
+    label: change.batchCode ? `${change.name} · ${change.batchCode}` : change.name,
+    before: isNew
+      ? null
+      : { quantity: quantity - change.quantity, reserved: reserved - change.reserved },
+    after: { quantity, reserved, reason: cause.reason },
+  };
+}
+
+/** The only writer of lots: applies the changes, appends their movements and audits them. */
+export async function moveStock(
+  scope: TransactionScope,
+  cause: MovementCause,
+  lotChanges: readonly LotChange[],
+): Promise<void> {
+  const changes = mergeByLot(lotChanges);
+  if (changes.length === 0) return;
+  const totalsByLot = await upsertLots(scope, changes);
+
+  const movements = changes.map(({ lotId, quantity, reserved }) => ({
+    id: generateId(),
+    lotId,
+    quantity,
+    reserved,
+    reason: cause.reason,
+    referenceId: cause.referenceId,
+    note: cause.note,
+    userId: scope.userId,
+  }));
+  const auditEvents = changes.flatMap((change) => {
+    const lot = totalsByLot.get(change.lotId);
+    return lot ? [describeChange(change, lot, cause)] : [];
+  });
+  await Promise.all([scope.insert('stock_movements', movements), recordAudit(scope, auditEvents)]);
+
+  for (const branchId of new Set(changes.map((change) => change.branchId))) {
+    scope.publish('stock', branchId);
+  }
+}

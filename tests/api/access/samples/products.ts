@@ -1,0 +1,8 @@
+import { defineBranchSample } from '../sample';
+
+export const listProducts = defineBranchSample();
+
+export const createProduct = defineBranchSample(({ shop }) => ({
+  name: 'Yerba',
+  variants: [{ price: 100, stock: [{ branchId: shop.branchId, quantity: 1000 }] }],
+}));

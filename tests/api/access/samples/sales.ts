@@ -1,0 +1,7 @@
+import { createProduct } from '../../../support/products';
+import { confirmSale } from '../../../support/sales';
+import { defineBranchSample } from '../sample';
+
+export const getSale = defineBranchSample(async ({ shop, user }) => ({
+  saleId: await confirmSale(shop, [await createProduct(shop)], { user }),
+}));

@@ -1,0 +1,5 @@
+import { defineBranchSample, defineBusinessSample } from '../sample';
+
+export const listCatalogChanges = defineBusinessSample();
+
+export const listStockChanges = defineBranchSample();
