@@ -12,6 +12,11 @@ export function formatQuantity(quantity: Quantity): string {
   return formatFixedPoint(quantity, QUANTITY_SCALE);
 }
 
+/** With no thousands separator, so that `parseQuantity` reads it back. */
+export function formatQuantityInput(quantity: Quantity): string {
+  return formatQuantity(quantity).replaceAll('.', '');
+}
+
 /** "1.250" is 1250 units to one person and 1.25 kg to another. */
 export function isAmbiguousQuantity(text: string): boolean {
   return /^[-−]?[1-9]\d{0,2}\.\d{3}$/.test(text.replace(/\s/g, ''));

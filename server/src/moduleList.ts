@@ -6,6 +6,7 @@ export { dashboardModule } from './modules/dashboard';
 export { documentsModule } from './modules/documents';
 export { onboardingModule } from './modules/onboarding';
 export { posModule } from './modules/pos';
+export { productImportModule } from './modules/productImport';
 export { registersModule } from './modules/registers';
 export { salesModule } from './modules/sales';
 export { stockModule } from './modules/stock';

@@ -50,6 +50,7 @@ export function createApp(runtime: Runtime, routes: Route[], findSession: FindSe
   app.get(EVENT_STREAM_PATH, createEventStreamHandler(runtime, findSession));
   app.use(createApiRouter(runtime, routes, findSession));
   app.use('/app', createWebAppRouter(runtime.settings.WEB_APP_DIRECTORY));
+  app.get('/favicon.ico', (_request, response) => response.redirect('/app/favicon.ico'));
   app.get('/', (_request, response) => response.redirect('/app/'));
 
   app.use(() => {

@@ -93,7 +93,10 @@ function defineMemberTests(endpoint, sample, getFixture) {
   });
 }
 
-for (const area of new Set(ENDPOINTS.map((entry) => entry.area))) {
+// ACCESS_AREAS=pos,sales limits a run to those areas.
+const areas = process.env.ACCESS_AREAS?.split(',') ?? new Set(ENDPOINTS.map(({ area }) => area));
+
+for (const area of areas) {
   describe(`access: ${area}`, () => {
     const samples = loadModule(`./samples/${area}`);
     let fixture;

@@ -1,0 +1,56 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
+import { usePermission } from '@/hooks/useWorkspace';
+import { palette, textStyles } from '@/theme';
+
+const TAB_BAR_HEIGHT = 60;
+
+const TABS = [
+  { route: 'index', key: 'home', icon: 'home' },
+  { route: 'sell', key: 'sell', icon: 'cart' },
+  { route: 'orders', key: 'orders', icon: 'file-tray' },
+  { route: 'products', key: 'products', icon: 'pricetags' },
+  { route: 'more', key: 'more', icon: 'grid' },
+] as const;
+
+export default function TabsLayout() {
+  const { t } = useTranslation('navigation');
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const canManageOrders = usePermission('orders.manage');
+  return (
+    <Tabs
+      tabBar={isWide ? () => null : undefined}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: palette.brand,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: textStyles.tag,
+        tabBarStyle: { borderTopColor: palette.line, height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ route, key, icon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(`items.${key}`),
+            href: key === 'orders' && !canManageOrders ? null : undefined,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? 'brand' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AccountPanel } from '@/components/shell/AccountPanel';
+import { ListRow, Page, RowPanel, Section } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { listMenuGroups } from '@/navigation/menu';
+
+export default function MoreScreen() {
+  const { t } = useTranslation('navigation');
+  const { business, branch } = useWorkspace();
+  const groups = listMenuGroups(branch.role)
+    .map((group) => ({ ...group, items: group.items.filter((item) => !item.isTab) }))
+    .filter((group) => group.items.length > 0);
+  return (
+    <Page isNarrow title={t('items.more')} subtitle={`${business.name} · ${branch.name}`}>
+      {groups.map((group) => (
+        <Section key={group.key} title={t(`groups.${group.key}`)}>
+          <RowPanel>
+            {group.items.map(({ key, icon, path }) => (
+              <ListRow
+                key={key}
+                icon={icon}
+                title={t(`items.${key}`)}
+                onPress={() => router.push(path)}
+              />
+            ))}
+          </RowPanel>
+        </Section>
+      ))}
+      <AccountPanel />
+    </Page>
+  );
+}

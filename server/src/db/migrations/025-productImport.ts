@@ -1,0 +1,1 @@
+export const m025ProductImport = `SELECT 1`;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { businessApi } from '@persiana/contracts/business';
+import { SELLER_VAT_CONDITIONS, VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
+import { ChoiceField, FormFooter, IntegerField, TextField } from '@/components/forms';
+import { Columns } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { ApiError } from '@/services/api/ApiError';
+import { callApi } from '@/services/api/callApi';
+import { refreshSession } from '@/services/session/sessionActions';
+
+const VAT_CONDITION_OPTIONS = SELLER_VAT_CONDITIONS.map((value) => ({
+  value,
+  label: VAT_CONDITION_LABELS[value],
+}));
+
+export function BusinessSetupForm() {
+  const { t } = useTranslation('auth');
+  const form = useSchemaForm(businessApi.createBusiness.input, {
+    defaultValues: { posNumber: 1, branchName: t('setup.defaultBranchName') },
+    async onSubmit(input) {
+      await callApi(businessApi.createBusiness, input).catch((error: unknown) => {
+        // An earlier attempt succeeded and its reply was lost.
+        if (!(error instanceof ApiError && error.code === 'business_exists')) throw error;
+      });
+      await refreshSession();
+    },
+  });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="ownerName"
+        label={t('setup.ownerName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField form={form} name="name" label={t('setup.name')} autoCapitalize="words" />
+      <Columns minWidth={180}>
+        <TextField form={form} name="cuit" label={t('setup.cuit')} inputMode="numeric" isNumeric />
+        <IntegerField
+          form={form}
+          name="posNumber"
+          label={t('setup.posNumber')}
+          hint={t('setup.posNumberHint')}
+        />
+      </Columns>
+      <ChoiceField
+        form={form}
+        name="vatCondition"
+        label={t('setup.vatCondition')}
+        options={VAT_CONDITION_OPTIONS}
+      />
+      <Columns minWidth={180}>
+        <TextField form={form} name="branchName" label={t('setup.branchName')} />
+        <TextField
+          form={form}
+          name="branchAddress"
+          label={t('setup.branchAddress')}
+          autoComplete="street-address"
+          submitsOnEnter
+        />
+      </Columns>
+      <FormFooter form={form} submitLabel={t('setup.submit')} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { i18n } from '@/i18n';
+import { queryClient } from '@/services/api/queryCache';
+import { palette } from '@/theme';
+import { paperTheme } from '@/theme/paperTheme';
+import { ConfirmationHost } from './ConfirmationHost';
+import { ToastHost } from './ToastHost';
+
+export function AppProviders({ children }: { children: ReactNode }) {
+  return (
+    <I18nextProvider i18n={i18n}>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={paperTheme}>
+          {/* Android draws edge to edge, so it does not resize for the keyboard either. */}
+          <KeyboardAvoidingView behavior="padding" style={styles.root}>
+            {children}
+          </KeyboardAvoidingView>
+          <ConfirmationHost />
+        </PaperProvider>
+        <ToastHost />
+      </QueryClientProvider>
+    </I18nextProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { backgroundColor: palette.page, flex: 1 } });

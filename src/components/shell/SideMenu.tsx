@@ -1,0 +1,87 @@
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider, TouchableRipple } from 'react-native-paper';
+import { AppText, BrandMark, Icon, ListRow, Row, Sheet } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { listMenuGroups, openMenuItem, type MenuItem } from '@/navigation/menu';
+import { metrics, palette, radius, space } from '@/theme';
+import { AccountPanel } from './AccountPanel';
+
+function MenuLink({ item }: { item: MenuItem }) {
+  const { t } = useTranslation('navigation');
+  const pathname = usePathname();
+  const isCurrent = pathname === item.path || pathname.startsWith(`${item.path}/`);
+  return (
+    <TouchableRipple
+      role="button"
+      aria-current={isCurrent ? 'page' : undefined}
+      borderless
+      onPress={() => openMenuItem(item)}
+      style={[styles.link, isCurrent && styles.currentLink]}
+    >
+      <Row gap="md">
+        <Icon name={item.icon} color={isCurrent ? 'brand' : 'muted'} />
+        <AppText variant={isCurrent ? 'strong' : 'body'} color={isCurrent ? 'deep' : 'ink'}>
+          {t(`items.${item.key}`)}
+        </AppText>
+      </Row>
+    </TouchableRipple>
+  );
+}
+
+/** Every module of the user's role, in place of the tabs on a wide screen. */
+export function SideMenu() {
+  const { t } = useTranslation(['navigation', 'common']);
+  const { user, business, branch } = useWorkspace();
+  const [showsAccount, setShowsAccount] = useState(false);
+  return (
+    <View role="navigation" aria-label={t('menu')} style={styles.menu}>
+      <Row gap="md" style={styles.brand}>
+        <BrandMark size={36} />
+        <AppText variant="title" color="deep">
+          {t('common:appName')}
+        </AppText>
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {listMenuGroups(branch.role).map((group) => (
+          <View key={group.key}>
+            <AppText variant="overline" style={styles.groupTitle}>
+              {t(`groups.${group.key}`)}
+            </AppText>
+            {group.items.map((item) => (
+              <MenuLink key={item.key} item={item} />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <Divider />
+      <ListRow title={branch.name} subtitle={user.name} onPress={() => setShowsAccount(true)} />
+      {showsAccount && (
+        <Sheet title={business.name} onClose={() => setShowsAccount(false)}>
+          <AccountPanel onDone={() => setShowsAccount(false)} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    backgroundColor: palette.card,
+    borderColor: palette.line,
+    borderRightWidth: 1,
+    width: metrics.sideMenuWidth,
+  },
+  brand: { paddingBottom: space.xs, paddingHorizontal: 20, paddingTop: 20 },
+  links: { paddingBottom: space.md, paddingHorizontal: space.md },
+  groupTitle: { paddingBottom: space.xs, paddingHorizontal: space.md, paddingTop: space.lg },
+  link: {
+    borderRadius: radius.control,
+    justifyContent: 'center',
+    minHeight: metrics.touchTarget,
+    paddingHorizontal: space.md,
+  },
+  currentLink: { backgroundColor: palette.tint },
+});

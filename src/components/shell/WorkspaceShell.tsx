@@ -1,0 +1,21 @@
+import { useEffect, type ReactNode } from 'react';
+import { Row, Stack } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useCounterSync } from '@/hooks/pos/useCounterSync';
+import { startLiveUpdates } from '@/services/live/startLiveUpdates';
+import { SideMenu } from './SideMenu';
+
+/** The frame around the signed-in screens, and the background work that they rely on. */
+export function WorkspaceShell({ token, children }: { token: string; children: ReactNode }) {
+  const isWide = useIsWide();
+  useEffect(() => startLiveUpdates(token), [token]);
+  useCounterSync();
+  return (
+    <Row fill gap="none" align="stretch">
+      {isWide && <SideMenu />}
+      <Stack fill role="main">
+        {children}
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,32 @@
+/** A label with its value at the other end. */
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName, TextVariant } from '@/theme';
+import { AppText } from './AppText';
+import { Row } from './layout';
+
+interface DetailRowProps {
+  label: string;
+  value: ReactNode;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function DetailRow({ label, value, variant = 'strong', color }: DetailRowProps) {
+  return (
+    <Row role="group" aria-label={label} gap="md" justify="space-between">
+      <AppText color="muted" style={styles.label}>
+        {label}
+      </AppText>
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <AppText variant={variant} color={color} align="right" selectable style={styles.value}>
+          {value}
+        </AppText>
+      ) : (
+        value
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 }, value: { maxWidth: '70%' } });

@@ -1,0 +1,36 @@
+/** An inline message, with an optional action. */
+import { StyleSheet } from 'react-native';
+import { radius, space, tones, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+import { PillButton } from './PillButton';
+import { TONE_ICONS } from './StatusTag';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): unknown };
+}
+
+export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: NoticeProps) {
+  const { color, background } = tones[tone];
+  return (
+    <Row wrap justify="flex-end" style={[styles.notice, { backgroundColor: background }]}>
+      <Row role={tone === 'bad' ? 'alert' : 'status'} style={styles.message}>
+        <Icon name={icon} color={color} />
+        <AppText variant="label" color={color} style={styles.text}>
+          {message}
+        </AppText>
+      </Row>
+      {action && <PillButton variant="secondary" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.tile, padding: space.md },
+  message: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+/** Large − and + buttons around a quantity that can also be typed. */
+import { clamp } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import {
+  formatQuantityInput,
+  MAX_QUANTITY,
+  ONE_UNIT,
+  parseQuantity,
+  type Quantity,
+} from '@persiana/domain/numbers/quantity';
+import { metrics, palette, radius, textStyles } from '@/theme';
+import { IconAction } from './IconAction';
+import { Row } from './layout';
+
+interface QuantityControlProps {
+  /** What is being counted, for the controls' labels. */
+  name: string;
+  value: Quantity;
+  onChange(quantity: Quantity): void;
+  max?: Quantity;
+}
+
+export function QuantityControl({
+  name,
+  value,
+  onChange,
+  max = MAX_QUANTITY,
+}: QuantityControlProps) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<string | null>(null);
+
+  function setQuantity(quantity: Quantity): void {
+    setDraft(null);
+    onChange(clamp(quantity, 0, max));
+  }
+
+  // Zero is applied only on blur: it may be the start of "0,5", and it often removes the line.
+  function editDraft(text: string): void {
+    setDraft(text);
+    const quantity = parseQuantity(text);
+    if (quantity !== null && quantity > 0) onChange(Math.min(quantity, max));
+  }
+
+  function finishEditing(): void {
+    if (draft !== null && parseQuantity(draft) === 0) onChange(0);
+    setDraft(null);
+  }
+
+  return (
+    <Row gap="xs">
+      <IconAction
+        variant="tinted"
+        icon="remove"
+        label={t('decrease', { name })}
+        disabled={value <= 0}
+        onPress={() => setQuantity(value - ONE_UNIT)}
+      />
+      <TextInput
+        aria-label={t('quantityOf', { name })}
+        inputMode="decimal"
+        selectTextOnFocus
+        maxFontSizeMultiplier={metrics.maxFontScale}
+        value={draft ?? formatQuantityInput(value)}
+        // This field never groups thousands, so a dot can only be the keypad's decimal key.
+        onChangeText={(text) => editDraft(text.replace('.', ','))}
+        onBlur={finishEditing}
+        style={styles.input}
+      />
+      <IconAction
+        variant="tinted"
+        icon="add"
+        label={t('increase', { name })}
+        disabled={value >= max}
+        onPress={() => setQuantity(value + ONE_UNIT)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...textStyles.amount,
+    borderRadius: radius.control,
+    color: palette.ink,
+    height: metrics.touchTarget,
+    outlineColor: palette.brand,
+    padding: 0,
+    textAlign: 'center',
+    width: 54,
+  },
+});

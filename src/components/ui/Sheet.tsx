@@ -1,0 +1,116 @@
+/** A modal: a bottom sheet on a phone, a centred dialog on a computer. Render it only while open. */
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from 'expo-router';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useModalDismissal } from '@/hooks/useModalDismissal';
+import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { elevation, palette, radius, space } from '@/theme';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+import { Row, Stack } from './layout';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** False gives the sheet a fixed height, for content with a list of its own. */
+  scrolls?: boolean;
+}
+
+function SheetOverlay({ title, onClose, children, footer, scrolls = true }: SheetProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const dialogRef = useModalDismissal(onClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, isWide && styles.centered, { paddingTop: insets.top + space.lg }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        ref={dialogRef}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[
+          styles.sheet,
+          isWide && styles.dialog,
+          !scrolls && styles.fixedHeight,
+          { paddingBottom: insets.bottom + space.sm },
+        ]}
+      >
+        <Row style={styles.header}>
+          <AppText
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconAction variant="plain" icon="close" label={t('close')} onPress={onClose} />
+        </Row>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack fill style={styles.content}>
+            {children}
+          </Stack>
+        )}
+        {footer ? <Stack style={styles.content}>{footer}</Stack> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet(props: SheetProps) {
+  // A portal renders outside the tree of its screen, where this context is missing.
+  const workspace = useContext(WorkspaceContext);
+  if (!useIsFocused()) return null;
+  return (
+    <Portal>
+      <WorkspaceContext value={workspace}>
+        <SheetOverlay {...props} />
+      </WorkspaceContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    backgroundColor: palette.backdrop,
+    flex: 1,
+    justifyContent: 'flex-end',
+  },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    ...elevation.floating,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    flexShrink: 1,
+    maxWidth: 560,
+    width: '100%',
+  },
+  dialog: { borderRadius: radius.sheet, marginBottom: space.lg },
+  fixedHeight: { height: 680 },
+  header: { paddingLeft: 20, paddingRight: space.sm, paddingTop: space.sm },
+  title: { flex: 1 },
+  content: { gap: space.md, paddingBottom: space.md, paddingHorizontal: 20, paddingTop: space.xs },
+});

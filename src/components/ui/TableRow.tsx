@@ -1,0 +1,87 @@
+/** The header and the rows of a table on a wide screen. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { metrics, palette, space, type TextVariant } from '@/theme';
+import { AppText } from './AppText';
+import { Row } from './layout';
+
+export interface Column<Item> {
+  title: string;
+  /** A string is styled for its column; any other node is shown as it is. */
+  render(item: Item): ReactNode;
+  flex?: number;
+  /** Right-aligned, in the monospaced font. */
+  isNumeric?: boolean;
+}
+
+interface CellProps {
+  column: Pick<Column<never>, 'flex' | 'isNumeric'>;
+  variant: TextVariant;
+  children: ReactNode;
+}
+
+function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps) {
+  return (
+    <View style={[{ flex }, isNumeric && styles.numericCell]}>
+      {typeof children === 'string' || typeof children === 'number' ? (
+        <AppText variant={variant} align={isNumeric ? 'right' : 'left'} numberOfLines={2}>
+          {children}
+        </AppText>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }) {
+  return (
+    <Row gap="lg" style={[styles.row, styles.header]}>
+      {columns.map((column) => (
+        <Cell key={column.title} column={column} variant="overline">
+          {column.title}
+        </Cell>
+      ))}
+    </Row>
+  );
+}
+
+interface TableRowProps<Item> {
+  item: Item;
+  columns: Column<Item>[];
+  onPress?(): unknown;
+  isSelected?: boolean;
+}
+
+export function TableRow<Item>({ item, columns, onPress, isSelected }: TableRowProps<Item>) {
+  const cells = (
+    <Row gap="lg" style={[styles.row, isSelected && styles.selected]}>
+      {columns.map((column, index) => {
+        const textVariant = index === 0 ? 'strong' : 'body';
+        return (
+          <Cell
+            key={column.title}
+            column={column}
+            variant={column.isNumeric ? 'number' : textVariant}
+          >
+            {column.render(item)}
+          </Cell>
+        );
+      })}
+    </Row>
+  );
+  if (!onPress) return cells;
+  return (
+    <TouchableRipple role="button" onPress={() => void onPress()}>
+      {cells}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: metrics.controlHeight, paddingHorizontal: 20, paddingVertical: space.sm },
+  header: { minHeight: 42 },
+  numericCell: { alignItems: 'flex-end' },
+  selected: { backgroundColor: palette.tint },
+});

@@ -1,0 +1,13 @@
+/** One namespace per area. */
+export { auth } from './auth';
+export { common } from './common';
+export { dashboard } from './dashboard';
+export { documents } from './documents';
+export { navigation } from './navigation';
+export { orders } from './orders';
+export { pos } from './pos';
+export { productImport } from './productImport';
+export { products } from './products';
+export { registers } from './registers';
+export { sales } from './sales';
+export { spreadsheets } from './spreadsheets';

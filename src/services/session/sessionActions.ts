@@ -1,0 +1,56 @@
+import { isEqual, noop } from 'es-toolkit';
+import { authApi, type Session } from '@persiana/contracts/auth';
+import { readStoredSession, storeProfile, storeToken } from '@/persistence/storedSession';
+import { useSessionStore } from '@/stores/useSessionStore';
+import { callApi } from '../api/callApi';
+import { clearQueryCache } from '../api/queryCache';
+import { endSession } from './endSession';
+
+/** Keeps the chosen branch while the user still has it. A single branch needs no choosing. */
+function resolveBranchId({ user }: Session, preferredId: string | null): string | null {
+  if (preferredId && user.branchIds.includes(preferredId)) return preferredId;
+  return user.branchIds.length === 1 ? (user.branchIds[0] ?? null) : null;
+}
+
+async function applySession(session: Session, preferredBranchId: string | null): Promise<void> {
+  const profile = { session, branchId: resolveBranchId(session, preferredBranchId) };
+  await storeProfile(profile);
+  if (useSessionStore.getState().token) useSessionStore.setState(profile);
+}
+
+function hasLostAccess(previous: Session, next: Session): boolean {
+  return previous.branches.some(
+    ({ id, role }) => !next.branches.some((branch) => branch.id === id && branch.role === role),
+  );
+}
+
+/** Loads the last session from the device, so that the app opens with no connection. */
+export async function restoreSession(): Promise<void> {
+  const stored = await readStoredSession().catch(() => null);
+  useSessionStore.setState({ ...stored, isRestored: true });
+}
+
+export async function startSession({ token, ...session }: Session & { token: string }) {
+  await storeToken(token);
+  useSessionStore.setState({ token, hasExpired: false });
+  await applySession(session, null);
+}
+
+export async function refreshSession(): Promise<void> {
+  const next = await callApi(authApi.getSession, {});
+  const { session, branchId } = useSessionStore.getState();
+  if (session?.user.id !== next.user.id || isEqual(session, next)) return;
+  await applySession(next, branchId);
+  if (hasLostAccess(session, next)) await clearQueryCache();
+}
+
+export async function selectBranch(branchId: string): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (session) await applySession(session, branchId);
+}
+
+export async function signOut(): Promise<void> {
+  // With no connection the token cannot be revoked, but it is still erased from this device.
+  void callApi(authApi.signOut, {}).catch(noop);
+  await endSession({ hasExpired: false });
+}
