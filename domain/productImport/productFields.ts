@@ -1,0 +1,147 @@
+/** The columns of a product import, and the headers that shops and their systems give them. */
+import { parseNumberCell } from '../spreadsheets/numberFormat';
+import type { FieldDefinition } from '../spreadsheets/table';
+import type { Cell } from '../spreadsheets/worksheet';
+
+/** Matches a whole header, whose words may be written without the spaces between them. */
+function matchHeader(pattern: string): RegExp {
+  return new RegExp(`^(${pattern.replaceAll(' ', ' ?')})$`);
+}
+
+const ITEM = '(productos?|prod|articulos?|art|item|product)';
+const CODE = '(codigos?|cod|code)';
+const PRICE_WORD =
+  /\b(precio\w*|prec|pcio|price|pvp|pv|pventa|importe|valor|publico|minorista|lista|contado|efectivo)\b|^(p|pr|pre) (venta|vta|u|unit\w*|final|neto)\b|^(venta|unitario|final|neto|mayorista|(con|c|sin|s) iva|por (menor|mayor))$/;
+const NOT_A_SELLING_PRICE =
+  /cost|compra|proveedor|usd|\bu [sd]\b|\bus\b|dolar|euro|anterior|viejo|compare|measure|fecha|date|total|margen|ganancia|codigo|^(importe|valor) iva$|propiedad|atributo|opcion|stock|inventario|lista (productos|articulos)/;
+export const NET_PRICE_HEADER = /\b(sin|s|mas) ?iva\b|\bneto?\b|sin impuestos|iva no incluido/;
+const SPECIAL_PRICE =
+  /mayor|wholesale|revend|gremio|distribuidor|promo|oferta|rebajado|descuento|bulto|caja|pack|cuotas?\b/;
+
+function matchPrice(qualifier: RegExp, ...exclusions: RegExp[]): RegExp {
+  const excluded = [NOT_A_SELLING_PRICE, ...exclusions].map(({ source }) => source).join('|');
+  return new RegExp(`^(?!.*(${excluded}))(?=.*(${PRICE_WORD.source})).*(${qualifier.source})`);
+}
+
+const ANY_QUALIFIER = /^/;
+const RETAIL_QUALIFIERS = [
+  /(venta|vta|publico|minorista|pvp).*(final|(con|c) iva|iva inc)/,
+  /venta|vta|publico|minorista|menor|\bpvp?\b|retail|selling|final/,
+  /\b(con|c) iva|iva inc/,
+  /^(variant |unit |regular )?(precios?|price)( (unit\w*|normal|regular|actual|nuevo|ars|pesos))?$/,
+  /precio|prec|pcio|price|lista|unit|contado|efectivo/,
+  ANY_QUALIFIER,
+];
+const PRICE_HEADERS = [
+  ...RETAIL_QUALIFIERS.map((qualifier) => matchPrice(qualifier, NET_PRICE_HEADER, SPECIAL_PRICE)),
+  matchPrice(ANY_QUALIFIER, SPECIAL_PRICE),
+  matchPrice(ANY_QUALIFIER),
+];
+
+/** "Artículo" and "Producto" head a column of codes as often as one of names. */
+function isProductName(cell: Cell): boolean {
+  return /[a-z]{3}/i.test(String(cell)) && !/^\S*\d\S*$/.test(String(cell));
+}
+
+export const OPTION_NUMBERS = [1, 2, 3] as const;
+
+function defineField<const Field extends string>(
+  field: Field,
+  label: string,
+  patterns: string[],
+  options: Partial<Omit<FieldDefinition, 'field'>> = {},
+): FieldDefinition<Field> {
+  return { field, label, headers: patterns.map(matchHeader), ...options };
+}
+
+export const PRODUCT_FIELDS = [
+  defineField(
+    'name',
+    'Nombre',
+    [
+      `(nombre|name|titulo|title)( ${ITEM}| comercial| publicacion)?|${ITEM} (nombre|name|title)`,
+      `(descripcion|desc|detalle) ${ITEM}|productos?( (o |y )?(servicios?|descripcion))?|product`,
+      'articulos?|mercaderia|medicamento',
+      `(${ITEM} )?(descripcion|descrip|descr|description|detalle|denominacion)`,
+      '(nombre|descripcion)(?!.*(propiedad|atributo|opcion|seo|proveedor|categoria|rubro|marca)) .+',
+      'item|concepto|modelo|especie|variedad|libro|material|desc',
+    ],
+    { isRequired: true, isTypicalValue: isProductName },
+  ),
+  defineField('price', 'Precio de venta', [], {
+    headers: PRICE_HEADERS,
+    isRequired: true,
+    numberKind: 'money',
+    asksOnTie: true,
+    isTypicalValue: (cell) => (parseNumberCell(cell, 2) ?? 0) > 0,
+  }),
+  defineField('barcode', 'Código de barras', [
+    `(${CODE}|c) barras?|(variant )?bar codes?|(${CODE} )?(ean|gtin|upc|isbn)( 13)?`,
+    `.*\\b(barras?|ean|gtin|upc|isbn)\\b.*|(${CODE} )?e?scann?er|cod bar|cb`,
+  ]),
+  defineField('sku', 'Código interno', [
+    `(variant |${CODE} )?sku|${CODE} (interno|int)`,
+    `${CODE}( ${ITEM})?|${ITEM} (${CODE}|sku)|referencia( interna)?|ref|(internal )?reference|plu`,
+    `((n|no|nro|numero) )?(articulo|art)|${CODE} (proveedor|prov|fabrica|fabricante)`,
+    `id( ${ITEM})?|${ITEM} id|producto`,
+  ]),
+  defineField(
+    'stock',
+    'Stock',
+    [
+      '(stock|existencias?|inventario)( actual| disponible| total| real| inicial| fisico)?',
+      '(variant )?inventory( qty| quantity)?|stock (qty|quantity)|(quantity )?on hand|stk',
+      '(cantidad|cant|unidades)( stock| disponibles?| actual| mano)?|disponibles?|quantity|qty',
+      '(stock|existencias?)(?!.*(min|max|critico|ideal|valor|status|seguridad)) .+',
+    ],
+    { numberKind: 'quantity', asksOnTie: true },
+  ),
+  defineField(
+    'cost',
+    'Costo',
+    [
+      '((precio|p|pr) )?(costo|coste|compra)( unitario| unit| actual)?|(unit )?cost( per item| price)?',
+      '(?!.*(usd|u s|dolar|total|envio|flete|fecha|anterior)).*\\bcosto\\b.*|precio proveedor|purchase price',
+    ],
+    { numberKind: 'money' },
+  ),
+  defineField('category', 'Categoría', [
+    '(nombre |descripcion )?(categorias?|rubros?)( producto)?|category( name)?|categories',
+    'familia|sector|seccion|departamento|grupo|linea',
+    'product (category|type)|tipo( producto)?|type|sub (rubro|categoria)',
+  ]),
+  defineField('brand', 'Marca', [
+    '(nombre )?marcas?|brands?( name)?',
+    'vendor|fabricante|laboratorio|editorial|manufacturer',
+  ]),
+  defineField('supplier', 'Proveedor', ['(nombre )?proveedor|supplier( name)?']),
+  defineField('minimum', 'Stock mínimo', [
+    '(stock |cantidad |inv )?(minimo|minima|min)|(min|minimum) stock|punto (pedido|reposicion)',
+  ], { numberKind: 'quantity' }),
+  defineField('unit', 'Se vende por', ['unidad( medida| venta)?|u (m|medida)|unit|uom|se vende por']),
+  defineField('vatRate', 'IVA', ['((alicuota|alic|tasa|porcentaje|tipo) )?iva|alicuota|(vat|tax) rate|vat']),
+  defineField('size', 'Talle', ['talles?|tallas?|sizes?']),
+  defineField('color', 'Color', ['colou?rs?|colores']),
+  defineField('description', 'Descripción', [
+    'descripcion( larga)?|(long )?description|body( html)?',
+  ]),
+  defineField('isStoreVisible', 'Mostrar en tienda', [
+    '(mostrar|visible) tienda|publicado|published( on online store)?',
+  ]),
+  defineField('isWholesaleVisible', 'Mostrar a revendedores', ['mostrar revendedores']),
+  defineField('handle', 'Identificador', ['(url )?handle|identificador( url)?|slug']),
+  ...OPTION_NUMBERS.flatMap((number) => [
+    defineField(`optionName${number}`, `Nombre de propiedad ${number}`, [
+      `nombre (propiedad|atributo|opcion) ${number}|(option|attribute) ${number} name`,
+    ]),
+    defineField(`optionValue${number}`, `Valor de propiedad ${number}`, [
+      `valor( es)? (propiedad|atributo|opcion) ${number}|(option|attribute) ${number} value( s)?`,
+    ]),
+  ]),
+];
+
+export type ProductField = (typeof PRODUCT_FIELDS)[number]['field'];
+
+export function getFieldLabel(field: ProductField): string {
+  return PRODUCT_FIELDS.find((definition) => definition.field === field)?.label ?? field;
+}

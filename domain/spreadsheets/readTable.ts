@@ -1,0 +1,78 @@
+import { range } from 'es-toolkit';
+import { detectNumberFormats } from './detectNumberFormats';
+import { findHeaderRow, listMatchedFields } from './headers';
+import { mapColumns } from './mapColumns';
+import type { FieldDefinition, Table, TableChoices, TableColumn } from './table';
+import { assertRowCount, type Cell, type Worksheet, type WorksheetRow } from './worksheet';
+
+const MAX_SAMPLE_COUNT = 200;
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+function getColumnLetters(index: number): string {
+  const prefixIndex = Math.floor(index / LETTERS.length) - 1;
+  const prefix = prefixIndex < 0 ? '' : getColumnLetters(prefixIndex);
+  return prefix + LETTERS.charAt(index % LETTERS.length);
+}
+
+function listSamples(rows: WorksheetRow[], columnIndex: number): Cell[] {
+  const samples: Cell[] = [];
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex] ?? '';
+    if (cell !== '') samples.push(cell);
+    if (samples.length === MAX_SAMPLE_COUNT) break;
+  }
+  return samples;
+}
+
+function listColumns(headerCells: Cell[], rows: WorksheetRow[]): TableColumn[] {
+  const columnCount = rows.reduce((max, row) => Math.max(max, row.cells.length), headerCells.length);
+  return range(columnCount)
+    .map((index) => {
+      const header = String(headerCells[index] ?? '').replace(/\s+/g, ' ');
+      const label = header || `Columna ${getColumnLetters(index)}`;
+      return { index, header, label, samples: listSamples(rows, index) };
+    })
+    .filter(({ header, samples }) => header !== '' || samples.length > 0);
+}
+
+/** The first sheet that names every required field, or else the first sheet. */
+function findSheetIndex(sheets: readonly Worksheet[], fields: readonly FieldDefinition[]): number {
+  const requiredFields = fields.filter((definition) => definition.isRequired);
+  const sheetIndex = sheets.findIndex((sheet) => {
+    const headerCells = findHeaderRow(sheet, fields)?.cells ?? [];
+    return listMatchedFields(headerCells, requiredFields).length === requiredFields.length;
+  });
+  return Math.max(0, sheetIndex);
+}
+
+/** Finds the sheet, header row, column mapping and number formats. `choices` override each. */
+export function readTable<Field extends string>(
+  sheets: readonly Worksheet[],
+  fields: readonly FieldDefinition<Field>[],
+  choices: TableChoices<Field> = {},
+): Table<Field> {
+  const sheetIndex = choices.sheetIndex ?? findSheetIndex(sheets, fields);
+  const sheet = sheets[sheetIndex];
+  if (!sheet) throw new RangeError(`sheetIndex ${sheetIndex} is not below ${sheets.length}`);
+
+  const headerRowNumber = choices.headerRowNumber ?? findHeaderRow(sheet, fields)?.rowNumber ?? 0;
+  const headerCells = sheet.rows.find((row) => row.rowNumber === headerRowNumber)?.cells;
+  const repeatsHeader = ({ cells }: WorksheetRow) =>
+    headerCells?.every((header, index) => header === (cells[index] ?? ''));
+  const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber && !repeatsHeader(row));
+  assertRowCount(rows.length);
+
+  const columns = listColumns(headerCells ?? [], rows);
+  const { mapping, missingFields, questions } = mapColumns(columns, fields, choices);
+  const formats = detectNumberFormats({ rows, columns, mapping }, fields, choices.answers);
+  return {
+    sheetIndex,
+    headerRowNumber,
+    columns,
+    rows,
+    mapping,
+    missingFields,
+    decimalSeparators: formats.decimalSeparators,
+    questions: [...questions, ...formats.questions],
+  };
+}

@@ -1,0 +1,31 @@
+import { sortBy } from 'es-toolkit';
+import { buildCsvFile } from '../text/csv';
+
+const MAX_QUOTED_LENGTH = 60;
+
+/** Why a row is skipped (an error), or what is left out of a row that is imported (a warning). */
+export interface RowIssue {
+  row: number;
+  /** How the user knows the row, such as the product's name. May be empty. */
+  name: string;
+  reason: string;
+}
+
+/** Thrown while reading a row that has to be skipped. `message` is the reason that the user sees. */
+export class RowError extends Error {}
+
+/** A cell's value for the reason of an issue. */
+export function quoteValue(text: string): string {
+  return `«${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}»`;
+}
+
+export function buildRowIssueFile(errors: readonly RowIssue[], warnings: readonly RowIssue[]) {
+  const issues = [
+    ...errors.map((issue) => ({ ...issue, outcome: 'No se importa' })),
+    ...warnings.map((issue) => ({ ...issue, outcome: 'Aviso' })),
+  ];
+  return buildCsvFile('filas-para-revisar', [
+    ['Fila', 'Nombre', 'Resultado', 'Motivo'],
+    ...sortBy(issues, ['row']).map(({ row, name, outcome, reason }) => [row, name, outcome, reason]),
+  ]);
+}
