@@ -7,7 +7,10 @@ import { MONEY_SCALE } from '@persiana/domain/numbers/money';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import type { ImportedProduct } from '@persiana/domain/productImport/importedProduct';
 import { readProducts } from '@persiana/domain/productImport/readProducts';
-import { readProductTable, type ProductTable } from '@persiana/domain/productImport/readProductTable';
+import {
+  readProductTable,
+  type ProductTable,
+} from '@persiana/domain/productImport/readProductTable';
 import { readWorkbook } from '@persiana/domain/spreadsheets/readWorkbook';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--answer QUESTION=VALUE]...';

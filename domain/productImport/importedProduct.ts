@@ -55,3 +55,7 @@ export function getAttributesKey(attrs: VariantAttributes): string {
     .sort()
     .join('\n');
 }
+
+export function hasStockFigures(products: readonly ImportedProduct[]): boolean {
+  return products.some(({ variants }) => variants.some(({ stock }) => stock !== undefined));
+}

@@ -115,11 +115,18 @@ export const PRODUCT_FIELDS = [
     'vendor|fabricante|laboratorio|editorial|manufacturer',
   ]),
   defineField('supplier', 'Proveedor', ['(nombre )?proveedor|supplier( name)?']),
-  defineField('minimum', 'Stock mínimo', [
-    '(stock |cantidad |inv )?(minimo|minima|min)|(min|minimum) stock|punto (pedido|reposicion)',
-  ], { numberKind: 'quantity' }),
-  defineField('unit', 'Se vende por', ['unidad( medida| venta)?|u (m|medida)|unit|uom|se vende por']),
-  defineField('vatRate', 'IVA', ['((alicuota|alic|tasa|porcentaje|tipo) )?iva|alicuota|(vat|tax) rate|vat']),
+  defineField(
+    'minimum',
+    'Stock mínimo',
+    ['(stock |cantidad |inv )?(minimo|minima|min)|(min|minimum) stock|punto (pedido|reposicion)'],
+    { numberKind: 'quantity' },
+  ),
+  defineField('unit', 'Se vende por', [
+    'unidad( medida| venta)?|u (m|medida)|unit|uom|se vende por',
+  ]),
+  defineField('vatRate', 'IVA', [
+    '((alicuota|alic|tasa|porcentaje|tipo) )?iva|alicuota|(vat|tax) rate|vat',
+  ]),
   defineField('size', 'Talle', ['talles?|tallas?|sizes?']),
   defineField('color', 'Color', ['colou?rs?|colores']),
   defineField('description', 'Descripción', [
@@ -144,4 +151,8 @@ export type ProductField = (typeof PRODUCT_FIELDS)[number]['field'];
 
 export function getFieldLabel(field: ProductField): string {
   return PRODUCT_FIELDS.find((definition) => definition.field === field)?.label ?? field;
+}
+
+export function formatFlag(value: boolean): string {
+  return value ? 'Sí' : 'No';
 }

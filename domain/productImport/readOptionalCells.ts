@@ -91,7 +91,11 @@ export function readQuantity(record: ProductRecord, field: 'stock' | 'minimum') 
   return 0;
 }
 
-function readChoice<Value>(record: ProductRecord, field: ProductField, spellings: [RegExp, Value][]) {
+function readChoice<Value>(
+  record: ProductRecord,
+  field: ProductField,
+  spellings: [RegExp, Value][],
+) {
   if (isBlankCell(record.getCell(field))) return undefined;
   const text = normalizeText(record.getText(field));
   return spellings.find(([pattern]) => pattern.test(text))?.[1] ?? discardValue(record, field);

@@ -31,7 +31,9 @@ function getLeafCategory(path: string): string {
 }
 
 /** The values of a row that belong to the product and not to one variant. Blank ones are absent. */
-export function readProductDetails(record: ProductRecord): Omit<ImportedProduct, 'name' | 'variants'> {
+export function readProductDetails(
+  record: ProductRecord,
+): Omit<ImportedProduct, 'name' | 'variants'> {
   const handle = record.getText('handle');
   const exportedId = UUID.test(handle) ? handle : undefined;
   // Online stores export HTML and category paths. Persiana's own export is taken literally.
@@ -40,7 +42,11 @@ export function readProductDetails(record: ProductRecord): Omit<ImportedProduct,
   const details = {
     exportedId,
     sku: readSku(record),
-    description: readText(record, 'description', exportedId ? description : convertHtmlToText(description)),
+    description: readText(
+      record,
+      'description',
+      exportedId ? description : convertHtmlToText(description),
+    ),
     category: readText(record, 'category', exportedId ? category : getLeafCategory(category)),
     brand: readText(record, 'brand'),
     supplier: readText(record, 'supplier'),

@@ -34,11 +34,15 @@ export function readProductTable(
       { value: ADD_VAT_ANSWER, label: 'Sumar el IVA' },
       { value: 'keep', label: 'Dejar los precios como están' },
     ];
-    table.questions.push(createQuestion({ id: NET_PRICE_QUESTION_ID, text, options }, choices.answers));
+    table.questions.push(
+      createQuestion({ id: NET_PRICE_QUESTION_ID, text, options }, choices.answers),
+    );
   }
   return table;
 }
 
 export function shouldAddVat({ questions }: ProductTable): boolean {
-  return questions.some(({ id, answer }) => id === NET_PRICE_QUESTION_ID && answer === ADD_VAT_ANSWER);
+  return questions.some(
+    ({ id, answer }) => id === NET_PRICE_QUESTION_ID && answer === ADD_VAT_ANSWER,
+  );
 }

@@ -32,12 +32,15 @@ interface RowGroup {
 
 const OPTION_FIELDS = ['optionValue1', 'optionValue2', 'optionValue3', 'size', 'color'] as const;
 const VARIANT_FIELDS = [...OPTION_FIELDS, 'name', 'price', 'barcode', 'sku'] as const;
-const TOTALS_LABEL = /^((sub ?)?total(es)?|suma|grand total)( general| (de )?(productos|articulos|stock|items))?:?$/;
+const TOTALS_LABEL =
+  /^((sub ?)?total(es)?|suma|grand total)( general| (de )?(productos|articulos|stock|items))?:?$/;
 
 function isTotalsRow({ cells }: WorksheetRow, record: ProductRecord): boolean {
   const label = record.getText('name') || String(cells.find((cell) => cell !== ''));
   const codes = [record.getText('sku'), record.getText('barcode')];
-  return codes.every((code) => code === '' || code === label) && TOTALS_LABEL.test(normalizeText(label));
+  return (
+    codes.every((code) => code === '' || code === label) && TOTALS_LABEL.test(normalizeText(label))
+  );
 }
 
 /** Shopify adds a row for each further image of a product. */
@@ -47,7 +50,8 @@ function isImageRow(record: ProductRecord): boolean {
 
 /** Rows with options are variants of one product when they share a handle, or else a name and SKU. */
 function findGroup(groupsByKey: Map<string, RowGroup>, record: ProductRecord): RowGroup {
-  if (OPTION_FIELDS.every((field) => isBlankCell(record.getCell(field)))) return { firstRecord: record };
+  if (OPTION_FIELDS.every((field) => isBlankCell(record.getCell(field))))
+    return { firstRecord: record };
   const identity = [record.getText('name'), record.getText('sku'), record.getText('brand')];
   const key = normalizeText(record.getText('handle') || JSON.stringify(identity));
   const group = groupsByKey.get(key) ?? { firstRecord: record };
@@ -77,7 +81,9 @@ function registerBarcodes(rowsByBarcode: Map<string, number>, variants: Imported
     if (!barcode) continue;
     const earlierRow = rowsByBarcode.get(getBarcodeKey(barcode));
     if (earlierRow) {
-      throw new RowError(`El código de barras ${barcode} está repetido: ya figura en la fila ${earlierRow}.`);
+      throw new RowError(
+        `El código de barras ${barcode} está repetido: ya figura en la fila ${earlierRow}.`,
+      );
     }
     rowsByBarcode.set(getBarcodeKey(barcode), row);
   }
@@ -94,7 +100,11 @@ export function readProducts(table: ProductTable): ProductReading {
     assertName(name);
     const details = readProductDetails(record);
     const vatRate = (group.product ?? details).vatRate ?? DEFAULT_VAT_RATE;
-    const variants = readVariants(record, group.firstRecord, addsVat ? VAT_BASIS_POINTS[vatRate] : 0);
+    const variants = readVariants(
+      record,
+      group.firstRecord,
+      addsVat ? VAT_BASIS_POINTS[vatRate] : 0,
+    );
     assertVariantsAreNew(group.product?.variants ?? [], variants);
     registerBarcodes(rowsByBarcode, variants);
     if (!group.product) {
@@ -104,16 +114,22 @@ export function readProducts(table: ProductTable): ProductReading {
     group.product.variants.push(...variants);
     for (const field of ['sku', 'cost'] as const) {
       if (details[field] === undefined || details[field] === group.product[field]) continue;
-      record.addWarning(`${getFieldLabel(field)}: se guarda uno por producto, el de su primera fila.`);
+      record.addWarning(
+        `${getFieldLabel(field)}: se guarda uno por producto, el de su primera fila.`,
+      );
     }
   }
 
   for (const row of table.rows) {
     const warnings: string[] = [];
-    const record = { ...createRecord(table, row), addWarning: (reason: string) => warnings.push(reason) };
+    const record = {
+      ...createRecord(table, row),
+      addWarning: (reason: string) => warnings.push(reason),
+    };
     if (isImageRow(record)) continue;
     const group = findGroup(groupsByKey, record);
-    const rawName = record.getText('name') || group.product?.name || group.firstRecord.getText('name');
+    const rawName =
+      record.getText('name') || group.product?.name || group.firstRecord.getText('name');
     const name = rawName.replace(/[^\S ]+/g, ' ');
     const createIssue = (reason: string) => ({ row: row.rowNumber, name, reason });
     try {

@@ -34,7 +34,8 @@ function readOptions(record: ProductRecord, firstRecord: ProductRecord): Variant
   for (const number of OPTION_NUMBERS) {
     const value = record.getText(`optionValue${number}`);
     if (value === '' || value.toLowerCase() === DEFAULT_OPTION_VALUE) continue;
-    const name = record.getText(`optionName${number}`) || firstRecord.getText(`optionName${number}`);
+    const name =
+      record.getText(`optionName${number}`) || firstRecord.getText(`optionName${number}`);
     attrs[name && !(name in attrs) ? name : `Opción ${number}`] = value;
   }
   return attrs;
@@ -54,7 +55,10 @@ function assertAttributesFit(attrs: VariantAttributes): void {
 
 function listAttributeSets(record: ProductRecord, firstRecord: ProductRecord): VariantAttributes[] {
   const color = record.getText('color');
-  const attrs = { ...readOptions(record, firstRecord), ...(isBlankCell(color) ? {} : { Color: color }) };
+  const attrs = {
+    ...readOptions(record, firstRecord),
+    ...(isBlankCell(color) ? {} : { Color: color }),
+  };
   const sizes = record
     .getText('size')
     .split(SIZE_SEPARATOR)

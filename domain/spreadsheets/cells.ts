@@ -2,7 +2,8 @@ import { FORMULA_START } from '../text/csv';
 import { normalizeText } from '../text/search';
 import type { Cell } from './worksheet';
 
-const INVISIBLE_CHARACTERS = /[\0-\b\v\f\r\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS =
+  /[\0-\b\v\f\r\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 /** `="00123"`, the way some systems stop a spreadsheet from dropping leading zeros. */
 const TEXT_FORMULA = /^="(.*)"$/;
 const PLACEHOLDER =

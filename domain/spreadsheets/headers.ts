@@ -20,7 +20,9 @@ export function normalizeHeader(header: Cell): string {
 }
 
 export function listMatchedFields(cells: Cell[], fields: readonly FieldDefinition[]) {
-  const headers = cells.filter((cell) => String(cell).length <= MAX_HEADER_LENGTH).map(normalizeHeader);
+  const headers = cells
+    .filter((cell) => String(cell).length <= MAX_HEADER_LENGTH)
+    .map(normalizeHeader);
   return fields.filter((definition) =>
     definition.headers.some((pattern) => headers.some((header) => pattern.test(header))),
   );
@@ -34,8 +36,6 @@ export function findHeaderRow(sheet: Worksheet, fields: readonly FieldDefinition
   const bestRow = maxBy(candidates, (row) => listMatchedFields(row.cells, fields).length);
   if (!bestRow) return undefined;
   const hasNumber = bestRow.cells.some((cell) => parseNumberCell(cell, 0) !== null);
-  const knownHeaders = bestRow.cells.filter(
-    (cell) => listMatchedFields([cell], fields).length > 0,
-  );
+  const knownHeaders = bestRow.cells.filter((cell) => listMatchedFields([cell], fields).length > 0);
   return hasNumber && knownHeaders.length < 2 ? undefined : bestRow;
 }

@@ -25,7 +25,10 @@ function listSamples(rows: WorksheetRow[], columnIndex: number): Cell[] {
 }
 
 function listColumns(headerCells: Cell[], rows: WorksheetRow[]): TableColumn[] {
-  const columnCount = rows.reduce((max, row) => Math.max(max, row.cells.length), headerCells.length);
+  const columnCount = rows.reduce(
+    (max, row) => Math.max(max, row.cells.length),
+    headerCells.length,
+  );
   return range(columnCount)
     .map((index) => {
       const header = String(headerCells[index] ?? '').replace(/\s+/g, ' ');

@@ -14,9 +14,17 @@ export interface RowIssue {
 /** Thrown while reading a row that has to be skipped. `message` is the reason that the user sees. */
 export class RowError extends Error {}
 
+export function shortenText(text: string): string {
+  // By code point: half of a surrogate pair is not valid text.
+  const characters = Array.from(text);
+  return characters.length > MAX_QUOTED_LENGTH
+    ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`
+    : text;
+}
+
 /** A cell's value for the reason of an issue. */
 export function quoteValue(text: string): string {
-  return `«${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}»`;
+  return `«${shortenText(text)}»`;
 }
 
 export function buildRowIssueFile(errors: readonly RowIssue[], warnings: readonly RowIssue[]) {
@@ -26,6 +34,11 @@ export function buildRowIssueFile(errors: readonly RowIssue[], warnings: readonl
   ];
   return buildCsvFile('filas-para-revisar', [
     ['Fila', 'Nombre', 'Resultado', 'Motivo'],
-    ...sortBy(issues, ['row']).map(({ row, name, outcome, reason }) => [row, name, outcome, reason]),
+    ...sortBy(issues, ['row']).map(({ row, name, outcome, reason }) => [
+      row,
+      name,
+      outcome,
+      reason,
+    ]),
   ]);
 }

@@ -68,7 +68,10 @@ export interface TableRecord<Field extends string> {
   getNumber(field: Field, scale: number): number | null;
 }
 
-export function createQuestion(question: Omit<Question, 'answer'>, answers: Answers = {}): Question {
+export function createQuestion(
+  question: Omit<Question, 'answer'>,
+  answers: Answers = {},
+): Question {
   const answer = question.options.find(({ value }) => value === answers[question.id])?.value;
   return { ...question, answer };
 }

@@ -1,0 +1,16 @@
+import type { Quantity } from '../numbers/quantity';
+import type { ImportedVariant, ProductDetails } from './importedProduct';
+
+export interface CatalogVariant extends Omit<ImportedVariant, 'row'> {
+  id: string;
+  /** On hand at the branch of the import or export. */
+  stock: Quantity;
+}
+
+/** A stored product, in the terms of a spreadsheet: what an import compares and an export writes. */
+export interface CatalogProduct extends ProductDetails {
+  id: string;
+  name: string;
+  isArchived: boolean;
+  variants: CatalogVariant[];
+}

@@ -1,0 +1,51 @@
+import { formatVariantName } from '@persiana/domain/catalog/variantName';
+import type {
+  ImportedProduct,
+  ImportedVariant,
+} from '@persiana/domain/productImport/importedProduct';
+import type { ImportPlan } from '@persiana/domain/productImport/planImport';
+import { DEFAULT_VAT_RATE } from '@persiana/domain/tax/vat';
+import { generateId } from '../../db/model';
+import type { TransactionScope } from '../../db/scope';
+import { insertProducts } from '../catalog';
+import { applyStock } from './applyStock';
+import type { ProductImport } from './findImport';
+
+function buildNewVariant(product: { id: string; name: string }, variant: ImportedVariant) {
+  return {
+    ...variant,
+    id: generateId(),
+    productId: product.id,
+    name: formatVariantName(product.name, variant.attrs),
+    barcode: variant.barcode ?? null,
+  };
+}
+
+function buildNewProduct(product: ImportedProduct) {
+  const { name, sku = null, cost = null, unit = 'unit', vatRate = DEFAULT_VAT_RATE } = product;
+  const id = generateId();
+  const variants = product.variants.map((variant) => buildNewVariant({ id, name }, variant));
+  return { ...product, id, sku, cost, unit, vatRate, variants };
+}
+
+/** Writes one batch through the catalog and stock modules, in a fixed number of statements. */
+export async function applyPlan(
+  scope: TransactionScope,
+  productImport: ProductImport,
+  plan: ImportPlan,
+) {
+  const newProducts = plan.creations.map(buildNewProduct);
+  const changedVariants = plan.updates.flatMap(({ current: product, variantUpdates }) =>
+    variantUpdates.map(({ current, values }) => ({
+      ...values,
+      id: current.id,
+      name: formatVariantName(product.name, current.attrs),
+    })),
+  );
+
+  await insertProducts(scope, newProducts);
+  await applyStock(scope, productImport, {
+    newVariants: newProducts.flatMap(({ variants }) => variants),
+    changedVariants,
+  });
+}

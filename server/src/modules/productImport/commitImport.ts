@@ -1,0 +1,39 @@
+import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
+import type { ImportTotals, productImportApi } from '@persiana/contracts/productImport';
+import { sql } from '../../db/sql';
+import type { CommandContext } from '../../http/context';
+import { applyPlan } from './applyPlan';
+import { findImport } from './findImport';
+import { planBatches } from './planBatches';
+import { reportProgress } from './progress';
+import { addToTotals, createTotals } from './totals';
+
+/** Applies every staged batch in the command's transaction. A repeat returns the first totals. */
+export async function commitImport(
+  context: CommandContext,
+  { importId, acceptsRenames }: ParsedInputOf<typeof productImportApi.commitProductImport>,
+): Promise<ImportTotals> {
+  // One commit at a time per business: two concurrent ones would each create the same products.
+  const lockName = `productImport:${context.businessId}`;
+  await context.query(sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  const productImport = await findImport(context, importId);
+  if (productImport.totals) return productImport.totals;
+
+  const totals = createTotals();
+  let appliedBatchCount = 0;
+  for await (const plan of planBatches(context, productImport, acceptsRenames)) {
+    await applyPlan(context, productImport, plan);
+    addToTotals(totals, plan);
+    appliedBatchCount += 1;
+    if (appliedBatchCount < productImport.batchCount)
+      reportProgress(context, importId, appliedBatchCount);
+  }
+
+  await Promise.all([
+    context.execute(
+      sql`UPDATE product_imports SET totals = ${JSON.stringify(totals)} WHERE id = ${importId}`,
+    ),
+    context.execute(sql`DELETE FROM product_import_batches WHERE import_id = ${importId}`),
+  ]);
+  return totals;
+}

@@ -1,0 +1,24 @@
+import { isNull, omitBy } from 'es-toolkit';
+import type { CatalogProduct } from '@persiana/domain/productImport/catalogProduct';
+import type { Scope } from '../../db/scope';
+import { sql, type Sql } from '../../db/sql';
+
+/** The products whose ids `idQuery` selects, oldest first, with their stock at `branchId`. */
+export async function loadCatalogProducts(scope: Scope, branchId: string, idQuery: Sql) {
+  const rows = await scope.query<CatalogProduct>(sql`
+    SELECT p.id, p.name, p.sku, p.description, p.unit, p.cost, p.vat_rate, p.is_archived,
+      p.is_store_visible, p.is_wholesale_visible,
+      (SELECT name FROM categories WHERE id = p.category_id) AS category,
+      (SELECT name FROM brands WHERE id = p.brand_id) AS brand,
+      (SELECT name FROM suppliers WHERE id = p.supplier_id) AS supplier,
+      (SELECT coalesce(json_agg(json_strip_nulls(json_build_object(
+          'id', v.id, 'attrs', v.attrs, 'barcode', v.barcode, 'price', v.price,
+          'stock', (SELECT coalesce(sum(quantity), 0) FROM stock_lots
+            WHERE variant_id = v.id AND branch_id = ${branchId}),
+          'minimum', (SELECT minimum FROM stock_minimums
+            WHERE variant_id = v.id AND branch_id = ${branchId})
+        )) ORDER BY v.id), '[]')
+        FROM variants v WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
+    FROM products p WHERE p.id = ANY (ARRAY(${idQuery})) ORDER BY p.id`);
+  return rows.map((row) => omitBy(row, isNull) as CatalogProduct);
+}

@@ -1,0 +1,41 @@
+import { productImportApi } from '@persiana/contracts/productImport';
+import { splitIntoBatches } from '@persiana/domain/productImport/batches';
+import { readProducts } from '@persiana/domain/productImport/readProducts';
+import { readProductTable } from '@persiana/domain/productImport/readProductTable';
+import { readWorkbook } from '@persiana/domain/spreadsheets/readWorkbook';
+
+/** `content` is the bytes of a file, or the lines of a CSV file. */
+export function readFileTable(content, choices = {}) {
+  const bytes = Array.isArray(content) ? Buffer.from(content.join('\n')) : content;
+  return readProductTable(readWorkbook(new Uint8Array(bytes)), choices);
+}
+
+export function readFileProducts(content, choices = {}) {
+  return readProducts(readFileTable(content, choices));
+}
+
+/** Uploads `products` as the app does, and returns the id of the import. */
+export async function stageProducts(shop, products) {
+  const batches = splitIntoBatches(products);
+  const { id: importId } = await shop.admin.call(productImportApi.startProductImport, {
+    branchId: shop.branchId,
+    batchCount: batches.length,
+  });
+  for (const [batchIndex, batch] of batches.entries()) {
+    await shop.admin.call(productImportApi.uploadProductImportBatch, {
+      importId,
+      batchIndex,
+      products: batch,
+    });
+  }
+  return importId;
+}
+
+export function stageFile(shop, content) {
+  return stageProducts(shop, readFileProducts(content).products);
+}
+
+export async function importFile(shop, content, options = {}) {
+  const importId = await stageFile(shop, content);
+  return shop.admin.call(productImportApi.commitProductImport, { importId, ...options });
+}
