@@ -28,3 +28,5 @@ export const documentSummarySchema = z.object({
 });
 
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
+
+export const documentsApi = {};

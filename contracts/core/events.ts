@@ -7,20 +7,25 @@ export const HEARTBEAT_INTERVAL_MS = 20_000;
 export const TOPIC_PERMISSIONS = {
   business: null,
   team: null,
-
   catalog: 'products.view',
   promotions: 'sales.create',
-
   stock: 'stock.view',
-
   sales: 'sales.view',
   registers: 'registers.operate',
-
   documents: 'documents.view',
-
   customers: 'customers.view',
-
   orders: 'orders.manage',
+  stockAlerts: 'stock.view',
+  stockCounts: 'stock.view',
+  transfers: 'stock.manage',
+  purchasing: 'stock.manage',
+  counterSettings: 'sales.create',
+  offlineSales: 'sales.view',
+  crm: 'crm.manage',
+  campaigns: 'campaigns.manage',
+  store: 'store.manage',
+  finance: 'finance.manage',
+  wholesale: 'wholesale.manage',
 } as const satisfies Record<string, Permission | null>;
 
 export type Topic = keyof typeof TOPIC_PERMISSIONS;

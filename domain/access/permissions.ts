@@ -29,6 +29,7 @@ const ROLES_BY_PERMISSION = {
   'promotions.manage': FROM_MANAGER,
 
   'stock.view': ROLES,
+  'stock.count': ROLES,
   'stock.manage': FROM_MANAGER,
 
   'documents.view': ROLES,

@@ -7,13 +7,28 @@ export const AUDIT_ACTION_LABELS = {
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;
 
 export const AUDIT_ENTITY_LABELS = {
+  account: 'Cuenta corriente',
+  affiliation: 'Afiliación',
   branch: 'Sucursal',
   business: 'Comercio',
+  campaign: 'Campaña',
+  connection: 'Conexión',
+  customer: 'Cliente',
   document: 'Comprobante',
+  financeEntry: 'Ingreso o gasto',
+  goodsReceipt: 'Ingreso de mercadería',
+  order: 'Pedido',
   price: 'Precio',
+  priceList: 'Lista de precios',
+  product: 'Producto',
+  promotion: 'Promoción',
   register: 'Caja',
   sale: 'Venta',
+  stockCount: 'Recuento',
   stockLot: 'Stock',
+  store: 'Tienda online',
+  supplier: 'Proveedor',
+  transfer: 'Transferencia',
   user: 'Usuario',
 };
 export type AuditEntity = keyof typeof AUDIT_ENTITY_LABELS;

@@ -1,3 +1,4 @@
+import { createDnsDomainVerifier } from './integrations/domainVerifier';
 import { createSmtpMailer } from './integrations/smtpMailer';
 import { createLogger } from './logger';
 import { runEntryPoint, stopOnSignal } from './runEntryPoint';
@@ -12,7 +13,14 @@ runEntryPoint(async () => {
     logger,
     services: {
       mail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-      connectors: { tax: () => null },
+      domain: createDnsDomainVerifier(),
+      connectors: {
+        tax: () => null,
+        terminal: () => null,
+        payments: () => null,
+        shipping: () => null,
+        messaging: () => null,
+      },
     },
   });
   logger.info({ port: server.port }, 'listening');

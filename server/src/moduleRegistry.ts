@@ -4,5 +4,6 @@ import type { ServerModule } from './serverModule';
 const MODULES = Object.values<ServerModule>({ ...moduleList });
 
 export const ROUTES = MODULES.flatMap((module) => module.routes ?? []);
+export const ROUTER_FACTORIES = MODULES.flatMap((module) => module.createRouter ?? []);
 export const JOB_HANDLERS = MODULES.flatMap((module) => module.jobs ?? []);
 export const INTEGRITY_CHECKS = MODULES.flatMap((module) => module.checks ?? []);

@@ -7,8 +7,7 @@ import { migrateDatabase } from './db/migrateDatabase';
 import { startEventBus } from './events/eventBus';
 import { createApp } from './http/createApp';
 import { startJobRunner } from './jobs/startJobRunner';
-import { JOB_HANDLERS, ROUTES } from './moduleRegistry';
-import { findSessionByToken } from './modules/auth';
+import { JOB_HANDLERS } from './moduleRegistry';
 import type { Runtime } from './runtime';
 
 const AUXILIARY_POOL_SIZE = 6;
@@ -43,7 +42,7 @@ export async function startServer({
   const { port } = httpServer.address() as AddressInfo;
   const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${port}`).origin;
   const runtime = { settings, publicUrl, services, logger, sequelize, auxiliaryPool, events };
-  httpServer.on('request', createApp(runtime, ROUTES, findSessionByToken));
+  httpServer.on('request', createApp(runtime));
   const jobRunner = await startJobRunner(runtime, JOB_HANDLERS);
 
   async function stop(): Promise<void> {

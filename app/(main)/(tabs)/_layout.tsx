@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui';
+import { useUnreadOrderCount } from '@/hooks/orders/useUnreadOrderCount';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/hooks/useWorkspace';
 import { palette, textStyles } from '@/theme';
@@ -20,6 +21,7 @@ export default function TabsLayout() {
   const { t } = useTranslation('navigation');
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const unreadOrderCount = useUnreadOrderCount();
   const canManageOrders = usePermission('orders.manage');
   return (
     <Tabs
@@ -41,6 +43,8 @@ export default function TabsLayout() {
           options={{
             title: t(`items.${key}`),
             href: key === 'orders' && !canManageOrders ? null : undefined,
+            tabBarBadge: key === 'orders' && unreadOrderCount > 0 ? unreadOrderCount : undefined,
+            tabBarBadgeStyle: { ...textStyles.tag, backgroundColor: palette.bad },
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

@@ -4,15 +4,16 @@ import { once } from 'es-toolkit';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { EVENT_STREAM_PATH } from '@persiana/contracts/core/events';
+import { ROUTER_FACTORIES, ROUTES } from '../moduleRegistry';
+import { findSessionByToken } from '../modules/auth';
 import type { Runtime } from '../runtime';
+import { createStorefrontRouter } from '../storefront';
 import { buildOpenApiDocument } from './buildOpenApiDocument';
-import type { FindSession } from './context';
 import { createApiRouter } from './createApiRouter';
 import { createErrorHandler } from './createErrorHandler';
 import { createEventStreamHandler } from './createEventStreamHandler';
 import { createWebAppRouter } from './createWebAppRouter';
 import { createNotFoundError } from './errors';
-import type { Route } from './route';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
@@ -31,7 +32,7 @@ const securityHeaders = helmet({
   strictTransportSecurity: { includeSubDomains: false },
 });
 
-export function createApp(runtime: Runtime, routes: Route[], findSession: FindSession): Express {
+export function createApp(runtime: Runtime): Express {
   const getOpenApiDocument = once(buildOpenApiDocument);
   const app = express();
   app.set('trust proxy', runtime.settings.TRUSTED_PROXY_COUNT);
@@ -42,13 +43,17 @@ export function createApp(runtime: Runtime, routes: Route[], findSession: FindSe
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Date'] }));
   app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
 
+  for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(runtime));
+  // Before the API, because on a shop's own domain the store has every path.
+  app.use(createStorefrontRouter(runtime));
+
   app.get('/health', async (_request, response) => {
     await runtime.sequelize.authenticate();
     response.json({ status: 'ok' });
   });
   app.get('/openapi.json', (_request, response) => void response.json(getOpenApiDocument()));
-  app.get(EVENT_STREAM_PATH, createEventStreamHandler(runtime, findSession));
-  app.use(createApiRouter(runtime, routes, findSession));
+  app.get(EVENT_STREAM_PATH, createEventStreamHandler(runtime, findSessionByToken));
+  app.use(createApiRouter(runtime, ROUTES, findSessionByToken));
   app.use('/app', createWebAppRouter(runtime.settings.WEB_APP_DIRECTORY));
   app.get('/favicon.ico', (_request, response) => response.redirect('/app/favicon.ico'));
   app.get('/', (_request, response) => response.redirect('/app/'));

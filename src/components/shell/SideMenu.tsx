@@ -2,14 +2,15 @@ import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Divider, TouchableRipple } from 'react-native-paper';
+import { Badge, Divider, TouchableRipple } from 'react-native-paper';
 import { AppText, BrandMark, Icon, ListRow, Row, Sheet } from '@/components/ui';
+import { useUnreadOrderCount } from '@/hooks/orders/useUnreadOrderCount';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { listMenuGroups, openMenuItem, type MenuItem } from '@/navigation/menu';
 import { metrics, palette, radius, space } from '@/theme';
 import { AccountPanel } from './AccountPanel';
 
-function MenuLink({ item }: { item: MenuItem }) {
+function MenuLink({ item, badgeCount }: { item: MenuItem; badgeCount: number }) {
   const { t } = useTranslation('navigation');
   const pathname = usePathname();
   const isCurrent = pathname === item.path || pathname.startsWith(`${item.path}/`);
@@ -26,6 +27,7 @@ function MenuLink({ item }: { item: MenuItem }) {
         <AppText variant={isCurrent ? 'strong' : 'body'} color={isCurrent ? 'deep' : 'ink'}>
           {t(`items.${item.key}`)}
         </AppText>
+        {badgeCount > 0 && <Badge size={24}>{badgeCount}</Badge>}
       </Row>
     </TouchableRipple>
   );
@@ -35,6 +37,7 @@ function MenuLink({ item }: { item: MenuItem }) {
 export function SideMenu() {
   const { t } = useTranslation(['navigation', 'common']);
   const { user, business, branch } = useWorkspace();
+  const unreadOrderCount = useUnreadOrderCount();
   const [showsAccount, setShowsAccount] = useState(false);
   return (
     <View role="navigation" aria-label={t('menu')} style={styles.menu}>
@@ -51,7 +54,11 @@ export function SideMenu() {
               {t(`groups.${group.key}`)}
             </AppText>
             {group.items.map((item) => (
-              <MenuLink key={item.key} item={item} />
+              <MenuLink
+                key={item.key}
+                item={item}
+                badgeCount={item.key === 'orders' ? unreadOrderCount : 0}
+              />
             ))}
           </View>
         ))}

@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { Row, Stack } from '@/components/ui';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useOrderNotifications } from '@/hooks/orders/useOrderNotifications';
 import { useCounterSync } from '@/hooks/pos/useCounterSync';
+import { useStockNotifications } from '@/hooks/stock/useStockNotifications';
+import { useIsWide } from '@/hooks/useIsWide';
 import { startLiveUpdates } from '@/services/live/startLiveUpdates';
 import { SideMenu } from './SideMenu';
 
@@ -10,6 +12,8 @@ export function WorkspaceShell({ token, children }: { token: string; children: R
   const isWide = useIsWide();
   useEffect(() => startLiveUpdates(token), [token]);
   useCounterSync();
+  useStockNotifications();
+  useOrderNotifications();
   return (
     <Row fill gap="none" align="stretch">
       {isWide && <SideMenu />}

@@ -27,6 +27,7 @@ function startCatalogSync(): () => void {
     }
     useCatalogStore.setState({ entries: [...entriesById.values()] });
   });
+  pullChanges().catch(noop);
   return subscribeToTopics(['catalog'], () => pullChanges().catch(noop));
 }
 

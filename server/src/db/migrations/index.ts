@@ -1,10 +1,20 @@
 /** Migrations run in the order of their names. A released migration is never edited. */
 export { m010Foundation } from './010-foundation';
+export { m012Team } from './012-team';
+export { m015Images } from './015-images';
 export { m020Catalog } from './020-catalog';
 export { m025ProductImport } from './025-productImport';
+export { m027Promotions } from './027-promotions';
 export { m030Stock } from './030-stock';
+export { m035Purchasing } from './035-purchasing';
 export { m040Customers } from './040-customers';
 export { m050Registers } from './050-registers';
 export { m060Sales } from './060-sales';
+export { m065Pos } from './065-pos';
 export { m070Documents } from './070-documents';
+export { m075Accounts } from './075-accounts';
 export { m080Orders } from './080-orders';
+export { m085Store } from './085-store';
+export { m090Crm } from './090-crm';
+export { m100Reports } from './100-reports';
+export { m110Wholesale } from './110-wholesale';

@@ -1,1 +1,5 @@
+import type { ServerModule } from '../../serverModule';
+
 export { recordAudit, type AuditEvent } from './recordAudit';
+
+export const auditModule: ServerModule = {};

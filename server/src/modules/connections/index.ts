@@ -1,1 +1,5 @@
+import type { ServerModule } from '../../serverModule';
+
 export { connectIntegration } from './connectIntegration';
+
+export const connectionsModule: ServerModule = {};

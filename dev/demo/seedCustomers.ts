@@ -1,0 +1,3 @@
+import type { DemoShop } from './createDemoShop';
+
+export async function seedCustomers(_shop: DemoShop): Promise<void> {}

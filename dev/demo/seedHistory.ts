@@ -1,0 +1,3 @@
+import type { DemoShop } from './createDemoShop';
+
+export async function seedHistory(_shop: DemoShop): Promise<void> {}

@@ -1,0 +1,6 @@
+import type { RecordStore } from './recordStore';
+import type { StandInSwitch } from './standIn';
+
+export function createShippingCarrierStandIn(_control: StandInSwitch, _store: RecordStore<object>) {
+  return {};
+}

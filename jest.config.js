@@ -1,0 +1,16 @@
+/** Jest only renders the app as iOS and Android would; every other test runs on node:test. */
+const UNTRANSFORMED_PACKAGES_PATTERN =
+  '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|uuid))';
+
+module.exports = {
+  testTimeout: 240_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/native/**/*.test.tsx'],
+    setupFiles: ['<rootDir>/tests/native/support/mockNativeModules.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+    transformIgnorePatterns: [UNTRANSFORMED_PACKAGES_PATTERN],
+  })),
+};

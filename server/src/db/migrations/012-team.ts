@@ -1,0 +1,1 @@
+export const m012Team = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const m015Images = `SELECT 1`;

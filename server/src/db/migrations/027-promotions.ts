@@ -1,0 +1,1 @@
+export const m027Promotions = `SELECT 1`;

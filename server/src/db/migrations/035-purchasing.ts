@@ -1,0 +1,1 @@
+export const m035Purchasing = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const m065Pos = `SELECT 1`;

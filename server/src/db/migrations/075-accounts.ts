@@ -1,0 +1,1 @@
+export const m075Accounts = `SELECT 1`;

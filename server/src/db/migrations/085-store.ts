@@ -1,0 +1,1 @@
+export const m085Store = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const m090Crm = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const m100Reports = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const m110Wholesale = `SELECT 1`;

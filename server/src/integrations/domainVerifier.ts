@@ -1,0 +1,5 @@
+export type DomainVerifier = object;
+
+export function createDnsDomainVerifier(): DomainVerifier {
+  return {};
+}

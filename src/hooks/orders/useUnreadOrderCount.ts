@@ -1,0 +1,3 @@
+export function useUnreadOrderCount(): number {
+  return 0;
+}
