@@ -1,0 +1,29 @@
+import type { CustomerProfile } from '@persiana/contracts/customers';
+import { getBusinessDate } from '@persiana/domain/time';
+import { sql } from '../../db/sql';
+import type { RequestContext } from '../../http/context';
+import { createNotFoundError } from '../../http/errors';
+import type { Reply } from '../../http/route';
+import { SUMMARY_COLUMNS } from './customerRows';
+
+export async function getCustomerProfile(
+  context: RequestContext,
+  { customerId }: { customerId: string },
+) {
+  const [profile] = await context.query<Reply<CustomerProfile>>(sql`
+    SELECT ${SUMMARY_COLUMNS}, has_opted_in, unsubscribed_at, tags, notes, payment_term_days, version,
+      (SELECT name FROM price_lists WHERE id = c.price_list_id) AS price_list_name,
+      (SELECT coalesce(sum(amount), 0) FROM open_charges
+        WHERE customer_id = c.id AND due_date < ${getBusinessDate()}) AS overdue_amount,
+      purchases.*
+    FROM customers c, LATERAL (
+      SELECT count(*) AS purchase_count,
+        coalesce(sum(s.total - (SELECT coalesce(sum(total), 0) FROM refunds WHERE sale_id = s.id)), 0)
+          AS amount_spent
+      FROM sales s
+      WHERE s.customer_id = c.id AND s.status = 'paid' AND s.branch_id = ANY (${context.branchIds})
+    ) purchases
+    WHERE c.business_id = ${context.businessId} AND c.id = ${customerId}`);
+  if (!profile) throw createNotFoundError('No encontramos ese cliente.');
+  return profile;
+}

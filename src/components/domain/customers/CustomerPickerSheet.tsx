@@ -1,0 +1,106 @@
+/** Finds a customer, or adds one, without leaving the screen. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
+import {
+  DataList,
+  ListRow,
+  MessageView,
+  PillButton,
+  RowPanel,
+  SearchBox,
+  Sheet,
+} from '@/components/ui';
+import { usePagedQuery, type ListQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+import { showToast } from '@/stores/useFeedbackStore';
+import { CustomerFormSheet } from './CustomerFormSheet';
+import { describeCustomer } from './describeCustomer';
+
+interface CustomerPickerSheetProps {
+  onPick(customer: CustomerSummary): void;
+  onClose(): void;
+  /** Adds a "Consumidor final" row above the customers. */
+  onPickFinalConsumer?(): void;
+  /** Searches the device's own copy while the server is unreachable. */
+  searchOffline?(search: string): CustomerSummary[];
+}
+
+export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
+  const { onPick, onClose, onPickFinalConsumer, searchOffline } = props;
+  const { t } = useTranslation(['customers', 'common']);
+  const isWide = useIsWide();
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const [isCreating, setIsCreating] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText);
+  const offlineMatches = isOnline ? undefined : searchOffline?.(search);
+  const serverQuery = usePagedQuery(
+    customersApi.listCustomers,
+    { search },
+    { enabled: !offlineMatches },
+  );
+  const query: ListQuery<CustomerSummary> = offlineMatches
+    ? {
+        data: offlineMatches,
+        error: null,
+        staleSince: null,
+        isFetching: false,
+        refetch: serverQuery.refetch,
+      }
+    : serverQuery;
+
+  if (isCreating) {
+    const initialName = /\d/.test(searchText) ? '' : searchText;
+    return (
+      <CustomerFormSheet
+        initialName={initialName}
+        onSaved={onPick}
+        onClose={() => setIsCreating(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t('picker.title')}
+      scrolls={false}
+      onClose={onClose}
+      footer={
+        <PillButton
+          variant="secondary"
+          icon="person-add-outline"
+          label={t('picker.create')}
+          onPress={() => (isOnline ? setIsCreating(true) : showToast(t('common:offline.needed')))}
+        />
+      }
+    >
+      <SearchBox
+        autoFocus={isWide}
+        label={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <DataList
+        query={query}
+        header={
+          onPickFinalConsumer && !search ? (
+            <RowPanel>
+              <ListRow
+                icon="person-outline"
+                title={t('picker.finalConsumer')}
+                subtitle={t('picker.finalConsumerHint')}
+                onPress={onPickFinalConsumer}
+              />
+            </RowPanel>
+          ) : undefined
+        }
+        empty={<MessageView icon="search" title={t('picker.empty')} body={t('picker.emptyBody')} />}
+        columns={[{ title: t('customer'), render: (customer) => customer.name }]}
+        describeItem={describeCustomer}
+        onPressItem={onPick}
+      />
+    </Sheet>
+  );
+}
