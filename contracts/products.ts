@@ -16,6 +16,7 @@ import {
   thousandthsSchema,
 } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
+import { catalogEntrySchema } from './sync';
 
 export const barcodeSchema = z
   .string()
@@ -52,7 +53,54 @@ const productSummarySchema = z.object({
 
 export type ProductSummary = z.infer<typeof productSummarySchema>;
 
+const variantMatchSchema = catalogEntrySchema.extend({
+  id: idSchema.describe('The same as variantId'),
+  name: z.string(),
+  imageId: idSchema.nullable(),
+  available: thousandthsSchema,
+  cost: centavosSchema.nullable().describe('Null for a role that may not see costs'),
+});
+
+const productGroupSchema = z.object({ id: idSchema, name: z.string() });
+
+export type VariantMatch = z.infer<typeof variantMatchSchema>;
+/** A category, a brand or a supplier. */
+export type ProductGroup = z.infer<typeof productGroupSchema>;
+
 export const productsApi = {
+  searchVariants: defineEndpoint({
+    method: 'GET',
+    path: '/variants',
+    summary: 'Variants by name or barcode, with their stock at a branch',
+    access: 'products.view',
+    input: z.object({ branchId: idSchema, search: searchTextSchema, cursor: cursorSchema }),
+    output: createPageSchema(variantMatchSchema),
+    topics: ['catalog', 'stock'],
+  }),
+
+  listCategories: defineEndpoint({
+    method: 'GET',
+    path: '/categories',
+    summary: 'The categories that have products',
+    access: 'products.view',
+    input: z.object({}),
+    output: z.object({ items: z.array(productGroupSchema) }),
+    topics: ['catalog'],
+  }),
+
+  listProductGroups: defineEndpoint({
+    method: 'GET',
+    path: '/product-groups',
+    summary: 'The categories, brands and suppliers by which products can be selected',
+    access: 'products.view',
+    input: z.object({}),
+    output: z.object({
+      categories: z.array(productGroupSchema),
+      brands: z.array(productGroupSchema),
+      suppliers: z.array(productGroupSchema),
+    }),
+    topics: ['catalog', 'purchasing'],
+  }),
   listProducts: defineEndpoint({
     method: 'GET',
     path: '/products',
@@ -72,7 +120,12 @@ export const productsApi = {
       commandId: idSchema,
       name: createTextSchema(200),
       sku: createOptionalTextSchema(64),
+      description: createOptionalTextSchema(5000),
       category: createOptionalTextSchema(120),
+      brand: createOptionalTextSchema(120),
+      supplier: createOptionalTextSchema(120),
+      isStoreVisible: z.boolean().default(false),
+      isWholesaleVisible: z.boolean().default(false),
       unit: z.enum(UNITS).default('unit'),
       cost: amountSchema.nullable().default(null),
       vatRate: z.enum(VAT_RATES).default(DEFAULT_VAT_RATE),

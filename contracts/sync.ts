@@ -6,7 +6,7 @@ import { defineEndpoint } from './core/endpoint';
 import { centavosSchema, dateSchema, idSchema, thousandthsSchema } from './core/fields';
 import { createChangeFeedSchema, cursorSchema } from './core/paging';
 
-const catalogEntrySchema = z.object({
+export const catalogEntrySchema = z.object({
   variantId: idSchema,
   productId: idSchema,
   categoryId: idSchema.nullable(),

@@ -29,5 +29,16 @@ export function resolveListPrice(
   const ownPrice = variant.listPrices[priceList.id];
   if (ownPrice !== undefined) return ownPrice;
   const basePrice = resolveListPrice(variant, priceList.baseListId, priceLists);
-  return applyRate(basePrice, FULL_RATE + priceList.adjustmentRate);
+  return Math.max(1, applyRate(basePrice, FULL_RATE + priceList.adjustmentRate));
+}
+
+/** Whether `priceListId` is `otherListId`, or follows it through any chain of base lists. */
+export function dependsOnList(
+  priceListId: string,
+  otherListId: string,
+  priceLists: readonly PriceListRule[],
+): boolean {
+  if (priceListId === otherListId) return true;
+  const baseListId = priceLists.find(({ id }) => id === priceListId)?.baseListId;
+  return baseListId ? dependsOnList(baseListId, otherListId, priceLists) : false;
 }

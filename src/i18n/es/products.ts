@@ -10,6 +10,14 @@ export const products = {
   },
   columns: { name: 'Producto', sku: 'Código', stock: 'Stock', price: 'Precio' },
   stock: 'Stock: {{quantity}}',
+  pick: 'Elegí un producto',
+  noMatch: 'Probá con otra palabra o con el código de barras.',
+  images: {
+    choose: 'Elegir imagen',
+    replace: 'Cambiar',
+    remove: 'Quitar la imagen',
+    cameraDenied: 'Para sacar fotos, permití el uso de la cámara en los ajustes del teléfono.',
+  },
   form: {
     title: 'Nuevo producto',
     general: 'Datos',

@@ -90,15 +90,80 @@ CREATE TABLE list_prices (
   FOREIGN KEY (business_id, price_list_id) REFERENCES price_lists (business_id, id)
 );
 
+CREATE TABLE product_photos (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL,
+  product_id uuid NOT NULL,
+  image_id uuid NOT NULL,
+  -- 0 is the cover.
+  position integer NOT NULL,
+  UNIQUE (product_id, position),
+  FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id),
+  FOREIGN KEY (business_id, image_id) REFERENCES images (business_id, id)
+);
+CREATE INDEX ON product_photos (image_id);
+
+CREATE TABLE repricings (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL,
+  price_list_id uuid NOT NULL,
+  rule jsonb NOT NULL,
+  -- The names of the category, brand and supplier that were selected.
+  group_names text[] NOT NULL,
+  change_count integer NOT NULL,
+  user_id uuid NOT NULL,
+  applied_at instant NOT NULL DEFAULT now(),
+  undone_at instant,
+  UNIQUE (business_id, id),
+  FOREIGN KEY (business_id, price_list_id) REFERENCES price_lists (business_id, id),
+  FOREIGN KEY (business_id, user_id) REFERENCES users (business_id, id)
+);
+CREATE INDEX ON repricings (business_id, applied_at, id);
+
+CREATE TABLE price_changes (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL,
+  variant_id uuid NOT NULL,
+  -- Null is the retail list. In other lists, a null price means no price of the variant's own.
+  price_list_id uuid,
+  previous_price bigint,
+  price bigint,
+  reason text NOT NULL,
+  repricing_id uuid,
+  user_id uuid,
+  changed_at instant NOT NULL,
+  FOREIGN KEY (business_id, variant_id) REFERENCES variants (business_id, id),
+  FOREIGN KEY (business_id, price_list_id) REFERENCES price_lists (business_id, id),
+  FOREIGN KEY (business_id, repricing_id) REFERENCES repricings (business_id, id),
+  FOREIGN KEY (business_id, user_id) REFERENCES users (business_id, id)
+);
+CREATE INDEX ON price_changes (variant_id, changed_at);
+CREATE INDEX ON price_changes (repricing_id) WHERE repricing_id IS NOT NULL;
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON price_changes
+  EXECUTE FUNCTION reject_change();
+
+CREATE TABLE price_list_changes (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL REFERENCES businesses,
+  -- { id, baseListId, adjustmentRate }, as the list was until changed_at.
+  previous_rule jsonb NOT NULL,
+  changed_at instant NOT NULL
+);
+CREATE INDEX ON price_list_changes (business_id, changed_at);
+
 -- Devices sync variants, so a change to a product or a list price marks its variants as changed.
 CREATE FUNCTION touch_product_variants() RETURNS trigger LANGUAGE plpgsql AS $body$
 BEGIN
   UPDATE variants SET sync_xid = pg_current_xact_id()
-  WHERE product_id = ANY (ARRAY(SELECT id FROM changed)) AND sync_xid <> pg_current_xact_id();
+  WHERE sync_xid <> pg_current_xact_id() AND product_id = ANY (ARRAY(
+    SELECT id FROM (
+      SELECT id, name, sku, category_id, unit, vat_rate, is_archived FROM changed
+      EXCEPT SELECT id, name, sku, category_id, unit, vat_rate, is_archived FROM previous
+    ) synced_columns));
   RETURN NULL;
 END $body$;
 CREATE TRIGGER touch_variants AFTER UPDATE ON products
-  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION touch_product_variants();
+  REFERENCING OLD TABLE AS previous NEW TABLE AS changed EXECUTE FUNCTION touch_product_variants();
 
 CREATE FUNCTION touch_priced_variants() RETURNS trigger LANGUAGE plpgsql AS $body$
 BEGIN

@@ -1,4 +1,4 @@
-import { defineBranchSample } from '../sample';
+import { defineBranchSample, defineBusinessSample } from '../sample';
 
 export const listProducts = defineBranchSample();
 
@@ -6,3 +6,7 @@ export const createProduct = defineBranchSample(({ shop }) => ({
   name: 'Yerba',
   variants: [{ price: 100, stock: [{ branchId: shop.branchId, quantity: 1000 }] }],
 }));
+
+export const searchVariants = defineBranchSample();
+export const listCategories = defineBusinessSample();
+export const listProductGroups = defineBusinessSample();

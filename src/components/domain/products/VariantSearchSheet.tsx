@@ -1,0 +1,80 @@
+/** Finds a variant on the server by name or barcode. It stays open after a pick unless the caller closes it. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { productsApi, type VariantMatch } from '@persiana/contracts/products';
+import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
+import { DataList, MessageView, SearchBox, Sheet } from '@/components/ui';
+import { usePriceLists } from '@/hooks/prices/usePriceLists';
+import { useAction } from '@/hooks/useAction';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { callApi } from '@/services/api/callApi';
+import { Thumbnail } from '../images/Thumbnail';
+
+interface VariantSearchSheetProps {
+  onPick(variant: VariantMatch): void;
+  onClose(): void;
+  title?: string;
+  /** The branch whose stock is shown. Defaults to the current one. */
+  branchId?: string;
+  /** The list whose prices are shown. Defaults to retail. */
+  priceListId?: string | null;
+}
+
+export function VariantSearchSheet(props: VariantSearchSheetProps) {
+  const { t } = useTranslation(['products', 'common']);
+  const { branch } = useWorkspace();
+  const { onPick, onClose, title = t('pick'), branchId = branch.id, priceListId = null } = props;
+  const priceLists = usePriceLists();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(productsApi.searchVariants, {
+    branchId,
+    search: useDebouncedValue(searchText),
+  });
+
+  // A scanner submits before the debounced list has caught up, so this asks the server itself.
+  const pickOnlyMatch = useAction(async (search: string) => {
+    const { items } = await callApi(productsApi.searchVariants, { branchId, search });
+    const onlyMatch = items.length === 1 ? items[0] : undefined;
+    setSearchText(onlyMatch ? '' : search);
+    if (onlyMatch) onPick(onlyMatch);
+  });
+
+  const formatPrice = (variant: VariantMatch) =>
+    formatMoney(resolveListPrice(variant, priceListId, priceLists));
+  const formatStock = ({ available, unit }: VariantMatch) =>
+    formatQuantityWithUnit(available, unit);
+  return (
+    <Sheet title={title} onClose={onClose} scrolls={false}>
+      <SearchBox
+        autoFocus
+        label={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        submitBehavior="submit"
+        onSubmitEditing={() => pickOnlyMatch.run(searchText)}
+      />
+      <DataList
+        query={query}
+        onPressItem={onPick}
+        empty={
+          <MessageView icon="search" title={t('common:noResults.title')} body={t('noMatch')} />
+        }
+        columns={[
+          { title: t('columns.name'), flex: 2, render: (variant) => variant.name },
+          { title: t('columns.stock'), isNumeric: true, render: formatStock },
+          { title: t('columns.price'), isNumeric: true, render: formatPrice },
+        ]}
+        describeItem={(variant) => ({
+          leading: <Thumbnail imageId={variant.imageId} />,
+          title: variant.name,
+          subtitle: t('stock', { quantity: formatStock(variant) }),
+          value: formatPrice(variant),
+        })}
+      />
+    </Sheet>
+  );
+}

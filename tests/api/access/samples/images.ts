@@ -1,0 +1,4 @@
+import { renderPicture } from '../../../support/images';
+import { defineBusinessSample } from '../sample';
+
+export const uploadImage = defineBusinessSample(async () => ({ content: await renderPicture() }));
