@@ -1,1 +1,1 @@
-export const stock = {} as const;
+export const stock = { notifications: { enable: 'Activar avisos' } } as const;

@@ -45,8 +45,17 @@ CREATE TABLE stock_minimums (
   branch_id uuid NOT NULL,
   variant_id uuid NOT NULL,
   minimum bigint NOT NULL CHECK (minimum >= 0),
+  -- When the available stock fell to the minimum. Null while it is above.
+  alerted_at instant,
   UNIQUE (branch_id, variant_id),
   FOREIGN KEY (business_id, branch_id) REFERENCES branches (business_id, id),
   FOREIGN KEY (business_id, variant_id) REFERENCES variants (business_id, id)
 );
+CREATE INDEX ON stock_minimums (branch_id, alerted_at, id) WHERE alerted_at IS NOT NULL;
+
+CREATE VIEW low_stock_alerts AS
+  SELECT m.* FROM stock_minimums m
+  JOIN variants v ON v.id = m.variant_id
+  JOIN products p ON p.id = v.product_id
+  WHERE m.alerted_at IS NOT NULL AND NOT v.is_archived AND NOT p.is_archived;
 `;

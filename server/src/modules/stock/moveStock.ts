@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { v5 as uuidv5 } from 'uuid';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { LotKey } from '@persiana/domain/stock/lots';
@@ -7,6 +7,7 @@ import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { buildInsert, sql } from '../../db/sql';
 import { recordAudit, type AuditEvent } from '../audit';
+import { refreshLowStockAlerts } from './refreshLowStockAlerts';
 
 export interface LotChange extends LotKey {
   branchId: string;
@@ -32,6 +33,7 @@ interface LotTotals {
   quantity: Quantity;
   reserved: Quantity;
   isNew: boolean;
+  minimumId: string | null;
 }
 
 function getLotId({ branchId, variantId, batchCode, expiry }: LotChange): string {
@@ -58,6 +60,7 @@ function mergeByLot(changes: readonly LotChange[]): NetChange[] {
   );
 }
 
+/** Also locks each lot's minimum, so that variants with none cost no further statement. */
 async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
   const rows = changes.map((change) => {
     const { lotId, branchId, variantId, batchCode, expiry, quantity, reserved } = change;
@@ -68,7 +71,11 @@ async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
     ON CONFLICT (id) DO UPDATE SET
       quantity = stock_lots.quantity + excluded.quantity,
       reserved = stock_lots.reserved + excluded.reserved
-    RETURNING id, quantity, reserved, xmax = 0 AS is_new`);
+    RETURNING id, quantity, reserved, xmax = 0 AS is_new, (
+      SELECT m.id FROM stock_minimums m
+      WHERE m.branch_id = stock_lots.branch_id AND m.variant_id = stock_lots.variant_id
+      FOR NO KEY UPDATE
+    ) AS minimum_id`);
   return new Map(totals.map((lot) => [lot.id, lot]));
 }
 
@@ -112,6 +119,8 @@ export async function moveStock(
     return lot ? [describeChange(change, lot, cause)] : [];
   });
   await Promise.all([scope.insert('stock_movements', movements), recordAudit(scope, auditEvents)]);
+  const minimumIds = compact([...totalsByLot.values()].map((lot) => lot.minimumId));
+  await refreshLowStockAlerts(scope, minimumIds);
 
   for (const branchId of new Set(changes.map((change) => change.branchId))) {
     scope.publish('stock', branchId);
