@@ -8,6 +8,7 @@ export { connectionsApi } from './connections';
 export { crmApi } from './crm';
 export { customersApi } from './customers';
 export { dashboardApi } from './dashboard';
+export { dataExportApi } from './dataExport';
 export { documentsApi } from './documents';
 export { financeApi } from './finance';
 export { imagesApi } from './images';

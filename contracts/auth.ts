@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '@persiana/domain/access/permissions';
 import { businessSchema } from './business';
 import { defineEndpoint } from './core/endpoint';
-import { emailSchema, emptySchema, idSchema, rateSchema } from './core/fields';
+import { emailSchema, emptySchema, idSchema, rateSchema, timestampSchema } from './core/fields';
 
 const sessionBranchSchema = z.object({
   id: idSchema,
@@ -61,6 +61,34 @@ export const authApi = {
     input: emptySchema,
     output: sessionSchema,
     topics: ['business', 'team'],
+  }),
+
+  listSessions: defineEndpoint({
+    method: 'GET',
+    path: '/auth/sessions',
+    summary: 'The devices where the user is signed in',
+    access: 'member',
+    input: emptySchema,
+    output: z.object({
+      items: z.array(
+        z.object({
+          id: idSchema,
+          device: z.string(),
+          createdAt: timestampSchema,
+          isCurrent: z.boolean(),
+        }),
+      ),
+    }),
+    topics: ['team'],
+  }),
+
+  revokeSession: defineEndpoint({
+    method: 'DELETE',
+    path: '/auth/sessions/:sessionId',
+    summary: "End one of the user's own sign-ins",
+    access: 'member',
+    input: z.object({ sessionId: idSchema }),
+    output: emptySchema,
   }),
 
   signOut: defineEndpoint({

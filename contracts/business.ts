@@ -36,6 +36,15 @@ export type BusinessProfile = z.infer<typeof businessSchema>;
 const POS_NUMBER_MESSAGE = 'El punto de venta es un número entre 1 y 99998.';
 export const posNumberSchema = z.int(POS_NUMBER_MESSAGE).min(1).max(99_998);
 
+export const branchDetailsSchema = z.object({
+  name: createTextSchema(80),
+  address: createTextSchema(200),
+});
+
+const branchSchema = branchDetailsSchema.extend({ id: idSchema, version: versionSchema });
+
+export type BranchRecord = z.infer<typeof branchSchema>;
+
 export const businessApi = {
   createBusiness: defineEndpoint({
     method: 'POST',
@@ -63,16 +72,45 @@ export const businessApi = {
     output: emptySchema,
   }),
 
+  updateBusinessSettings: defineEndpoint({
+    method: 'PUT',
+    path: '/business/settings',
+    summary: 'Change the trade name and the selling policies',
+    access: 'business.manage',
+    input: z.object({
+      name: createTextSchema(120),
+      allowsNegativeStock: z.boolean(),
+      maxDiscountRate: rateSchema,
+      version: versionSchema,
+    }),
+    output: emptySchema,
+  }),
+
+  listBranches: defineEndpoint({
+    method: 'GET',
+    path: '/branches',
+    summary: "The business's branches",
+    access: 'business.manage',
+    input: emptySchema,
+    output: z.object({ items: z.array(branchSchema) }),
+    topics: ['business'],
+  }),
+
+  updateBranch: defineEndpoint({
+    method: 'PUT',
+    path: '/branches/:branchId',
+    summary: "Change a branch's name or address",
+    access: 'business.manage',
+    input: branchDetailsSchema.extend({ branchId: idSchema, version: versionSchema }),
+    output: emptySchema,
+  }),
+
   createBranch: defineEndpoint({
     method: 'POST',
     path: '/branches',
     summary: 'Add a branch',
     access: 'business.manage',
-    input: z.object({
-      commandId: idSchema,
-      name: createTextSchema(80),
-      address: createTextSchema(200),
-    }),
+    input: branchDetailsSchema.extend({ commandId: idSchema }),
     output: z.object({ id: idSchema }),
   }),
 };

@@ -3,8 +3,10 @@ export const AUDIT_ACTION_LABELS = {
   update: 'Cambio',
   delete: 'Baja',
   override: 'Autorización',
+  export: 'Descarga',
 };
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;
+export const AUDIT_ACTIONS = Object.keys(AUDIT_ACTION_LABELS) as AuditAction[];
 
 export const AUDIT_ENTITY_LABELS = {
   account: 'Cuenta corriente',
@@ -17,6 +19,7 @@ export const AUDIT_ENTITY_LABELS = {
   document: 'Comprobante',
   financeEntry: 'Ingreso o gasto',
   goodsReceipt: 'Ingreso de mercadería',
+  invitation: 'Invitación',
   order: 'Pedido',
   price: 'Precio',
   priceList: 'Lista de precios',
@@ -32,3 +35,13 @@ export const AUDIT_ENTITY_LABELS = {
   user: 'Usuario',
 };
 export type AuditEntity = keyof typeof AUDIT_ENTITY_LABELS;
+export const AUDIT_ENTITIES = Object.keys(AUDIT_ENTITY_LABELS) as AuditEntity[];
+
+/** Their events describe every branch or other people's pay, so only administrators see them. */
+export const ADMINISTRATIVE_ENTITIES: AuditEntity[] = [
+  'business',
+  'connection',
+  'invitation',
+  'store',
+  'user',
+];

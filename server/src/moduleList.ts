@@ -8,6 +8,7 @@ export { connectionsModule } from './modules/connections';
 export { crmModule } from './modules/crm';
 export { customersModule } from './modules/customers';
 export { dashboardModule } from './modules/dashboard';
+export { dataExportModule } from './modules/dataExport';
 export { documentsModule } from './modules/documents';
 export { financeModule } from './modules/finance';
 export { imagesModule } from './modules/images';

@@ -38,6 +38,7 @@ const MENU: MenuGroup[] = [
         icon: 'document-text-outline',
         permission: 'documents.view',
       },
+      { key: 'offline', path: '/offline', icon: 'sync-outline', permission: 'sales.create' },
     ],
   },
   {

@@ -8,13 +8,12 @@ import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { setUpDemoServer } from './support/devServer';
 
 const server = setUpDemoServer();
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });
 // A finite gcTime would leave timers running after the tests.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 afterEach(async () => {
   await clearStoredSession();
-  screen.unmount();
   useSessionStore.setState(useSessionStore.getInitialState());
 });
 

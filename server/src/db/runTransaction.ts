@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import type { ChangeEvent } from '@persiana/contracts/core/events';
 import { createWriteBatcher } from './createWriteBatcher';
 import { queryRows, type Scope, type TransactionScope } from './scope';
@@ -12,7 +13,11 @@ async function runAttempt<Outer extends Scope, Result>(outer: Outer, work: Work<
   const { sequelize, events } = outer.runtime;
   const changes: ChangeEvent[] = [];
   const result = await sequelize.transaction((transaction) => {
-    const query = <Row>(statement: Sql) => queryRows<Row>(sequelize, statement, transaction);
+    // One connection runs one statement at a time.
+    const query = limitAsync(
+      <Row>(statement: Sql) => queryRows<Row>(sequelize, statement, transaction),
+      1,
+    );
     const execute = createWriteBatcher(query);
     const scope: TransactionScope = {
       ...outer,

@@ -43,9 +43,9 @@ export function createApp(runtime: Runtime): Express {
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Date'] }));
   app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
 
-  for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(runtime));
   // Before the API, because on a shop's own domain the store has every path.
   app.use(createStorefrontRouter(runtime));
+  for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(runtime));
 
   app.get('/health', async (_request, response) => {
     await runtime.sequelize.authenticate();

@@ -19,6 +19,7 @@ export const navigation = {
     register: 'Caja',
     sales: 'Ventas',
     documents: 'Comprobantes',
+    offline: 'Sincronización',
     products: 'Productos',
     stock: 'Stock',
     transfers: 'Transferencias',

@@ -1,5 +1,10 @@
+import { auditApi } from '@persiana/contracts/audit';
+import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
+import { listAuditEvents } from './listAuditEvents';
 
 export { recordAudit, type AuditEvent } from './recordAudit';
 
-export const auditModule: ServerModule = {};
+export const auditModule: ServerModule = {
+  routes: [defineRoute(auditApi.listAuditEvents, listAuditEvents)],
+};

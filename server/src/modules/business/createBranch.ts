@@ -1,5 +1,6 @@
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
+import { assertBranchNameIsFree } from './assertBranchNameIsFree';
 import { Branch } from './models';
 
 export async function createBranch(
@@ -7,6 +8,7 @@ export async function createBranch(
   { name, address }: { name: string; address: string },
 ) {
   const { businessId, transaction } = scope;
+  await assertBranchNameIsFree(scope, name);
   const { id } = await Branch.create({ businessId, name, address }, { transaction });
   await recordAudit(scope, [
     {

@@ -1,16 +1,21 @@
 import { businessApi } from '@persiana/contracts/business';
-import { defineCommand } from '../../http/route';
+import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { createBranch } from './createBranch';
-import { setNegativeStockPolicy } from './setNegativeStockPolicy';
+import { listBranches } from './listBranches';
+import { updateBranch } from './updateBranch';
+import { lockBusiness, updateBusiness } from './updateBusiness';
 
-export { createBranch };
+export { createBranch, lockBusiness, updateBusiness };
 export { getBusinessProfile, parseBusinessRow } from './getBusinessProfile';
 export { Branch, Business, User } from './models';
 
 export const businessModule: ServerModule = {
   routes: [
-    defineCommand(businessApi.setNegativeStockPolicy, setNegativeStockPolicy),
+    defineCommand(businessApi.setNegativeStockPolicy, updateBusiness),
+    defineCommand(businessApi.updateBusinessSettings, updateBusiness),
+    defineRoute(businessApi.listBranches, listBranches),
+    defineCommand(businessApi.updateBranch, updateBranch),
     defineCommand(businessApi.createBranch, createBranch),
   ],
 };

@@ -16,3 +16,11 @@ export const getSession = defineBusinessSample();
 export const signOut = defineBusinessSample(undefined, {
   createUser: (shop) => signIn(shop.server),
 });
+
+export const listSessions = defineBusinessSample();
+
+export const revokeSession = defineBusinessSample(async ({ shop, user }) => {
+  const otherDevice = await signIn(shop.server, user.email);
+  const { items } = await otherDevice.call(authApi.listSessions);
+  return { sessionId: items.find(({ isCurrent }) => isCurrent).id };
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { buildBusinessInput } from '../../../support/shop';
+import { addBranch, buildBusinessInput } from '../../../support/shop';
 import { signIn } from '../../../support/users';
-import { defineBusinessSample } from '../sample';
+import { defineBranchSample, defineBusinessSample } from '../sample';
 
 export const createBusiness = defineBusinessSample(() => buildBusinessInput(), {
   createUser: (shop) => signIn(shop.server),
@@ -12,4 +12,13 @@ export const setNegativeStockPolicy = defineBusinessSample(() => ({ allowsNegati
 export const createBranch = defineBusinessSample(() => ({
   name: `Sucursal ${randomUUID()}`,
   address: 'Calle 9',
+}));
+
+export const listBranches = defineBusinessSample();
+
+export const updateBranch = defineBranchSample(async ({ shop }) => ({
+  branchId: await addBranch(shop, randomUUID()),
+  name: randomUUID(),
+  address: 'Calle 9',
+  version: 0,
 }));

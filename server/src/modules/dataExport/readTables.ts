@@ -1,0 +1,50 @@
+import { escapeIdentifier } from 'pg';
+import { buildCsvFile, formatCsvRows, type CsvCell } from '@persiana/domain/text/csv';
+import type { TransactionScope } from '../../db/scope';
+import { raw, sql } from '../../db/sql';
+
+const ROWS_PER_FETCH = 2000;
+/** Machinery, not records of the business. */
+const INTERNAL_TABLES = ['commands', 'connections', 'export_links', 'series_leases'];
+const INTERNAL_COLUMNS = 'hash|secret|token|credential|^business_id$|^sync_xid$|^search_text$';
+
+export interface ExportedTable {
+  name: string;
+  columns: string[];
+}
+
+/** Read from the schema, so that a table added later is exported too. */
+export function listExportedTables(scope: TransactionScope): Promise<ExportedTable[]> {
+  return scope.query(sql`
+    SELECT table_name AS name, json_agg(column_name ORDER BY ordinal_position)
+      FILTER (WHERE column_name !~ ${INTERNAL_COLUMNS} AND data_type <> 'bytea') AS columns
+    FROM information_schema.columns
+    WHERE table_schema = current_schema() AND table_name <> ALL (${INTERNAL_TABLES}::text[])
+    GROUP BY table_name
+    HAVING bool_or(column_name = 'business_id') OR table_name = 'businesses'
+    ORDER BY table_name`);
+}
+
+function toCell(value: unknown): CsvCell {
+  if (value === null || typeof value === 'string' || typeof value === 'number') return value;
+  return JSON.stringify(value);
+}
+
+/** Yields a table's CSV through a cursor, so that memory does not grow with its size. */
+export async function* readTableCsv(scope: TransactionScope, { name, columns }: ExportedTable) {
+  const cursor = raw(escapeIdentifier(`export_${name}`));
+  await scope.query(sql`
+    DECLARE ${cursor} CURSOR FOR
+    SELECT json_build_array(${raw(columns.map(escapeIdentifier).join(', '))}) AS cells
+    FROM ${raw(escapeIdentifier(name))}
+    WHERE ${raw(name === 'businesses' ? 'id' : 'business_id')} = ${scope.businessId}`);
+
+  yield buildCsvFile(name, [columns]).content;
+  for (;;) {
+    const rows = await scope.query<{ cells: unknown[] }>(
+      sql`FETCH ${raw(String(ROWS_PER_FETCH))} FROM ${cursor}`,
+    );
+    if (rows.length === 0) return;
+    yield formatCsvRows(rows.map(({ cells }) => cells.map(toCell)));
+  }
+}

@@ -1,0 +1,3 @@
+import { defineBusinessSample } from '../sample';
+
+export const createExportLink = defineBusinessSample();
