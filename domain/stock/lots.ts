@@ -13,6 +13,10 @@ export interface LotBalance extends LotKey {
   available: Quantity;
 }
 
+export interface LotOnHand extends LotBalance {
+  quantity: Quantity;
+}
+
 export interface LotAllocation extends LotKey {
   quantity: Quantity;
 }

@@ -17,6 +17,10 @@ Notifications.addNotificationResponseReceivedListener(({ notification }) => {
   if (typeof href === 'string') router.navigate(href);
 });
 
+export async function areNotificationsAllowed(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export async function canRequestNotificationPermission(): Promise<boolean> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   return !granted && canAskAgain;
@@ -27,8 +31,7 @@ export async function requestNotificationPermission(): Promise<void> {
 }
 
 export async function notifyUser({ title, body, href }: UserNotification): Promise<void> {
-  const { granted } = await Notifications.getPermissionsAsync();
-  if (!granted) return;
+  if (!(await areNotificationsAllowed())) return;
   await Notifications.scheduleNotificationAsync({
     content: { title, body, data: { href } },
     trigger: null,

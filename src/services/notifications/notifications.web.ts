@@ -7,6 +7,10 @@ function getPermission(): NotificationPermission {
   return isSupported ? Notification.permission : 'denied';
 }
 
+export async function areNotificationsAllowed(): Promise<boolean> {
+  return getPermission() === 'granted';
+}
+
 export async function canRequestNotificationPermission(): Promise<boolean> {
   return getPermission() === 'default';
 }
@@ -16,7 +20,7 @@ export async function requestNotificationPermission(): Promise<void> {
 }
 
 export async function notifyUser({ title, body, href }: UserNotification): Promise<void> {
-  if (getPermission() !== 'granted') return;
+  if (!(await areNotificationsAllowed())) return;
   // The tag merges the copies that several open tabs raise.
   const notification = new Notification(title, { body, tag: `${title} ${body}` });
   notification.addEventListener('click', () => {

@@ -1,13 +1,11 @@
-import { groupBy } from 'es-toolkit';
 import {
   allocateLines,
   type AllocatedLine,
   type StockDemand,
 } from '@persiana/domain/stock/allocateLines';
-import type { LotBalance } from '@persiana/domain/stock/lots';
 import type { IsoDate } from '@persiana/domain/time';
 import type { TransactionScope } from '../../db/scope';
-import { sql } from '../../db/sql';
+import { lockLots } from './lockLots';
 
 interface AllocationOptions {
   branchId: string;
@@ -22,12 +20,8 @@ export async function allocateStock<Line extends StockDemand>(
   lines: readonly Line[],
   { branchId, date, allowsShortage }: AllocationOptions,
 ): Promise<AllocatedLine<Line>[]> {
-  const lots = await scope.query<LotBalance & { variantId: string }>(sql`
-    SELECT variant_id, batch_code, expiry, quantity - reserved AS available
-    FROM stock_lots
-    WHERE branch_id = ${branchId} AND variant_id = ANY (${lines.map((line) => line.variantId)}::uuid[])
-    ORDER BY id FOR NO KEY UPDATE`);
-  const lotsByVariant = groupBy(lots, (lot) => lot.variantId);
+  const variantIds = lines.flatMap((line) => line.variantId ?? []);
+  const lotsByVariant = await lockLots(scope, branchId, variantIds);
   return allocateLines(lines, (variantId) => lotsByVariant[variantId] ?? [], {
     date,
     allowsShortage,

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { stockApi, type StockSummary } from '@persiana/contracts/stock';
+import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
+import { BranchFilter } from '@/components/domain/filters/BranchFilter';
+import { NoProductsView } from '@/components/domain/products/NoProductsView';
+import { ScanButton } from '@/components/domain/scanner/ScanButton';
+import { AlertTiles } from '@/components/domain/stock/AlertTiles';
+import { describeStockSummary } from '@/components/domain/stock/describeStockSummary';
+import { StockLevelTag } from '@/components/domain/stock/StockLevelTag';
+import { StockSplitView } from '@/components/domain/stock/StockSplitView';
+import { STOCK_FIGURES } from '@/components/domain/stock/stockText';
+import { DataList, MessageView, Page, Row, SearchBox, Stack, type Column } from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
+
+export default function StockScreen() {
+  const { t } = useTranslation(['stock', 'common']);
+  const canManage = usePermission('stock.manage');
+  const [branchId, setBranchId] = useState<string | undefined>(useWorkspace().branch.id);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText);
+  const query = usePagedQuery(stockApi.listStock, { branchId, search });
+
+  const columns: Column<StockSummary>[] = [
+    { title: t('product'), flex: 3, render: (item) => item.name },
+    { title: t('status'), flex: 1.2, render: (item) => <StockLevelTag {...item} /> },
+    ...STOCK_FIGURES.map((figure) => ({
+      title: t(`figures.${figure}`),
+      isNumeric: true,
+      render: (item: StockSummary) =>
+        item[figure] === 0 ? '–' : formatQuantityWithUnit(item[figure], item.unit),
+    })),
+  ];
+  const noResults = (
+    <MessageView
+      icon="search"
+      title={t('common:noResults.title')}
+      body={t('common:noResults.body')}
+    />
+  );
+  return (
+    <Page
+      title={t('title')}
+      parent="/more"
+      permission="stock.view"
+      scrolls={false}
+      actions={[
+        {
+          label: t('counts.title'),
+          icon: 'clipboard-outline',
+          onPress: () => router.push('/stock/counts'),
+        },
+        canManage && {
+          label: t('receiveGoods'),
+          icon: 'bag-add-outline',
+          onPress: () => router.push('/purchasing/receive'),
+        },
+        canManage && {
+          label: t('transfer'),
+          icon: 'swap-horizontal-outline',
+          onPress: () => router.push('/transfers/new'),
+        },
+      ]}
+    >
+      <StockSplitView>
+        {({ selectedId, onPressItem }) => (
+          <>
+            <Row>
+              <Stack fill>
+                <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
+              </Stack>
+              <ScanButton onScan={setSearchText} />
+            </Row>
+            <BranchFilter permission="stock.view" value={branchId} onChange={setBranchId} />
+            <DataList
+              query={query}
+              header={search ? undefined : <AlertTiles branchId={branchId} />}
+              empty={search ? noResults : <NoProductsView />}
+              columns={columns}
+              describeItem={describeStockSummary}
+              selectedId={selectedId}
+              onPressItem={(item) => onPressItem({ ...item, variantId: item.id })}
+            />
+          </>
+        )}
+      </StockSplitView>
+    </Page>
+  );
+}
