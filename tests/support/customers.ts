@@ -1,7 +1,7 @@
 import { customersApi } from '@persiana/contracts/customers';
 import { runTransaction } from '@persiana/server/db/runTransaction';
 import { createScope } from '@persiana/server/db/scope';
-import { postAccountEntry } from '@persiana/server/modules/customers';
+import { postAccountEntry } from '@persiana/server/modules/customers/index';
 
 /** Posts to an account as another server module would, in a transaction of its own. */
 export function postEntry(shop, customer, entry) {
