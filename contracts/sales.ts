@@ -1,11 +1,31 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
+import { REFUND_KINDS } from '@persiana/domain/refunds/refund';
 import { SALE_CHANNELS } from '@persiana/domain/sales/channels';
 import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
-import { centavosSchema, idSchema, thousandthsSchema, timestampSchema } from './core/fields';
-import { documentSummarySchema } from './documents';
+import {
+  centavosSchema,
+  dateSchema,
+  idSchema,
+  searchTextSchema,
+  thousandthsSchema,
+  timestampSchema,
+} from './core/fields';
+import { createPageSchema, cursorSchema } from './core/paging';
+import { buyerSchema, documentSummarySchema } from './documents';
+
+export const methodAmountSchema = z.object({
+  method: z.enum(PAYMENT_METHODS),
+  amount: centavosSchema,
+});
+
+export const salePaymentSchema = methodAmountSchema.extend({
+  tendered: centavosSchema.nullable().default(null),
+  reference: z.string().nullable().default(null),
+  installmentCount: z.int().nullish(),
+});
 
 const saleLineSchema = z.object({
   id: idSchema,
@@ -13,6 +33,7 @@ const saleLineSchema = z.object({
   name: z.string(),
   unit: z.enum(UNITS),
   quantity: thousandthsSchema,
+  refundedQuantity: thousandthsSchema,
   unitPrice: centavosSchema,
   discount: centavosSchema,
   surcharge: centavosSchema,
@@ -20,32 +41,100 @@ const saleLineSchema = z.object({
   vatRate: z.enum(VAT_RATES),
 });
 
-const saleSchema = z.object({
+const saleHeaderSchema = z.object({
   id: idSchema,
   branchId: idSchema,
+  branchName: z.string(),
   channel: z.enum(SALE_CHANNELS),
   status: z.enum(['draft', 'paid', 'cancelled']),
+  isHeld: z.boolean().describe('It has no invoice until a manager accepts it'),
   soldAt: timestampSchema,
+  sellerName: z.string().nullable(),
   total: centavosSchema,
+  refundedTotal: centavosSchema,
+});
+
+const saleSummarySchema = saleHeaderSchema.extend({
+  customerName: z.string().nullable(),
+  methods: z.array(z.enum(PAYMENT_METHODS)),
+});
+
+const saleRefundSchema = z.object({
+  id: idSchema,
+  kind: z.enum(REFUND_KINDS),
+  reason: z.string().nullable(),
+  userName: z.string().nullable(),
+  refundedAt: timestampSchema,
+  total: centavosSchema,
+  payments: z.array(methodAmountSchema),
+  exchangeCredit: centavosSchema.describe('The part of the total that paid for the new sale'),
+  exchangeSaleId: idSchema.nullable(),
+  lines: z.array(z.object({ name: z.string(), quantity: thousandthsSchema })),
+});
+
+const saleSchema = saleHeaderSchema.extend({
+  customerId: idSchema.nullable(),
+  customerEmail: z.string().nullable(),
+  buyer: buyerSchema,
   lines: z.array(saleLineSchema),
-  payments: z.array(
-    z.object({
-      method: z.enum(PAYMENT_METHODS),
-      amount: centavosSchema,
-      tendered: centavosSchema.nullable(),
-      reference: z.string().nullable(),
-    }),
-  ),
+  payments: z.array(salePaymentSchema),
+  exchangeCredit: centavosSchema.describe('The part of the total that returned goods covered'),
+  refunds: z.array(saleRefundSchema),
   invoice: documentSummarySchema.nullable(),
 });
 
+export const SALE_STATUS_FILTERS = ['paid', 'refunded', 'cancelled', 'held'] as const;
+
+/** Also the query string of the app's sales history. */
+export const saleFiltersSchema = z
+  .object({
+    from: dateSchema,
+    to: dateSchema,
+    branchId: idSchema,
+    registerId: idSchema,
+    channel: z.enum(SALE_CHANNELS),
+    method: z.enum(PAYMENT_METHODS),
+    status: z.enum(SALE_STATUS_FILTERS),
+    sellerId: idSchema,
+    customerId: idSchema,
+    categoryId: idSchema,
+    productId: idSchema,
+    hour: z.coerce.number<number | string>().int().min(0).max(23).describe('In Argentina'),
+    search: searchTextSchema.describe("A receipt's code or a customer's name"),
+  })
+  .partial();
+
+export type SaleFilters = z.infer<typeof saleFiltersSchema>;
+export type SaleHeader = z.infer<typeof saleHeaderSchema>;
+export type SaleSummary = z.infer<typeof saleSummarySchema>;
+export type SaleRefund = z.infer<typeof saleRefundSchema>;
 export type SaleDetail = z.infer<typeof saleSchema>;
 
 export const salesApi = {
+  listSales: defineEndpoint({
+    method: 'GET',
+    path: '/sales',
+    summary: 'Sales that match the filters, newest first',
+    access: 'sales.view',
+    input: saleFiltersSchema.extend({ cursor: cursorSchema }),
+    output: createPageSchema(saleSummarySchema),
+    topics: ['sales'],
+  }),
+
+  getSalesTotals: defineEndpoint({
+    method: 'GET',
+    path: '/sales/totals',
+    summary: 'Totals of the matching sales. A user who cannot view reports gets only their own',
+    access: 'sales.view',
+    input: saleFiltersSchema,
+    output: z.object({ count: z.int(), total: centavosSchema, refundedTotal: centavosSchema }),
+    topics: ['sales'],
+  }),
+
   getSale: defineEndpoint({
     method: 'GET',
     path: '/sales/:saleId',
-    summary: 'A sale with its lines, payments and invoice',
+    summary: 'A sale with its lines, payments, refunds and invoice',
     access: 'sales.view',
     input: z.object({ saleId: idSchema }),
     output: saleSchema,

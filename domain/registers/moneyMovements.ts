@@ -9,3 +9,14 @@ export const MONEY_MOVEMENT_KINDS = [
   'expense',
 ] as const;
 export type MoneyMovementKind = (typeof MONEY_MOVEMENT_KINDS)[number];
+
+export const MONEY_MOVEMENT_KIND_LABELS: Record<MoneyMovementKind, string> = {
+  float: 'Efectivo inicial',
+  sale: 'Ventas',
+  refund: 'Devoluciones',
+  collection: 'Cobranzas',
+  cashIn: 'Ingresos de efectivo',
+  cashOut: 'Retiros de efectivo',
+  income: 'Otros ingresos',
+  expense: 'Gastos',
+};

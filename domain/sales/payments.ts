@@ -13,6 +13,11 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   online: 'Pago online',
 };
 
+export interface MethodAmount {
+  method: PaymentMethod;
+  amount: Centavos;
+}
+
 export interface Payment {
   method: PaymentMethod;
   /** The part of the total that this payment covers. It never includes change. */
@@ -20,6 +25,18 @@ export interface Payment {
   /** Cash handed over by the customer, when it exceeds `amount`. */
   tendered: Centavos | null;
   reference: string | null;
+  installmentCount?: number | null;
+}
+
+/** "Tarjeta en 3 cuotas · 004512". */
+export function formatPaymentLabel({ method, installmentCount, reference }: Payment): string {
+  const installments =
+    installmentCount && installmentCount > 1 ? ` en ${installmentCount} cuotas` : '';
+  return `${PAYMENT_METHOD_LABELS[method]}${installments}${reference ? ` · ${reference}` : ''}`;
+}
+
+export function sumPayments(payments: readonly MethodAmount[], method: PaymentMethod): Centavos {
+  return sumBy(payments, (payment) => (payment.method === method ? payment.amount : 0));
 }
 
 export function computeChange(payments: readonly Payment[]): Centavos {

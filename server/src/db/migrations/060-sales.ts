@@ -11,8 +11,11 @@ CREATE TABLE sales (
   channel text NOT NULL,
   status text NOT NULL,
   total bigint NOT NULL CHECK (total >= 0),
-  -- [{ method, amount, tendered, reference }]; the amounts add up to the total.
+  -- [{ method, amount, tendered, reference }]; with exchange_credit, the amounts add up to the total.
   payments jsonb NOT NULL,
+  exchange_credit bigint NOT NULL DEFAULT 0,
+  -- A held sale has moved its stock and money, but has no invoice until a manager accepts it.
+  is_held boolean NOT NULL DEFAULT false,
   sold_at instant NOT NULL,
   recorded_at instant NOT NULL DEFAULT now(),
   UNIQUE (business_id, id),
@@ -23,6 +26,9 @@ CREATE TABLE sales (
   FOREIGN KEY (business_id, seller_id) REFERENCES users (business_id, id)
 );
 CREATE INDEX ON sales (branch_id, sold_at, id);
+CREATE INDEX ON sales (register_id) WHERE register_id IS NOT NULL;
+-- The code on a receipt.
+CREATE INDEX ON sales (right(id::text, 8));
 CREATE INDEX ON sales (customer_id, sold_at) WHERE customer_id IS NOT NULL;
 
 CREATE TABLE sale_lines (
@@ -53,7 +59,7 @@ CREATE TABLE sale_lines (
 );
 CREATE INDEX ON sale_lines (sale_id);
 
--- A return or a cancellation. Its amounts are positive and are subtracted from sales.
+-- A return, an exchange or a cancellation. Its amounts are positive and are subtracted from sales.
 CREATE TABLE refunds (
   id uuid PRIMARY KEY,
   business_id uuid NOT NULL,
@@ -63,9 +69,17 @@ CREATE TABLE refunds (
   kind text NOT NULL,
   reason text,
   total bigint NOT NULL CHECK (total >= 0),
+  -- [{ method, amount }]; with exchange_credit, the amounts add up to the total.
   payments jsonb NOT NULL,
+  exchange_credit bigint NOT NULL DEFAULT 0,
+  exchange_sale_id uuid,
+  register_id uuid,
   refunded_at instant NOT NULL,
   UNIQUE (business_id, id),
+  -- Deferred, because the returned goods are back in stock before the new sale is recorded.
+  FOREIGN KEY (business_id, exchange_sale_id) REFERENCES sales (business_id, id)
+    DEFERRABLE INITIALLY DEFERRED,
+  FOREIGN KEY (business_id, register_id) REFERENCES registers (business_id, id),
   FOREIGN KEY (business_id, branch_id) REFERENCES branches (business_id, id),
   FOREIGN KEY (business_id, sale_id) REFERENCES sales (business_id, id),
   FOREIGN KEY (business_id, user_id) REFERENCES users (business_id, id)

@@ -1,20 +1,15 @@
-import type { Centavos } from '@persiana/domain/numbers/money';
+import type { OpenRegister } from '@persiana/contracts/registers';
 import { sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
-import { Register } from './models';
+import type { Reply } from '../../http/route';
+import { LEDGER_AMOUNTS } from './expectedAmounts';
 
 export async function getCurrentRegister(
   context: RequestContext,
   { branchId }: { branchId: string },
 ) {
-  const where = { branchId, userId: context.userId, status: 'open' };
-  const register = await Register.findOne({ where });
-  if (!register) return { register: null };
-
-  const { id, openedAt, openingFloat } = register;
-  const totals = await context.query<{ method: string; amount: Centavos }>(sql`
-    SELECT method, sum(amount) AS amount FROM money_movements
-    WHERE register_id = ${id} GROUP BY method`);
-  const expected = Object.fromEntries(totals.map(({ method, amount }) => [method, amount]));
-  return { register: { id, openedAt, openingFloat, expected } };
+  const [register = null] = await context.query<Reply<OpenRegister>>(sql`
+    SELECT id, opened_at, opening_float, ${LEDGER_AMOUNTS} AS expected FROM registers r
+    WHERE branch_id = ${branchId} AND user_id = ${context.userId} AND status = 'open'`);
+  return { register };
 }

@@ -1,5 +1,6 @@
 import { sql } from '../../db/sql';
 import type { IntegrityCheck } from '../../serverModule';
+import { buildDrawerCheck } from '../registers';
 
 export const SALES_CHECKS: IntegrityCheck[] = [
   {
@@ -12,6 +13,7 @@ export const SALES_CHECKS: IntegrityCheck[] = [
       LATERAL (
         SELECT coalesce(sum(amount), 0) AS total FROM jsonb_to_recordset(s.payments) AS (amount bigint)
       ) p
-      WHERE s.total IS DISTINCT FROM l.total OR s.total <> p.total`,
+      WHERE s.total IS DISTINCT FROM l.total OR s.total <> p.total + s.exchange_credit`,
   },
+  buildDrawerCheck('sales'),
 ];

@@ -1,19 +1,40 @@
-import type { SaleDetail } from '@persiana/contracts/sales';
+import { salePaymentSchema, type SaleDetail, type SaleRefund } from '@persiana/contracts/sales';
 import { sql } from '../../db/sql';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import type { Reply } from '../../http/route';
 import { findSaleInvoice } from '../documents';
+import { getBuyer } from './getBuyer';
+import { SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleColumns';
+
+type SaleRow = Reply<Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice'>>;
+
+function listRefunds(context: RequestContext, saleId: string) {
+  return context.query<Reply<SaleRefund>>(sql`
+    SELECT r.id, r.kind, r.reason, r.refunded_at, r.total, r.payments, r.exchange_credit,
+      r.exchange_sale_id, (SELECT name FROM users WHERE id = r.user_id) AS user_name,
+      (SELECT json_agg(json_build_object('name', l.name, 'quantity', rl.quantity) ORDER BY l.id)
+        FROM refund_lines rl JOIN sale_lines l ON l.id = rl.sale_line_id
+        WHERE rl.refund_id = r.id) AS lines
+    FROM refunds r WHERE r.sale_id = ${saleId} ORDER BY r.refunded_at`);
+}
 
 export async function getSale(context: RequestContext, { saleId }: { saleId: string }) {
-  const [sale] = await context.query<Reply<Omit<SaleDetail, 'lines' | 'invoice'>>>(sql`
-    SELECT id, branch_id, channel, status, sold_at, total, payments FROM sales
-    WHERE business_id = ${context.businessId} AND id = ${saleId}`);
+  const [sale] = await context.query<SaleRow>(sql`
+    SELECT ${SALE_HEADER_COLUMNS}, s.payments, s.exchange_credit, s.customer_id,
+      (SELECT email FROM customers WHERE id = s.customer_id) AS customer_email
+    FROM sales s WHERE s.business_id = ${context.businessId} AND s.id = ${saleId}`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   assertBranchAccess(context, sale.branchId);
 
-  const lines = await context.query<SaleDetail['lines'][number]>(sql`
-    SELECT id, variant_id, name, unit, quantity, unit_price, discount, surcharge, total, vat_rate
-    FROM sale_lines WHERE sale_id = ${saleId} ORDER BY id`);
-  return { ...sale, lines, invoice: await findSaleInvoice(context, saleId) };
+  const [lines, refunds, invoice] = await Promise.all([
+    context.query<SaleDetail['lines'][number]>(
+      sql`SELECT ${SALE_LINE_COLUMNS} FROM sale_lines l WHERE l.sale_id = ${saleId} ORDER BY l.id`,
+    ),
+    listRefunds(context, saleId),
+    findSaleInvoice(context, saleId),
+  ]);
+  const payments = sale.payments.map((payment) => salePaymentSchema.parse(payment));
+  const buyer = invoice?.buyer ?? (await getBuyer(context, sale.customerId));
+  return { ...sale, payments, buyer, lines, refunds, invoice };
 }

@@ -3,10 +3,19 @@ import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { SALES_CHECKS } from './checks';
 import { getSale } from './getSale';
+import { getSalesTotals } from './getSalesTotals';
+import { listSales } from './listSales';
 
+export { acceptHeldSale } from './acceptHeldSale';
+export { lockSale, type LockedSale, type StoredSaleLine } from './lockSale';
+export { markSaleCancelled } from './markSaleCancelled';
 export { recordSale, type NewSale } from './recordSale';
 
 export const salesModule: ServerModule = {
-  routes: [defineRoute(salesApi.getSale, getSale)],
+  routes: [
+    defineRoute(salesApi.listSales, listSales),
+    defineRoute(salesApi.getSalesTotals, getSalesTotals),
+    defineRoute(salesApi.getSale, getSale),
+  ],
   checks: SALES_CHECKS,
 };

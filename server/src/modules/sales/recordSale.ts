@@ -6,19 +6,24 @@ import { toDocumentLine } from '@persiana/domain/documents/documentLine';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import type { Rate } from '@persiana/domain/numbers/rate';
 import type { CartLine, PricedCart } from '@persiana/domain/pricing/cart';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { SaleChannel } from '@persiana/domain/sales/channels';
-import { assertPaymentsCoverTotal, type Payment } from '@persiana/domain/sales/payments';
+import {
+  assertPaymentsCoverTotal,
+  sumPayments,
+  type Payment,
+} from '@persiana/domain/sales/payments';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { settleLines } from '@persiana/domain/sales/settleLines';
-import type { AllocatedLine, StockDemand } from '@persiana/domain/stock/allocateLines';
-import { getBusinessDate } from '@persiana/domain/time';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
+import { postAccountEntry } from '../customers';
 import { issueInvoice } from '../documents';
 import { moveMoney } from '../registers';
-import { allocateStock, moveStock, type LotChange } from '../stock';
+import { deductStock, type SoldGoods } from './deductStock';
 
-interface NewSaleLine extends CartLine, StockDemand {
+interface NewSaleLine extends CartLine, SoldGoods {
   unit: Unit;
   unitCost: Centavos | null;
 }
@@ -37,34 +42,58 @@ export interface NewSale {
   payments: Payment[];
   issuesInvoice: boolean;
   allowsShortage: boolean;
+  allowsCreditExcess?: boolean;
+  /** The part of the total that returned goods cover. `exchangeSale` sets it. */
+  exchangeCredit?: Centavos;
+  /** The payments are already in the money ledger, as those of an order are. */
+  isPrepaid?: boolean;
+  /** No invoice is issued until `acceptHeldSale`. */
+  isHeld?: boolean;
 }
 
-function listDeductions(branchId: string, lines: AllocatedLine<StockDemand>[]): LotChange[] {
-  return lines.flatMap(({ variantId, name, lots }) =>
-    variantId === null
-      ? []
-      : lots.map((lot) => ({ ...lot, branchId, variantId, name, quantity: -lot.quantity })),
-  );
+/** Returns by how much the customer's balance is now above their limit. */
+async function chargeAccount(scope: TransactionScope, sale: NewSale): Promise<Centavos> {
+  const amount = sumPayments(sale.payments, 'account');
+  if (amount === 0) return 0;
+  if (sale.customerId === null) {
+    const message = 'Elegí un cliente para vender a cuenta corriente.';
+    throw new RuleViolation('customer_required', message, 'customerId');
+  }
+  const { excess } = await postAccountEntry(scope, {
+    customerId: sale.customerId,
+    reason: 'sale',
+    amount,
+    branchId: sale.branch.id,
+    referenceId: sale.id,
+    saleId: sale.id,
+    occurredAt: sale.soldAt,
+    allowsExcess: sale.allowsCreditExcess,
+  });
+  return excess;
 }
 
-/** Records a priced sale of any channel, with its stock, money, invoice and audit events. */
-export async function recordSale(scope: TransactionScope, sale: NewSale): Promise<void> {
+/** Records a priced sale of any channel, with its stock, money, account, invoice and audit events. */
+export async function recordSale(scope: TransactionScope, sale: NewSale) {
   const { id, business, registerId, channel, customerId, seller, soldAt, payments } = sale;
+  const { exchangeCredit = 0, isPrepaid = false, isHeld = false } = sale;
   const { total } = sale.cart;
   const branchId = sale.branch.id;
-  assertPaymentsCoverTotal(payments, total);
+  assertPaymentsCoverTotal(payments, total - exchangeCredit);
 
-  const lines = await allocateStock(
+  const lines = await deductStock(
     scope,
+    sale,
     settleLines(sale.cart.lines, business.vatCondition, seller?.commissionRate ?? 0),
-    { branchId, date: getBusinessDate(soldAt), allowsShortage: sale.allowsShortage },
   );
-  await moveStock(scope, { reason: 'sale', referenceId: id }, listDeductions(branchId, lines));
+  const creditExcess = await chargeAccount(scope, sale);
 
   const state = { status: 'paid', channel, total, payments };
   const parties = { customerId, userId: scope.userId, sellerId: seller?.id };
+  const needsInvoice = sale.issuesInvoice && !isHeld && total > 0;
   await Promise.all([
-    scope.insert('sales', [{ id, branchId, registerId, soldAt, ...parties, ...state }]),
+    scope.insert('sales', [
+      { id, branchId, registerId, soldAt, exchangeCredit, isHeld, ...parties, ...state },
+    ]),
     scope.insert(
       'sale_lines',
       lines.map((line) => ({
@@ -77,7 +106,7 @@ export async function recordSale(scope: TransactionScope, sale: NewSale): Promis
     moveMoney(
       scope,
       { kind: 'sale', referenceId: id, branchId, registerId, occurredAt: soldAt },
-      payments,
+      isPrepaid ? [] : payments,
     ),
     recordAudit(scope, [
       {
@@ -85,11 +114,16 @@ export async function recordSale(scope: TransactionScope, sale: NewSale): Promis
         entity: 'sale',
         entityId: id,
         branchId,
-        label: `Venta de ${formatMoney(total)}`,
+        label: `Venta ${formatSaleCode(id)} de ${formatMoney(total)}`,
         after: state,
       },
     ]),
-    sale.issuesInvoice && total > 0 && issueInvoice(scope, { ...sale, saleId: id, lines }),
+    needsInvoice && issueInvoice(scope, { ...sale, saleId: id, lines }),
   ]);
   scope.publish('sales', branchId);
+
+  const shortages = lines
+    .filter((line) => line.shortage > 0)
+    .map((line) => pick(line, ['variantId', 'name', 'shortage']));
+  return { shortages, exceedsCreditLimit: creditExcess > 0 };
 }

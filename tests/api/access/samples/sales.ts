@@ -5,3 +5,7 @@ import { defineBranchSample } from '../sample';
 export const getSale = defineBranchSample(async ({ shop, user }) => ({
   saleId: await confirmSale(shop, [await createProduct(shop)], { user }),
 }));
+
+export const listSales = defineBranchSample();
+
+export const getSalesTotals = defineBranchSample();

@@ -1,0 +1,30 @@
+import type { Exchange } from '@persiana/contracts/refunds';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { generateId } from '../../db/model';
+import type { TransactionScope } from '../../db/scope';
+import { lockSale, recordSale, type NewSale } from '../sales';
+import { assertCashWasAvailable } from './assertCashWasAvailable';
+import { refundSale } from './refundSale';
+
+/** Takes goods back and records `newSale`, which they pay for as far as they go. */
+export async function exchangeSale(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
+  const { branchId } = await lockSale(scope, exchange.saleId);
+  if (branchId !== newSale.branch.id) {
+    throw new RuleViolation('other_branch', 'El cambio se hace en la sucursal de la venta.');
+  }
+
+  const { total, payments } = await refundSale(scope, {
+    ...exchange,
+    id: generateId(),
+    kind: 'exchange',
+    registerId: newSale.registerId,
+    exchangeSale: { id: newSale.id, total: newSale.cart.total },
+  });
+  if (total !== exchange.credit) {
+    const message = `Lo que se devuelve vale ${formatMoney(total)}. Empezá el cambio de nuevo.`;
+    throw new RuleViolation('credit_changed', message);
+  }
+  await assertCashWasAvailable(scope, newSale.registerId, payments);
+  return recordSale(scope, { ...newSale, exchangeCredit: Math.min(total, newSale.cart.total) });
+}

@@ -1,0 +1,66 @@
+import type { Centavos } from '@persiana/domain/numbers/money';
+import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
+import type { RefundMethod } from '@persiana/domain/refunds/refund';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { sumPayments, type MethodAmount } from '@persiana/domain/sales/payments';
+import type { TransactionScope } from '../../db/scope';
+import { sql } from '../../db/sql';
+import { postAccountEntry } from '../customers';
+import { moveMoney } from '../registers';
+import type { LockedSale } from '../sales';
+
+export interface RefundPayout {
+  id: string;
+  method?: RefundMethod;
+  /** Null for money that passes through no drawer. */
+  registerId: string | null;
+  /** False when the caller writes the money ledger itself. An account is credited either way. */
+  movesMoney?: boolean;
+}
+
+async function creditAccount(
+  scope: TransactionScope,
+  sale: LockedSale,
+  refundId: string,
+  amount: Centavos,
+) {
+  if (amount === 0) return;
+  if (sale.customerId === null) {
+    const message = 'Esta venta no tiene un cliente con cuenta corriente.';
+    throw new RuleViolation('customer_required', message, 'method');
+  }
+  await postAccountEntry(scope, {
+    customerId: sale.customerId,
+    reason: 'refund',
+    amount: -amount,
+    branchId: sale.branchId,
+    referenceId: refundId,
+    saleId: sale.id,
+  });
+}
+
+/** Gives `amount` back through the money ledger and the customer's account, and returns how. */
+export async function payRefund(
+  scope: TransactionScope,
+  sale: LockedSale,
+  { id, method = 'original', registerId, movesMoney = true }: RefundPayout,
+  amount: Centavos,
+): Promise<MethodAmount[]> {
+  const earlierRefunds = await scope.query<{ payments: MethodAmount[] }>(
+    sql`SELECT payments FROM refunds WHERE sale_id = ${sale.id}`,
+  );
+  const payments = planRefundPayments(amount, method, {
+    paid: sale.payments,
+    refunded: earlierRefunds.flatMap((refund) => refund.payments),
+  });
+
+  await creditAccount(scope, sale, id, sumPayments(payments, 'account'));
+  if (movesMoney) {
+    await moveMoney(
+      scope,
+      { kind: 'refund', referenceId: id, branchId: sale.branchId, registerId },
+      payments.map((payment) => ({ ...payment, amount: -payment.amount })),
+    );
+  }
+  return payments;
+}

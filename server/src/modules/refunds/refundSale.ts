@@ -1,0 +1,113 @@
+import { sumBy } from 'es-toolkit';
+import type { Centavos } from '@persiana/domain/numbers/money';
+import { REFUND_KIND_LABELS, type RefundKind } from '@persiana/domain/refunds/refund';
+import {
+  listRemainingParts,
+  listReturnedLots,
+  prorateAmount,
+  selectRequestedParts,
+  type RequestedLine,
+  type ReturnedPart,
+} from '@persiana/domain/refunds/refundLines';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import { generateId } from '../../db/model';
+import type { TransactionScope } from '../../db/scope';
+import { recordAudit } from '../audit';
+import { releaseCoupon } from '../promotions';
+import { lockSale, markSaleCancelled, type LockedSale, type StoredSaleLine } from '../sales';
+import { moveStock, type LotChange } from '../stock';
+import { payRefund, type RefundPayout } from './payRefund';
+
+export interface NewRefund extends RefundPayout {
+  saleId: string;
+  kind: RefundKind;
+  /** Omitted, all that earlier refunds left. */
+  lines?: readonly RequestedLine[];
+  reason: string | null;
+  /** The new sale of an exchange. The refund pays for it first. */
+  exchangeSale?: { id: string; total: Centavos };
+}
+
+type Part = ReturnedPart<StoredSaleLine>;
+
+export function createHeldSaleError(): RuleViolation {
+  return new RuleViolation('sale_held', 'Un encargado tiene que revisar esta venta primero.');
+}
+
+function selectParts(sale: LockedSale, { lines }: NewRefund): Part[] {
+  if (sale.status === 'cancelled') {
+    throw new RuleViolation('invalid_transition', 'Esta venta ya está anulada.');
+  }
+  if (sale.isHeld && lines) throw createHeldSaleError();
+  const parts = lines ? selectRequestedParts(sale.lines, lines) : listRemainingParts(sale.lines);
+  if (parts.length === 0) {
+    throw new RuleViolation('nothing_to_refund', 'Ya se devolvió todo lo de esta venta.');
+  }
+  return parts;
+}
+
+function listRestocks(branchId: string, part: Part): LotChange[] {
+  const { variantId, name, lots } = part.line;
+  if (variantId === null) return [];
+  return listReturnedLots(lots, part).map((lot) => ({ ...lot, branchId, variantId, name }));
+}
+
+function buildRefundLine(refundId: string, part: Part) {
+  const { id: saleLineId, total, net, cost, commission } = part.line;
+  return {
+    id: generateId(),
+    refundId,
+    saleLineId,
+    quantity: part.quantity,
+    total: prorateAmount(total, part),
+    net: prorateAmount(net, part),
+    cost: cost === null ? null : prorateAmount(cost, part),
+    commission: prorateAmount(commission, part),
+  };
+}
+
+/** Reverses a sale or part of it: stock, money, account, commission and invoice. Checks no permission. */
+export async function refundSale(scope: TransactionScope, refund: NewRefund) {
+  const { id, saleId, kind, reason, registerId, exchangeSale } = refund;
+  const sale = await lockSale(scope, saleId);
+  const { branchId } = sale;
+  const parts = selectParts(sale, refund);
+  const lines = parts.map((part) => buildRefundLine(id, part));
+  const total = sumBy(lines, (line) => line.total);
+  const exchangeCredit = Math.min(total, exchangeSale?.total ?? 0);
+
+  const isCancellation = kind === 'cancellation';
+  if (isCancellation) {
+    await releaseCoupon(scope, saleId);
+    await markSaleCancelled(scope, saleId);
+  }
+  const restocks = parts.flatMap((part) => listRestocks(branchId, part));
+  await moveStock(scope, { reason: 'return', referenceId: saleId, note: reason }, restocks);
+  const payments = await payRefund(scope, sale, refund, total - exchangeCredit);
+
+  const origin = { branchId, registerId, userId: scope.userId, refundedAt: new Date() };
+  const settlement = { total, payments, exchangeCredit, exchangeSaleId: exchangeSale?.id };
+  await Promise.all([
+    scope.insert('refunds', [{ id, saleId, kind, reason, ...origin, ...settlement }]),
+    scope.insert('refund_lines', lines),
+    recordAudit(scope, [
+      {
+        action: 'update',
+        entity: 'sale',
+        entityId: saleId,
+        branchId,
+        label: `${REFUND_KIND_LABELS[kind]} de la venta ${formatSaleCode(saleId)}`,
+        before: { status: sale.status },
+        after: {
+          status: isCancellation ? 'cancelled' : sale.status,
+          amount: total,
+          payments,
+          note: reason,
+        },
+      },
+    ]),
+  ]);
+  scope.publish('sales', branchId);
+  return { total, payments };
+}

@@ -1,0 +1,40 @@
+import type { StockDemand } from '@persiana/domain/stock/allocateLines';
+import { getBusinessDate } from '@persiana/domain/time';
+import type { TransactionScope } from '../../db/scope';
+import { allocateStock, moveStock } from '../stock';
+
+export interface SoldGoods extends StockDemand {
+  /** False for goods that another business ships. */
+  movesStock?: boolean;
+}
+
+interface SaleReference {
+  id: string;
+  branch: { id: string };
+  soldAt: Date;
+  allowsShortage: boolean;
+}
+
+/** Takes a sale's goods out of stock, and returns each line with its lots and its shortage. */
+export async function deductStock<Line extends SoldGoods>(
+  scope: TransactionScope,
+  { id, branch, soldAt, allowsShortage }: SaleReference,
+  lines: readonly Line[],
+) {
+  const branchId = branch.id;
+  const demands = lines.map((line) => ({
+    line,
+    name: line.name,
+    quantity: line.quantity,
+    variantId: line.movesStock === false ? null : line.variantId,
+  }));
+  const date = getBusinessDate(soldAt);
+  const allocations = await allocateStock(scope, demands, { branchId, date, allowsShortage });
+  const deductions = allocations.flatMap(({ variantId, name, lots }) =>
+    variantId === null
+      ? []
+      : lots.map((lot) => ({ ...lot, branchId, variantId, name, quantity: -lot.quantity })),
+  );
+  await moveStock(scope, { reason: 'sale', referenceId: id }, deductions);
+  return allocations.map(({ line, lots, shortage }) => ({ ...line, lots, shortage }));
+}

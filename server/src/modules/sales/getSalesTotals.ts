@@ -1,0 +1,25 @@
+import type { OutputOf } from '@persiana/contracts/core/endpoint';
+import type { SaleFilters, salesApi } from '@persiana/contracts/sales';
+import { listPermittedBranchIds } from '@persiana/domain/access/permissions';
+import { sql } from '../../db/sql';
+import type { RequestContext } from '../../http/context';
+import { buildSaleFilters } from './buildSaleFilters';
+
+type SalesTotals = OutputOf<typeof salesApi.getSalesTotals>;
+
+const NO_SALES: SalesTotals = { count: 0, total: 0, refundedTotal: 0 };
+
+export async function getSalesTotals(context: RequestContext, filters: SaleFilters) {
+  const branchIds = filters.branchId ? [filters.branchId] : context.branchIds;
+  const reportBranchIds = listPermittedBranchIds(context.branches, 'reports.view');
+  const isCounted = sql`
+    s.branch_id = ANY (${branchIds}::uuid[])
+    AND (s.branch_id = ANY (${reportBranchIds}::uuid[]) OR s.user_id = ${context.userId})
+    ${buildSaleFilters(context.businessId, filters)}`;
+  const [totals = NO_SALES] = await context.query<SalesTotals>(sql`
+    SELECT count(*), sum(s.total) AS total,
+      (SELECT coalesce(sum(r.total), 0) FROM refunds r JOIN sales s ON s.id = r.sale_id
+        WHERE r.branch_id = ANY (${branchIds}::uuid[]) AND ${isCounted}) AS refunded_total
+    FROM sales s WHERE ${isCounted} HAVING count(*) > 0`);
+  return totals;
+}

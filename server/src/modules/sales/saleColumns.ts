@@ -1,0 +1,14 @@
+import { sql } from '../../db/sql';
+
+/** The properties of a `SaleHeader`, for the sale `s`. */
+export const SALE_HEADER_COLUMNS = sql`
+  s.id, s.branch_id, s.channel, s.status, s.is_held, s.sold_at, s.total,
+  (SELECT coalesce(sum(total), 0) FROM refunds WHERE sale_id = s.id) AS refunded_total,
+  (SELECT name FROM branches WHERE id = s.branch_id) AS branch_name,
+  (SELECT name FROM users WHERE id = s.seller_id) AS seller_name`;
+
+/** The properties of a `RefundableLine`, for the sale line `l`. */
+export const SALE_LINE_COLUMNS = sql`
+  l.id, l.variant_id, l.name, l.unit, l.quantity, l.unit_price, l.discount, l.surcharge, l.total,
+  l.vat_rate,
+  (SELECT coalesce(sum(quantity), 0) FROM refund_lines WHERE sale_line_id = l.id) AS refunded_quantity`;
