@@ -7,6 +7,7 @@ import { createDatabaseIfMissing } from './database';
 import { createStandIns } from './standIns/createStandIns';
 
 const STAND_IN_POOL_SIZE = 3;
+const DEVELOPMENT_KEY = 'development-key-that-protects-nothing';
 
 interface DevServerOptions {
   environment: Record<string, string | undefined>;
@@ -18,7 +19,7 @@ export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
 /** The real server, built from stand-ins. Development, tests and benchmarks all start it here. */
 export async function startDevServer(options: DevServerOptions) {
-  const settings = parseSettings(options.environment);
+  const settings = parseSettings({ CREDENTIALS_KEY: DEVELOPMENT_KEY, ...options.environment });
   const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
   await createDatabaseIfMissing(settings.DATABASE_URL);
 

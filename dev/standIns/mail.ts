@@ -16,7 +16,8 @@ export function createMailStandIn(control: StandInSwitch): Mailbox {
 }
 
 export function readSignInCode(mailbox: Mailbox, address: string): string {
-  const code = mailbox.listMessages(address)[0]?.text.match(/\b\d{6}\b/)?.[0];
-  if (!code) throw new Error(`The newest message to ${address} has no sign-in code`);
+  const texts = mailbox.listMessages(address).map((message) => message.text);
+  const code = /Tu código es (\d{6})/.exec(texts.join('\n'))?.[1];
+  if (!code) throw new Error(`No message to ${address} has a sign-in code`);
   return code;
 }

@@ -1,5 +1,5 @@
 import type { TransactionScope } from '../db/scope';
-import { sql } from '../db/sql';
+import { sql, type Sql } from '../db/sql';
 import type { Runtime } from '../runtime';
 
 export interface JobHandler<Payload = never> {
@@ -16,6 +16,8 @@ interface JobOptions {
   priority?: number;
   /** Replaces a waiting job with the same key. */
   key?: string;
+  /** The job is added only if this holds. */
+  condition?: Sql;
 }
 
 /** Adds a job as part of the transaction: it runs only if that commits. */
@@ -23,10 +25,11 @@ export function enqueueJob<Payload>(
   scope: TransactionScope,
   job: JobHandler<Payload>,
   payload: Payload,
-  { runAt, priority = 0, key }: JobOptions = {},
+  { runAt, priority = 0, key, condition = sql`true` }: JobOptions = {},
 ): Promise<void> {
   return scope.execute(sql`
-    SELECT 1 FROM graphile_worker.add_job(
+    SELECT graphile_worker.add_job(
       ${job.name}::text, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}::timestamptz,
-      priority => ${priority}::integer, job_key => ${key ?? null}::text)`);
+      priority => ${priority}::integer, job_key => ${key ?? null}::text)
+    WHERE ${condition}`);
 }

@@ -18,7 +18,7 @@ interface DataListProps<Item> {
   empty: ReactElement;
   /** Scrolls away with the list. */
   header?: ReactElement;
-  onPressItem?(item: Item): unknown;
+  onPressItem?(item: NoInfer<Item>): unknown;
   selectedId?: string | null;
 }
 

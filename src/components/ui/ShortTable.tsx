@@ -9,7 +9,7 @@ interface ShortTableProps<Item> {
   items: readonly Item[];
   columns: Column<Item>[];
   describeItem(item: Item): RowContent;
-  onPressItem?(item: Item): unknown;
+  onPressItem?(item: NoInfer<Item>): unknown;
 }
 
 export function ShortTable<Item>({

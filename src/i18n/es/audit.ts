@@ -1,1 +1,26 @@
-export const audit = {} as const;
+export const audit = {
+  title: 'Auditoría',
+  subtitle: 'Quién hizo qué, y cuándo',
+  detail: 'Detalle',
+  filters: 'Filtros',
+  activeFilters_one: '{{count}} filtro activo',
+  activeFilters_other: '{{count}} filtros activos',
+  clearFilters: 'Quitar filtros',
+  showResults: 'Ver resultados',
+  any: 'Sin filtro',
+  user: 'Usuario',
+  action: 'Acción',
+  entity: 'Tipo',
+  branch: 'Sucursal',
+  record: 'Registro',
+  time: 'Fecha',
+  system: 'Automático',
+  changes: 'Qué cambió',
+  before: 'Antes: {{value}}',
+  after: 'Ahora: {{value}}',
+  noValue: 'sin dato',
+  empty: {
+    title: 'No hay movimientos',
+    body: 'Acá queda cada venta, comprobante y cambio de stock, precio o usuario. Probá con otro período u otros filtros.',
+  },
+} as const;

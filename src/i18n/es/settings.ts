@@ -1,1 +1,44 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Ajustes',
+  businessSection: 'Tu comercio',
+  accountSection: 'Tu cuenta',
+  saved: 'Cambios guardados.',
+  links: {
+    business: { title: 'Comercio', hint: 'Nombre, stock negativo, descuentos y plan' },
+    branches: { title: 'Sucursales', hint: 'Nombres y direcciones' },
+    tax: { title: 'Facturación', hint: 'Datos fiscales, logo y puntos de venta' },
+    counter: { title: 'Mostrador', hint: 'Cuotas, terminales y balanza' },
+    connections: { title: 'Conexiones', hint: 'ARCA, cobros, envíos y mensajes' },
+    pin: { title: 'PIN de autorización', hint: 'Para autorizar descuentos y devoluciones' },
+    sessions: { title: 'Sesiones abiertas', hint: 'Los equipos donde ingresaste' },
+  },
+  dataExport: {
+    title: 'Descargar todos los datos',
+    hint: 'Un archivo ZIP con una planilla por tabla',
+  },
+  business: {
+    name: 'Nombre del comercio',
+    selling: 'Ventas',
+    allowsNegativeStock: 'Permitir stock negativo',
+    allowsNegativeStockHint: 'Deja vender en el mostrador aunque el stock cargado no alcance.',
+    maxDiscountRate: 'Descuento máximo de un vendedor',
+    maxDiscountRateHint: 'Por encima de este tope necesita el PIN de un encargado.',
+    plan: 'Plan',
+    planName: 'Plan fijo',
+    planHint: 'Sin comisiones: todo lo que vendés es tuyo.',
+  },
+  branches: {
+    add: 'Agregar sucursal',
+    edit: 'Editar sucursal',
+    name: 'Nombre',
+    address: 'Dirección',
+  },
+  sessions: {
+    signedInAt: 'Ingresaste el {{time}}',
+    current: 'Este equipo',
+    end: 'Cerrar sesión en {{device}}',
+    endTitle: '¿Cerrar esa sesión?',
+    endBody: 'En ese equipo va a hacer falta un código nuevo para volver a entrar.',
+    endConfirm: 'Cerrar sesión',
+  },
+} as const;

@@ -1,1 +1,51 @@
-export const team = {} as const;
+export const team = {
+  title: 'Equipo',
+  invite: 'Invitar',
+  firstStep: 'Invitá a quienes trabajan con vos. Cada uno entra con su correo y ve solo lo suyo.',
+  members: 'Usuarios',
+  columns: {
+    name: 'Nombre',
+    role: 'Rol',
+    branches: 'Sucursales',
+    commission: 'Comisión',
+    status: 'Estado',
+  },
+
+  active: 'Activo',
+  inactive: 'Inactivo',
+  roleHints: {
+    cashier: 'Abre y cierra su caja, vende y cobra. No ve costos ni reportes.',
+    salesperson: 'Vende, hace presupuestos, atiende pedidos y sigue a sus clientes.',
+    manager: 'Maneja stock, precios, reportes y campañas de sus sucursales, y da autorizaciones.',
+    admin: 'Ve y cambia todo, en todas las sucursales.',
+  },
+  form: {
+    inviteTitle: 'Invitar al equipo',
+    email: 'Correo electrónico',
+    name: 'Nombre',
+    role: 'Rol',
+    branches: 'Sucursales',
+    roleAt: 'Rol en {{branch}}',
+    sameRole: 'El mismo',
+    commission: 'Comisión',
+    commissionHint: 'Sobre el neto de sus ventas, de ahora en adelante.',
+    isActive: 'Usuario activo',
+    isActiveHint: 'Al desactivarlo se cierran sus sesiones. Sus ventas se conservan.',
+    send: 'Enviar invitación',
+    invited: 'Enviamos la invitación a {{email}}.',
+    saved: 'Cambios guardados.',
+  },
+  invitations: {
+    title: 'Invitaciones pendientes',
+    detail: '{{role}} · {{email}} · vence el {{date}}',
+    cancel: 'Cancelar la invitación de {{name}}',
+    cancelTitle: '¿Cancelar la invitación?',
+    cancelBody: '{{name}} ya no va a poder aceptarla.',
+    cancelConfirm: 'Cancelar invitación',
+    keep: 'Mantenerla',
+  },
+  received: {
+    message: '{{business}} te invitó a su equipo como {{role}}.',
+    accept: 'Aceptar invitación',
+  },
+} as const;
