@@ -21,7 +21,6 @@ import {
   quantitySchema,
   queryFlagSchema,
 } from './core/fields';
-import { textFileSchema } from './core/files';
 import { attributesSchema, barcodeSchema } from './products';
 
 const BULK_TIMEOUT_MS = 10 * 60 * 1000;
@@ -140,10 +139,9 @@ export const productImportApi = {
   exportProducts: defineEndpoint({
     method: 'GET',
     path: '/product-export',
-    summary: "The catalog with a branch's stock, as a CSV file that imports back unchanged",
+    summary: "One page of the catalog with a branch's stock, as CSV rows with no header",
     access: 'costs.view',
-    input: z.object({ branchId: idSchema }),
-    output: textFileSchema,
-    timeoutMs: BULK_TIMEOUT_MS,
+    input: z.object({ branchId: idSchema, cursor: idSchema.optional() }),
+    output: z.object({ csvRows: z.string(), nextCursor: idSchema.nullable() }),
   }),
 };

@@ -1,6 +1,6 @@
 import type { ImportedProduct } from './importedProduct';
 
-export const MAX_BATCH_PRODUCTS = 2000;
+export const MAX_BATCH_PRODUCTS = 1000;
 export const MAX_BATCH_COUNT = 500;
 const MAX_BATCH_CHARACTERS = 600_000;
 /** A UTF-16 code unit takes up to 3 bytes of UTF-8; the fourth leaves room for the envelope. */

@@ -1,6 +1,7 @@
 import { UNIT_LABELS } from '../catalog/units';
 import { formatVatRate } from '../tax/vat';
 import { buildCsvFile, type CsvCell } from '../text/csv';
+import { getBusinessDate } from '../time';
 import type { CatalogProduct, CatalogVariant } from './catalogProduct';
 import { formatFlag, getFieldLabel, OPTION_NUMBERS, type ProductField } from './productFields';
 
@@ -46,13 +47,27 @@ const TEMPLATE_FIELDS: ProductField[] = [
   'color',
 ];
 
-export const EXPORT_HEADERS = EXPORT_COLUMNS.map(([field]) => getFieldLabel(field));
+const EXPORT_HEADERS = EXPORT_COLUMNS.map(([field]) => getFieldLabel(field));
 
 /** One row for each variant, under `EXPORT_HEADERS`, which the import maps back by itself. */
 export function buildExportRows(product: CatalogProduct): CsvCell[][] {
   return product.variants.map((variant) =>
     EXPORT_COLUMNS.map(([, getCell]) => getCell(product, variant) ?? null),
   );
+}
+
+/** Joins the pages of an export into one file. */
+export async function buildExportFile(
+  fetchPage: (cursor?: string) => Promise<{ csvRows: string; nextCursor: string | null }>,
+) {
+  const file = buildCsvFile(`productos-${getBusinessDate()}`, [EXPORT_HEADERS]);
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    file.content += page.csvRows;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return file;
 }
 
 /** An empty file with the usual columns, for a shop that has no list yet. */

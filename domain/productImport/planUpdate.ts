@@ -58,8 +58,8 @@ function matchVariants(variant: ImportedVariant, current: CatalogProduct, index:
   if (owner) return variants.filter(({ barcode = '' }) => getBarcodeKey(barcode) === barcodeKey);
 
   const attributesKey = getAttributesKey(variant.attrs);
-  if (attributesKey !== '')
-    return variants.filter(({ attrs }) => getAttributesKey(attrs) === attributesKey);
+  const withSameOptions = variants.filter(({ attrs }) => getAttributesKey(attrs) === attributesKey);
+  if (attributesKey !== '' || withSameOptions.length > 0) return withSameOptions;
   // A price list names the product once, and its price applies to every variant.
   if (variants.length === 1 || (!variant.barcode && variant.stock === undefined)) return variants;
   throw new RowError(`«${current.name}» tiene variantes y la fila no dice a cuál corresponde.`);

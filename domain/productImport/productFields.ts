@@ -29,7 +29,8 @@ const RETAIL_QUALIFIERS = [
   /venta|vta|publico|minorista|menor|\bpvp?\b|retail|selling|final/,
   /\b(con|c) iva|iva inc/,
   /^(variant |unit |regular )?(precios?|price)( (unit\w*|normal|regular|actual|nuevo|ars|pesos))?$/,
-  /precio|prec|pcio|price|lista|unit|contado|efectivo/,
+  /\b(lista?|unit\w*|unidad)\b/,
+  /prec|pcio|price|contado|efectivo/,
   ANY_QUALIFIER,
 ];
 const PRICE_HEADERS = [
@@ -90,7 +91,7 @@ export const PRODUCT_FIELDS = [
     'Stock',
     [
       '(stock|existencias?|inventario)( actual| disponible| total| real| inicial| fisico)?',
-      '(variant )?inventory( qty| quantity)?|stock (qty|quantity)|(quantity )?on hand|stk',
+      '(variant )?inventory( qty| quantity)?|stock (qty|quantity)|(quantity )?on hand|stk|exist|en stock',
       '(cantidad|cant|unidades)( stock| disponibles?| actual| mano)?|disponibles?|quantity|qty',
       '(stock|existencias?)(?!.*(min|max|critico|ideal|valor|status|seguridad)) .+',
     ],
@@ -129,6 +130,8 @@ export const PRODUCT_FIELDS = [
   ]),
   defineField('size', 'Talle', ['talles?|tallas?|sizes?']),
   defineField('color', 'Color', ['colou?rs?|colores']),
+  defineField('presentation', 'Presentación', ['presentacion']),
+  defineField('currency', 'Moneda', ['moneda|divisa|currency']),
   defineField('description', 'Descripción', [
     'descripcion( larga)?|(long )?description|body( html)?',
   ]),

@@ -16,6 +16,8 @@ export interface ProductRecord extends TableRecord<ProductField> {
   addWarning(reason: string): void;
 }
 
+const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
+const VALID_BARCODE = /^[!-~]{1,48}$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 /** A spreadsheet rounds a number of more than 15 digits. */
 const MIN_ROUNDED_NUMBER = 1e15;
@@ -57,18 +59,24 @@ function readCode(record: ProductRecord, field: 'sku' | 'barcode'): string | und
   return discardValue(record, field, 'perdió dígitos al guardarse como número');
 }
 
+/** Only Persiana's own export has ids. Its cells are taken literally, so that nothing changes. */
+export function readExportedId(record: ProductRecord): string | undefined {
+  return UUID.exec(record.getText('handle'))?.[0];
+}
+
 export function readSku(record: ProductRecord): string | undefined {
   return readText(record, 'sku', readCode(record, 'sku') ?? '');
 }
 
 export function readBarcode(record: ProductRecord): string | undefined {
-  // A barcode that was formatted as a number has gained decimals or group separators.
-  const code = readCode(record, 'barcode')?.replace(/^([\d., ]+)[.,]00?$/, '$1');
+  const code = readCode(record, 'barcode');
   if (code === undefined) return undefined;
-  const digits = code.replace(/[\s.,-]/g, '');
+  if (readExportedId(record) && VALID_BARCODE.test(code)) return code;
+  // A barcode that was formatted as a number has gained decimals or group separators.
+  const digits = code.replace(/[.,]00?$/, '').replace(/[\s.,'-]/g, '');
   if (/^\d{8,14}$/.test(digits)) return digits;
   if (/\d{8}\D+\d{8}/.test(code)) return discardValue(record, 'barcode', 'trae más de un código');
-  return /^[!-~]{1,48}$/.test(code) ? code : discardValue(record, 'barcode');
+  return VALID_BARCODE.test(code) ? code : discardValue(record, 'barcode');
 }
 
 export function readCost(record: ProductRecord) {

@@ -3,6 +3,7 @@ import { isUndefined, omitBy } from 'es-toolkit';
 import type { ImportedProduct } from './importedProduct';
 import {
   readCost,
+  readExportedId,
   readFlag,
   readSku,
   readText,
@@ -10,8 +11,6 @@ import {
   readVatRate,
   type ProductRecord,
 } from './readOptionalCells';
-
-const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
 
 function convertHtmlToText(markup: string): string {
   const text = markup
@@ -34,9 +33,8 @@ function getLeafCategory(path: string): string {
 export function readProductDetails(
   record: ProductRecord,
 ): Omit<ImportedProduct, 'name' | 'variants'> {
-  const handle = record.getText('handle');
-  const exportedId = UUID.test(handle) ? handle : undefined;
-  // Online stores export HTML and category paths. Persiana's own export is taken literally.
+  const exportedId = readExportedId(record);
+  // Online stores export HTML descriptions and category paths.
   const description = record.getText('description');
   const category = record.getText('category');
   const details = {

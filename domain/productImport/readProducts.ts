@@ -30,14 +30,21 @@ interface RowGroup {
   product?: ImportedProduct;
 }
 
-const OPTION_FIELDS = ['optionValue1', 'optionValue2', 'optionValue3', 'size', 'color'] as const;
+const OPTION_FIELDS = [
+  'optionValue1',
+  'optionValue2',
+  'optionValue3',
+  'size',
+  'color',
+  'presentation',
+] as const;
 const VARIANT_FIELDS = [...OPTION_FIELDS, 'name', 'price', 'barcode', 'sku'] as const;
 const TOTALS_LABEL =
   /^((sub ?)?total(es)?|suma|grand total)( general| (de )?(productos|articulos|stock|items))?:?$/;
 
 function isTotalsRow({ cells }: WorksheetRow, record: ProductRecord): boolean {
   const label = record.getText('name') || String(cells.find((cell) => cell !== ''));
-  const codes = [record.getText('sku'), record.getText('barcode')];
+  const codes = [record.getText('sku'), record.getText('barcode'), record.getText('handle')];
   return (
     codes.every((code) => code === '' || code === label) && TOTALS_LABEL.test(normalizeText(label))
   );

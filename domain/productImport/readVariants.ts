@@ -8,7 +8,7 @@ import { isBlankCell } from '../spreadsheets/cells';
 import { quoteValue, RowError } from '../spreadsheets/rowIssues';
 import { normalizeText } from '../text/search';
 import { MAX_TEXT_LENGTHS, type ImportedVariant } from './importedProduct';
-import { OPTION_NUMBERS } from './productFields';
+import { getFieldLabel, OPTION_NUMBERS } from './productFields';
 import { readBarcode, readQuantity, type ProductRecord } from './readOptionalCells';
 
 /** Shopify's option value for a product that has no variants. */
@@ -16,9 +16,15 @@ const DEFAULT_OPTION_VALUE = 'default title';
 /** "38; 39" and "S, M" are lists, whereas "37,5" and "35/36" are single sizes. */
 const SIZE_SEPARATOR = /[;|\n]|,(?![05]\b)/;
 
+const FOREIGN_CURRENCY = /usd|u\$|us\$|d[oó]l|eur|€/i;
+
 function readPrice(record: ProductRecord, addedVatRate: Rate): Centavos {
   const text = record.getText('price');
   if (text === '') throw new RowError('Falta el precio.');
+  const currency = record.getText('currency');
+  if (FOREIGN_CURRENCY.test(currency)) {
+    throw new RowError(`El precio está en ${quoteValue(currency)}. Pasalo a pesos.`);
+  }
   const filePrice = record.getNumber('price', MONEY_SCALE);
   const subject = `El precio ${quoteValue(text)}`;
   if (filePrice === null) throw new RowError(`${subject} no es un importe en pesos.`);
@@ -54,11 +60,10 @@ function assertAttributesFit(attrs: VariantAttributes): void {
 }
 
 function listAttributeSets(record: ProductRecord, firstRecord: ProductRecord): VariantAttributes[] {
-  const color = record.getText('color');
-  const attrs = {
-    ...readOptions(record, firstRecord),
-    ...(isBlankCell(color) ? {} : { Color: color }),
-  };
+  const attrs = readOptions(record, firstRecord);
+  for (const field of ['color', 'presentation'] as const) {
+    if (!isBlankCell(record.getCell(field))) attrs[getFieldLabel(field)] = record.getText(field);
+  }
   const sizes = record
     .getText('size')
     .split(SIZE_SEPARATOR)
@@ -96,6 +101,11 @@ export function readVariants(
     record.addWarning('Hay un solo código de barras para varios talles. Se importa sin ese dato.');
   }
   const stock = readQuantity(record, 'stock');
+  if (stock && stock % ONE_UNIT !== 0 && record.getText('unit') === '') {
+    record.addWarning(
+      `El stock (${formatQuantity(stock)}) tiene decimales. Si se vende suelto, revisá su unidad.`,
+    );
+  }
   const stocks = stock === undefined ? [] : splitStock(record, stock, attributeSets.length);
   const minimum = readQuantity(record, 'minimum');
   return attributeSets.map((attrs, index) => ({

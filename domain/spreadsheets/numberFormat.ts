@@ -10,13 +10,17 @@ const NOTATIONS: Record<DecimalSeparator, RegExp> = {
   point: /^(-?)(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d*))?$/,
 };
 const AMBIGUOUS_NOTATION = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+const EXPONENT_NOTATION = /^-?\d([.,]\d+)?e[+-]\d{1,2}$/i;
+const BARE_NUMBER = /^[\d.,]*$/;
 const PESO_MARKS = /ar\$|\$|ars|pesos?|[.,]-+$/gi;
 const UNIT_SUFFIX = /(\d) ?(u|un|uds?|unid|unidad|unidades|kgs?|mts?|lts?)\.?$/i;
 /** A spreadsheet keeps 15 significant digits; the rest of a double is noise. */
 const SIGNIFICANT_DIGITS = 15;
 
 function stripSymbols(text: string): string {
+  if (BARE_NUMBER.test(text)) return text;
   return text
+    .normalize('NFKC')
     .replace(PESO_MARKS, '')
     .replace(/\s+/g, ' ')
     .replace(UNIT_SUFFIX, '$1')
@@ -38,6 +42,7 @@ function parseCell(cell: Cell, separator: DecimalSeparator): Big | null {
     return Number.isFinite(cell) ? new Big(cell.toPrecision(SIGNIFICANT_DIGITS)) : null;
   }
   const text = stripSymbols(cell);
+  if (EXPONENT_NOTATION.test(text)) return new Big(text.replace(',', '.'));
   return parseDecimal(text, separator) ?? parseDecimal(text, getOtherSeparator(separator));
 }
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { detectNumberFormats } from './detectNumberFormats';
-import { findHeaderRow, listMatchedFields } from './headers';
+import { findHeaderRow, joinHeaderRows, listHeaderRows, listMatchedFields } from './headers';
 import { mapColumns } from './mapColumns';
 import type { FieldDefinition, Table, TableChoices, TableColumn } from './table';
 import { assertRowCount, type Cell, type Worksheet, type WorksheetRow } from './worksheet';
@@ -59,13 +59,13 @@ export function readTable<Field extends string>(
   if (!sheet) throw new RangeError(`sheetIndex ${sheetIndex} is not below ${sheets.length}`);
 
   const headerRowNumber = choices.headerRowNumber ?? findHeaderRow(sheet, fields)?.rowNumber ?? 0;
-  const headerCells = sheet.rows.find((row) => row.rowNumber === headerRowNumber)?.cells;
+  const headerRows = listHeaderRows(sheet, headerRowNumber, fields);
   const repeatsHeader = ({ cells }: WorksheetRow) =>
-    headerCells?.every((header, index) => header === (cells[index] ?? ''));
+    headerRows.some((row) => row.cells.every((header, index) => header === (cells[index] ?? '')));
   const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber && !repeatsHeader(row));
   assertRowCount(rows.length);
 
-  const columns = listColumns(headerCells ?? [], rows);
+  const columns = listColumns(joinHeaderRows(headerRows), rows);
   const { mapping, missingFields, questions } = mapColumns(columns, fields, choices);
   const formats = detectNumberFormats({ rows, columns, mapping }, fields, choices.answers);
   return {

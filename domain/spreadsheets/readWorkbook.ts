@@ -8,15 +8,20 @@ import { assertFileSize, type Cell, type Worksheet } from './worksheet';
 const BINARY_SIGNATURE = /^(PK\x03\x04|\xd0\xcf\x11\xe0|\t[\0\x02\x04\b][\x04-\x10]\0)/;
 /** Many management systems export an HTML or XML table with the extension .xls. */
 const MARKUP_START = /^\s*<[a-z!?]/i;
+/** A PDF, or the NUL bytes at the start of an image or another binary file. */
+const OTHER_FILE_START = /^%PDF|^([^\0]{0,50}\0){3}/;
+const FOREIGN_CURRENCY_FORMAT = /usd|u\$[sd]|us\$|€|eur/i;
 const ZERO_PADDED_FORMAT = /^0{2,}$/;
 
-/** Numbers stay raw, unless their format changes their meaning: a date, a percentage or a code. */
+/** Numbers stay raw, unless their format makes them dollars, a date, a percentage or a code. */
 function readCell(cell: CellObject | undefined): Cell {
   if (cell?.v === undefined) return '';
   if (cell.t === 'e') return '#N/A';
   if (typeof cell.v !== 'number') return cleanCellText(String(cell.v));
   const format = String(cell.z ?? 'General');
   if (format === 'General') return cell.v;
+  const currency = FOREIGN_CURRENCY_FORMAT.exec(format.replaceAll('\\', ''));
+  if (currency) return `${currency[0]} ${cell.v}`;
   if (SSF.is_date(format)) return SSF.format('dd/mm/yyyy', cell.v);
   if (format.endsWith('%')) return SSF.format('0.00%', cell.v);
   const isPadded = ZERO_PADDED_FORMAT.test(format) && Number.isInteger(cell.v) && cell.v >= 0;
@@ -72,7 +77,7 @@ function readSheets(bytes: Uint8Array): Worksheet[] {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (BINARY_SIGNATURE.test(signature)) return readVisibleSheets(bytes);
   const text = decodeText(bytes);
-  if (signature === '%PDF' || text.slice(0, 100).includes('\0')) throw createUnreadableFileError();
+  if (OTHER_FILE_START.test(text)) throw createUnreadableFileError();
   if (MARKUP_START.test(text)) return readVisibleSheets(text.trimStart());
   const cellRows = readCsvRows(text).map((row) => row.map(cleanCellText));
   return [buildWorksheet('CSV', cellRows)];

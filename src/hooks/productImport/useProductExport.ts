@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { productImportApi } from '@persiana/contracts/productImport';
+import { buildExportFile } from '@persiana/domain/productImport/exportRows';
 import type { MenuAction } from '@/components/ui';
 import { callApi } from '@/services/api/callApi';
 import { saveTextFile } from '@/services/files/saveTextFile';
@@ -13,7 +14,10 @@ export function useProductExport(): MenuAction {
   const { branch } = useWorkspace();
   const { run } = useAction(async () => {
     showToast(t('export.preparing'));
-    await saveTextFile(await callApi(productImportApi.exportProducts, { branchId: branch.id }));
+    const file = await buildExportFile((cursor) =>
+      callApi(productImportApi.exportProducts, { branchId: branch.id, cursor }),
+    );
+    await saveTextFile(file);
   });
   return { label: t('export.label'), icon: 'download-outline', onPress: run };
 }

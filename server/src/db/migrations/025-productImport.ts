@@ -19,6 +19,9 @@ CREATE TABLE product_import_batches (
   import_id uuid NOT NULL,
   batch_index integer NOT NULL,
   row_count integer NOT NULL,
+  -- The keys of the products below, so that matching need not parse them.
+  exported_ids uuid[] NOT NULL,
+  names text[] NOT NULL,
   barcode_keys text[] NOT NULL,
   sku_keys text[] NOT NULL,
   products json NOT NULL,

@@ -8,6 +8,24 @@ import { planBatches } from './planBatches';
 import { reportProgress } from './progress';
 import { addToTotals, createTotals } from './totals';
 
+/** While PostgreSQL writes one batch, Node prepares the others. */
+const CONCURRENT_BATCH_COUNT = 3;
+
+async function consumeConcurrently<Item>(
+  items: AsyncGenerator<Item>,
+  consume: (item: Item) => Promise<void>,
+) {
+  const consumers = Array.from({ length: CONCURRENT_BATCH_COUNT }, async () => {
+    for await (const item of items) await consume(item);
+  });
+  try {
+    await Promise.all(consumers);
+  } finally {
+    // No consumer may still be writing when a failure rolls the transaction back.
+    await Promise.allSettled(consumers);
+  }
+}
+
 /** Applies every staged batch in the command's transaction. A repeat returns the first totals. */
 export async function commitImport(
   context: CommandContext,
@@ -21,13 +39,14 @@ export async function commitImport(
 
   const totals = createTotals();
   let appliedBatchCount = 0;
-  for await (const plan of planBatches(context, productImport, acceptsRenames)) {
-    await applyPlan(context, productImport, plan);
+  await consumeConcurrently(planBatches(context, productImport, acceptsRenames), async (plan) => {
     addToTotals(totals, plan);
+    await applyPlan(context, productImport, plan);
     appliedBatchCount += 1;
-    if (appliedBatchCount < productImport.batchCount)
+    if (appliedBatchCount < productImport.batchCount) {
       reportProgress(context, importId, appliedBatchCount);
-  }
+    }
+  });
 
   await Promise.all([
     context.execute(

@@ -1,10 +1,10 @@
 import { isNull, omitBy } from 'es-toolkit';
 import type { CatalogProduct } from '@persiana/domain/productImport/catalogProduct';
 import type { Scope } from '../../db/scope';
-import { sql, type Sql } from '../../db/sql';
+import { sql } from '../../db/sql';
 
-/** The products whose ids `idQuery` selects, oldest first, with their stock at `branchId`. */
-export async function loadCatalogProducts(scope: Scope, branchId: string, idQuery: Sql) {
+/** The given products of the business, oldest first, with their stock at `branchId`. */
+export async function loadCatalogProducts(scope: Scope, branchId: string, productIds: string[]) {
   const rows = await scope.query<CatalogProduct>(sql`
     SELECT p.id, p.name, p.sku, p.description, p.unit, p.cost, p.vat_rate, p.is_archived,
       p.is_store_visible, p.is_wholesale_visible,
@@ -19,6 +19,6 @@ export async function loadCatalogProducts(scope: Scope, branchId: string, idQuer
             WHERE variant_id = v.id AND branch_id = ${branchId})
         )) ORDER BY v.id), '[]')
         FROM variants v WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
-    FROM products p WHERE p.id = ANY (ARRAY(${idQuery})) ORDER BY p.id`);
+    FROM products p WHERE p.id = ANY (${productIds}::uuid[]) ORDER BY p.id`);
   return rows.map((row) => omitBy(row, isNull) as CatalogProduct);
 }
