@@ -17,6 +17,7 @@ function rankColumn({ header, samples }: TableColumn, definition: FieldDefinitio
   const rank = definition.headers.findIndex((pattern) => pattern.test(normalizedHeader));
   if (rank < 0) return Infinity;
   if (samples.length === 0) return rank + EMPTY_COLUMN_PENALTY;
+  if (rank === 0) return rank;
   const typicalCount = samples.filter((cell) => definition.isTypicalValue?.(cell) ?? true).length;
   return typicalCount * 2 < samples.length ? rank + ATYPICAL_COLUMN_PENALTY : rank;
 }

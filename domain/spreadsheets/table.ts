@@ -10,7 +10,7 @@ export interface FieldDefinition<Field extends string = string> {
   isRequired?: boolean;
   /** The column of a numeric field has its number format detected. */
   numberKind?: 'money' | 'quantity';
-  /** A column where most values fail this test is chosen only if no other matches. */
+  /** Except under the first pattern, a column where most values fail this test is a last resort. */
   isTypicalValue?(cell: Cell): boolean;
   /** Asks the user when several columns match equally well, instead of taking the first. */
   asksOnTie?: boolean;

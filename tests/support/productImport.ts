@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { productImportApi } from '@persiana/contracts/productImport';
 import { splitIntoBatches } from '@persiana/domain/productImport/batches';
 import { readProducts } from '@persiana/domain/productImport/readProducts';
@@ -38,4 +39,12 @@ export function stageFile(shop, content) {
 export async function importFile(shop, content, options = {}) {
   const importId = await stageFile(shop, content);
   return shop.admin.call(productImportApi.commitProductImport, { importId, ...options });
+}
+
+/** The lines of a CSV file whose products each have a SKU, a barcode and 5 units of stock. */
+export function generatePriceList(productCount, price = '1000') {
+  const rows = range(1, productCount + 1).map(
+    (number) => `Producto ${number};SKU${number};${2e12 + number};${price};5`,
+  );
+  return ['Nombre;SKU;EAN;Precio;Stock', ...rows];
 }

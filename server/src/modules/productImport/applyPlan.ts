@@ -7,7 +7,7 @@ import type { ImportPlan } from '@persiana/domain/productImport/planImport';
 import { DEFAULT_VAT_RATE } from '@persiana/domain/tax/vat';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
-import { insertProducts } from '../catalog';
+import { insertProducts, insertVariants, setBarcodes, setPrices, updateProducts } from '../catalog';
 import { applyStock } from './applyStock';
 import type { ProductImport } from './findImport';
 
@@ -35,6 +35,9 @@ export async function applyPlan(
   plan: ImportPlan,
 ) {
   const newProducts = plan.creations.map(buildNewProduct);
+  const addedVariants = plan.updates.flatMap(({ current, newVariants }) =>
+    newVariants.map((variant) => buildNewVariant(current, variant)),
+  );
   const changedVariants = plan.updates.flatMap(({ current: product, variantUpdates }) =>
     variantUpdates.map(({ current, values }) => ({
       ...values,
@@ -44,8 +47,24 @@ export async function applyPlan(
   );
 
   await insertProducts(scope, newProducts);
+  await updateProducts(
+    scope,
+    plan.updates.flatMap(({ current, values }) =>
+      Object.keys(values).length > 0 ? { ...values, id: current.id } : [],
+    ),
+  );
+  await insertVariants(scope, addedVariants);
+  await setBarcodes(
+    scope,
+    changedVariants.flatMap(({ id, barcode }) => (barcode ? { variantId: id, barcode } : [])),
+  );
+  await setPrices(
+    scope,
+    changedVariants.flatMap(({ id, price }) => (price ? { variantId: id, price } : [])),
+    { reason: 'import' },
+  );
   await applyStock(scope, productImport, {
-    newVariants: newProducts.flatMap(({ variants }) => variants),
+    newVariants: [...newProducts.flatMap(({ variants }) => variants), ...addedVariants],
     changedVariants,
   });
 }
