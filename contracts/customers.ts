@@ -39,6 +39,10 @@ export const tagSchema = createTextSchema(30)
   .toLowerCase()
   .regex(/^[^,;]*$/, 'Una etiqueta no lleva comas.');
 
+export const tagsSchema = z.array(tagSchema).max(20).overwrite(uniq);
+
+export const paymentTermSchema = z.int().min(0).max(365).describe('Days');
+
 export const customerDetailsSchema = z
   .object({
     name: createTextSchema(120),
@@ -49,7 +53,7 @@ export const customerDetailsSchema = z
     email: allowBlank(emailSchema),
     phone: allowBlank(phoneSchema),
     hasOptedIn: z.boolean().default(false),
-    tags: z.array(tagSchema).max(20).overwrite(uniq).default([]),
+    tags: tagsSchema.default([]),
     notes: createOptionalTextSchema(2000),
   })
   .refine(({ vatCondition, cuit }) => vatCondition === 'FinalConsumer' || cuit !== null, {
@@ -59,7 +63,7 @@ export const customerDetailsSchema = z
 
 export const accountTermsSchema = z.object({
   creditLimit: amountSchema.default(0),
-  paymentTermDays: z.int().min(0).max(365).default(DEFAULT_PAYMENT_TERM_DAYS),
+  paymentTermDays: paymentTermSchema.default(DEFAULT_PAYMENT_TERM_DAYS),
   priceListId: idSchema.nullable().default(null),
 });
 

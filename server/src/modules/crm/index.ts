@@ -1,3 +1,26 @@
+import { crmApi } from '@persiana/contracts/crm';
+import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
+import { listAssignees } from './assignees';
+import { listTasks } from './listTasks';
+import { getOpportunity, getPipeline, listOpportunities } from './readOpportunities';
+import { createOpportunity, moveOpportunity, updateOpportunity } from './saveOpportunity';
+import { createTask, setTaskDone, updateTask } from './saveTask';
 
-export const crmModule: ServerModule = {};
+export { linkQuote, winQuotedOpportunity } from './quoteLinks';
+
+export const crmModule: ServerModule = {
+  routes: [
+    defineRoute(crmApi.getPipeline, getPipeline),
+    defineRoute(crmApi.listOpportunities, listOpportunities),
+    defineRoute(crmApi.getOpportunity, getOpportunity),
+    defineCommand(crmApi.createOpportunity, createOpportunity),
+    defineCommand(crmApi.updateOpportunity, updateOpportunity),
+    defineCommand(crmApi.moveOpportunity, moveOpportunity),
+    defineRoute(crmApi.listTasks, listTasks),
+    defineCommand(crmApi.createTask, createTask),
+    defineCommand(crmApi.updateTask, updateTask),
+    defineCommand(crmApi.setTaskDone, setTaskDone),
+    defineRoute(crmApi.listAssignees, listAssignees),
+  ],
+};

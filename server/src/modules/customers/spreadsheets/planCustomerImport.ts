@@ -1,0 +1,127 @@
+import { isEqual, isNull, omit, omitBy, pickBy } from 'es-toolkit';
+import type { ImportedCustomer } from '@persiana/contracts/customerImport';
+import type { CustomerDetails } from '@persiana/contracts/customers';
+import { DEFAULT_PAYMENT_TERM_DAYS } from '@persiana/domain/accounts/entries';
+import { createCustomerIndex } from '@persiana/domain/customers/customerIndex';
+import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
+import type { RowIssue } from '@persiana/domain/spreadsheets/rowIssues';
+import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time';
+import { generateId } from '../../../db/model';
+import type { AuditEvent } from '../../audit';
+
+export interface CustomerRow extends CustomerDetails {
+  id: string;
+  creditLimit: Centavos;
+  paymentTermDays: number;
+  balance: Centavos;
+}
+
+export interface StoredCustomer extends CustomerRow {
+  hasEntries: boolean;
+  hasUnsubscribed: boolean;
+}
+
+export interface ImportPlan {
+  created: CustomerRow[];
+  updated: CustomerRow[];
+  openings: { id: string; customerId: string; amount: Centavos; dueDate: IsoDate | null }[];
+  auditEvents: AuditEvent[];
+  warnings: RowIssue[];
+}
+
+function createBlankCustomer(): StoredCustomer {
+  return {
+    id: generateId(),
+    name: '',
+    cuit: null,
+    dni: null,
+    vatCondition: 'FinalConsumer',
+    address: null,
+    email: null,
+    phone: null,
+    hasOptedIn: false,
+    tags: [],
+    notes: null,
+    creditLimit: 0,
+    paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+    balance: 0,
+    hasEntries: false,
+    hasUnsubscribed: false,
+  };
+}
+
+/** A filled cell replaces the stored value, except for a ledger in use and an unsubscription. */
+function mergeRow(stored: StoredCustomer, imported: ImportedCustomer) {
+  const { hasEntries, hasUnsubscribed, ...current } = stored;
+  const merged: CustomerRow = Object.assign(
+    {},
+    current,
+    omitBy(omit(imported, ['row', 'dueDate']), isNull),
+  );
+  const reasons: string[] = [];
+  if (hasEntries && merged.balance !== current.balance) {
+    merged.balance = current.balance;
+    reasons.push(
+      `Su cuenta ya tiene movimientos: el saldo sigue en ${formatMoney(current.balance)}.`,
+    );
+  }
+  if (hasUnsubscribed && merged.hasOptedIn) {
+    merged.hasOptedIn = false;
+    reasons.push('Pidió no recibir promociones: sigue dado de baja.');
+  }
+  return { current, merged, reasons };
+}
+
+function planOpening(customer: CustomerRow, dueDate: IsoDate | null) {
+  const { id: customerId, balance: amount, paymentTermDays } = customer;
+  const opening = { id: generateId(), customerId, amount };
+  if (amount < 0) return { ...opening, dueDate: null };
+  return { ...opening, dueDate: dueDate ?? shiftDate(getBusinessDate(), paymentTermDays) };
+}
+
+export function planCustomerImport(
+  rows: ImportedCustomer[],
+  candidates: StoredCustomer[],
+): ImportPlan {
+  const plan: ImportPlan = {
+    created: [],
+    updated: [],
+    openings: [],
+    auditEvents: [],
+    warnings: [],
+  };
+  const index = createCustomerIndex<StoredCustomer>();
+  for (const candidate of candidates) index.add(candidate);
+  const rowNumberById = new Map<string, number>();
+
+  for (const imported of rows) {
+    const addWarning = (reason: string) =>
+      plan.warnings.push({ row: imported.row, name: imported.name, reason });
+    const match = index.find(imported);
+    const stored = match ?? createBlankCustomer();
+    if (rowNumberById.has(stored.id)) {
+      addWarning(`No se importó: repite al cliente de la fila ${rowNumberById.get(stored.id)}.`);
+      continue;
+    }
+    rowNumberById.set(stored.id, imported.row);
+
+    const { current, merged, reasons } = mergeRow(stored, imported);
+    reasons.forEach(addWarning);
+    if (!match) index.add({ ...stored, ...merged });
+    const after = pickBy(merged, (value, field) => !isEqual(value, current[field]));
+    if (Object.keys(after).length === 0) continue;
+
+    plan[match ? 'updated' : 'created'].push(merged);
+    if (merged.balance !== current.balance)
+      plan.openings.push(planOpening(merged, imported.dueDate));
+    plan.auditEvents.push({
+      action: match ? 'update' : 'create',
+      entity: 'customer',
+      entityId: merged.id,
+      label: merged.name,
+      before: match ? pickBy(current, (_value, field) => field in after) : null,
+      after,
+    });
+  }
+  return plan;
+}
