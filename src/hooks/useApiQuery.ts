@@ -40,7 +40,8 @@ interface QueryOptions {
 function useCommonOptions(endpoint: Endpoint, input: Record<string, unknown>, enabled = true) {
   const userId = useSessionStore((state) => state.session?.user.id);
   // Searches and single records are unbounded in number, so they are cached in memory only.
-  const isPersisted = !input.search && listPathParameters(endpoint).length === 0;
+  const isPersisted =
+    endpoint.method === 'GET' && !input.search && listPathParameters(endpoint).length === 0;
   return {
     queryKey: [userId, endpoint.path, input],
     meta: { topics: endpoint.topics ?? [], isPersisted },
