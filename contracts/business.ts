@@ -21,6 +21,7 @@ export const businessSchema = z.object({
   vatCondition: z.enum(SELLER_VAT_CONDITIONS),
   grossIncomeNumber: z.string().nullable(),
   activityStartDate: dateSchema.nullable(),
+  logoImageId: idSchema.nullable(),
   posNumber: z.int(),
   issuesAToMonotributo: z.boolean().nullable(),
   showsVatTransparency: z.boolean().nullable(),

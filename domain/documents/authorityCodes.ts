@@ -2,7 +2,7 @@
 import type { InvoiceLetter } from '../tax/invoiceLetter';
 import type { TaxedVatRate } from '../tax/vat';
 import type { BuyerVatCondition } from '../tax/vatCondition';
-import type { Buyer } from './document';
+import type { Buyer, DocumentKind } from './document';
 
 export const DOCUMENT_TYPE_CODES = {
   invoice: { A: 1, B: 6, C: 11 },
@@ -11,6 +11,12 @@ export const DOCUMENT_TYPE_CODES = {
 } satisfies Record<string, Record<InvoiceLetter, number>>;
 
 export type FiscalDocumentKind = keyof typeof DOCUMENT_TYPE_CODES;
+
+export function isFiscalKind(kind: DocumentKind): kind is FiscalDocumentKind {
+  return kind in DOCUMENT_TYPE_CODES;
+}
+
+export const REJECTION_CODES = { outOfSequence: 10016, wrongLetter: 10243 };
 
 export const VAT_RATE_CODES: Record<TaxedVatRate, number> = {
   '0': 3,

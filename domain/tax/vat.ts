@@ -4,7 +4,7 @@ import { divideRounded } from '../numbers/fixedPoint';
 import type { Centavos } from '../numbers/money';
 import { FULL_RATE, type Rate } from '../numbers/rate';
 
-const TAXED_VAT_RATES = ['21', '10.5', '27', '5', '2.5', '0'] as const;
+export const TAXED_VAT_RATES = ['21', '10.5', '27', '5', '2.5', '0'] as const;
 export type TaxedVatRate = (typeof TAXED_VAT_RATES)[number];
 
 /** Exempt goods are not taxed at 0%: they have their own total and no VAT row. */
@@ -50,7 +50,7 @@ export function removeVat(gross: Centavos, vatRate: VatRate): Centavos {
   return divideRounded([gross, FULL_RATE], FULL_RATE + VAT_BASIS_POINTS[vatRate]);
 }
 
-function sumGross(lines: readonly TaxableLine[], vatRate: VatRate): Centavos {
+export function sumGross(lines: readonly TaxableLine[], vatRate: VatRate): Centavos {
   return sumBy(lines, (line) => (line.vatRate === vatRate ? line.total : 0));
 }
 

@@ -1,5 +1,7 @@
 import { createDnsDomainVerifier } from './integrations/domainVerifier';
+import { createGatewayConnector } from './integrations/gateway';
 import { createSmtpMailer } from './integrations/smtpMailer';
+import { createTaxAuthorityClient } from './integrations/taxAuthority';
 import { createLogger } from './logger';
 import { runEntryPoint, stopOnSignal } from './runEntryPoint';
 import { parseProductionSettings } from './settings';
@@ -15,7 +17,7 @@ runEntryPoint(async () => {
       mail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       domain: createDnsDomainVerifier(),
       connectors: {
-        tax: () => null,
+        tax: createGatewayConnector(settings.TAX_GATEWAY_URL, createTaxAuthorityClient),
         terminal: () => null,
         payments: () => null,
         shipping: () => null,

@@ -3,6 +3,13 @@ import { z } from 'zod';
 /** A start-up problem that the operator can fix. Its message is printed with no stack trace. */
 export class ConfigurationError extends Error {}
 
+const gatewayUrlSchema = z
+  .url({
+    protocol: /^https?$/,
+    error: 'must be an address such as https://gateway.example.com/tax',
+  })
+  .optional();
+
 const serverSettingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -19,7 +26,23 @@ const serverSettingsSchema = z.object({
       'must be debug, info, warn, error or silent',
     )
     .default('info'),
+  TAX_GATEWAY_URL: gatewayUrlSchema,
+  TERMINAL_GATEWAY_URL: gatewayUrlSchema,
+  PAYMENTS_GATEWAY_URL: gatewayUrlSchema,
+  SHIPPING_GATEWAY_URL: gatewayUrlSchema,
+  MESSAGING_GATEWAY_URL: gatewayUrlSchema,
+  CREDENTIALS_KEY: z.string().min(32, 'must be at least 32 random characters').optional(),
 });
+
+export function getGatewayUrls(settings: Settings) {
+  return {
+    tax: settings.TAX_GATEWAY_URL,
+    terminal: settings.TERMINAL_GATEWAY_URL,
+    payments: settings.PAYMENTS_GATEWAY_URL,
+    shipping: settings.SHIPPING_GATEWAY_URL,
+    messaging: settings.MESSAGING_GATEWAY_URL,
+  };
+}
 
 const productionSettingsSchema = serverSettingsSchema.extend({
   SMTP_URL: z.url({
@@ -46,5 +69,11 @@ export function parseSettings(environment: Environment): Settings {
 }
 
 export function parseProductionSettings(environment: Environment): ProductionSettings {
-  return parseEnvironment(productionSettingsSchema, environment);
+  const settings = parseEnvironment(productionSettingsSchema, environment);
+  if (!settings.CREDENTIALS_KEY && Object.values(getGatewayUrls(settings)).some(Boolean)) {
+    throw new ConfigurationError(
+      'CREDENTIALS_KEY is required once a gateway address is set. Generate one with: openssl rand -hex 32',
+    );
+  }
+  return settings;
 }

@@ -5,9 +5,9 @@ import type { Printout } from '@persiana/domain/printouts/printout';
 const POINTS_PER_MILLIMETER = 72 / 25.4;
 const A4_HEIGHT_MM = 297;
 
-function toPrintOptions({ html, widthMm }: Printout) {
+function toPrintOptions({ html, widthMm, heightMm = A4_HEIGHT_MM }: Printout) {
   const width = Math.round(widthMm * POINTS_PER_MILLIMETER);
-  return { html, width, height: Math.round(A4_HEIGHT_MM * POINTS_PER_MILLIMETER) };
+  return { html, width, height: Math.round(heightMm * POINTS_PER_MILLIMETER) };
 }
 
 export function printPrintout(printout: Printout): Promise<void> {

@@ -23,6 +23,7 @@ export class Business extends Model<InferAttributes<Business>, InferCreationAttr
   declare vatCondition: SellerVatCondition;
   declare grossIncomeNumber: string | null;
   declare activityStartDate: string | null;
+  declare logoImageId: string | null;
   declare posNumber: number;
   declare issuesAToMonotributo: boolean | null;
   declare showsVatTransparency: boolean | null;
@@ -41,6 +42,7 @@ defineModel(Business, 'businesses', {
   vatCondition: DataTypes.TEXT,
   grossIncomeNumber: DataTypes.TEXT,
   activityStartDate: DataTypes.DATEONLY,
+  logoImageId: DataTypes.UUID,
   posNumber: DataTypes.INTEGER,
   issuesAToMonotributo: DataTypes.BOOLEAN,
   showsVatTransparency: DataTypes.BOOLEAN,

@@ -1,10 +1,31 @@
 import type { Scope } from '../../db/scope';
+import { hasValidSignature, type SignedCall } from '../../integrations/gatewaySignature';
 import type { IntegrationRole, Integrations } from '../../integrations/services';
+import { decryptCredential, deriveKey } from './credentialCipher';
+import { Credential } from './models';
+
+export async function findCredential(scope: Scope, role: IntegrationRole): Promise<string | null> {
+  const key = deriveKey(scope, role);
+  if (!key) return null;
+  const { businessId, transaction } = scope;
+  const stored = await Credential.findOne({ where: { businessId, role }, transaction });
+  return stored && decryptCredential(key, stored.ciphertext);
+}
 
 /** The outside service of `role` for this business, or null when it is not connected. */
 export async function connectIntegration<Role extends IntegrationRole>(
   scope: Scope,
   role: Role,
 ): Promise<Integrations[Role] | null> {
-  return scope.runtime.services.connectors[role](null);
+  return scope.runtime.services.connectors[role](await findCredential(scope, role));
+}
+
+/** Whether an inbound call was signed just now with this business's credential for `role`. */
+export async function verifyInboundCall(
+  scope: Scope,
+  role: IntegrationRole,
+  call: SignedCall,
+): Promise<boolean> {
+  const credential = await findCredential(scope, role);
+  return credential !== null && hasValidSignature(credential, call);
 }

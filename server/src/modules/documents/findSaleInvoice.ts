@@ -1,15 +1,14 @@
-import { documentSummarySchema, type DocumentSummary } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documents';
 import type { Scope } from '../../db/scope';
-import { Document } from './models';
+import { sql } from '../../db/sql';
+import type { Reply } from '../../http/route';
+import { SUMMARY_COLUMNS } from './documentSql';
 
-export async function findSaleInvoice(
-  { businessId, transaction }: Scope,
-  saleId: string,
-): Promise<DocumentSummary | null> {
-  const invoice = await Document.findOne({
-    where: { businessId, saleId, kind: 'invoice' },
-    order: [['id', 'DESC']],
-    transaction,
-  });
-  return invoice && documentSummarySchema.parse(invoice.get());
+/** The sale's latest invoice. Any earlier one is voided or wholly credited. */
+export async function findSaleInvoice(scope: Scope, saleId: string) {
+  const [invoice] = await scope.query<Reply<DocumentSummary>>(sql`
+    SELECT ${SUMMARY_COLUMNS} FROM documents d
+    WHERE d.business_id = ${scope.businessId} AND d.sale_id = ${saleId} AND d.kind = 'invoice'
+    ORDER BY d.id DESC`);
+  return invoice ?? null;
 }

@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import type { BusinessProfile } from '@persiana/contracts/business';
-import { formatDocumentTitle, type Buyer } from '@persiana/domain/documents/document';
+import type { Buyer } from '@persiana/domain/documents/document';
 import { toDocumentLine, type DocumentLine } from '@persiana/domain/documents/documentLine';
+import { findInvoiceBlocker } from '@persiana/domain/documents/invoiceRules';
 import { selectInvoiceLetter } from '@persiana/domain/tax/invoiceLetter';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
-import { enqueueJob } from '../../jobs/job';
-import { recordAudit } from '../audit';
-import { authorizeSeriesJob } from './authorization/jobs';
+import { auditDocument } from './auditDocument';
+import { queueAuthorization } from './authorization/queueAuthorization';
 
 interface NewInvoice {
   business: BusinessProfile;
@@ -18,31 +18,27 @@ interface NewInvoice {
   lines: readonly DocumentLine[];
 }
 
-/** Saves a pending invoice and queues its authorization, which never holds up the counter. */
+/**
+ * Saves an invoice and queues its authorization, with no round trip beyond the sale's own batch of
+ * writes. An invoice that cannot be valid is saved as rejected, so that it never costs the sale.
+ */
 export async function issueInvoice(scope: TransactionScope, invoice: NewInvoice): Promise<string> {
   const { business, branch, saleId, customerId, buyer } = invoice;
-  const id = generateId();
   const letter = selectInvoiceLetter(business, buyer.vatCondition);
   const series = { kind: 'invoice', letter, posNumber: branch.posNumber } as const;
+  const identity = { id: generateId(), branchId: branch.id, number: null, ...series };
   const lines = invoice.lines.map(toDocumentLine);
-  const state = { status: 'pending', total: sumBy(lines, (line) => line.total) };
+  const total = sumBy(lines, (line) => line.total);
+  const statusMessage = findInvoiceBlocker(business, { letter, buyer, total });
+  const state = { status: statusMessage ? 'rejected' : 'pending', total };
 
   await Promise.all([
     scope.insert('documents', [
-      { id, branchId: branch.id, saleId, customerId, buyer, lines, ...series, ...state },
+      { ...identity, ...state, statusMessage, saleId, customerId, buyer, lines },
     ]),
-    recordAudit(scope, [
-      {
-        action: 'create',
-        entity: 'document',
-        entityId: id,
-        branchId: branch.id,
-        label: formatDocumentTitle('invoice', letter),
-        after: state,
-      },
-    ]),
-    enqueueJob(scope, authorizeSeriesJob, { businessId: scope.businessId, ...series }),
+    auditDocument(scope, identity, { after: state }),
+    state.status === 'pending' &&
+      queueAuthorization(scope, { businessId: scope.businessId, ...series }),
   ]);
-  scope.publish('documents', branch.id);
-  return id;
+  return identity.id;
 }

@@ -1,60 +1,63 @@
-import { Op } from 'sequelize';
-import { createScope } from '../../../db/scope';
+import { runTransaction } from '../../../db/runTransaction';
+import { createScope, type Scope } from '../../../db/scope';
+import { sql } from '../../../db/sql';
+import { enqueueJob, type JobHandler } from '../../../jobs/job';
 import type { Runtime } from '../../../runtime';
-import { getBusinessProfile } from '../../business';
 import { connectIntegration } from '../../connections';
-import { Document } from '../models';
-import { authorizeDocument } from './authorizeDocument';
-import { getTypeCode, type Series } from './series';
-import { createSeriesLease } from './seriesLease';
+import { IS_READY_TO_SEND } from '../documentSql';
+import { computeRetryDelayMs, describeFailure, NOT_CONNECTED_MESSAGE } from './delays';
+import { sendBatch } from './sendBatch';
+import { buildSeriesCondition, type Series } from './series';
+import { acquireLease, releaseLease, suspendLease, type Lease } from './seriesLease';
 
-const NOT_CONNECTED_MESSAGE = 'El comercio todavía no está conectado con ARCA.';
-const UNAVAILABLE_MESSAGE = 'ARCA no responde. Lo reintentamos automáticamente.';
+export const authorizeSeriesJob: JobHandler<Series> = {
+  name: 'authorizeSeries',
+  run: authorizeSeries,
+};
 
-/** The document in doubt, which already has a number, comes first. */
-function findNextPending(series: Series): Promise<Document | null> {
-  return Document.findOne({ where: { ...series, status: 'pending' }, order: ['number', 'id'] });
+function scheduleRetry(outer: Scope, lease: Lease, message: string): Promise<void> {
+  return runTransaction(outer, async (scope) => {
+    const runAt = await suspendLease(
+      scope,
+      lease,
+      computeRetryDelayMs(lease.failureCount),
+      message,
+    );
+    if (runAt) await enqueueJob(scope, authorizeSeriesJob, lease.series, { runAt });
+    scope.publish('documents');
+  });
 }
 
-async function explainDelay(runtime: Runtime, series: Series, message: string): Promise<void> {
-  const statusMessage = { [Op.or]: [null, { [Op.ne]: message }] };
-  const [, documents] = await Document.update(
-    { statusMessage: message },
-    { where: { ...series, status: 'pending', statusMessage }, returning: true },
-  );
-  runtime.events.publish(
-    series.businessId,
-    documents.map(({ branchId }) => ({ topic: 'documents', branchId })),
+/** Queues what has no job: the rest of this series, and credit notes that waited for an invoice. */
+async function queueRemainingWork(outer: Scope, series: Series): Promise<void> {
+  const idleSeries = await outer.query<Series>(sql`
+    (SELECT business_id, pos_number, kind, letter FROM documents d
+      WHERE ${buildSeriesCondition(series)} AND ${IS_READY_TO_SEND} LIMIT 1)
+    UNION
+    SELECT business_id, pos_number, kind, letter FROM documents d
+    WHERE business_id = ${series.businessId} AND kind = 'creditNote' AND ${IS_READY_TO_SEND}
+    EXCEPT
+    SELECT business_id, pos_number, kind, letter FROM series_leases
+    WHERE business_id = ${series.businessId} AND expires_at > now()`);
+  if (idleSeries.length === 0) return;
+  await runTransaction(outer, (scope) =>
+    Promise.all(idleSeries.map((idle) => enqueueJob(scope, authorizeSeriesJob, idle))),
   );
 }
 
-/** Sends a series' pending documents one at a time, until none is left or the authority fails. */
-export async function authorizeSeries(runtime: Runtime, series: Series): Promise<void> {
+/** Sends one batch of a series' pending documents, and backs off if the authority does not answer. */
+async function authorizeSeries(runtime: Runtime, series: Series): Promise<void> {
   const scope = createScope(runtime, series.businessId);
-  const authority = await connectIntegration(scope, 'tax');
-  if (!authority) return explainDelay(runtime, series, NOT_CONNECTED_MESSAGE);
-
-  const lease = createSeriesLease(scope, series);
-  // A document saved just before the release had its own job turned away, hence the second look.
-  do {
-    if (!(await lease.acquire())) return;
-    try {
-      const { cuit: sellerCuit } = await getBusinessProfile(scope);
-      const fiscalSeries = {
-        sellerCuit,
-        posNumber: series.posNumber,
-        typeCode: getTypeCode(series),
-      };
-      let document = await findNextPending(series);
-      while (document && (await lease.acquire())) {
-        await authorizeDocument(scope, authority, fiscalSeries, document);
-        document = await findNextPending(series);
-      }
-    } catch (err) {
-      runtime.logger.warn({ err, series }, 'authorization postponed');
-      return await explainDelay(runtime, series, UNAVAILABLE_MESSAGE);
-    } finally {
-      await lease.release();
-    }
-  } while (await findNextPending(series));
+  const lease = await acquireLease(scope, series);
+  if (!lease) return;
+  try {
+    const authority = await connectIntegration(scope, 'tax');
+    if (!authority) return await scheduleRetry(scope, lease, NOT_CONNECTED_MESSAGE);
+    await sendBatch(scope, authority, lease);
+    await releaseLease(scope, lease);
+  } catch (err) {
+    runtime.logger.warn({ err, series }, 'authorization postponed');
+    await scheduleRetry(scope, lease, describeFailure(err));
+  }
+  await queueRemainingWork(scope, series);
 }

@@ -1,27 +1,23 @@
 import { runTransaction } from '../../../db/runTransaction';
 import { createScope, queryRows } from '../../../db/scope';
 import { sql } from '../../../db/sql';
-import { enqueueJob, type JobHandler } from '../../../jobs/job';
-import { authorizeSeries } from './authorizeSeries';
+import type { JobHandler } from '../../../jobs/job';
+import { IS_READY_TO_SEND } from '../documentSql';
+import { queueAuthorization } from './queueAuthorization';
 import type { Series } from './series';
 
-export const authorizeSeriesJob: JobHandler<Series> = {
-  name: 'authorizeSeries',
-  run: authorizeSeries,
-};
-
-/** Takes up what a failed call or a killed worker left pending. */
+/** Takes up what a killed worker left pending, whatever became of its job. */
 export const sweepPendingDocumentsJob: JobHandler<void> = {
   name: 'sweepPendingDocuments',
   schedule: '* * * * *',
   async run(runtime) {
     const pendingSeries = await queryRows<Series>(
       runtime.sequelize,
-      sql`SELECT DISTINCT business_id, pos_number, kind, letter FROM documents WHERE status = 'pending'`,
+      sql`SELECT DISTINCT business_id, pos_number, kind, letter FROM documents d WHERE ${IS_READY_TO_SEND}`,
     );
     for (const series of pendingSeries) {
       await runTransaction(createScope(runtime, series.businessId), (scope) =>
-        enqueueJob(scope, authorizeSeriesJob, series),
+        queueAuthorization(scope, series),
       );
     }
   },

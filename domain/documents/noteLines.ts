@@ -1,0 +1,74 @@
+/** The lines of credit and debit notes. An invoice is credited at most once over, rate by rate. */
+import { sumBy, uniq } from 'es-toolkit';
+import { apportionAmount } from '../numbers/apportionAmount';
+import { formatMoney, type Centavos } from '../numbers/money';
+import { ONE_UNIT } from '../numbers/quantity';
+import { RuleViolation } from '../RuleViolation';
+import { sumGross, type TaxableLine } from '../tax/vat';
+import type { DocumentLine } from './documentLine';
+
+export interface CreditedInvoice {
+  lines: readonly DocumentLine[];
+  /** The lines of its credit notes so far. */
+  creditedLines: readonly TaxableLine[];
+}
+
+export function buildAmountLine(name: string, { total, vatRate }: TaxableLine): DocumentLine {
+  const amounts = { unitPrice: total, discount: 0, surcharge: 0, total };
+  return { variantId: null, name, unit: 'unit', quantity: ONE_UNIT, vatRate, ...amounts };
+}
+
+function listBalances({ lines, creditedLines }: CreditedInvoice): TaxableLine[] {
+  return uniq(lines.map((line) => line.vatRate)).map((vatRate) => ({
+    vatRate,
+    total: sumGross(lines, vatRate) - sumGross(creditedLines, vatRate),
+  }));
+}
+
+export function computeCreditableAmount(invoice: CreditedInvoice): Centavos {
+  return sumBy(listBalances(invoice), (balance) => balance.total);
+}
+
+/** Credits `amount`: the invoice's own lines when it is whole, otherwise a share of each VAT rate. */
+export function buildCreditLines(
+  invoice: CreditedInvoice,
+  amount: Centavos,
+  description: string,
+): DocumentLine[] {
+  const creditableAmount = computeCreditableAmount(invoice);
+  if (amount > creditableAmount) {
+    const message = `De esta factura quedan ${formatMoney(creditableAmount)} para acreditar.`;
+    throw new RuleViolation('credit_exceeds_invoice', message, 'amount');
+  }
+  if (amount === creditableAmount && invoice.creditedLines.length === 0) return [...invoice.lines];
+
+  const balances = listBalances(invoice);
+  const shares = apportionAmount(
+    amount,
+    balances.map((balance) => balance.total),
+  );
+  return balances
+    .map(({ vatRate }, index) =>
+      buildAmountLine(description, { vatRate, total: shares[index] ?? 0 }),
+    )
+    .filter((line) => line.total > 0);
+}
+
+/** Discounts returned lines by whatever earlier credit notes already took from their VAT rate. */
+export function capCreditLines(
+  invoice: CreditedInvoice,
+  returnedLines: readonly DocumentLine[],
+): DocumentLine[] {
+  return listBalances(invoice).flatMap((balance) => {
+    const lines = returnedLines.filter((line) => line.vatRate === balance.vatRate);
+    const excess = Math.max(0, sumGross(lines, balance.vatRate) - balance.total);
+    const reductions = apportionAmount(
+      excess,
+      lines.map((line) => line.total),
+    );
+    return lines.map((line, index) => {
+      const reduction = reductions[index] ?? 0;
+      return { ...line, discount: line.discount + reduction, total: line.total - reduction };
+    });
+  });
+}

@@ -1,0 +1,66 @@
+import { compact } from 'es-toolkit';
+import { formatQuantityWithUnit } from '../catalog/units';
+import type { DocumentLine } from '../documents/documentLine';
+import { formatFixedPoint } from '../numbers/fixedPoint';
+import { formatAmount, formatMoney, MONEY_SCALE, type Centavos } from '../numbers/money';
+import { attachNetAmounts, computeVatBreakdown, formatVatRate, removeVat } from '../tax/vat';
+
+export interface PrintedLine {
+  name: string;
+  quantity: string;
+  unitPrice: string;
+  /** The surcharge less the discount, signed. Empty when there is neither. */
+  adjustment: string;
+  /** Empty unless VAT is shown separately. */
+  vatRate: string;
+  amount: string;
+}
+
+export interface PrintedAmount {
+  label: string;
+  value: string;
+}
+
+function formatAdjustment(amount: Centavos): string {
+  if (amount === 0) return '';
+  return amount > 0 ? `+${formatAmount(amount)}` : formatAmount(amount);
+}
+
+/** Four decimals, so that a large quantity still multiplies out to the line's amount. */
+function formatNetUnitPrice({ unitPrice, vatRate }: DocumentLine): string {
+  return formatFixedPoint(removeVat(unitPrice * 100, vatRate), MONEY_SCALE + 2, MONEY_SCALE + 2);
+}
+
+export function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[] {
+  return lines.map((line) => ({
+    name: line.name,
+    quantity: formatQuantityWithUnit(line.quantity, line.unit),
+    unitPrice: formatAmount(line.unitPrice),
+    adjustment: formatAdjustment(line.surcharge - line.discount),
+    vatRate: '',
+    amount: formatAmount(line.total),
+  }));
+}
+
+export function describeNetLines(lines: readonly DocumentLine[]): PrintedLine[] {
+  return attachNetAmounts(lines).map((line) => ({
+    name: line.name,
+    quantity: formatQuantityWithUnit(line.quantity, line.unit),
+    unitPrice: formatNetUnitPrice(line),
+    adjustment: formatAdjustment(removeVat(line.surcharge - line.discount, line.vatRate)),
+    vatRate: formatVatRate(line.vatRate),
+    amount: formatAmount(line.net),
+  }));
+}
+
+/** Net and VAT per rate, and the exempt total: the rows above the total of an A. */
+export function describeVatBreakdown(lines: readonly DocumentLine[]): PrintedAmount[] {
+  const { rows, exempt } = computeVatBreakdown(lines);
+  return compact([
+    ...rows.flatMap(({ vatRate, net, vat }) => [
+      { label: `Neto gravado ${formatVatRate(vatRate)}`, value: formatMoney(net) },
+      { label: `IVA ${formatVatRate(vatRate)}`, value: formatMoney(vat) },
+    ]),
+    exempt > 0 && { label: 'Exento', value: formatMoney(exempt) },
+  ]);
+}

@@ -1,0 +1,22 @@
+/** Fragments for queries in which `d` is a row of documents. */
+import { sql } from '../../db/sql';
+
+/** The number of a pending attempt is in doubt, so it is never shown. */
+export const SUMMARY_COLUMNS = sql`
+  d.id, d.kind, d.letter, d.status, d.pos_number, d.seller, d.buyer, d.total, d.shows_prices,
+  d.cae, d.cae_due_date, d.valid_until, d.sale_id, d.created_at,
+  CASE WHEN d.status <> 'pending' THEN d.number END AS number,
+  CASE WHEN d.status <> 'pending' THEN d.issue_date END AS issue_date,
+  CASE WHEN d.status <> 'pending' THEN d.status_message ELSE (
+    SELECT l.delay_message FROM series_leases l
+    WHERE (l.business_id, l.pos_number, l.kind, l.letter) = (d.business_id, d.pos_number, d.kind, d.letter)
+  ) END AS status_message`;
+
+/** Rejected, or pending for long enough that someone should look. */
+export const NEEDS_ATTENTION = sql`(
+  d.status = 'rejected' OR (d.status = 'pending' AND d.created_at < now() - interval '15 minutes'))`;
+
+/** A note waits until its invoice is authorized. */
+export const IS_READY_TO_SEND = sql`
+  d.status = 'pending' AND (
+    d.related_id IS NULL OR (SELECT i.status FROM documents i WHERE i.id = d.related_id) = 'authorized')`;
