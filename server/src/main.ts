@@ -1,6 +1,10 @@
 import { createDnsDomainVerifier } from './integrations/domainVerifier';
 import { createGatewayConnector } from './integrations/gateway';
 import { createSmtpMailer } from './integrations/smtpMailer';
+import { createMessagingClient } from './integrations/messaging';
+import { createShippingCarrierClient } from './integrations/shippingCarrier';
+import { createSmtpMailer } from './integrations/smtpMailer';
+import { createStorePaymentsClient } from './integrations/storePayments';
 import { createTaxAuthorityClient } from './integrations/taxAuthority';
 import { createLogger } from './logger';
 import { runEntryPoint, stopOnSignal } from './runEntryPoint';
@@ -18,10 +22,12 @@ runEntryPoint(async () => {
       domain: createDnsDomainVerifier(),
       connectors: {
         tax: createGatewayConnector(settings.TAX_GATEWAY_URL, createTaxAuthorityClient),
-        terminal: () => null,
-        payments: () => null,
-        shipping: () => null,
-        messaging: () => null,
+        payments: createGatewayConnector(settings.PAYMENTS_GATEWAY_URL, createStorePaymentsClient),
+        shipping: createGatewayConnector(
+          settings.SHIPPING_GATEWAY_URL,
+          createShippingCarrierClient,
+        ),
+        messaging: createGatewayConnector(settings.MESSAGING_GATEWAY_URL, createMessagingClient),
       },
     },
   });

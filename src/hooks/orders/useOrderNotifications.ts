@@ -1,1 +1,28 @@
-export function useOrderNotifications(): void {}
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
+import { notifyUser } from '@/services/notifications/notifications';
+import { useUnreadOrders } from './useUnreadOrders';
+
+/** Notifies each order that arrives, or that its shopper acts on, while the app is running. */
+export function useOrderNotifications(): void {
+  const { t } = useTranslation('orders');
+  const unread = useUnreadOrders();
+  // Null until the first reply, whose orders were waiting before the app started.
+  const lastActivityAt = useRef<string | null>(null);
+
+  useEffect(() => {
+    if (!unread) return;
+    const { latest } = unread;
+    lastActivityAt.current ??= latest?.activityAt ?? '';
+    if (!latest || latest.activityAt <= lastActivityAt.current) return;
+    lastActivityAt.current = latest.activityAt;
+
+    const isNew = latest.status === 'new' && !latest.hasWithdrawal && !latest.isPaid;
+    void notifyUser({
+      title: t(isNew ? 'notification.created' : 'notification.updated', { number: latest.number }),
+      body: `${latest.contact.name} · ${SALE_CHANNEL_LABELS[latest.channel]}`,
+      href: `/orders/${latest.id}`,
+    });
+  }, [unread, t]);
+}

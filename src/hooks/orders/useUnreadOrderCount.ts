@@ -1,3 +1,6 @@
+import { sumBy } from 'es-toolkit';
+import { useUnreadOrders } from './useUnreadOrders';
+
 export function useUnreadOrderCount(): number {
-  return 0;
+  return sumBy(useUnreadOrders()?.counts ?? [], (group) => group.count);
 }

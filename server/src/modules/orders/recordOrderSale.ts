@@ -1,0 +1,107 @@
+import { sumBy } from 'es-toolkit';
+import { FINAL_CONSUMER, type Buyer } from '@persiana/domain/documents/document';
+import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { formatDeliveryAddress } from '@persiana/domain/orders/order';
+import type { PricedAmounts } from '@persiana/domain/pricing/cart';
+import { priceCart } from '@persiana/domain/pricing/priceCart';
+import { DEFAULT_VAT_RATE } from '@persiana/domain/tax/vat';
+import { generateId, getOwnedRow } from '../../db/model';
+import type { Scope, TransactionScope } from '../../db/scope';
+import { Branch, getBusinessProfile, User } from '../business';
+import { attachCatalogData } from '../catalog';
+import { getCustomer, toBuyer } from '../customers';
+import { issueDeliveryNote } from '../documents';
+import { recordSale } from '../sales';
+import { releaseReservation } from '../stock';
+import type { Order, OrderPayment } from './models';
+
+interface DocumentChoices {
+  issuesInvoice: boolean;
+  issuesDeliveryNote: boolean;
+}
+
+const SHIPPING_LINE = {
+  variantId: null,
+  productId: '',
+  categoryId: null,
+  name: 'Envío',
+  unit: 'unit',
+  quantity: ONE_UNIT,
+  unitCost: null,
+  vatRate: DEFAULT_VAT_RATE,
+} as const;
+
+/** The agreed prices with today's costs, and shipping as a line of its own. */
+async function buildSaleCart(scope: Scope, { lines, delivery }: Order, soldAt: Date) {
+  const goods = await attachCatalogData(scope, lines);
+  const shipping = delivery.cost > 0 ? [{ ...SHIPPING_LINE, unitPrice: delivery.cost }] : [];
+  const saleLines = [
+    ...goods.map((line) => ({ ...line, movesStock: !line.isDropship })),
+    ...priceCart({ lines: shipping, soldAt }).lines,
+  ];
+  const sumLines = (field: keyof PricedAmounts) => sumBy(saleLines, (line) => line[field]);
+  return {
+    lines: saleLines,
+    subtotal: sumLines('subtotal'),
+    promotionDiscount: sumLines('promotionDiscount'),
+    manualDiscount: sumLines('manualDiscount'),
+    couponDiscount: sumLines('couponDiscount'),
+    surcharge: sumLines('surcharge'),
+    total: sumLines('total'),
+  };
+}
+
+async function getBuyer(scope: Scope, { customerId, contact }: Order): Promise<Buyer> {
+  return customerId
+    ? toBuyer(await getCustomer(scope, customerId))
+    : { ...FINAL_CONSUMER, name: contact.name };
+}
+
+/** Turns the order's reservation into its sale. The money moved when `payment` was recorded. */
+export async function recordOrderSale(
+  scope: TransactionScope,
+  order: Order,
+  payment: OrderPayment | null,
+  { issuesInvoice, issuesDeliveryNote }: DocumentChoices,
+): Promise<void> {
+  const { customerId, sellerId, channel, total } = order;
+  const saleId = generateId();
+  const soldAt = new Date();
+  const business = await getBusinessProfile(scope);
+  const { posNumber } = await getOwnedRow(scope, Branch, order.branchId);
+  const branch = { id: order.branchId, posNumber: posNumber ?? business.posNumber };
+  const buyer = await getBuyer(scope, order);
+
+  await releaseReservation(scope, order.id);
+  await recordSale(scope, {
+    id: saleId,
+    business,
+    branch,
+    registerId: null,
+    channel,
+    customerId,
+    buyer,
+    seller: sellerId ? await getOwnedRow(scope, User, sellerId) : null,
+    soldAt,
+    cart: await buildSaleCart(scope, order, soldAt),
+    payments: payment
+      ? [{ method: payment.method, amount: total, reference: payment.reference, tendered: null }]
+      : [],
+    isPrepaid: true,
+    issuesInvoice,
+    allowsShortage: business.allowsNegativeStock,
+  });
+
+  const deliveryNoteId = issuesDeliveryNote
+    ? await issueDeliveryNote(scope, {
+        source: { kind: 'order', id: order.id },
+        branchId: order.branchId,
+        saleId,
+        customerId,
+        buyer: { ...buyer, address: formatDeliveryAddress(order.delivery) ?? buyer.address },
+        lines: order.lines,
+        showsPrices: false,
+      })
+    : null;
+  await order.update({ saleId, deliveryNoteId }, { transaction: scope.transaction });
+}

@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OrderDetail } from '@persiana/contracts/orders';
+import { formatWithdrawalCode } from '@persiana/domain/orders/order';
+import { ORDER_EVENT_LABELS } from '@persiana/domain/orders/orderStatus';
+import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
+import { formatDateTime } from '@persiana/domain/time';
+import { DocumentPanel } from '@/components/domain/documents/DocumentPanel';
+import {
+  AppText,
+  ListRow,
+  Notice,
+  Panel,
+  PillButton,
+  Row,
+  RowPanel,
+  Section,
+  Stack,
+} from '@/components/ui';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { CancelOrderSheet } from './CancelOrderSheet';
+import { ChannelBadge } from './ChannelBadge';
+import { OrderCustomerSection } from './OrderCustomerSection';
+import { OrderLinesSection } from './OrderLinesSection';
+import { OrderMessages } from './OrderMessages';
+import { OrderPaymentSection } from './OrderPaymentSection';
+import { OrderStatusTag } from './OrderStatusTag';
+
+function DocumentsSection({ order: { saleId, invoice, deliveryNoteId } }: { order: OrderDetail }) {
+  const { t } = useTranslation('orders');
+  return (
+    <Section title={t('detail.documents')}>
+      {invoice && <DocumentPanel document={invoice} />}
+      <Row>
+        <PillButton
+          fill
+          variant="secondary"
+          label={t('detail.openSale')}
+          onPress={() => router.push(`/sales/${saleId}`)}
+        />
+        {deliveryNoteId ? (
+          <PillButton
+            fill
+            variant="secondary"
+            label={t('detail.openDeliveryNote')}
+            onPress={() => router.push(`/documents/${deliveryNoteId}`)}
+          />
+        ) : null}
+      </Row>
+    </Section>
+  );
+}
+
+function HistorySection({ events }: Pick<OrderDetail, 'events'>) {
+  const { t } = useTranslation('orders');
+  return (
+    <Section title={t('detail.history')}>
+      <Panel>
+        {events.map(({ id, kind, note, userName, occurredAt }) => (
+          <Stack key={id} gap="none">
+            <AppText variant="strong">{ORDER_EVENT_LABELS[kind]}</AppText>
+            {note && kind !== 'message' ? <AppText>{note}</AppText> : null}
+            <AppText variant="caption">
+              {[formatDateTime(occurredAt), userName].filter(Boolean).join(' · ')}
+            </AppText>
+          </Stack>
+        ))}
+      </Panel>
+    </Section>
+  );
+}
+
+export function OrderDetailView({ order }: { order: OrderDetail }) {
+  const { t } = useTranslation('orders');
+  const branch = useWorkspace().branches.find(({ id }) => id === order.branchId);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const isCancelled = order.status === 'cancelled';
+  return (
+    <>
+      {order.hasWithdrawal && !isCancelled && (
+        <Notice
+          tone="bad"
+          message={t('withdrawal.notice', { code: formatWithdrawalCode(order) })}
+        />
+      )}
+      <RowPanel>
+        <ListRow
+          leading={<ChannelBadge channel={order.channel} />}
+          title={order.contact.name}
+          subtitle={[SALE_CHANNEL_LABELS[order.channel], branch?.name].join(' · ')}
+          status={<OrderStatusTag status={order.status} />}
+        />
+      </RowPanel>
+      <OrderMessages title={t('detail.messages')} events={order.events} />
+      {order.lines.length > 0 && (
+        <>
+          <OrderLinesSection order={order} />
+          <OrderPaymentSection order={order} />
+        </>
+      )}
+      <OrderCustomerSection order={order} />
+      {order.saleId ? <DocumentsSection order={order} /> : null}
+      <HistorySection events={order.events} />
+      {!isCancelled && (
+        <PillButton
+          variant="danger"
+          label={t('actions.cancel')}
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      {isCancelling && <CancelOrderSheet order={order} onClose={() => setIsCancelling(false)} />}
+    </>
+  );
+}

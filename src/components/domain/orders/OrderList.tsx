@@ -1,0 +1,126 @@
+/** The inbox: search, filters and the live list. */
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ordersApi, type OrderListItem } from '@persiana/contracts/orders';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
+import { formatDateTime } from '@persiana/domain/time';
+import { NotificationOffer } from '@/components/domain/notifications/NotificationOffer';
+import {
+  AppText,
+  DataList,
+  MessageView,
+  PillButton,
+  Row,
+  SearchBox,
+  Stack,
+  StatusTag,
+} from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePermission } from '@/hooks/useWorkspace';
+import { ChannelBadge } from './ChannelBadge';
+import { OrderFilters, type OrderFilter } from './OrderFilters';
+import { OrderStatusTag } from './OrderStatusTag';
+
+interface OrderListProps {
+  selectedId: string | undefined;
+  onSelect(order: OrderListItem): void;
+}
+
+const formatName = ({ number, contact }: OrderListItem) => `#${number} · ${contact.name}`;
+const formatTotal = (order: OrderListItem) => (order.lineCount > 0 ? formatMoney(order.total) : '');
+
+function AttentionTag({ order }: { order: OrderListItem }) {
+  const { t } = useTranslation('orders');
+  if (order.status === 'cancelled') return <OrderStatusTag status={order.status} />;
+  if (order.hasWithdrawal) return <StatusTag tone="bad" label={t('withdrawal.tag')} />;
+  if (order.lineCount === 0)
+    return <StatusTag tone="caution" icon="create" label={t('unconfirmed')} />;
+  return <OrderStatusTag status={order.status} />;
+}
+
+function NoOrdersView() {
+  const { t } = useTranslation('orders');
+  const canManageStore = usePermission('store.manage');
+  return (
+    <MessageView icon="file-tray-outline" title={t('empty.title')} body={t('empty.body')}>
+      <PillButton label={t('paste.title')} onPress={() => router.push('/orders/new')} />
+      {canManageStore && (
+        <PillButton
+          variant="secondary"
+          label={t('empty.openStore')}
+          onPress={() => router.push('/store')}
+        />
+      )}
+    </MessageView>
+  );
+}
+
+export function OrderList({ selectedId, onSelect }: OrderListProps) {
+  const { t } = useTranslation(['orders', 'common']);
+  const [filter, setFilter] = useState<OrderFilter>({});
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText);
+  const query = usePagedQuery(ordersApi.listOrders, { ...filter, search });
+  const noResults = (
+    <MessageView
+      icon="search"
+      title={t('common:noResults.title')}
+      body={t('common:noResults.body')}
+    />
+  );
+
+  function describePayment({ isPaid, status }: OrderListItem): string {
+    return status === 'cancelled' ? '' : t(isPaid ? 'paid' : 'unpaid');
+  }
+
+  return (
+    <>
+      <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
+      <OrderFilters value={filter} onChange={setFilter} isCompact={selectedId !== undefined} />
+      <NotificationOffer message={t('notification.offer')} />
+      <DataList
+        query={query}
+        selectedId={selectedId}
+        onPressItem={onSelect}
+        empty={search || filter.status || filter.channel ? noResults : <NoOrdersView />}
+        columns={[
+          {
+            title: t('columns.order'),
+            flex: 2,
+            render: (order) => (
+              <Row>
+                <ChannelBadge channel={order.channel} isUnread={order.isUnread} />
+                <Stack fill>
+                  <AppText variant="strong">{formatName(order)}</AppText>
+                </Stack>
+              </Row>
+            ),
+          },
+          { title: t('columns.channel'), render: (order) => SALE_CHANNEL_LABELS[order.channel] },
+          {
+            title: t('columns.date'),
+            flex: 1.2,
+            render: (order) => formatDateTime(order.activityAt),
+          },
+          { title: t('columns.payment'), flex: 0.7, render: describePayment },
+          {
+            title: t('columns.status'),
+            flex: 1.2,
+            render: (order) => <AttentionTag order={order} />,
+          },
+          { title: t('columns.total'), isNumeric: true, render: formatTotal },
+        ]}
+        describeItem={(order) => ({
+          leading: <ChannelBadge channel={order.channel} isUnread={order.isUnread} />,
+          title: formatName(order),
+          subtitle: `${SALE_CHANNEL_LABELS[order.channel]}\n${formatDateTime(order.activityAt)}`,
+          value: formatTotal(order),
+          status: <AttentionTag order={order} />,
+        })}
+      />
+    </>
+  );
+}
