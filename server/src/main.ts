@@ -1,6 +1,5 @@
 import { createDnsDomainVerifier } from './integrations/domainVerifier';
 import { createGatewayConnector } from './integrations/gateway';
-import { createSmtpMailer } from './integrations/smtpMailer';
 import { createMessagingClient } from './integrations/messaging';
 import { createShippingCarrierClient } from './integrations/shippingCarrier';
 import { createSmtpMailer } from './integrations/smtpMailer';
@@ -22,6 +21,7 @@ runEntryPoint(async () => {
       domain: createDnsDomainVerifier(),
       connectors: {
         tax: createGatewayConnector(settings.TAX_GATEWAY_URL, createTaxAuthorityClient),
+        terminal: () => null,
         payments: createGatewayConnector(settings.PAYMENTS_GATEWAY_URL, createStorePaymentsClient),
         shipping: createGatewayConnector(
           settings.SHIPPING_GATEWAY_URL,
