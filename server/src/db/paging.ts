@@ -1,5 +1,6 @@
 /** Keyset paging. A cursor is the sort key of the last row of a page. */
 import { z } from 'zod';
+import { dateSchema, timestampSchema } from '@persiana/contracts/core/fields';
 import { PAGE_SIZE, type Page } from '@persiana/contracts/core/paging';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { empty, raw, sql, type Sql } from './sql';
@@ -18,8 +19,8 @@ export function decodeCursor<Value>(cursor: string, schema: z.ZodType<Value>): V
 
 const SORT_KEY_SCHEMAS = {
   text: z.string(),
-  timestamptz: z.iso.datetime(),
-  date: z.iso.date(),
+  timestamptz: timestampSchema,
+  date: dateSchema,
   bigint: z.int(),
 };
 

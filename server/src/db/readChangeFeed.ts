@@ -9,7 +9,18 @@ import { buildFilter, sql, type Sql } from './sql';
 
 const FEED_PAGE_SIZE = 5000;
 
-const snapshotSchema = z.string().regex(/^[1-9]\d*:\d+:[\d,]*$/);
+/** "xmin:xmax:running", where PostgreSQL requires the running ids to ascend from xmin to below xmax. */
+function isOrderedSnapshot(snapshot: string): boolean {
+  const [xmin = 0, xmax = 0, ...running] = (snapshot.match(/\d+/g) ?? []).map(Number);
+  return (
+    xmin <= xmax && running.every((id, index) => id >= (running[index - 1] ?? xmin) && id < xmax)
+  );
+}
+
+const snapshotSchema = z
+  .string()
+  .regex(/^[1-9]\d{0,14}:\d{1,15}:(\d+(,\d+)*)?$/)
+  .refine(isOrderedSnapshot);
 
 const feedCursorSchema = z.object({
   /** Transaction ids mean nothing in another cluster, such as one restored from a dump. */

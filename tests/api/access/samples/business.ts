@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { authApi } from '@persiana/contracts/auth';
 import { addBranch, buildBusinessInput } from '../../../support/shop';
 import { signIn } from '../../../support/users';
 import { defineBranchSample, defineBusinessSample } from '../sample';
@@ -22,3 +23,8 @@ export const updateBranch = defineBranchSample(async ({ shop }) => ({
   address: 'Calle 9',
   version: 0,
 }));
+
+export const updateBusinessSettings = defineBusinessSample(async ({ shop }) => {
+  const { version } = (await shop.admin.call(authApi.getSession)).business;
+  return { name: 'Otro nombre', allowsNegativeStock: false, maxDiscountRate: 500, version };
+});

@@ -1,0 +1,24 @@
+import { createRequire } from 'node:module';
+import { uniq } from 'es-toolkit';
+import { ENDPOINTS } from '@persiana/contracts/registry';
+import { addBranch, createShop } from '../../support/shop';
+
+const loadModule = createRequire(__filename);
+
+export async function createTwoBranchShop(server) {
+  const shop = await createShop(server);
+  return { ...shop, secondBranchId: await addBranch(shop) };
+}
+
+/** Each area's endpoints with their samples. `ACCESS_AREAS=pos,sales` limits a run to those areas. */
+export function listSampledAreas() {
+  const areas = process.env.ACCESS_AREAS?.split(',') ?? uniq(ENDPOINTS.map(({ area }) => area));
+  return areas.map((area) => {
+    const samples = loadModule(`./samples/${area}`);
+    const entries = ENDPOINTS.filter((entry) => entry.area === area).map(({ name, endpoint }) => {
+      if (!samples[name]) throw new Error(`samples/${area}.ts must export "${name}"`);
+      return { name, endpoint, sample: samples[name] };
+    });
+    return { area, entries };
+  });
+}
