@@ -14,7 +14,7 @@ import { methodAmountSchema } from './sales';
 
 const MAX_RETURNED_LINES = 500;
 
-const returnSchema = z.object({
+export const returnSchema = z.object({
   saleId: idSchema,
   lines: z
     .array(z.object({ saleLineId: idSchema, quantity: positiveQuantitySchema }))
@@ -29,6 +29,7 @@ export const exchangeSchema = returnSchema.extend({
   credit: amountSchema.describe('What the device showed the returned goods to be worth'),
 });
 
+export type ReturnRequest = z.infer<typeof returnSchema>;
 export type Exchange = z.infer<typeof exchangeSchema>;
 
 const refundResultSchema = z.object({

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '@persiana/domain/numbers/money';
-import { MONEY_MOVEMENT_KINDS } from '@persiana/domain/registers/moneyMovements';
+import {
+  CASH_MOVEMENT_KINDS,
+  MONEY_MOVEMENT_KINDS,
+} from '@persiana/domain/registers/moneyMovements';
 import { SHIFT_STATUSES } from '@persiana/domain/registers/shiftStatus';
 import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
 import { defineEndpoint } from './core/endpoint';
@@ -19,8 +22,12 @@ import { createPageSchema, cursorSchema } from './core/paging';
 
 const amountsByMethodSchema = z.partialRecord(z.enum(PAYMENT_METHODS), centavosSchema);
 
-/** Negative when a shift refunded more by a method than it charged. */
-const netAmountSchema = centavosSchema.min(-MAX_AMOUNT).max(MAX_AMOUNT).optional();
+/** Negative when a shift refunded more by a method than it charged. Blank counts as zero. */
+const netAmountSchema = centavosSchema
+  .min(-MAX_AMOUNT)
+  .max(MAX_AMOUNT)
+  .nullish()
+  .transform((amount) => amount ?? 0);
 
 const openRegisterSchema = z.object({
   id: idSchema,
@@ -120,7 +127,7 @@ export const registersApi = {
     input: z.object({
       commandId: idSchema,
       registerId: idSchema,
-      kind: z.enum(['cashIn', 'cashOut']),
+      kind: z.enum(CASH_MOVEMENT_KINDS),
       amount: positiveAmountSchema,
       reason: createTextSchema(200),
     }),

@@ -8,6 +8,8 @@ import { defineEndpoint } from './core/endpoint';
 import {
   centavosSchema,
   dateSchema,
+  emailSchema,
+  emptySchema,
   idSchema,
   searchTextSchema,
   thousandthsSchema,
@@ -139,5 +141,14 @@ export const salesApi = {
     input: z.object({ saleId: idSchema }),
     output: saleSchema,
     topics: ['sales', 'documents'],
+  }),
+
+  emailReceipt: defineEndpoint({
+    method: 'POST',
+    path: '/sales/:saleId/receipt-emails',
+    summary: "Email a sale's receipt",
+    access: 'sales.view',
+    input: z.object({ saleId: idSchema, email: emailSchema }),
+    output: emptySchema,
   }),
 };

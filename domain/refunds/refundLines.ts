@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { isSellableQuantity } from '../catalog/units';
 import { toDocumentLine, type DocumentLine } from '../documents/documentLine';
 import { divideRounded } from '../numbers/fixedPoint';
@@ -23,7 +24,7 @@ export interface ReturnedPart<Line extends RefundableLine = RefundableLine> {
   quantity: Quantity;
 }
 
-export function getReturnableQuantity(line: RefundableLine): Quantity {
+function getReturnableQuantity(line: RefundableLine): Quantity {
   return line.quantity - line.refundedQuantity;
 }
 
@@ -76,6 +77,16 @@ export function prorateAmount(lineAmount: Centavos, { line, quantity }: Returned
   const before = divideRounded([lineAmount, line.refundedQuantity], line.quantity);
   const after = divideRounded([lineAmount, line.refundedQuantity + quantity], line.quantity);
   return after - before;
+}
+
+export function computeRefundTotal(
+  lines: readonly RefundableLine[],
+  requestedLines: readonly RequestedLine[],
+): Centavos {
+  const quantities = new Map(requestedLines.map((line) => [line.saleLineId, line.quantity]));
+  return sumBy(lines, (line) =>
+    prorateAmount(line.total, { line, quantity: quantities.get(line.id) ?? 0 }),
+  );
 }
 
 /** The part as a credit note shows it: at the price that was paid, whatever it costs now. */

@@ -10,6 +10,10 @@ export const MONEY_MOVEMENT_KINDS = [
 ] as const;
 export type MoneyMovementKind = (typeof MONEY_MOVEMENT_KINDS)[number];
 
+/** The movements that a user enters by hand, with a reason. */
+export const CASH_MOVEMENT_KINDS = ['cashIn', 'cashOut'] as const;
+export type CashMovementKind = (typeof CASH_MOVEMENT_KINDS)[number];
+
 export const MONEY_MOVEMENT_KIND_LABELS: Record<MoneyMovementKind, string> = {
   float: 'Efectivo inicial',
   sale: 'Ventas',

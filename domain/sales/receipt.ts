@@ -7,7 +7,7 @@ import type { Payment } from './payments';
 export interface Receipt {
   id: string;
   branchId: string;
-  soldAt: string;
+  soldAt: Date | string;
   buyer: Buyer;
   sellerName: string | null;
   lines: readonly DocumentLine[];

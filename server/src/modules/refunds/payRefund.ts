@@ -54,6 +54,11 @@ export async function payRefund(
     refunded: earlierRefunds.flatMap((refund) => refund.payments),
   });
 
+  if (movesMoney && sumPayments(payments, 'online') > 0) {
+    const message = 'Un pago online solo se devuelve cancelando su pedido. Elegí otro medio.';
+    throw new RuleViolation('online_refund', message, 'method');
+  }
+
   await creditAccount(scope, sale, id, sumPayments(payments, 'account'));
   if (movesMoney) {
     await moveMoney(

@@ -6,6 +6,7 @@ import {
   listReturnedLots,
   prorateAmount,
   selectRequestedParts,
+  toCreditLine,
   type RequestedLine,
   type ReturnedPart,
 } from '@persiana/domain/refunds/refundLines';
@@ -14,6 +15,7 @@ import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
+import { issueCreditNote, voidInvoice } from '../documents';
 import { releaseCoupon } from '../promotions';
 import { lockSale, markSaleCancelled, type LockedSale, type StoredSaleLine } from '../sales';
 import { moveStock, type LotChange } from '../stock';
@@ -85,6 +87,9 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
   const restocks = parts.flatMap((part) => listRestocks(branchId, part));
   await moveStock(scope, { reason: 'return', referenceId: saleId, note: reason }, restocks);
   const payments = await payRefund(scope, sale, refund, total - exchangeCredit);
+  const isInvoiceVoided = isCancellation && (await voidInvoice(scope, saleId));
+  if (!isInvoiceVoided)
+    await issueCreditNote(scope, { saleId, reason, lines: parts.map(toCreditLine) });
 
   const origin = { branchId, registerId, userId: scope.userId, refundedAt: new Date() };
   const settlement = { total, payments, exchangeCredit, exchangeSaleId: exchangeSale?.id };

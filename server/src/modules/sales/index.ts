@@ -2,6 +2,7 @@ import { salesApi } from '@persiana/contracts/sales';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { SALES_CHECKS } from './checks';
+import { emailReceipt } from './emailReceipt';
 import { getSale } from './getSale';
 import { getSalesTotals } from './getSalesTotals';
 import { listSales } from './listSales';
@@ -16,6 +17,7 @@ export const salesModule: ServerModule = {
     defineRoute(salesApi.listSales, listSales),
     defineRoute(salesApi.getSalesTotals, getSalesTotals),
     defineRoute(salesApi.getSale, getSale),
+    defineRoute(salesApi.emailReceipt, emailReceipt),
   ],
   checks: SALES_CHECKS,
 };

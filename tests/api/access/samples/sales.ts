@@ -9,3 +9,8 @@ export const getSale = defineBranchSample(async ({ shop, user }) => ({
 export const listSales = defineBranchSample();
 
 export const getSalesTotals = defineBranchSample();
+
+export const emailReceipt = defineBranchSample(async (fixture) => ({
+  ...(await getSale.buildInput(fixture)),
+  email: 'cliente@example.test',
+}));

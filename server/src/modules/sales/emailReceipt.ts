@@ -1,0 +1,41 @@
+import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
+import type { salesApi } from '@persiana/contracts/sales';
+import { toSeller } from '@persiana/domain/documents/seller';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { renderReceipt } from '@persiana/domain/sales/renderReceipt';
+import { assertBranchAccess, type RequestContext } from '../../http/context';
+import { HttpError } from '../../http/errors';
+import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
+import { getSale } from './getSale';
+
+const RECEIPTS_PER_USER: RateLimit = { name: 'receipt', maxAttempts: 120, windowSeconds: 3600 };
+
+export async function emailReceipt(
+  context: RequestContext,
+  { saleId, email }: ParsedInputOf<typeof salesApi.emailReceipt>,
+) {
+  const { runtime, business } = context;
+  const sale = await getSale(context, { saleId });
+  await consumeRateLimit(runtime, RECEIPTS_PER_USER, context.userId);
+
+  const seller = toSeller(business, assertBranchAccess(context, sale.branchId));
+  const { title, html } = renderReceipt(sale, seller, 80);
+  const text = [
+    `${business.name} · ${title}`,
+    ...sale.lines.map(
+      (line) => `${formatQuantity(line.quantity)} × ${line.name}: ${formatMoney(line.total)}`,
+    ),
+    `Total: ${formatMoney(sale.total)}`,
+  ].join('\n');
+
+  // Sent directly, so that the cashier learns of a failure while the customer is still there.
+  try {
+    const subject = `Tu compra en ${business.name}`;
+    await runtime.services.mail.send({ to: email, senderName: business.name, subject, text, html });
+  } catch (err) {
+    runtime.logger.warn({ err }, 'receipt mail was not sent');
+    throw new HttpError(503, 'mail_failed', 'No pudimos enviar el correo. Probá en un momento.');
+  }
+  return {};
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { refundsApi } from '@persiana/contracts/refunds';
+import type { SaleDetail } from '@persiana/contracts/sales';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { FormSheet, TextField } from '@/components/forms';
+import { AppText } from '@/components/ui';
+import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSendCommand } from '@/hooks/useSendCommand';
+import { showToast } from '@/stores/useFeedbackStore';
+import { RefundMethodField } from './RefundMethodField';
+
+const cancellationSchema = refundsApi.cancelSale.input.pick({ reason: true, method: true });
+
+export function CancelSaleSheet({ sale, onClose }: { sale: SaleDetail; onClose(): void }) {
+  const { t } = useTranslation('sales');
+  const amount = sale.total - sale.refundedTotal;
+  const { requestOverride, overrideSheet } = useRefundOverride(sale, 'cancellation', amount);
+  const cancelSale = useSendCommand(refundsApi.cancelSale);
+  const form = useSchemaForm(cancellationSchema, {
+    defaultValues: { reason: '', method: 'original' },
+    async onSubmit(cancellation) {
+      const override = await requestOverride();
+      if (!override) return;
+      await cancelSale({ saleId: sale.id, ...cancellation, ...override });
+      showToast(t('cancellation.done'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('cancellation.title')}
+      submitLabel={t('cancellation.submit')}
+      isDestructive
+      onClose={onClose}
+    >
+      <AppText>{t('cancellation.body', { amount: formatMoney(amount) })}</AppText>
+      <TextField form={form} name="reason" label={t('refund.reason')} />
+      <RefundMethodField form={form} name="method" sale={sale} amount={amount} />
+      {overrideSheet}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,49 @@
+/** How a refund is paid, with the split that the server will make. */
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { SaleDetail } from '@persiana/contracts/sales';
+import type { Centavos } from '@persiana/domain/numbers/money';
+import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
+import { REFUND_METHODS } from '@persiana/domain/refunds/refund';
+import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { ChoiceField, type FieldBinding } from '@/components/forms';
+import { Notice } from '@/components/ui';
+import { MoneyRow } from '@/components/ui/MoneyRow';
+
+interface RefundMethodFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
+  sale: SaleDetail;
+  amount: Centavos;
+}
+
+export function RefundMethodField<Values extends FieldValues>(
+  props: RefundMethodFieldProps<Values>,
+) {
+  const { t } = useTranslation('sales');
+  const { form, name, sale, amount } = props;
+  const payments = planRefundPayments(amount, useWatch({ control: form.control, name }), {
+    paid: sale.payments,
+    refunded: sale.refunds.flatMap((refund) => refund.payments),
+  });
+  const options = REFUND_METHODS.filter((method) => method !== 'account' || sale.customerId).map(
+    (value) => ({
+      value,
+      label: value === 'original' ? t('refund.original') : PAYMENT_METHOD_LABELS[value],
+    }),
+  );
+  const isPaidElsewhere = payments.some(
+    ({ method }) => method === 'terminal' || method === 'transfer',
+  );
+  return (
+    <>
+      <ChoiceField form={form} name={name} label={t('refund.method')} options={options} />
+      {payments.map((payment) => (
+        <MoneyRow
+          key={payment.method}
+          label={PAYMENT_METHOD_LABELS[payment.method]}
+          amount={payment.amount}
+        />
+      ))}
+      {isPaidElsewhere && <Notice message={t('refund.external')} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+/** The cash that an open register should hold, and the buttons that put cash in or take it out. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OpenRegister } from '@persiana/contracts/registers';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import {
+  CASH_MOVEMENT_KINDS,
+  type CashMovementKind,
+} from '@persiana/domain/registers/moneyMovements';
+import { formatDateTime } from '@persiana/domain/time';
+import { AppText, GradientPanel, PillButton, Row, Stack } from '@/components/ui';
+import { CashMovementSheet } from './CashMovementSheet';
+
+export function ExpectedCashPanel({ register }: { register: OpenRegister }) {
+  const { t } = useTranslation('registers');
+  const [movementKind, setMovementKind] = useState<CashMovementKind | null>(null);
+  return (
+    <>
+      <GradientPanel>
+        <Stack gap="xs" role="group" aria-label={t('expectedCash')}>
+          <AppText variant="overline" color="onBrandMuted">
+            {t('expectedCash')}
+          </AppText>
+          <AppText variant="hero" color="onBrand">
+            {formatMoney(register.expected.cash ?? 0)}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted">
+            {t('openSince', { time: formatDateTime(register.openedAt) })}
+          </AppText>
+        </Stack>
+      </GradientPanel>
+      <Row wrap>
+        {CASH_MOVEMENT_KINDS.map((kind) => (
+          <PillButton
+            key={kind}
+            fill
+            variant="secondary"
+            label={t(`cash.${kind}`)}
+            onPress={() => setMovementKind(kind)}
+          />
+        ))}
+      </Row>
+      {movementKind && (
+        <CashMovementSheet
+          registerId={register.id}
+          kind={movementKind}
+          onClose={() => setMovementKind(null)}
+        />
+      )}
+    </>
+  );
+}
