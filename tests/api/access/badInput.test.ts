@@ -36,6 +36,13 @@ const HOSTILE_VALUES = {
   'forged cursor': encodeCursor(['0000-01-01T00:00:00Z', UNKNOWN_ID]),
 };
 
+/** A URL cannot carry a lone surrogate, and an empty path parameter names another endpoint. */
+function isSendable(endpoint, path, kind, value) {
+  const isPathParameter = endpoint.path.includes(`:${path}`);
+  if (isPathParameter && String(value) === '') return false;
+  return kind !== 'lone surrogate' || !(isPathParameter || endpoint.method === 'GET');
+}
+
 function listMutations(endpoint, validInput) {
   const paths = uniq([
     ...Object.keys(endpoint.input.shape),
@@ -43,12 +50,7 @@ function listMutations(endpoint, validInput) {
   ]);
   return paths.slice(0, MAX_FIELDS_PER_ENDPOINT).flatMap((path) =>
     Object.entries(HOSTILE_VALUES)
-      // A URL cannot carry a lone surrogate, and an empty path parameter names another endpoint.
-      .filter(
-        ([kind, value]) =>
-          !endpoint.path.includes(`:${path}`) ||
-          (kind !== 'lone surrogate' && String(value) !== ''),
-      )
+      .filter(([kind, value]) => isSendable(endpoint, path, kind, value))
       .map(([kind, value]) => ({ kind, path, input: set(cloneDeep(validInput), path, value) })),
   );
 }
