@@ -76,6 +76,7 @@ export const documentSummarySchema = z.object({
   caeDueDate: dateSchema.nullable(),
   validUntil: dateSchema.nullable(),
   saleId: idSchema.nullable(),
+  relatedId: idSchema.nullable().describe('The invoice of a note'),
   createdAt: timestampSchema,
 });
 
@@ -83,7 +84,6 @@ const documentDetailSchema = documentSummarySchema.extend({
   branchId: idSchema,
   customerId: idSchema.nullable(),
   customerEmail: z.string().nullable(),
-  relatedId: idSchema.nullable().describe('The invoice of a note'),
   sourceKind: z.enum(DELIVERY_SOURCE_KINDS).nullable(),
   sourceId: idSchema.nullable(),
   lines: z.array(documentLineSchema),
@@ -110,10 +110,18 @@ const vatBookEntrySchema = vatTotalsSchema.extend({
   posNumber: z.int(),
   number: z.int(),
   issueDate: dateSchema,
+  cae: z.string(),
   buyer: buyerSchema,
 });
 
-export const STATUS_FILTERS = ['attention', 'pending', 'authorized', 'rejected', 'voided'] as const;
+export const STATUS_FILTERS = [
+  'attention',
+  'unauthorized',
+  'pending',
+  'rejected',
+  'authorized',
+  'voided',
+] as const;
 export const PRINT_FORMATS = ['a4', 'ticket80', 'ticket58'] as const;
 
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
@@ -122,6 +130,13 @@ export type VatTotals = z.infer<typeof vatTotalsSchema>;
 export type VatBookEntry = z.infer<typeof vatBookEntrySchema>;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 export type PrintFormat = (typeof PRINT_FORMATS)[number];
+
+export const printoutSchema = z.object({
+  title: z.string(),
+  html: z.string(),
+  widthMm: z.int(),
+  heightMm: z.int().optional(),
+});
 
 export const documentReferenceSchema = z.object({ documentId: idSchema });
 
@@ -148,7 +163,6 @@ export const documentsApi = {
     access: 'documents.view',
     input: z.object({
       branchId: idSchema.optional(),
-      saleId: idSchema.optional(),
       customerId: idSchema.optional(),
       kind: z.enum(DOCUMENT_KINDS).optional(),
       status: z
@@ -161,6 +175,16 @@ export const documentsApi = {
       cursor: cursorSchema,
     }),
     output: createPageSchema(documentSummarySchema),
+    topics: ['documents'],
+  }),
+
+  listSaleDocuments: defineEndpoint({
+    method: 'GET',
+    path: '/sales/:saleId/documents',
+    summary: 'The documents of a sale, newest first',
+    access: 'documents.view',
+    input: z.object({ saleId: idSchema }),
+    output: z.object({ items: z.array(documentSummarySchema) }),
     topics: ['documents'],
   }),
 
@@ -180,7 +204,7 @@ export const documentsApi = {
     summary: 'A document as a self-contained HTML page',
     access: 'documents.view',
     input: documentReferenceSchema.extend({ format: z.enum(PRINT_FORMATS) }),
-    output: z.object({ title: z.string(), html: z.string(), widthMm: z.int() }),
+    output: printoutSchema,
   }),
 
   getDocumentPdf: defineEndpoint({

@@ -1,20 +1,36 @@
 import { sumBy } from 'es-toolkit';
 import { formatMoney, type Centavos } from '../numbers/money';
+import { RuleViolation } from '../RuleViolation';
 import { selectInvoiceLetter, type InvoiceLetter } from '../tax/invoiceLetter';
 import { computeVatBreakdown, type TaxableLine, type VatBreakdown } from '../tax/vat';
 import { REJECTION_CODES } from './authorityCodes';
 import type { Buyer, DocumentKind } from './document';
 
+interface InvoicePolicy {
+  identificationThreshold: Centavos;
+}
+
+interface DraftInvoice {
+  letter: InvoiceLetter;
+  buyer: Buyer;
+  total: Centavos;
+}
+
 /** Why the authority would refuse this invoice, in the user's words, or null when it can be sent. */
 export function findInvoiceBlocker(
-  { identificationThreshold }: { identificationThreshold: Centavos },
-  { letter, buyer, total }: { letter: InvoiceLetter; buyer: Buyer; total: Centavos },
+  { identificationThreshold }: InvoicePolicy,
+  { letter, buyer, total }: DraftInvoice,
 ): string | null {
   if (letter === 'A' && !buyer.cuit) return 'La factura A necesita el CUIT del cliente.';
   if (total >= identificationThreshold && !buyer.cuit && !buyer.dni) {
     return `Desde ${formatMoney(identificationThreshold)} hay que identificar al cliente con su DNI o CUIT.`;
   }
   return null;
+}
+
+export function assertInvoiceCanBeSent(policy: InvoicePolicy, invoice: DraftInvoice): void {
+  const blocker = findInvoiceBlocker(policy, invoice);
+  if (blocker) throw new RuleViolation('buyer_not_identified', blocker, 'customerId');
 }
 
 /** The amounts that a document declares. A C declares its whole amount as net. */

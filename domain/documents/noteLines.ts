@@ -5,6 +5,7 @@ import { formatMoney, type Centavos } from '../numbers/money';
 import { ONE_UNIT } from '../numbers/quantity';
 import { RuleViolation } from '../RuleViolation';
 import { sumGross, type TaxableLine } from '../tax/vat';
+import type { DocumentHeader } from './document';
 import type { DocumentLine } from './documentLine';
 
 export interface CreditedInvoice {
@@ -23,6 +24,18 @@ function listBalances({ lines, creditedLines }: CreditedInvoice): TaxableLine[] 
     vatRate,
     total: sumGross(lines, vatRate) - sumGross(creditedLines, vatRate),
   }));
+}
+
+/** The total of an invoice's credit notes among `documents`, authorized or still to be. */
+export function sumCreditNotes(
+  invoiceId: string,
+  documents: readonly (DocumentHeader & { relatedId: string | null; total: Centavos })[],
+): Centavos {
+  const creditNotes = documents.filter(
+    ({ kind, relatedId, status }) =>
+      kind === 'creditNote' && relatedId === invoiceId && status !== 'voided',
+  );
+  return sumBy(creditNotes, (note) => note.total);
 }
 
 export function computeCreditableAmount(invoice: CreditedInvoice): Centavos {

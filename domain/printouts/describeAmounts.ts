@@ -3,6 +3,7 @@ import { formatQuantityWithUnit } from '../catalog/units';
 import type { DocumentLine } from '../documents/documentLine';
 import { formatFixedPoint } from '../numbers/fixedPoint';
 import { formatAmount, formatMoney, MONEY_SCALE, type Centavos } from '../numbers/money';
+import type { InvoiceLetter } from '../tax/invoiceLetter';
 import { attachNetAmounts, computeVatBreakdown, formatVatRate, removeVat } from '../tax/vat';
 
 export interface PrintedLine {
@@ -31,7 +32,7 @@ function formatNetUnitPrice({ unitPrice, vatRate }: DocumentLine): string {
   return formatFixedPoint(removeVat(unitPrice * 100, vatRate), MONEY_SCALE + 2, MONEY_SCALE + 2);
 }
 
-export function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[] {
+function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[] {
   return lines.map((line) => ({
     name: line.name,
     quantity: formatQuantityWithUnit(line.quantity, line.unit),
@@ -42,7 +43,7 @@ export function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[
   }));
 }
 
-export function describeNetLines(lines: readonly DocumentLine[]): PrintedLine[] {
+function describeNetLines(lines: readonly DocumentLine[]): PrintedLine[] {
   return attachNetAmounts(lines).map((line) => ({
     name: line.name,
     quantity: formatQuantityWithUnit(line.quantity, line.unit),
@@ -54,7 +55,7 @@ export function describeNetLines(lines: readonly DocumentLine[]): PrintedLine[] 
 }
 
 /** Net and VAT per rate, and the exempt total: the rows above the total of an A. */
-export function describeVatBreakdown(lines: readonly DocumentLine[]): PrintedAmount[] {
+function describeVatBreakdown(lines: readonly DocumentLine[]): PrintedAmount[] {
   const { rows, exempt } = computeVatBreakdown(lines);
   return compact([
     ...rows.flatMap(({ vatRate, net, vat }) => [
@@ -63,4 +64,16 @@ export function describeVatBreakdown(lines: readonly DocumentLine[]): PrintedAmo
     ]),
     exempt > 0 && { label: 'Exento', value: formatMoney(exempt) },
   ]);
+}
+
+/** VAT is shown separately only on an A. */
+export function describeLines(letter: InvoiceLetter | null, lines: readonly DocumentLine[]) {
+  return letter === 'A'
+    ? { lines: describeNetLines(lines), subtotals: describeVatBreakdown(lines) }
+    : { lines: describeGrossLines(lines), subtotals: [] };
+}
+
+/** "2 u. × 1.500,00 (-300,00)". */
+export function formatLinePricing({ quantity, unitPrice, adjustment }: PrintedLine): string {
+  return compact([`${quantity} × ${unitPrice}`, adjustment && `(${adjustment})`]).join(' ');
 }

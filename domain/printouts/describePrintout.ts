@@ -18,15 +18,10 @@ import { formatCuit } from '../tax/cuit';
 import { computeVatBreakdown } from '../tax/vat';
 import { VAT_CONDITION_LABELS } from '../tax/vatCondition';
 import { formatDate, formatDateTime } from '../time';
-import {
-  describeGrossLines,
-  describeNetLines,
-  describeVatBreakdown,
-  type PrintedLine,
-} from './describeAmounts';
+import { describeLines, type PrintedLine } from './describeAmounts';
 import { buildFiscalQrUrl } from './fiscalQr';
 
-const STATUS_WARNINGS: Record<DocumentStatus, string | null> = {
+export const STATUS_WARNINGS: Record<DocumentStatus, string | null> = {
   authorized: null,
   pending: 'Comprobante pendiente de autorización. No válido como factura.',
   rejected: 'Comprobante rechazado. No válido como factura.',
@@ -121,8 +116,7 @@ function formatTypeCode({ kind, letter }: DocumentHeader): string | null {
 
 export function describePrintout(content: PrintContent) {
   const { document, showsPrices = true } = content;
-  const separatesVat = document?.letter === 'A';
-  const lines = separatesVat ? describeNetLines(content.lines) : describeGrossLines(content.lines);
+  const { lines, subtotals } = describeLines(document?.letter ?? null, content.lines);
   return {
     name: document ? formatDocumentName(document) : 'Ticket',
     title: document ? DOCUMENT_KIND_LABELS[document.kind] : 'Ticket',
@@ -140,7 +134,7 @@ export function describePrintout(content: PrintContent) {
       ({ key, isPrice }) => (showsPrices || !isPrice) && lines.some((line) => line[key]),
     ),
     lines,
-    subtotals: separatesVat ? describeVatBreakdown(content.lines) : [],
+    subtotals,
     total: showsPrices ? formatMoney(content.total) : null,
     legends: listLegends(content),
     signature:

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { formatMoney, type Centavos } from '../numbers/money';
 import { computeChange, formatPaymentLabel, type Payment } from '../sales/payments';
 import { html, type SafeHtml } from '../text/html';
-import type { PrintedAmount, PrintedLine } from './describeAmounts';
+import { formatLinePricing, type PrintedAmount, type PrintedLine } from './describeAmounts';
 import { describePrintout, type PrintContent } from './describePrintout';
 import { renderQrSvg } from './fiscalQr';
 import { buildPrintout, renderAmountRow, renderParagraphs, type Printout } from './printout';
@@ -50,8 +50,9 @@ export function buildTicket(
   return buildPrintout({ ...parts, widthMm, css: buildCss(widthMm) });
 }
 
-function renderPricedLine({ name, quantity, unitPrice, adjustment, vatRate, amount }: PrintedLine) {
-  const label = compact([`${quantity} × ${unitPrice}`, adjustment && `(${adjustment})`]).join(' ');
+function renderPricedLine(line: PrintedLine) {
+  const { name, vatRate, amount } = line;
+  const label = formatLinePricing(line);
   return html`<div class="line">
     <p>${name} ${vatRate && `(${vatRate})`}</p>
     ${renderAmountRow({ label, value: amount })}

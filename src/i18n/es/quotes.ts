@@ -1,1 +1,18 @@
-export const quotes = {} as const;
+export const quotes = {
+  title: 'Nuevo presupuesto',
+  customer: 'Cliente',
+  products: 'Productos',
+  addProduct: 'Agregar producto',
+  noProducts: 'Buscá los productos por nombre o por código.',
+  unitPrice: '{{price}} por {{unit}}',
+  terms: 'Condiciones',
+  priceList: 'Lista de precios',
+  discount: 'Descuento',
+  validUntil: 'Válido hasta',
+  validityHint: 'Los precios quedan fijos hasta ese día.',
+  note: 'Observaciones',
+  total: 'Total',
+  submit: 'Emitir presupuesto',
+  convert: 'Convertir en venta',
+  copy: 'Copiar con los precios de hoy',
+} as const;

@@ -1,5 +1,5 @@
 import type { Printout } from '@persiana/domain/printouts/printout';
-import { saveTextFile } from './saveTextFile';
+import { shareOrDownloadFile } from './browserFiles.web';
 
 const FRAME_ID = 'print-frame';
 
@@ -19,13 +19,6 @@ export async function printPrintout({ html, title }: Printout): Promise<void> {
   frame.contentWindow?.print();
 }
 
-export async function sharePrintout({ html, title }: Printout): Promise<void> {
-  const name = `${title}.html`;
-  const files = [new File([html], name, { type: 'text/html' })];
-  if (!navigator.canShare?.({ files })) {
-    return saveTextFile({ name, content: html, mimeType: 'text/html' });
-  }
-  await navigator.share({ title, files }).catch((error: Error) => {
-    if (error.name !== 'AbortError') throw error;
-  });
+export function sharePrintout({ html, title }: Printout): Promise<void> {
+  return shareOrDownloadFile(new File([html], `${title}.html`, { type: 'text/html' }));
 }

@@ -89,7 +89,7 @@ CREATE TABLE quotes (
   business_id uuid NOT NULL,
   seller_id uuid NOT NULL,
   price_list_id uuid,
-  manual_discount jsonb,
+  discount_rate integer,
   UNIQUE (business_id, id),
   FOREIGN KEY (business_id, id) REFERENCES documents (business_id, id),
   FOREIGN KEY (business_id, seller_id) REFERENCES users (business_id, id),

@@ -1,5 +1,4 @@
 import type { Scope } from '../../db/scope';
-import { hasValidSignature, type SignedCall } from '../../integrations/gatewaySignature';
 import type { IntegrationRole, Integrations } from '../../integrations/services';
 import { decryptCredential, deriveKey } from './credentialCipher';
 import { Credential } from './models';
@@ -18,14 +17,4 @@ export async function connectIntegration<Role extends IntegrationRole>(
   role: Role,
 ): Promise<Integrations[Role] | null> {
   return scope.runtime.services.connectors[role](await findCredential(scope, role));
-}
-
-/** Whether an inbound call was signed just now with this business's credential for `role`. */
-export async function verifyInboundCall(
-  scope: Scope,
-  role: IntegrationRole,
-  call: SignedCall,
-): Promise<boolean> {
-  const credential = await findCredential(scope, role);
-  return credential !== null && hasValidSignature(credential, call);
 }

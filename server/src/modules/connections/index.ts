@@ -4,7 +4,7 @@ import type { ServerModule } from '../../serverModule';
 import { removeCredential, saveCredential } from './editCredential';
 import { listConnections } from './listConnections';
 
-export { connectIntegration, verifyInboundCall } from './connectIntegration';
+export { connectIntegration } from './connectIntegration';
 
 export const connectionsModule: ServerModule = {
   routes: [

@@ -4,7 +4,7 @@ import { sql } from '../../db/sql';
 /** The number of a pending attempt is in doubt, so it is never shown. */
 export const SUMMARY_COLUMNS = sql`
   d.id, d.kind, d.letter, d.status, d.pos_number, d.seller, d.buyer, d.total, d.shows_prices,
-  d.cae, d.cae_due_date, d.valid_until, d.sale_id, d.created_at,
+  d.cae, d.cae_due_date, d.valid_until, d.sale_id, d.related_id, d.created_at,
   CASE WHEN d.status <> 'pending' THEN d.number END AS number,
   CASE WHEN d.status <> 'pending' THEN d.issue_date END AS issue_date,
   CASE WHEN d.status <> 'pending' THEN d.status_message ELSE (

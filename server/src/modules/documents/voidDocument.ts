@@ -1,10 +1,8 @@
 import { Op } from 'sequelize';
 import { isVoidable } from '@persiana/domain/documents/document';
 import type { TransactionScope } from '../../db/scope';
-import type { CommandContext } from '../../http/context';
-import { createConflictError } from '../../http/errors';
 import { auditDocument } from './auditDocument';
-import { lockDocument, lockSaleInvoice } from './lockInvoice';
+import { lockSaleInvoice } from './lockInvoice';
 import { Document } from './models';
 
 /** Voids a locked, voidable document, and the notes that were waiting for it. */
@@ -30,16 +28,4 @@ export async function voidInvoice(scope: TransactionScope, saleId: string): Prom
   if (!invoice || !isVoidable(invoice)) return false;
   await voidDocument(scope, invoice.id);
   return true;
-}
-
-export async function discardDocument(
-  context: CommandContext,
-  { documentId }: { documentId: string },
-) {
-  if (!isVoidable(await lockDocument(context, documentId))) {
-    const message = 'Solo se descarta un comprobante rechazado o que todavía no se envió a ARCA.';
-    throw createConflictError('not_voidable', message);
-  }
-  await voidDocument(context, documentId);
-  return {};
 }

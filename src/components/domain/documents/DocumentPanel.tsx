@@ -1,43 +1,47 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentSummary } from '@persiana/contracts/documents';
-import {
-  formatDocumentNumber,
-  formatDocumentTitle,
-  type DocumentStatus,
-} from '@persiana/domain/documents/document';
+import { formatDocumentNumber, formatDocumentTitle } from '@persiana/domain/documents/document';
 import { formatDate } from '@persiana/domain/time';
 import { AppText, DetailRow, Notice, Panel, Row, StatusTag } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { DocumentStatusTag, formatDocumentDate, STATUS_TONES } from './describeDocument';
 
-const STATUS_TONES: Record<DocumentStatus, Tone> = {
-  pending: 'caution',
-  authorized: 'good',
-  rejected: 'bad',
-  voided: 'neutral',
-  na: 'info',
-};
+interface DocumentPanelProps {
+  document: DocumentSummary;
+  /** Actions, shown under the figures. */
+  children?: ReactNode;
+}
 
-export function DocumentPanel({ document }: { document: DocumentSummary }) {
+export function DocumentPanel({ document, children }: DocumentPanelProps) {
   const { t } = useTranslation('documents');
-  const { kind, letter, status, statusMessage, posNumber, number, cae, caeDueDate } = document;
+  const { kind, letter, status, statusMessage, posNumber, number, cae, caeDueDate, validUntil } =
+    document;
+  const figures = [
+    { label: t('number'), value: number === null ? null : formatDocumentNumber(posNumber, number) },
+    { label: t('date'), value: formatDocumentDate(document) },
+    { label: t('validUntil'), value: validUntil && formatDate(validUntil) },
+    { label: t('cae'), value: cae },
+    { label: t('caeDueDate'), value: caeDueDate && formatDate(caeDueDate) },
+  ];
   return (
     <Panel>
       <Row wrap justify="space-between">
         <AppText variant="heading">{formatDocumentTitle(kind, letter)}</AppText>
-        <StatusTag tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+        {status === 'pending' ? (
+          <StatusTag tone={STATUS_TONES.pending} label={t('pendingAuthorization')} />
+        ) : (
+          <DocumentStatusTag document={document} />
+        )}
       </Row>
-      {statusMessage ? <Notice tone={STATUS_TONES[status]} message={statusMessage} /> : null}
-      {number && cae && caeDueDate ? (
-        <>
-          <DetailRow
-            label={t('number')}
-            variant="number"
-            value={formatDocumentNumber(posNumber, number)}
-          />
-          <DetailRow label={t('cae')} variant="number" value={cae} />
-          <DetailRow label={t('caeDueDate')} variant="number" value={formatDate(caeDueDate)} />
-        </>
+      {statusMessage ? (
+        <Notice tone={status === 'rejected' ? 'bad' : 'caution'} message={statusMessage} />
       ) : null}
+      {figures
+        .filter(({ value }) => value)
+        .map((figure) => (
+          <DetailRow key={figure.label} variant="number" {...figure} />
+        ))}
+      {children}
     </Panel>
   );
 }

@@ -10,7 +10,7 @@ import { getIssuer } from '../getIssuer';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
 import type { Document } from '../models';
 
-interface NewNote {
+export interface NewNote {
   kind: 'creditNote' | 'debitNote';
   lines: readonly DocumentLine[];
   reason: string | null;

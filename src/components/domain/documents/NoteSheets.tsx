@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { documentsApi, type DocumentDetail } from '@persiana/contracts/documents';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { DEFAULT_VAT_RATE, formatVatRate, VAT_RATES } from '@persiana/domain/tax/vat';
+import { ChoiceField, FormSheet, MoneyField, SwitchField, TextField } from '@/components/forms';
+import { Notice } from '@/components/ui';
+import { useApiForm } from '@/hooks/useApiForm';
+
+const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }));
+
+interface NoteSheetProps {
+  invoice: DocumentDetail;
+  onIssued(): void;
+  onClose(): void;
+}
+
+export function CreditNoteSheet({ invoice, onIssued, onClose }: NoteSheetProps) {
+  const { t } = useTranslation('documents');
+  const amount = invoice.total - invoice.creditedAmount;
+  const form = useApiForm(documentsApi.createCreditNote, {
+    defaultValues: { invoiceId: invoice.id, amount, reason: '', postsToAccount: false },
+    onSuccess: onIssued,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('note.creditNote')}
+      submitLabel={t('note.submit.creditNote')}
+      onClose={onClose}
+    >
+      <MoneyField
+        form={form}
+        name="amount"
+        label={t('note.amount')}
+        hint={t('note.creditHint', { amount: formatMoney(amount) })}
+      />
+      <TextField form={form} name="reason" label={t('note.reason')} />
+      {invoice.customerId !== null && (
+        <SwitchField
+          form={form}
+          name="postsToAccount"
+          label={t('note.postsToAccount.creditNote')}
+        />
+      )}
+      <Notice message={t('note.movesNothing')} />
+    </FormSheet>
+  );
+}
+
+export function DebitNoteSheet({ invoice, onIssued, onClose }: NoteSheetProps) {
+  const { t } = useTranslation('documents');
+  const form = useApiForm(documentsApi.createDebitNote, {
+    defaultValues: {
+      invoiceId: invoice.id,
+      reason: '',
+      vatRate: DEFAULT_VAT_RATE,
+      postsToAccount: invoice.customerId !== null,
+    },
+    onSuccess: onIssued,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('note.debitNote')}
+      submitLabel={t('note.submit.debitNote')}
+      onClose={onClose}
+    >
+      <MoneyField form={form} name="amount" label={t('note.amount')} hint={t('note.debitHint')} />
+      {invoice.letter !== 'C' && (
+        <ChoiceField form={form} name="vatRate" label={t('note.vatRate')} options={VAT_OPTIONS} />
+      )}
+      <TextField form={form} name="reason" label={t('note.reason')} />
+      {invoice.customerId !== null && (
+        <SwitchField form={form} name="postsToAccount" label={t('note.postsToAccount.debitNote')} />
+      )}
+      <Notice message={t('note.movesNothing')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+
+/** Hands a PDF to the system's share sheet, from which it can be saved or sent. */
+export async function savePdfFile({
+  name,
+  base64,
+}: {
+  name: string;
+  base64: string;
+}): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  await file.write(base64, { encoding: 'base64' });
+  await Sharing.shareAsync(file.uri, {
+    dialogTitle: name,
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+  });
+}
