@@ -4,7 +4,7 @@ import { once } from 'node:events';
 /** Starts the server with stand-ins in a process of its own. See `serverProcessMain.ts` for flags. */
 export async function startServerProcess(environment, flags = []) {
   const child = fork('tests/support/serverProcessMain.ts', flags, {
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--max-old-space-size=512', '--import', 'tsx'],
     env: {
       ...process.env,
       PORT: '0',
