@@ -16,6 +16,13 @@ import {
 } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
 
+/** The most lines in a transfer, a goods receipt or a restock list. */
+export const MAX_LINE_COUNT = 200;
+
+export function createLinesSchema<Line extends z.ZodType>(line: Line) {
+  return z.array(line).min(1, 'Agregá al menos un producto.').max(MAX_LINE_COUNT);
+}
+
 /** A lot as the user types it. */
 export const lotInputShape = {
   batchCode: createOptionalTextSchema(40),

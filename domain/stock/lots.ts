@@ -25,9 +25,14 @@ export const DEFAULT_LOT: LotKey = { batchCode: null, expiry: null };
 
 const NO_EXPIRY: IsoDate = '9999-12-31';
 
+/** Lots with no expiry sort last. */
+export function getExpirySortKey(lot: LotKey): IsoDate {
+  return lot.expiry ?? NO_EXPIRY;
+}
+
 /** A lot can be sold through the day of its expiry. */
 export function isExpired(lot: LotKey, today: IsoDate): boolean {
-  return (lot.expiry ?? NO_EXPIRY) < today;
+  return getExpirySortKey(lot) < today;
 }
 
 export function sumSellable(lots: readonly LotBalance[], today: IsoDate): Quantity {
@@ -46,7 +51,7 @@ export function allocateLots(
   const sellableLots = lots.filter((lot) => lot.available > 0 && !isExpired(lot, today));
   const allocations: LotAllocation[] = [];
   let remaining = quantity;
-  for (const lot of sortBy(sellableLots, [(lot) => lot.expiry ?? NO_EXPIRY])) {
+  for (const lot of sortBy(sellableLots, [getExpirySortKey])) {
     if (remaining === 0) break;
     const allocated = Math.min(remaining, lot.available);
     allocations.push({ batchCode: lot.batchCode, expiry: lot.expiry, quantity: allocated });

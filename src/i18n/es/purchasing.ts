@@ -1,1 +1,63 @@
-export const purchasing = {} as const;
+export const purchasing = {
+  title: 'Compras',
+  tabs: { restock: 'Reponer', receipts: 'Ingresos', suppliers: 'Proveedores' },
+  receive: 'Ingresar mercadería',
+  supplier: 'Proveedor',
+  noSupplier: 'Sin proveedor',
+  suppliers: {
+    add: 'Agregar proveedor',
+    search: 'Buscá un proveedor',
+    name: 'Nombre',
+    cuit: 'CUIT',
+    phone: 'Teléfono',
+    email: 'Correo electrónico',
+    archived: 'Archivado',
+    archivedHint: 'Deja de ofrecerse al ingresar mercadería. Su historial se conserva.',
+    empty: {
+      title: 'Agregá tu primer proveedor',
+      body: 'Guardá sus datos de contacto y elegilo al ingresar mercadería.',
+    },
+  },
+  receipt: {
+    title: 'Ingreso de mercadería',
+    source: 'Quién entrega',
+    reference: 'Factura o remito',
+    date: 'Fecha',
+    receivedBy: 'Recibió',
+    total: 'Total al costo',
+    unitCost: 'Costo unitario',
+    costOf: 'Costo {{cost}}',
+    addLot: 'Cargar lote y vencimiento',
+    submit: 'Confirmar ingreso',
+    empty: {
+      title: 'Ingresá tu primera compra',
+      body: 'Cargá lo que te entregó el proveedor: se suma al stock y actualiza los costos.',
+    },
+  },
+  reprice: {
+    offer_one: 'Cambió el costo de un producto.',
+    offer_other: 'Cambió el costo de {{count}} productos.',
+    title: 'Revisar precios',
+    body: 'Estos precios minoristas mantienen tu margen. Podés cambiarlos antes de guardar.',
+    hint: 'Hoy {{price}}. El costo pasó de {{previousCost}} a {{cost}}.',
+    submit: 'Actualizar precios',
+    saved: 'Precios actualizados',
+  },
+  restock: {
+    intro:
+      'Lo que {{branch}} necesita para {{coverageDays}} días, según tus mínimos y lo vendido en los últimos {{salesDays}}.',
+    truncated:
+      'Estos son los {{count}} productos con menos stock. A medida que los repongas aparecen los demás.',
+    transferFrom: 'Traer de {{branch}}',
+    transfer: 'Transferir',
+    buyFrom: 'Comprar a {{supplier}}',
+    buy: 'Comprar',
+    suggested: 'Sugerido',
+    figures: { available: 'Hay', incoming: 'Por llegar', minimum: 'Mínimo', sold: 'Vendido' },
+    order: { save: 'Armar pedido', fileName: 'pedido-{{date}}', barcode: 'Código', unit: 'Unidad' },
+    empty: {
+      title: 'No hay nada que reponer en {{branch}}',
+      body: 'Definí el stock mínimo de tus productos. Acá aparece lo que llega al mínimo o se está por agotar.',
+    },
+  },
+} as const;

@@ -87,11 +87,11 @@ export const stock = {
     title: 'Productos',
     add: 'Agregar producto',
     remove: 'Quitar {{name}}',
+    unknownBarcode: 'Ningún producto tiene el código {{barcode}}.',
   },
   counts: {
     title: 'Recuentos',
     detailTitle: 'Recuento',
-    nameAt: 'Recuento en {{branch}}',
     start: 'Contar stock',
     startedAt: 'Inicio',
     startedBy: 'Lo empezó',
@@ -118,11 +118,14 @@ export const stock = {
     differenceCount_other: '{{count}} diferencias',
     differenceCost: 'Diferencia al costo',
     matches: 'Coincide',
+    shortfall: 'Faltante {{quantity}}',
+    surplus: 'Sobrante {{quantity}}',
     unsentScans_one: 'Falta enviar {{count}} lectura. No salgas de esta pantalla.',
     unsentScans_other: 'Faltan enviar {{count}} lecturas. No salgas de esta pantalla.',
     dismiss: 'Entendido',
     entry: {
       soFar: 'Contado hasta ahora: {{quantity}}',
+      addHint: 'Se suma a lo que ya se contó de este producto.',
       mode: '¿Qué contaste?',
       replace: 'Todo lo que hay ahora',
       add: 'Más unidades',
@@ -137,14 +140,15 @@ export const stock = {
     },
     awaitingApproval: 'Falta que un encargado apruebe las diferencias.',
     reopen: 'Seguir contando',
-    approve: {
-      label: 'Aprobar diferencias',
+    approved: {
+      label: 'Aprobar',
       title: '¿Aprobar el recuento?',
       body: 'Cada diferencia se suma o se resta del stock actual. Lo que se vendió mientras tanto ya está descontado.',
       confirm: 'Aprobar y ajustar',
       done: 'Aprobado por {{name}} el {{time}}.',
     },
-    cancel: {
+    cancelled: {
+      done: 'Este recuento no cambió el stock.',
       label: 'Descartar recuento',
       title: '¿Descartar el recuento?',
       body: 'El stock queda como está y lo contado no se puede retomar.',

@@ -1,3 +1,24 @@
+import { stockCountsApi } from '@persiana/contracts/stockCounts';
+import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
+import { getStockCount, listCountLines, listStockCounts } from './readStockCounts';
+import { recordCountedQuantity } from './recordCountedQuantity';
+import { recordCountScan } from './recordCountScan';
+import { removeCountLine } from './removeCountLine';
+import { reviewStockCount } from './reviewStockCount';
+import { startStockCount } from './startStockCount';
+import { submitStockCount } from './submitStockCount';
 
-export const stockCountsModule: ServerModule = {};
+export const stockCountsModule: ServerModule = {
+  routes: [
+    defineRoute(stockCountsApi.listStockCounts, listStockCounts),
+    defineRoute(stockCountsApi.getStockCount, getStockCount),
+    defineRoute(stockCountsApi.listCountLines, listCountLines),
+    defineCommand(stockCountsApi.startStockCount, startStockCount),
+    defineCommand(stockCountsApi.recordCountScan, recordCountScan),
+    defineCommand(stockCountsApi.recordCountedQuantity, recordCountedQuantity),
+    defineCommand(stockCountsApi.removeCountLine, removeCountLine),
+    defineCommand(stockCountsApi.submitStockCount, submitStockCount),
+    defineCommand(stockCountsApi.reviewStockCount, reviewStockCount),
+  ],
+};

@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { stockCountsApi } from '@persiana/contracts/stockCounts';
+import { CountFooter } from '@/components/domain/stockCounts/CountFooter';
+import { CountLineList } from '@/components/domain/stockCounts/CountLineList';
+import { CountScanner } from '@/components/domain/stockCounts/CountScanner';
+import { CountStatusTag } from '@/components/domain/stockCounts/CountStatusTag';
+import { ActionMenu, Page, QueryView } from '@/components/ui';
+import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
+import { useCountReview } from '@/hooks/stockCounts/useCountReview';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { createScanQueue } from '@/services/stockCounts/createScanQueue';
+
+export default function StockCountScreen() {
+  const { t } = useTranslation('stock');
+  const { countId } = useLocalSearchParams<{ countId: string }>();
+  const query = useApiQuery(stockCountsApi.getStockCount, { countId });
+  const [scanQueue] = useState(() => createScanQueue(countId));
+  const hasUnsentScans = useStore(scanQueue.store, (state) => state.unsentScans.length > 0);
+  const managedBranchIds = useManagedBranchIds();
+  const { cancel } = useCountReview(countId);
+
+  const { data } = query;
+  const isUnfinished = data?.status === 'counting' || data?.status === 'submitted';
+  const canCancel = isUnfinished && managedBranchIds.includes(data.branchId);
+  return (
+    <Page
+      title={t('counts.detailTitle')}
+      subtitle={data?.branchName}
+      parent="/stock/counts"
+      permission="stock.count"
+      scrolls={false}
+      accessory={
+        <>
+          {data && <CountStatusTag status={data.status} />}
+          {canCancel && (
+            <ActionMenu
+              actions={[
+                { label: t('counts.cancelled.label'), icon: 'trash-outline', onPress: cancel.run },
+              ]}
+            />
+          )}
+        </>
+      }
+      footer={data && <CountFooter count={data} hasUnsentScans={hasUnsentScans} />}
+    >
+      <QueryView query={query}>
+        {(count) => (
+          <>
+            {count.status === 'counting' && <CountScanner count={count} queue={scanQueue} />}
+            <CountLineList count={count} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

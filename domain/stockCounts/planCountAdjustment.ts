@@ -1,0 +1,30 @@
+import { sortBy } from 'es-toolkit';
+import type { Quantity } from '../numbers/quantity';
+import { DEFAULT_LOT, getExpirySortKey, type LotAllocation, type LotOnHand } from '../stock/lots';
+
+/**
+ * The signed lot changes for a count's `difference`. A surplus goes to the default lot. A shortfall
+ * comes off the earliest expiry first and off reserved units last, and never takes a lot below zero.
+ */
+export function planCountAdjustment(
+  lots: readonly LotOnHand[],
+  difference: Quantity,
+): LotAllocation[] {
+  if (difference > 0) return [{ ...DEFAULT_LOT, quantity: difference }];
+
+  const sortedLots = sortBy(lots, [getExpirySortKey]);
+  const freeParts = sortedLots.map((lot) => ({ ...lot, quantity: lot.available }));
+  const reservedParts = sortedLots.map((lot) => ({
+    ...lot,
+    quantity: lot.quantity - Math.max(lot.available, 0),
+  }));
+  const changes: LotAllocation[] = [];
+  let shortfall = -difference;
+  for (const { batchCode, expiry, quantity } of [...freeParts, ...reservedParts]) {
+    const removed = Math.min(shortfall, quantity);
+    if (removed <= 0) continue;
+    changes.push({ batchCode, expiry, quantity: -removed });
+    shortfall -= removed;
+  }
+  return changes;
+}

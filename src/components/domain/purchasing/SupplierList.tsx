@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { purchasingApi, type SupplierRecord } from '@persiana/contracts/purchasing';
+import { formatCuit } from '@persiana/domain/tax/cuit';
+import {
+  DataList,
+  MessageView,
+  PillButton,
+  SearchBox,
+  StatusTag,
+  type MenuAction,
+} from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { joinDetails } from '../stock/stockText';
+import { SupplierSheet } from './SupplierSheet';
+
+export function SupplierList({ addAction }: { addAction: MenuAction }) {
+  const { t } = useTranslation(['purchasing', 'stock', 'common']);
+  const [searchText, setSearchText] = useState('');
+  const [editedSupplier, setEditedSupplier] = useState<SupplierRecord>();
+  const search = useDebouncedValue(searchText);
+  const query = usePagedQuery(purchasingApi.listSuppliers, { search });
+  const archivedTag = <StatusTag tone="neutral" icon="archive" label={t('suppliers.archived')} />;
+  return (
+    <>
+      <SearchBox label={t('suppliers.search')} value={searchText} onChangeText={setSearchText} />
+      <DataList
+        query={query}
+        onPressItem={(supplier) => setEditedSupplier(supplier)}
+        empty={
+          <MessageView
+            icon="people-outline"
+            title={search ? t('common:noResults.title') : t('suppliers.empty.title')}
+            body={t('suppliers.empty.body')}
+          >
+            <PillButton {...addAction} />
+          </MessageView>
+        }
+        columns={[
+          { title: t('suppliers.name'), flex: 1.4, render: (supplier) => supplier.name },
+          { title: t('suppliers.cuit'), render: ({ cuit }) => cuit && formatCuit(cuit) },
+          { title: t('suppliers.phone'), render: (supplier) => supplier.phone },
+          { title: t('suppliers.email'), flex: 1.4, render: (supplier) => supplier.email },
+          {
+            title: t('stock:note'),
+            flex: 1.4,
+            render: ({ isArchived, note }) => (isArchived ? archivedTag : note),
+          },
+        ]}
+        describeItem={({ name, phone, email, isArchived }) => ({
+          title: name,
+          subtitle: joinDetails([phone, email]),
+          status: isArchived && archivedTag,
+        })}
+      />
+      {editedSupplier && (
+        <SupplierSheet supplier={editedSupplier} onClose={() => setEditedSupplier(undefined)} />
+      )}
+    </>
+  );
+}

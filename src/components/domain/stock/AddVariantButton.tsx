@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { productsApi, type VariantMatch } from '@persiana/contracts/products';
+import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
+import { PillButton, Row } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { callApi } from '@/services/api/callApi';
+import { showToast } from '@/stores/useFeedbackStore';
+import { VariantSearchSheet } from '../products/VariantSearchSheet';
+import { ScanButton } from '../scanner/ScanButton';
+
+interface AddVariantButtonProps {
+  /** The branch whose stock the search shows. */
+  branchId: string;
+  onPick(variant: VariantMatch): void;
+}
+
+export function AddVariantButton({ branchId, onPick }: AddVariantButtonProps) {
+  const { t } = useTranslation('stock');
+  const [isSearching, setIsSearching] = useState(false);
+  const pickScanned = useAction(async (barcode: string) => {
+    const { items } = await callApi(productsApi.searchVariants, { branchId, search: barcode });
+    const variant = items.find(
+      (item) => getBarcodeKey(item.barcode ?? '') === getBarcodeKey(barcode),
+    );
+    if (variant) onPick(variant);
+    else showToast(t('lines.unknownBarcode', { barcode }));
+  });
+
+  function pickSearched(variant: VariantMatch): void {
+    setIsSearching(false);
+    onPick(variant);
+  }
+
+  return (
+    <Row>
+      <PillButton
+        fill
+        variant="secondary"
+        icon="add"
+        label={t('lines.add')}
+        onPress={() => setIsSearching(true)}
+      />
+      <ScanButton onScan={pickScanned.run} />
+      {isSearching && (
+        <VariantSearchSheet
+          branchId={branchId}
+          onPick={pickSearched}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+/** A form line with a product's name and a stepper for its quantity. */
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useFormField, type FieldBinding } from '@/components/forms';
+import { AppText, ListRow, QuantityControl } from '@/components/ui';
+import { space } from '@/theme';
+
+interface StepperLineFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
+  title: string;
+  subtitle?: string;
+  /** When given, it is called instead of setting the quantity to zero. */
+  onRemove?(): void;
+}
+
+export function StepperLineField<Values extends FieldValues>(props: StepperLineFieldProps<Values>) {
+  const { form, name, title, subtitle, onRemove } = props;
+  const { value, onChange, error } = useFormField({ form, name });
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <QuantityControl
+            name={title}
+            value={value}
+            onChange={(quantity) => (quantity === 0 && onRemove ? onRemove() : onChange(quantity))}
+          />
+        }
+      />
+      {error ? (
+        <AppText role="alert" variant="caption" color="bad" style={styles.error}>
+          {error}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: space.md, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CountDetail } from '@persiana/contracts/stockCounts';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatDateTime } from '@persiana/domain/time';
+import { DetailRow, Notice, PillButton, Row } from '@/components/ui';
+import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
+import { useCountReview } from '@/hooks/stockCounts/useCountReview';
+import { FinishCountSheet } from './FinishCountSheet';
+
+export function CountFooter({
+  count,
+  hasUnsentScans,
+}: {
+  count: CountDetail;
+  hasUnsentScans: boolean;
+}) {
+  const { t } = useTranslation('stock');
+  const canReview = useManagedBranchIds().includes(count.branchId);
+  const { approve, reopen } = useCountReview(count.id);
+  const [isFinishing, setIsFinishing] = useState(false);
+
+  if (count.status === 'counting') {
+    return (
+      <>
+        <PillButton
+          label={t('counts.finish.open')}
+          disabled={count.lineCount === 0 || hasUnsentScans}
+          onPress={() => setIsFinishing(true)}
+        />
+        {isFinishing && (
+          <FinishCountSheet countId={count.id} onClose={() => setIsFinishing(false)} />
+        )}
+      </>
+    );
+  }
+  if (count.approvedAt && count.approvedByName) {
+    const approval = { name: count.approvedByName, time: formatDateTime(count.approvedAt) };
+    return <Notice tone="good" message={t('counts.approved.done', approval)} />;
+  }
+  if (count.status === 'cancelled') return <Notice message={t('counts.cancelled.done')} />;
+  if (!canReview) return <Notice message={t('counts.awaitingApproval')} />;
+  return (
+    <>
+      {count.differenceCost !== null && (
+        <DetailRow
+          label={t('counts.differenceCost')}
+          variant="figure"
+          color={count.differenceCost < 0 ? 'bad' : 'good'}
+          value={formatMoney(count.differenceCost)}
+        />
+      )}
+      <Row>
+        <PillButton
+          variant="secondary"
+          label={t('counts.reopen')}
+          loading={reopen.isPending}
+          onPress={reopen.run}
+        />
+        <PillButton
+          fill
+          label={t('counts.approved.label')}
+          loading={approve.isPending}
+          onPress={approve.run}
+        />
+      </Row>
+    </>
+  );
+}

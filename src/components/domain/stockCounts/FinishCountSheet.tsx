@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { stockCountsApi } from '@persiana/contracts/stockCounts';
+import { FormSheet, SwitchField } from '@/components/forms';
+import { AppText } from '@/components/ui';
+import { useApiForm } from '@/hooks/useApiForm';
+
+export function FinishCountSheet({ countId, onClose }: { countId: string; onClose(): void }) {
+  const { t } = useTranslation('stock');
+  const form = useApiForm(stockCountsApi.submitStockCount, {
+    defaultValues: { countId, isComplete: false },
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('counts.finish.open')}
+      submitLabel={t('counts.finish.submit')}
+      onClose={onClose}
+    >
+      <AppText color="muted">{t('counts.finish.body')}</AppText>
+      <SwitchField
+        form={form}
+        name="isComplete"
+        label={t('counts.finish.isComplete')}
+        hint={t('counts.finish.isCompleteHint')}
+      />
+    </FormSheet>
+  );
+}
