@@ -1,3 +1,4 @@
+import { createCardTerminalClient } from './integrations/cardTerminal';
 import { createDnsDomainVerifier } from './integrations/domainVerifier';
 import { createGatewayConnector } from './integrations/gateway';
 import { createMessagingClient } from './integrations/messaging';
@@ -21,7 +22,7 @@ runEntryPoint(async () => {
       domain: createDnsDomainVerifier(),
       connectors: {
         tax: createGatewayConnector(settings.TAX_GATEWAY_URL, createTaxAuthorityClient),
-        terminal: () => null,
+        terminal: createGatewayConnector(settings.TERMINAL_GATEWAY_URL, createCardTerminalClient),
         payments: createGatewayConnector(settings.PAYMENTS_GATEWAY_URL, createStorePaymentsClient),
         shipping: createGatewayConnector(
           settings.SHIPPING_GATEWAY_URL,

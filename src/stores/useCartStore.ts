@@ -1,20 +1,119 @@
 import { create } from 'zustand';
-import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
+import type { Exchange } from '@persiana/contracts/refunds';
+import type { ChargeCommand } from '@persiana/contracts/terminal';
+import type { Centavos } from '@persiana/domain/numbers/money';
+import { MAX_QUANTITY, type Quantity } from '@persiana/domain/numbers/quantity';
+import type { QuoteTerms } from '@persiana/domain/pos/quoteTerms';
+import type { ManualDiscount } from '@persiana/domain/pricing/cart';
+import type { Coupon } from '@persiana/domain/promotions/coupons';
+import type { Receipt } from '@persiana/domain/sales/receipt';
 
-export const useCartStore = create<{ quantities: Record<string, Quantity> }>(() => ({
-  quantities: {},
+export interface PendingCharge {
+  command: ChargeCommand;
+  receipt: Receipt;
+  isCancelling: boolean;
+}
+
+export interface CounterCart {
+  /** One per variant, the most recently added last. */
+  lines: { variantId: string; quantity: Quantity }[];
+  customerId: string | null;
+  sellerId: string | null;
+  /** Null is the customer's own list, or else retail. */
+  priceListId: string | null;
+  manualDiscount: ManualDiscount | null;
+  coupon: Coupon | null;
+  issuesInvoice: boolean;
+  exchange: Exchange | null;
+  quote: (QuoteTerms & { quoteId: string; title: string }) | null;
+  /** Stored with the cart, so that a restart follows up the charge instead of starting another. */
+  pendingCharge: PendingCharge | null;
+}
+
+export interface ParkedCart {
+  id: string;
+  parkedAt: string;
+  cart: CounterCart;
+}
+
+export const EMPTY_CART: CounterCart = {
+  lines: [],
+  customerId: null,
+  sellerId: null,
+  priceListId: null,
+  manualDiscount: null,
+  coupon: null,
+  issuesInvoice: true,
+  exchange: null,
+  quote: null,
+  pendingCharge: null,
+};
+
+interface CartState {
+  /** Where this user's carts at this branch are stored. Null until they are restored. */
+  storageKey: string | null;
+  cart: CounterCart;
+  parkedCarts: ParkedCart[];
+  isConfirming: boolean;
+  /** Why the last confirmation came back to the cart. */
+  refusalMessage: string | null;
+  /** The last sale, shown until the next one starts. */
+  receipt: Receipt | null;
+  /** What the last sale gave back, if it was an exchange for cheaper goods. */
+  refundedSurplus: Centavos;
+}
+
+export const useCartStore = create<CartState>(() => ({
+  storageKey: null,
+  cart: EMPTY_CART,
+  parkedCarts: [],
+  isConfirming: false,
+  refusalMessage: null,
+  receipt: null,
+  refundedSurplus: 0,
 }));
 
-export function setCartQuantity(variantId: string, quantity: Quantity): void {
-  useCartStore.setState(({ quantities }) => ({
-    quantities: { ...quantities, [variantId]: quantity },
+export function updateCart(changes: Partial<CounterCart>): void {
+  useCartStore.setState(({ cart }) => ({
+    cart: { ...cart, ...changes },
+    refusalMessage: null,
+    receipt: null,
   }));
 }
 
-export function addToCart(variantId: string): void {
-  setCartQuantity(variantId, (useCartStore.getState().quantities[variantId] ?? 0) + ONE_UNIT);
+export function getCartQuantity({ lines }: CounterCart, variantId: string): Quantity {
+  return lines.find((line) => line.variantId === variantId)?.quantity ?? 0;
+}
+
+/** A quantity of zero or less removes the line. */
+export function setCartQuantity(variantId: string, quantity: Quantity): void {
+  const lines = useCartStore
+    .getState()
+    .cart.lines.map((line) => (line.variantId === variantId ? { variantId, quantity } : line));
+  updateCart({ lines: lines.filter((line) => line.quantity > 0) });
+}
+
+export function addToCart(variantId: string, addedQuantity: Quantity): void {
+  const { cart } = useCartStore.getState();
+  const quantity = Math.min(MAX_QUANTITY, getCartQuantity(cart, variantId) + addedQuantity);
+  const otherLines = cart.lines.filter((line) => line.variantId !== variantId);
+  updateCart({ lines: [...otherLines, { variantId, quantity }] });
 }
 
 export function clearCart(): void {
-  useCartStore.setState({ quantities: {} });
+  updateCart(EMPTY_CART);
+}
+
+export function showReceipt(receipt: Receipt): void {
+  useCartStore.setState(({ cart }) => ({
+    cart: EMPTY_CART,
+    refusalMessage: null,
+    receipt,
+    refundedSurplus: (cart.exchange?.credit ?? 0) - receipt.exchangeCredit,
+  }));
+}
+
+export function returnToCart(refusalMessage: string | null): void {
+  updateCart({ pendingCharge: null });
+  useCartStore.setState({ refusalMessage });
 }

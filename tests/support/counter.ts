@@ -1,8 +1,35 @@
 /** Steps at the counter that browser tests of several areas share. */
 import { getButton, getField } from './browser';
+import { ensureRegister } from './sales';
+
+export function getSearchField(page) {
+  return getField(page, 'Buscá o escaneá un producto');
+}
+
+/** The counter shows once the catalog is stored on the device. */
+export function waitForCounter(page) {
+  return getSearchField(page).waitFor();
+}
+
+/** The sale screen of `user`, with their register open. Other options go to `browser.openApp`. */
+export async function openCounter(browser, shop, { user = shop.admin, ...options } = {}) {
+  await ensureRegister(user, shop.branchId);
+  const page = await browser.openApp(user, { route: '/sell', ...options });
+  await waitForCounter(page);
+  return page;
+}
+
+export async function selectCustomer(page, name) {
+  await page.getByRole('button', { name: 'Consumidor final' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+export function selectPaymentMethod(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
 
 export async function scanBarcode(page, barcode) {
-  const field = getField(page, 'Buscá o escaneá un producto');
+  const field = getSearchField(page);
   await field.fill(barcode);
   await field.press('Enter');
 }

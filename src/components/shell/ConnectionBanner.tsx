@@ -1,24 +1,58 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { AppText, Icon, Row } from '@/components/ui';
+import { saleQueue } from '@/services/pos/deviceSaleQueue';
 import { useConnectionStore } from '@/stores/useConnectionStore';
-import { space, tones } from '@/theme';
+import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
+import { useSessionStore } from '@/stores/useSessionStore';
+import { metrics, space, tones } from '@/theme';
 
 /** The strip above every screen, sign-in included. */
 export function ConnectionBanner() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['offline', 'common']);
   const isOnline = useConnectionStore((state) => state.isOnline);
-  if (isOnline) return null;
-  return (
-    <Row role="status" justify="center" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={16} color="caution" />
+  const count = useSaleQueueStore((state) => state.sales.length + state.unreadableCount);
+  const hasWorkspace = useSessionStore((state) => state.branchId !== null);
+  useEffect(() => void saleQueue.refresh(), []);
+  if (isOnline && count === 0) return null;
+
+  const opensQueue = count > 0 && hasWorkspace;
+  const parts = [
+    !isOnline && t('common:offline.title'),
+    count > 0 && t('unsyncedCount', { count }),
+  ];
+  const content = (
+    <Row justify="center" style={[styles.content, opensQueue && styles.touchTarget]}>
+      <Icon
+        name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'}
+        size={16}
+        color="caution"
+      />
       <AppText variant="tag" color="caution">
-        {t('offline.title')}
+        {compact(parts).join(' · ')}
       </AppText>
+      {opensQueue && <Icon name="chevron-forward" size={16} color="caution" />}
     </Row>
+  );
+  return (
+    <View role="status" style={styles.banner}>
+      {opensQueue ? (
+        <TouchableRipple role="link" onPress={() => router.navigate('/offline')}>
+          {content}
+        </TouchableRipple>
+      ) : (
+        content
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { backgroundColor: tones.caution.background, padding: space.sm },
+  banner: { backgroundColor: tones.caution.background },
+  content: { padding: space.sm },
+  touchTarget: { minHeight: metrics.touchTarget },
 });

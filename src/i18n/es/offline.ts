@@ -1,1 +1,69 @@
-export const offline = {} as const;
+export const offline = {
+  unsynced: 'Sin sincronizar',
+  unsyncedCount_one: '{{count}} venta sin sincronizar',
+  unsyncedCount_other: '{{count}} ventas sin sincronizar',
+  queue: {
+    title: 'Ventas sin conexión',
+    subtitle: 'Las que esperan en este dispositivo',
+    connection: 'Conexión',
+    online: 'Conectado',
+    total: 'Total sin sincronizar',
+    send: 'Enviar ahora',
+    sent: 'Se enviaron todas las ventas.',
+    stillQueued_one: 'Queda {{count}} venta sin enviar.',
+    stillQueued_other: 'Quedan {{count}} ventas sin enviar.',
+    failed: 'Con error',
+    warning: 'No borres los datos de la app ni del navegador hasta que se envíen.',
+    others_one:
+      'Hay {{count}} venta de otra persona. Se envía cuando ingrese en este dispositivo, o la envía un encargado de su sucursal.',
+    others_other:
+      'Hay {{count}} ventas de otras personas. Se envían cuando ingresen en este dispositivo, o las envía un encargado de su sucursal.',
+    unreadable_one: 'Hay {{count}} registro dañado que no se puede enviar. Avisale a un encargado.',
+    unreadable_other:
+      'Hay {{count}} registros dañados que no se pueden enviar. Avisale a un encargado.',
+    empty: {
+      title: 'Está todo sincronizado',
+      body: 'Si se corta la conexión, seguí vendiendo: las ventas esperan acá y se envían solas.',
+      action: 'Ir a vender',
+    },
+  },
+  columns: {
+    sale: 'Venta',
+    soldAt: 'Fecha',
+    cashier: 'Cajero',
+    findings: 'Motivo',
+    status: 'Estado',
+    total: 'Total',
+  },
+  saleTitle: 'Venta {{code}}',
+  reviews: {
+    title: 'Ventas para revisar',
+    subtitle: 'Hechas sin conexión, con alguna regla incumplida',
+    filter: 'Estado',
+    pending: 'Pendientes',
+    resolved: 'Resueltas',
+    resolver: 'Resolvió',
+    heldNotice: 'Estar sin conexión no explica esta venta. No se factura hasta que la aceptes.',
+    viewSale: 'Ver la venta',
+    acknowledge: 'Marcar como revisada',
+    accept: 'Aceptar la venta',
+    reverse: 'Anular la venta',
+    confirm: {
+      accepted: {
+        title: '¿Aceptar la venta?',
+        body: 'Queda firme al precio cobrado y, si llevaba factura, se emite ahora.',
+        action: 'Aceptar',
+      },
+      reversed: {
+        title: '¿Anular la venta?',
+        body: 'La mercadería vuelve al stock y el cobro se descuenta de la caja que la hizo.',
+        action: 'Anular',
+      },
+    },
+    empty: {
+      title: 'No hay ventas para revisar',
+      body: 'Acá aparecen las ventas sin conexión a las que les faltó stock, crédito o una autorización.',
+    },
+    emptyResolved: 'Todavía no resolviste ninguna',
+  },
+} as const;

@@ -1,45 +1,51 @@
 import type { SaleCommand } from '@persiana/contracts/pos';
-import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
-import { formatMoney } from '@persiana/domain/numbers/money';
-import { priceCart } from '@persiana/domain/pricing/priceCart';
-import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
-import { assertBranchAccess, type CommandContext } from '../../http/context';
-import { attachCatalogData } from '../catalog';
-import { lockOpenRegister } from '../registers';
-import { recordSale } from '../sales';
+import { assertBranchAccess, isPermitted, type CommandContext } from '../../http/context';
+import { createForbiddenError } from '../../http/errors';
+import { recordAudit } from '../audit';
+import { lockRegister, recomputeClosedRegister } from '../registers';
+import { getStaffMember } from './listStaff';
+import { openSaleReview } from './reviews/openSaleReview';
+import { recordCounterSale } from './sale/recordCounterSale';
+import { createSaleScope, type Register, type SaleScope } from './sale/saleScope';
+
+/** A queued sale belongs to the user of its register, though a manager can send it for them. */
+async function createOwnerScope(
+  context: CommandContext,
+  register: Register,
+  command: SaleCommand,
+): Promise<SaleScope> {
+  const { business } = context;
+  const branch = assertBranchAccess(context, command.branchId);
+  if (register.userId === context.userId) {
+    return createSaleScope(context, { business, branch, user: context.user }, register, command);
+  }
+  if (!command.isHandedOver || !isPermitted(context, 'sales.override', branch.id)) {
+    throw createForbiddenError('Esa caja es de otra persona.');
+  }
+
+  const user = await getStaffMember(context, branch.id, register.userId);
+  const cashier = { business, user, branch: { ...branch, role: user.role } };
+  const scope = createSaleScope(context, cashier, register, command);
+  if (!user.hasAccess) {
+    scope.reportFinding('access_revoked', `${user.name} ya no tiene acceso a esta sucursal.`);
+  }
+  await recordAudit(context, [
+    {
+      action: 'update',
+      entity: 'sale',
+      entityId: command.commandId,
+      branchId: branch.id,
+      label: `Venta sin conexión enviada en nombre de ${user.name}`,
+    },
+  ]);
+  return { ...scope, isSentByManager: true };
+}
 
 export async function confirmSale(context: CommandContext, command: SaleCommand) {
-  const branch = assertBranchAccess(context, command.branchId);
-  const registerId = await lockOpenRegister(context, branch.id);
-  if (registerId !== command.registerId) {
-    throw new RuleViolation('register_closed', 'Esa caja ya no está abierta.');
-  }
-
-  const lines = await attachCatalogData(context, command.lines);
-  for (const line of lines) {
-    assertLineIsSellable(line);
-    if (line.unitPrice !== line.price) {
-      const message = `El precio de ${line.name} cambió a ${formatMoney(line.price)}.`;
-      throw new RuleViolation('price_changed', message);
-    }
-  }
-
-  const soldAt = new Date(command.soldAt);
-  await recordSale(context, {
-    id: command.commandId,
-    business: context.business,
-    branch,
-    registerId,
-    channel: 'pos',
-    customerId: null,
-    buyer: FINAL_CONSUMER,
-    seller: context.user,
-    soldAt,
-    cart: priceCart({ lines, soldAt }),
-    payments: command.payments,
-    issuesInvoice: command.issuesInvoice,
-    allowsShortage: context.business.allowsNegativeStock,
-  });
+  const register = await lockRegister(context, command.registerId);
+  const scope = await createOwnerScope(context, register, command);
+  await recordCounterSale(scope, command);
+  if (scope.findings.length > 0) await openSaleReview(context, command, scope.findings);
+  if (register.status !== 'open') await recomputeClosedRegister(context, register.id);
   return { saleId: command.commandId };
 }

@@ -1,138 +1,70 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+/** The sale screen: catalog left and cart right on a computer, one at a time on a phone. */
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
-import { formatMoney } from '@persiana/domain/numbers/money';
-import { priceCart } from '@persiana/domain/pricing/priceCart';
-import { tokenizeText } from '@persiana/domain/text/search';
-import {
-  DetailRow,
-  ListRow,
-  LoadingView,
-  Page,
-  PillButton,
-  QuantityControl,
-  Row,
-  RowPanel,
-  SearchBox,
-  Section,
-  Stack,
-} from '@/components/ui';
+import { formatDateTime } from '@persiana/domain/time';
+import type { CounterData } from '@/hooks/pos/useCounterData';
+import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useIsWide } from '@/hooks/useIsWide';
-import { addToCart, setCartQuantity, useCartStore } from '@/stores/useCartStore';
-import { useCatalogStore } from '@/stores/useCatalogStore';
-import { showToast } from '@/stores/useFeedbackStore';
-import { NoProductsView } from '../products/NoProductsView';
-import { CashPaymentSheet } from './CashPaymentSheet';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { priceCounterCart } from '@/services/pos/priceCounterCart';
+import { getCorrectedTime } from '@/services/pos/serverClock';
+import { useCartStore } from '@/stores/useCartStore';
+import { CounterActions } from './CounterActions';
+import { SHEET_KEYS, type CounterSheetName } from './counterProps';
+import { PaymentSheet } from './payment/PaymentSheet';
+import { TerminalChargeSheet } from './payment/TerminalChargeSheet';
+import { PhoneCounter } from './PhoneCounter';
+import { CouponSheet } from './sheets/CouponSheet';
+import { CustomerSheet } from './sheets/CustomerSheet';
+import { DiscountSheet } from './sheets/DiscountSheet';
+import { ParkedCartsSheet } from './sheets/ParkedCartsSheet';
+import { SaleOptionsSheet } from './sheets/SaleOptionsSheet';
+import { WideCounter } from './WideCounter';
 
-export function Counter({ registerId }: { registerId: string }) {
+const COUNTER_SHEETS = {
+  customer: CustomerSheet,
+  discount: DiscountSheet,
+  coupon: CouponSheet,
+  options: SaleOptionsSheet,
+  parked: ParkedCartsSheet,
+  payment: PaymentSheet,
+};
+
+interface CounterProps {
+  data: CounterData;
+  staleSince: number | null;
+}
+
+export function Counter({ data, staleSince }: CounterProps) {
   const { t } = useTranslation('pos');
-  const isWide = useIsWide();
-  const entries = useCatalogStore((state) => state.entries);
-  const quantities = useCartStore((state) => state.quantities);
-  const [search, setSearch] = useState('');
-  const [isPaying, setIsPaying] = useState(false);
-  if (!entries) return <LoadingView />;
+  const { branch } = useWorkspace();
+  const cart = useCartStore((state) => state.cart);
+  const sale = useMemo(() => priceCounterCart(cart, data, getCorrectedTime()), [cart, data]);
+  const [sheetName, setSheetName] = useState<CounterSheetName | null>(null);
 
-  const words = tokenizeText(search);
-  const matches = entries.filter(({ searchText }) =>
-    words.every((word) => searchText.includes(word)),
-  );
-  const cart = priceCart({
-    soldAt: new Date(),
-    lines: entries.flatMap((entry) => {
-      const quantity = quantities[entry.variantId];
-      return quantity ? [{ ...entry, quantity, unitPrice: entry.price }] : [];
-    }),
+  useShortcuts({
+    [SHEET_KEYS.customer]: () => setSheetName('customer'),
+    [SHEET_KEYS.discount]: () => setSheetName('discount'),
+    [SHEET_KEYS.coupon]: () => setSheetName('coupon'),
+    [SHEET_KEYS.options]: () => setSheetName('options'),
+    [SHEET_KEYS.parked]: () => setSheetName('parked'),
+    [SHEET_KEYS.payment]: sale.priced.lines.length > 0 && (() => setSheetName('payment')),
   });
 
-  function addVariant(variantId: string): void {
-    addToCart(variantId);
-    setSearch('');
-  }
-
-  function submitSearch(): void {
-    const key = getBarcodeKey(search);
-    const entry = entries?.find(({ barcode }) => barcode && getBarcodeKey(barcode) === key);
-    if (entry) addVariant(entry.variantId);
-    else if (matches.length === 0) showToast(t('notFound', { text: search }));
-  }
-
-  const showsCart = isWide || (search === '' && cart.lines.length > 0);
+  const header = {
+    title: t('title'),
+    subtitle: staleSince
+      ? t('staleSubtitle', { branch: branch.name, time: formatDateTime(staleSince) })
+      : branch.name,
+    accessory: <CounterActions onOpenParked={() => setSheetName('parked')} />,
+  };
+  const Layout = useIsWide() ? WideCounter : PhoneCounter;
+  const OpenSheet = sheetName && COUNTER_SHEETS[sheetName];
   return (
-    <Page
-      title={t('title')}
-      scrolls={false}
-      footer={
-        <>
-          <DetailRow label={t('total')} variant="figure" value={formatMoney(cart.total)} />
-          <PillButton
-            label={t('charge')}
-            disabled={cart.lines.length === 0}
-            onPress={() => setIsPaying(true)}
-          />
-        </>
-      }
-    >
-      <SearchBox
-        label={t('search')}
-        value={search}
-        onChangeText={setSearch}
-        onSubmitEditing={submitSearch}
-        blurOnSubmit={false}
-      />
-      <Row fill gap="xl" align="stretch">
-        {(isWide || !showsCart) && (
-          <Stack fill>
-            <FlashList
-              data={matches}
-              keyboardShouldPersistTaps="handled"
-              ListEmptyComponent={entries.length === 0 ? <NoProductsView /> : null}
-              renderItem={({ item }) => (
-                <ListRow
-                  title={item.name}
-                  value={formatMoney(item.price)}
-                  onPress={() => addVariant(item.variantId)}
-                />
-              )}
-            />
-          </Stack>
-        )}
-        {showsCart && (
-          <Stack fill>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <Section title={t('cart')}>
-                <RowPanel>
-                  {cart.lines.length === 0 && <ListRow title={t('emptyCart')} />}
-                  {cart.lines.map(({ variantId, name, quantity, total }) => (
-                    <ListRow
-                      key={variantId}
-                      title={name}
-                      subtitle={formatMoney(total)}
-                      trailing={
-                        <QuantityControl
-                          name={name}
-                          value={quantity}
-                          onChange={(next) => setCartQuantity(variantId, next)}
-                        />
-                      }
-                    />
-                  ))}
-                </RowPanel>
-              </Section>
-            </ScrollView>
-          </Stack>
-        )}
-      </Row>
-      {isPaying && (
-        <CashPaymentSheet
-          registerId={registerId}
-          lines={cart.lines}
-          total={cart.total}
-          onClose={() => setIsPaying(false)}
-        />
-      )}
-    </Page>
+    <>
+      <Layout header={header} data={data} sale={sale} onOpenSheet={setSheetName} />
+      {OpenSheet && <OpenSheet data={data} sale={sale} onClose={() => setSheetName(null)} />}
+      {cart.pendingCharge && <TerminalChargeSheet charge={cart.pendingCharge} />}
+    </>
   );
 }

@@ -1,0 +1,73 @@
+import { uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { offlineSalesApi, type SaleReview } from '@persiana/contracts/offlineSales';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { FINDING_LABELS } from '@persiana/domain/pos/saleReview';
+import { formatDateTime } from '@persiana/domain/time';
+import { ReviewSheet } from '@/components/domain/offline/ReviewSheet';
+import { ReviewStatusTag } from '@/components/domain/offline/ReviewStatusTag';
+import { ChoiceChips, DataList, MessageView, Page } from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+
+function describeFindings({ findings }: SaleReview): string {
+  return uniq(findings.map(({ kind }) => FINDING_LABELS[kind])).join(' · ');
+}
+
+export default function SaleReviewsScreen() {
+  const { t } = useTranslation(['offline', 'common']);
+  const [isResolved, setIsResolved] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const query = usePagedQuery(offlineSalesApi.listSaleReviews, { isResolved });
+  const selected = query.data?.find(({ id }) => id === selectedId);
+
+  return (
+    <Page
+      title={t('reviews.title')}
+      subtitle={t('reviews.subtitle')}
+      parent="/offline"
+      permission="sales.override"
+      scrolls={false}
+    >
+      <ChoiceChips
+        label={t('reviews.filter')}
+        options={[
+          { value: false, label: t('reviews.pending') },
+          { value: true, label: t('reviews.resolved') },
+        ]}
+        value={isResolved}
+        onChange={setIsResolved}
+      />
+      <DataList
+        query={query}
+        empty={
+          <MessageView
+            tone="good"
+            icon="shield-checkmark-outline"
+            title={t(isResolved ? 'reviews.emptyResolved' : 'reviews.empty.title')}
+            body={t('reviews.empty.body')}
+          />
+        }
+        columns={[
+          { title: t('columns.findings'), flex: 2, render: describeFindings },
+          { title: t('columns.soldAt'), flex: 1.2, render: ({ soldAt }) => formatDateTime(soldAt) },
+          { title: t('columns.cashier'), render: ({ cashierName }) => cashierName },
+          { title: t('common:branch'), render: ({ branchName }) => branchName },
+          {
+            title: t('columns.status'),
+            render: ({ status }) => <ReviewStatusTag status={status} />,
+          },
+          { title: t('columns.total'), isNumeric: true, render: ({ total }) => formatMoney(total) },
+        ]}
+        describeItem={(review) => ({
+          title: describeFindings(review),
+          subtitle: `${formatDateTime(review.soldAt)} · ${review.cashierName}`,
+          value: formatMoney(review.total),
+          status: <ReviewStatusTag status={review.status} />,
+        })}
+        onPressItem={({ id }) => setSelectedId(id)}
+      />
+      {selected && <ReviewSheet review={selected} onClose={() => setSelectedId(null)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { compact, isEqual } from 'es-toolkit';
+import { hasPermission, type Role } from '../access/permissions';
+import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
+import type { OverrideAction } from '../overrides/overrideActions';
+import type { ManualDiscount, PricedAmounts } from '../pricing/cart';
+
+interface CounterPriceList {
+  id: string;
+  baseListId: string | null;
+  isForCounter: boolean;
+}
+
+interface SaleChoices {
+  role: Role;
+  maxDiscountRate: Rate;
+  amounts: PricedAmounts;
+  /** Undefined for retail prices. */
+  priceList: CounterPriceList | undefined;
+  customerPriceListId: string | null;
+  sale: {
+    manualDiscount: ManualDiscount | null;
+    allowsCreditExcess: boolean;
+    exchange: object | null;
+  };
+  /** The terms of the quote being converted, which were allowed when it was written. */
+  quote: { priceListId: string | null; manualDiscount: ManualDiscount | null } | null;
+}
+
+export function isPriceListRestricted(
+  { id, baseListId, isForCounter }: CounterPriceList,
+  customerPriceListId: string | null,
+): boolean {
+  return baseListId !== null && !isForCounter && id !== customerPriceListId;
+}
+
+function exceedsDiscountCap({ role, maxDiscountRate, amounts, sale, quote }: SaleChoices): boolean {
+  if (isEqual(sale.manualDiscount, quote?.manualDiscount)) return false;
+  const allowedRate = hasPermission(role, 'sales.discount') ? maxDiscountRate : 0;
+  const discountable = amounts.subtotal - amounts.promotionDiscount;
+  return amounts.manualDiscount > discountable - applyRate(discountable, FULL_RATE - allowedRate);
+}
+
+function usesRestrictedList({ priceList, customerPriceListId, quote }: SaleChoices): boolean {
+  if (!priceList || priceList.id === quote?.priceListId) return false;
+  return isPriceListRestricted(priceList, customerPriceListId);
+}
+
+/** What in a counter sale only a manager may do or authorize. */
+export function listSaleOverrides(choices: SaleChoices): OverrideAction[] {
+  return compact<OverrideAction | false>([
+    exceedsDiscountCap(choices) && 'discount',
+    usesRestrictedList(choices) && 'priceList',
+    choices.sale.allowsCreditExcess && 'creditLimit',
+    choices.sale.exchange !== null && 'return',
+  ]);
+}

@@ -1,0 +1,91 @@
+import type { SaleCommand } from '@persiana/contracts/pos';
+import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
+import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
+import { requiresHold } from '@persiana/domain/pos/saleReview';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
+import { attachCatalogData, listPriceListRules } from '../../catalog';
+import { getCustomer, toBuyer } from '../../customers';
+import { verifyOverride } from '../../overrides';
+import { exchangeSale } from '../../refunds';
+import { recordSale, type NewSale } from '../../sales';
+
+import { getStaffMember } from '../listStaff';
+import { checkSurcharges } from './checkSurcharges';
+import { checkUnitPrices } from './checkUnitPrices';
+import { repriceSale } from './repriceSale';
+import { reportRefusal, type SaleScope } from './saleScope';
+
+async function getSeller(scope: SaleScope, { sellerId, isHandedOver }: SaleCommand) {
+  if (sellerId === null || sellerId === scope.userId) return scope.user;
+  const seller = await getStaffMember(scope, scope.branch.id, sellerId);
+  if (!seller.hasAccess && !isHandedOver) {
+    throw new RuleViolation('unknown_seller', `${seller.name} no trabaja en esta sucursal.`);
+  }
+  return seller;
+}
+
+/** Recomputes the sale from the catalog, and checks that the cashier was allowed to make it. */
+async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSale> {
+  const { commandId, customerId, priceListId, overrideId, isHandedOver } = command;
+  const { business, branch, soldAt } = scope;
+  const customer = customerId ? await getCustomer(scope, customerId) : null;
+  const priceLists = priceListId ? await listPriceListRules(scope) : [];
+  const lines = await attachCatalogData(scope, command.lines);
+  for (const line of lines) {
+    await reportRefusal(scope, 'unsellable_line', () => assertLineIsSellable(line));
+  }
+  await checkUnitPrices(scope, command, lines, priceLists);
+  await checkSurcharges(scope, command);
+  const cart = await repriceSale(scope, command, lines);
+
+  const actions = listSaleOverrides({
+    role: branch.role,
+    maxDiscountRate: business.maxDiscountRate,
+    amounts: cart,
+    priceList: priceLists.find(({ id }) => id === priceListId),
+    customerPriceListId: customer?.priceListId ?? null,
+    sale: command,
+    quote: null,
+  });
+  const use = { overrideId, branchId: branch.id, actions, referenceId: commandId, at: soldAt };
+  await reportRefusal(scope, 'override_required', () => verifyOverride(scope, use));
+
+  return {
+    id: commandId,
+    business,
+    branch,
+    registerId: command.registerId,
+    channel: 'pos',
+    customerId,
+    buyer: customer ? toBuyer(customer) : FINAL_CONSUMER,
+    seller: await getSeller(scope, command),
+    soldAt,
+    cart,
+    payments: command.payments.map(({ surcharge: _surcharge, ...payment }) => payment),
+    issuesInvoice: command.issuesInvoice,
+    isHeld: requiresHold(scope.findings),
+    allowsShortage: business.allowsNegativeStock || isHandedOver,
+    allowsCreditExcess: command.allowsCreditExcess || isHandedOver,
+  };
+}
+
+export async function recordCounterSale(scope: SaleScope, command: SaleCommand): Promise<void> {
+  const { exchange } = command;
+  const sale = await buildSale(scope, command);
+  // A hold could not undo the refund, so an exchange is never recorded without its authorization.
+  const missingOverride = scope.findings.find(({ kind }) => kind === 'override_required');
+  if (exchange && missingOverride && !scope.isSentByManager) {
+    throw new RuleViolation(missingOverride.kind, missingOverride.message);
+  }
+
+  const result = await (exchange ? exchangeSale(scope, exchange, sale) : recordSale(scope, sale));
+  for (const { name, shortage } of scope.business.allowsNegativeStock ? [] : result.shortages) {
+    const message = `Se vendió ${name} sin stock suficiente. Faltante: ${formatQuantity(shortage)}.`;
+    scope.reportFinding('insufficient_stock', message);
+  }
+  if (result.exceedsCreditLimit && !command.allowsCreditExcess) {
+    scope.reportFinding('credit_limit', `${sale.buyer.name} superó su límite de crédito.`);
+  }
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatDateTime } from '@persiana/domain/time';
+import { DetailRow, ListRow, Notice, Panel, RowPanel } from '@/components/ui';
+import type { QueuedSale } from '@/persistence/saleQueue';
+import { ReceiptActions } from '../sales/ReceiptActions';
+import { UnsyncedTag } from './UnsyncedTag';
+
+export function QueuedSaleDetail({
+  sale: { receipt, userName, errorMessage },
+}: {
+  sale: QueuedSale;
+}) {
+  const { t } = useTranslation('offline');
+  return (
+    <>
+      {errorMessage ? <Notice tone="bad" message={errorMessage} /> : null}
+      <Panel>
+        <DetailRow label={t('columns.total')} variant="figure" value={formatMoney(receipt.total)} />
+        <DetailRow label={t('columns.status')} value={<UnsyncedTag />} />
+        <DetailRow label={t('columns.soldAt')} value={formatDateTime(receipt.soldAt)} />
+        <DetailRow label={t('columns.cashier')} value={userName} />
+      </Panel>
+      <ReceiptActions receipt={receipt} isUnsynced />
+      <RowPanel>
+        {receipt.lines.map(({ variantId, name, quantity, unit, total }) => (
+          <ListRow
+            key={variantId}
+            title={name}
+            subtitle={formatQuantityWithUnit(quantity, unit)}
+            value={formatMoney(total)}
+          />
+        ))}
+      </RowPanel>
+    </>
+  );
+}

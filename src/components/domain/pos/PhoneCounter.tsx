@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Page, Panel, PillButton, Row, RowPanel, Section, Stack } from '@/components/ui';
+import type { ScanResult } from '@/services/pos/catalogIndex';
+import { useCartStore } from '@/stores/useCartStore';
+import { space } from '@/theme';
+import { CartLines } from './cart/CartLines';
+import { CartNotices } from './cart/CartNotices';
+import { CartOptions, CustomerRow } from './cart/CartOptions';
+import { CartAdjustments, CartTotal } from './cart/CartTotals';
+import { ChargeButton } from './cart/ChargeButton';
+import { CatalogBrowser } from './catalog/CatalogBrowser';
+import { ProductFinder } from './catalog/ProductFinder';
+import { useProductPicker } from './catalog/useProductPicker';
+import type { CartProps, CounterLayoutProps, CounterSheetName } from './counterProps';
+import { NewSaleButton, SaleReceipt } from './SaleReceipt';
+
+function CartCards({ onBrowse, ...cartProps }: CartProps & { onBrowse(): void }) {
+  const { t } = useTranslation('pos');
+  return (
+    <>
+      <Section title={t('products')}>
+        <RowPanel>
+          <CartLines {...cartProps} />
+          <Stack style={styles.cardAction}>
+            <PillButton variant="secondary" icon="add" label={t('browse')} onPress={onBrowse} />
+          </Stack>
+        </RowPanel>
+      </Section>
+      <Section title={t('saleDetails')}>
+        <RowPanel>
+          <CustomerRow {...cartProps} />
+        </RowPanel>
+        <Panel gap="sm">
+          <CartOptions {...cartProps} />
+          <CartAdjustments {...cartProps} />
+        </Panel>
+      </Section>
+    </>
+  );
+}
+
+export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutProps) {
+  const { t } = useTranslation('pos');
+  const receipt = useCartStore((state) => state.receipt);
+  const { pickProduct, pickerSheet } = useProductPicker({ data, sale });
+  // The catalog stays open while products are tapped in it; a search or a scan shows the cart.
+  const [isBrowsing, setIsBrowsing] = useState(false);
+  const hasLines = sale.priced.lines.length > 0;
+
+  function openSheet(name: CounterSheetName): void {
+    setIsBrowsing(false);
+    onOpenSheet(name);
+  }
+
+  function addProduct(result: ScanResult, keepsCatalogOpen: boolean): void {
+    setIsBrowsing(keepsCatalogOpen);
+    pickProduct(result);
+  }
+
+  const cartProps = { data, sale, onOpenSheet: openSheet };
+  const catalogProps = { data, priceListId: sale.priceList?.id ?? null };
+  const totalBar = (
+    <>
+      <CartNotices {...cartProps} />
+      <CartTotal {...cartProps} />
+      <Row>
+        {isBrowsing && hasLines && (
+          <PillButton
+            fill
+            variant="secondary"
+            label={t('viewCart')}
+            onPress={() => setIsBrowsing(false)}
+          />
+        )}
+        <ChargeButton {...cartProps} fill />
+      </Row>
+    </>
+  );
+
+  return (
+    <Page {...header} scrolls={false} footer={receipt ? <NewSaleButton /> : totalBar}>
+      <ProductFinder {...catalogProps} onPick={(result) => addProduct(result, false)}>
+        {!receipt && (isBrowsing || !hasLines) ? (
+          <CatalogBrowser {...catalogProps} onPick={(result) => addProduct(result, true)} />
+        ) : (
+          <ScrollView
+            key={receipt?.id}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {receipt ? (
+              <SaleReceipt receipt={receipt} />
+            ) : (
+              <CartCards {...cartProps} onBrowse={() => setIsBrowsing(true)} />
+            )}
+          </ScrollView>
+        )}
+      </ProductFinder>
+      {pickerSheet}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, paddingBottom: space.xl },
+  cardAction: { padding: space.md },
+});

@@ -1,0 +1,111 @@
+/** What follows a sale: the change to give, the invoice, and the ways to hand the receipt over. */
+import { useTranslation } from 'react-i18next';
+import { salesApi } from '@persiana/contracts/sales';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { computeChange, formatPaymentLabel } from '@persiana/domain/sales/payments';
+import type { Receipt } from '@persiana/domain/sales/receipt';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import {
+  AppText,
+  DetailRow,
+  Notice,
+  Panel,
+  PillButton,
+  Row,
+  Stack,
+  StatusTag,
+} from '@/components/ui';
+import { useShortcutLabel } from '@/hooks/pos/useShortcutLabel';
+import { useShortcuts } from '@/hooks/pos/useShortcuts';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { clearCart, useCartStore } from '@/stores/useCartStore';
+import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
+import { DocumentPanel } from '../documents/DocumentPanel';
+import { UnsyncedTag } from '../offline/UnsyncedTag';
+import { ReceiptActions } from '../sales/ReceiptActions';
+
+export function SaleReceipt({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation('pos');
+  const refundedSurplus = useCartStore((state) => state.refundedSurplus);
+  const isUnsynced = useSaleQueueStore(({ sales }) =>
+    sales.some(({ command }) => command.commandId === receipt.id),
+  );
+  const recorded = useApiQuery(
+    salesApi.getSale,
+    { saleId: receipt.id },
+    { enabled: !isUnsynced },
+  ).data;
+  const change = computeChange(receipt.payments);
+
+  return (
+    <Stack>
+      <Panel>
+        <Row justify="space-between" align="flex-start">
+          <Stack fill gap="none">
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {t('receipt.title')}
+            </AppText>
+            <AppText variant="caption">{`${formatSaleCode(receipt.id)} · ${receipt.buyer.name}`}</AppText>
+          </Stack>
+          {isUnsynced ? <UnsyncedTag /> : <StatusTag tone="good" label={t('receipt.synced')} />}
+        </Row>
+        <DetailRow label={t('total')} variant="figure" value={formatMoney(receipt.total)} />
+        {receipt.exchangeCredit > 0 && (
+          <DetailRow
+            label={t('exchange.credit')}
+            variant="number"
+            value={formatMoney(receipt.exchangeCredit)}
+          />
+        )}
+        {(recorded ?? receipt).payments
+          .filter((payment) => payment.amount > 0)
+          .map((payment, index) => (
+            <DetailRow
+              key={index}
+              label={formatPaymentLabel(payment)}
+              variant="number"
+              value={formatMoney(payment.tendered ?? payment.amount)}
+            />
+          ))}
+        {change > 0 && (
+          <DetailRow
+            label={t('payment.change')}
+            variant="hero"
+            color="good"
+            value={formatMoney(change)}
+          />
+        )}
+        {refundedSurplus > 0 && (
+          <DetailRow
+            label={t('exchange.surplus')}
+            variant="figure"
+            color="caution"
+            value={formatMoney(refundedSurplus)}
+          />
+        )}
+      </Panel>
+      {isUnsynced && (
+        <Notice
+          tone="caution"
+          icon="cloud-upload-outline"
+          message={t(receipt.issuesInvoice ? 'receipt.queuedWithInvoice' : 'receipt.queued')}
+        />
+      )}
+      <ReceiptActions receipt={receipt} isUnsynced={isUnsynced} />
+      {recorded?.invoice && <DocumentPanel document={recorded.invoice} />}
+    </Stack>
+  );
+}
+
+export function NewSaleButton() {
+  const { t } = useTranslation('pos');
+  const getShortcutLabel = useShortcutLabel();
+  useShortcuts({ Escape: clearCart });
+  return (
+    <PillButton
+      label={t('receipt.newSale')}
+      shortcut={getShortcutLabel('Esc')}
+      onPress={clearCart}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { sumBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { AppText, DetailRow, Row, Stack } from '@/components/ui';
+import type { SaleProps } from '../counterProps';
+
+/** Names everything that takes the amount to charge away from the subtotal. */
+export function CartAdjustments({ data, sale }: SaleProps) {
+  const { t } = useTranslation('pos');
+  const { priced, cart, exchangeCredit } = sale;
+  const adjustments = [
+    ...data.promotions.map(({ id, name }) => ({
+      label: name,
+      amount: -sumBy(priced.lines, (line) =>
+        line.promotionId === id ? line.promotionDiscount : 0,
+      ),
+    })),
+    { label: t('discount.applied'), amount: -priced.manualDiscount },
+    {
+      label: t('coupon.applied', { code: cart.coupon?.code ?? '' }),
+      amount: -priced.couponDiscount,
+    },
+    { label: t('payment.surcharge'), amount: priced.surcharge },
+    { label: t('exchange.credit'), amount: -exchangeCredit },
+    { label: t('exchange.surplus'), amount: (cart.exchange?.credit ?? 0) - exchangeCredit },
+  ].filter(({ amount }) => amount !== 0);
+
+  if (adjustments.length === 0 || priced.lines.length === 0) return null;
+  return (
+    <Stack gap="xs">
+      <DetailRow label={t('subtotal')} variant="number" value={formatMoney(priced.subtotal)} />
+      {adjustments.map(({ label, amount }, index) => (
+        <DetailRow
+          key={index}
+          label={label}
+          variant="number"
+          color={amount < 0 ? 'good' : 'caution'}
+          value={formatMoney(amount)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function CartTotal({ sale: { priced, exchangeCredit } }: SaleProps) {
+  const { t } = useTranslation('pos');
+  const itemCount = sumBy(priced.lines, ({ unit, quantity }) =>
+    unit === 'unit' ? Math.ceil(quantity / ONE_UNIT) : 1,
+  );
+  return (
+    <Row wrap role="group" aria-label={t('total')} aria-live="polite" justify="space-between">
+      <AppText variant="overline">{t('totalWithCount', { count: itemCount })}</AppText>
+      <AppText variant="hero">{formatMoney(priced.total - exchangeCredit)}</AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,124 @@
+/** The search field, which a barcode scanner also types into. Its results cover `children`. */
+import { clamp } from 'es-toolkit';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { parseProductQuery } from '@persiana/domain/pos/parseProductQuery';
+import { MessageView, Notice, Row, SearchBox, Stack } from '@/components/ui';
+import { useShortcuts } from '@/hooks/pos/useShortcuts';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { ScanResult } from '@/services/pos/catalogIndex';
+import { setCartQuantity, useCartStore } from '@/stores/useCartStore';
+import { ScanButton } from '../../scanner/ScanButton';
+import { ProductList, type CatalogProps } from './ProductList';
+
+/** Longer than the gap between a scanner's keystrokes, so that a scan never runs a search. */
+const SEARCH_DELAY_MS = 25;
+const BARCODE_PATTERN = /^\d{6,}$/;
+
+function adjustLastLine(difference: number): void {
+  const line = useCartStore.getState().cart.lines.at(-1);
+  if (line) setCartQuantity(line.variantId, line.quantity + difference);
+}
+
+export function ProductFinder({
+  children,
+  ...catalogProps
+}: CatalogProps & { children: ReactNode }) {
+  const { catalog, scaleFormat } = catalogProps.data;
+  const { t } = useTranslation(['pos', 'common']);
+  const isWide = useIsWide();
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const [activeIndex, setActiveIndex] = useState(0);
+  const [unknownCode, setUnknownCode] = useState<string | null>(null);
+
+  const delayedText = useDebouncedValue(text, SEARCH_DELAY_MS);
+  const { term, quantity } = parseProductQuery(text && delayedText);
+  const results = useMemo(() => (term ? catalog.search(term) : null), [catalog, term]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setActiveIndex(0);
+  }
+
+  function finishSearch(result: ScanResult | null, searchedText: string): void {
+    changeText('');
+    setUnknownCode(result ? null : searchedText);
+    if (result) catalogProps.onPick(result);
+  }
+
+  // Takes the field's own text, because a scanner's Enter can arrive before the state catches up.
+  function submitText(submittedText: string): void {
+    const query = parseProductQuery(submittedText);
+    if (!query.term) return;
+    const scanned = catalog.findByCode(query.term, scaleFormat);
+    // A barcode that merely starts another one must not sell that other product.
+    const isBarcode = scanned !== null || BARCODE_PATTERN.test(query.term);
+    const variants = isBarcode ? scanned?.variants : catalog.search(query.term)[activeIndex];
+    const result = variants && { variants, quantity: scanned?.quantity ?? query.quantity };
+    finishSearch(result ?? null, query.term);
+  }
+
+  const focusInput = () => inputRef.current?.focus();
+  const moveSelection = (step: number) =>
+    setActiveIndex(clamp(activeIndex + step, 0, Math.max(0, (results?.length ?? 0) - 1)));
+  const isIdle = isFocused && text === '';
+  useShortcuts({
+    F2: focusInput,
+    Character: focusInput,
+    Escape: () => changeText(''),
+    ArrowDown: results !== null && (() => moveSelection(1)),
+    ArrowUp: results !== null && (() => moveSelection(-1)),
+    '+': isIdle && (() => adjustLastLine(ONE_UNIT)),
+    '-': isIdle && (() => adjustLastLine(-ONE_UNIT)),
+    Delete: isIdle && (() => adjustLastLine(-Infinity)),
+  });
+
+  return (
+    <Stack fill>
+      <Row>
+        <Stack fill>
+          <SearchBox
+            ref={inputRef}
+            label={t('search')}
+            autoFocus={isWide}
+            blurOnSubmit={false}
+            value={text}
+            onChangeText={changeText}
+            onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+          />
+        </Stack>
+        <ScanButton onScan={(code) => finishSearch(catalog.findByCode(code, scaleFormat), code)} />
+      </Row>
+      {unknownCode !== null && !results && (
+        <Notice
+          tone="bad"
+          message={t('notFound', { text: unknownCode })}
+          action={{ label: t('dismiss'), onPress: () => setUnknownCode(null) }}
+        />
+      )}
+      {results && (
+        <ProductList
+          {...catalogProps}
+          groups={results}
+          activeIndex={isWide ? activeIndex : undefined}
+          onPick={({ variants }) => finishSearch({ variants, quantity }, term)}
+          empty={
+            <MessageView icon="search" title={t('common:noResults.title')} body={t('noResults')} />
+          }
+        />
+      )}
+      <Stack fill style={results && styles.hidden}>
+        {children}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

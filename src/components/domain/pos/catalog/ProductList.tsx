@@ -1,0 +1,67 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stack } from '@/components/ui';
+import type { CounterData } from '@/hooks/pos/useCounterData';
+import type { ScanResult, VariantGroup } from '@/services/pos/catalogIndex';
+import { space } from '@/theme';
+import { describeVariants } from './describeVariants';
+import { ProductCard } from './ProductCard';
+
+const MIN_TILE_WIDTH = 165;
+
+export interface CatalogProps {
+  data: CounterData;
+  priceListId: string | null;
+  onPick(result: ScanResult): void;
+}
+
+interface ProductListProps extends CatalogProps {
+  groups: VariantGroup[];
+  empty: ReactElement;
+  isGrid?: boolean;
+  /** The result that Enter adds. */
+  activeIndex?: number;
+}
+
+export function ProductList(props: ProductListProps) {
+  const { data, priceListId, onPick, groups, empty, isGrid = false, activeIndex } = props;
+  const listRef = useRef<FlashListRef<VariantGroup>>(null);
+  const [width, setWidth] = useState(3 * MIN_TILE_WIDTH);
+
+  useEffect(() => {
+    if (activeIndex) void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
+    else if (activeIndex === 0) listRef.current?.scrollToTop();
+  }, [activeIndex]);
+
+  return (
+    <Stack
+      fill
+      style={styles.list}
+      // A hidden list measures zero.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <FlashList
+        ref={listRef}
+        data={groups}
+        numColumns={isGrid ? Math.max(1, Math.floor(width / MIN_TILE_WIDTH)) : 1}
+        keyExtractor={([first]) => first.productId}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={empty}
+        renderItem={({ item: variants, index }) => (
+          <ProductCard
+            {...describeVariants(variants, data, priceListId)}
+            variants={variants}
+            isTile={isGrid}
+            isActive={index === activeIndex}
+            onPress={() => onPick({ variants })}
+          />
+        )}
+      />
+    </Stack>
+  );
+}
+
+// Cancels the margin of the cards at the edges.
+const styles = StyleSheet.create({ list: { marginHorizontal: -space.xs } });

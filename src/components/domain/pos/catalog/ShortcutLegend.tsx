@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Row } from '@/components/ui';
+import { HAS_SHORTCUTS } from '@/hooks/pos/useShortcuts';
+import { space } from '@/theme';
+import { KeyCap } from '../KeyCap';
+
+const SHORTCUTS = [
+  { key: 'F2', action: 'search' },
+  { key: '↑ ↓', action: 'choose' },
+  { key: 'Enter', action: 'add' },
+  { key: '+ −', action: 'quantity' },
+  { key: 'Supr', action: 'remove' },
+  { key: '3*', action: 'multiply' },
+] as const;
+
+export function ShortcutLegend() {
+  const { t } = useTranslation('pos');
+  if (!HAS_SHORTCUTS) return null;
+  return (
+    <Row wrap gap="md" style={styles.legend}>
+      {SHORTCUTS.map(({ key, action }) => (
+        <Row key={key} gap="xs">
+          <KeyCap label={key} />
+          <AppText variant="caption">{t(`shortcuts.${action}`)}</AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { rowGap: space.xs } });

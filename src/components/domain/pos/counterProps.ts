@@ -1,0 +1,32 @@
+import type { PageHeaderProps } from '@/components/ui/PageHeader';
+import type { CounterData } from '@/hooks/pos/useCounterData';
+import type { CounterSale } from '@/services/pos/priceCounterCart';
+
+/** The key that opens each sheet on a computer. */
+export const SHEET_KEYS = {
+  customer: 'F3',
+  discount: 'F4',
+  coupon: 'F6',
+  options: 'F7',
+  parked: 'F8',
+  payment: 'F9',
+} as const;
+
+export type CounterSheetName = keyof typeof SHEET_KEYS;
+
+export interface SaleProps {
+  data: CounterData;
+  sale: CounterSale;
+}
+
+export interface CounterSheetProps extends SaleProps {
+  onClose(): void;
+}
+
+export interface CartProps extends SaleProps {
+  onOpenSheet(name: CounterSheetName): void;
+}
+
+export interface CounterLayoutProps extends CartProps {
+  header: PageHeaderProps;
+}

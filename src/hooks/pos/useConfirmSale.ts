@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { hasPermission } from '@persiana/domain/access/permissions';
+import { assertWithinCreditLimit } from '@persiana/domain/accounts/creditLimit';
+import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
+import { findInvoiceBlocker } from '@persiana/domain/documents/invoiceRules';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
+import { sumPayments } from '@persiana/domain/sales/payments';
+import { assertStockCovers } from '@persiana/domain/stock/assertStockCovers';
+import { selectInvoiceLetter } from '@persiana/domain/tax/invoiceLetter';
+import { buildQueuedSale } from '@/services/pos/buildQueuedSale';
+import type { CounterSale } from '@/services/pos/priceCounterCart';
+import { submitSale } from '@/services/pos/submitSale';
+import { updateCart } from '@/stores/useCartStore';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+import { useOverride } from '../overrides/useOverride';
+import { useWorkspace } from '../useWorkspace';
+import type { CounterData } from './useCounterData';
+
+function findConnectionNeed({ cart, tenders }: CounterSale, needsPin: boolean) {
+  if (cart.exchange) return 'exchange';
+  if (cart.coupon?.maxUses) return 'coupon';
+  if (tenders.some((tender) => tender.terminalId)) return 'terminal';
+  return needsPin ? 'override' : null;
+}
+
+/** The caller renders `overrideSheet`. */
+export function useConfirmSale(data: CounterData) {
+  const { t } = useTranslation('pos');
+  const workspace = useWorkspace();
+  const { business, branch } = workspace;
+  const { requestOverride, overrideSheet } = useOverride();
+
+  function assertCachedRules(sale: CounterSale, allowsCreditExcess: boolean): void {
+    for (const line of sale.priced.lines) {
+      assertLineIsSellable(line);
+      if (business.allowsNegativeStock) continue;
+      assertStockCovers(line.name, line.quantity, data.getSellableStock(line.variantId));
+    }
+    if (sale.couponRefusal) throw new RuleViolation('coupon_refused', sale.couponRefusal);
+    const buyer = sale.customer ?? FINAL_CONSUMER;
+    const letter = selectInvoiceLetter(business, buyer.vatCondition);
+    const blocker = findInvoiceBlocker(business, { letter, buyer, total: sale.priced.total });
+    if (blocker && sale.cart.issuesInvoice) throw new RuleViolation('invalid_invoice', blocker);
+    if (sale.customer && !allowsCreditExcess) {
+      assertWithinCreditLimit(sale.customer, sumPayments(sale.payments, 'account'));
+    }
+  }
+
+  /** Throws a broken rule. Resolves with false if the manager's PIN was asked for and not given. */
+  async function confirmSale(sale: CounterSale, allowsCreditExcess: boolean): Promise<boolean> {
+    assertCachedRules(sale, allowsCreditExcess);
+    const actions = listSaleOverrides({
+      role: branch.role,
+      maxDiscountRate: business.maxDiscountRate,
+      amounts: sale.priced,
+      priceList: sale.priceList,
+      customerPriceListId: sale.customer?.priceListId ?? null,
+      sale: { ...sale.cart, allowsCreditExcess },
+      quote: sale.cart.quote,
+    });
+    const needsPin = actions.length > 0 && !hasPermission(branch.role, 'sales.override');
+    const connectionNeed = findConnectionNeed(sale, needsPin);
+    if (connectionNeed && !useConnectionStore.getState().isOnline) {
+      throw new RuleViolation('needs_connection', t(`needsConnection.${connectionNeed}`));
+    }
+
+    const { total, manualDiscount } = sale.priced;
+    const detail = t(manualDiscount > 0 ? 'overrideDetail.discounted' : 'overrideDetail.plain', {
+      total: formatMoney(total),
+      discount: formatMoney(manualDiscount),
+      customer: sale.customer?.name ?? t('finalConsumer'),
+    });
+    const override = await requestOverride({ branchId: branch.id, actions, detail });
+    if (!override) return false;
+
+    const queued = buildQueuedSale(sale, data, workspace, { ...override, allowsCreditExcess });
+    const paymentIndex = sale.tenders.findIndex((tender) => tender.terminalId);
+    const terminalId = sale.tenders[paymentIndex]?.terminalId;
+    if (terminalId) {
+      const command = { ...queued.command, terminalId, paymentIndex };
+      updateCart({ pendingCharge: { command, receipt: queued.receipt, isCancelling: false } });
+    } else {
+      await submitSale(queued, connectionNeed !== null);
+    }
+    return true;
+  }
+
+  return { confirmSale, overrideSheet };
+}

@@ -1,0 +1,3 @@
+import { createProcessLock } from './exclusiveLock';
+
+export const runExclusive = createProcessLock();

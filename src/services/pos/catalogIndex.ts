@@ -1,0 +1,111 @@
+/** Look-ups over the local catalog: by code in constant time, and by words in one pass. */
+import { compact, groupBy, once, sortBy } from 'es-toolkit';
+import type { CatalogEntry } from '@persiana/contracts/sync';
+import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
+import type { Quantity } from '@persiana/domain/numbers/quantity';
+import {
+  computeLabelQuantity,
+  parseScaleLabel,
+  type ScaleFormat,
+} from '@persiana/domain/pos/scaleLabel';
+import { buildSearchText, tokenizeText } from '@persiana/domain/text/search';
+
+const MAX_SEARCH_RESULTS = 60;
+
+export interface LocalVariant extends CatalogEntry {
+  /** Starts with a space, so that `includes(' word')` matches the start of any word. */
+  searchText: string;
+}
+
+/** The variants of one product. */
+export type VariantGroup = [LocalVariant, ...LocalVariant[]];
+
+export interface ScanResult {
+  variants: VariantGroup;
+  /** Present when the code is a scale label. */
+  quantity?: Quantity;
+}
+
+export type CatalogIndex = ReturnType<typeof createCatalogIndex>;
+
+/** Runs once per download, so that start-up does not normalize the whole catalog again. */
+export function toLocalVariant(entry: CatalogEntry): LocalVariant {
+  const fields = [entry.productName, ...Object.values(entry.attrs), entry.sku, entry.barcode];
+  return { ...entry, searchText: ` ${buildSearchText(fields)}` };
+}
+
+function listWordPrefixes(text: string): string[] {
+  return tokenizeText(text).map((word) => ` ${word}`);
+}
+
+/** Matches a record that has a word starting with each word of `text`, in any order. */
+export function createWordMatcher(text: string) {
+  const prefixes = listWordPrefixes(text);
+  return ({ searchText }: { searchText: string }) =>
+    prefixes.every((prefix) => searchText.includes(prefix));
+}
+
+function isVariantGroup(variants: LocalVariant[] | undefined): variants is VariantGroup {
+  return variants !== undefined && variants.length > 0;
+}
+
+export function createCatalogIndex(variants: LocalVariant[]) {
+  const variantsByProduct = groupBy(variants, (variant) => variant.productId);
+  // Variant ids are time-ordered, which keeps sizes in the order in which they were entered.
+  const groups = Object.values(variantsByProduct)
+    .map((group) => sortBy(group, ['variantId']))
+    .filter(isVariantGroup);
+  const groupsByProductId = new Map(groups.map((group) => [group[0].productId, group]));
+  const getSortedGroups = once(() => sortBy(groups, [([first]) => first.searchText]));
+
+  const groupsByCode = new Map<string, VariantGroup>();
+  for (const group of groups) {
+    if (group[0].sku) groupsByCode.set(getBarcodeKey(group[0].sku), group);
+  }
+  // Last, so that a barcode wins over an equal SKU.
+  for (const variant of variants) {
+    if (variant.barcode) groupsByCode.set(getBarcodeKey(variant.barcode), [variant]);
+  }
+
+  /** Resolves a barcode, an SKU or a scale label. */
+  function findByCode(code: string, scaleFormat: ScaleFormat): ScanResult | null {
+    const exactMatch = groupsByCode.get(getBarcodeKey(code));
+    if (exactMatch) return { variants: exactMatch };
+
+    const label = parseScaleLabel(code.trim(), scaleFormat);
+    if (!label) return null;
+    const [variant] =
+      groupsByCode.get(label.itemCode) ?? groupsByCode.get(String(Number(label.itemCode))) ?? [];
+    if (!variant || variant.unit === 'unit') return null;
+    return { variants: [variant], quantity: computeLabelQuantity(label, variant.price) };
+  }
+
+  /** Names that start with one of the words come first. */
+  function search(text: string): VariantGroup[] {
+    const prefixes = listWordPrefixes(text);
+    if (prefixes.length === 0) return [];
+    const isMatch = createWordMatcher(text);
+    const leading: VariantGroup[] = [];
+    const others: VariantGroup[] = [];
+    for (const group of getSortedGroups()) {
+      if (leading.length === MAX_SEARCH_RESULTS) break;
+      if (!group.some(isMatch)) continue;
+      const isLeading = prefixes.some((prefix) => group[0].searchText.startsWith(prefix));
+      (isLeading ? leading : others).push(group);
+    }
+    return [...leading, ...others]
+      .slice(0, MAX_SEARCH_RESULTS)
+      .map((group) => group.filter(isMatch))
+      .filter(isVariantGroup);
+  }
+
+  return {
+    findByCode,
+    search,
+    listAll: getSortedGroups,
+    listByCategory: (categoryId: string) =>
+      getSortedGroups().filter(([first]) => first.categoryId === categoryId),
+    listByProductIds: (productIds: string[]) =>
+      compact(productIds.map((productId) => groupsByProductId.get(productId))),
+  };
+}

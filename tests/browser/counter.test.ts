@@ -1,0 +1,211 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { posApi } from '@persiana/contracts/pos';
+import { productsApi } from '@persiana/contracts/products';
+import { DECLINING_TERMINAL_ID, WAITING_TERMINAL_ID } from '../../dev/standIns/cardTerminal';
+import {
+  DESKTOP,
+  expect,
+  getButton,
+  getField,
+  getFigure,
+  getText,
+  setUpBrowser,
+} from '../support/browser';
+import {
+  getSearchField,
+  openCounter,
+  payInCash,
+  scanBarcode,
+  selectPaymentMethod,
+} from '../support/counter';
+import { listRecordedSales } from '../support/offlineSales';
+import { createProduct, getAvailableStock } from '../support/products';
+import { createPromotion } from '../support/promotions';
+import { confirmSale } from '../support/sales';
+import { createShop } from '../support/shop';
+import { saveCounterSettings, setTerminal } from '../support/terminal';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+const browser = setUpBrowser(server);
+const YERBA = { name: 'Yerba', barcode: '7790336060924', price: 750_000 };
+const SUGAR = { name: 'Azúcar', barcode: '0711719814153', price: 100_000 };
+const CHEESE = { name: 'Queso', barcode: '00123', price: 250_000, unit: 'kg' };
+
+async function setUpShop(...definitions) {
+  const shop = await createShop(server);
+  const products = await Promise.all(
+    definitions.map((definition) => createProduct(shop, definition)),
+  );
+  return { shop, products };
+}
+
+async function openCardPayment(shop) {
+  const page = await openCounter(browser, shop);
+  await scanBarcode(page, YERBA.barcode);
+  await getButton(page, 'Cobrar').click();
+  await selectPaymentMethod(page, 'Tarjeta');
+  return page;
+}
+
+test('a keyboard scanner fills the cart with no tap and confirms nothing', async () => {
+  const { shop } = await setUpShop(YERBA, SUGAR);
+  const page = await openCounter(browser, shop, { viewport: DESKTOP });
+  for (const { barcode } of [YERBA, SUGAR, YERBA]) {
+    await page.keyboard.type(`${barcode}\n`, { delay: 10 });
+  }
+  await page.keyboard.press('Enter');
+  await expect(getField(page, 'Cantidad de Yerba')).toHaveValue('2');
+  await expect(getField(page, 'Cantidad de Azúcar')).toHaveValue('1');
+  await expect(getSearchField(page)).toHaveValue('');
+  await expect(getSearchField(page)).toBeFocused();
+  assert.deepEqual(await listRecordedSales(shop), []);
+});
+
+test('a scan reaches the cart after a click took the focus away', async () => {
+  const { shop } = await setUpShop(YERBA, SUGAR);
+  const page = await openCounter(browser, shop, { viewport: DESKTOP });
+  await page.getByRole('button', { name: 'Yerba' }).click();
+  await page.keyboard.type(`${SUGAR.barcode}\n`);
+  await expect(getFigure(page, 'Total')).toContainText('$ 8.500,00');
+});
+
+test('the start of a barcode adds nothing', async () => {
+  const { shop } = await setUpShop(YERBA);
+  const page = await openCounter(browser, shop);
+  await scanBarcode(page, YERBA.barcode.slice(0, 8));
+  await expect(page.getByRole('alert')).toContainText('No hay ningún producto con «77903360».');
+});
+
+test('a variant is picked and paid exactly from the keyboard', async () => {
+  const { shop } = await setUpShop();
+  const stock = [{ branchId: shop.branchId, quantity: 5000 }];
+  await shop.admin.call(productsApi.createProduct, {
+    name: 'Remera',
+    variants: ['S', 'M'].map((Talle, index) => ({ attrs: { Talle }, price: 1000 + index, stock })),
+  });
+  const page = await openCounter(browser, shop, { viewport: DESKTOP });
+  await page.keyboard.type('2*reme\n');
+  await page.getByRole('dialog', { name: 'Remera' }).waitFor();
+  for (const key of ['ArrowDown', 'ArrowDown', 'Enter', 'F9', 'Enter'])
+    await page.keyboard.press(key);
+  await expect(getText(page, 'Registrada')).toBeVisible();
+  assert.equal((await listRecordedSales(shop))[0].total, 2002);
+});
+
+const WEIGHING_STEPS = {
+  'a scale label': (page) => scanBarcode(page, '2000123012001'),
+  async 'a typed weight'(page) {
+    await scanBarcode(page, CHEESE.barcode);
+    await getField(page, 'Cantidad').fill('1,2');
+    await getButton(page, 'Agregar a la venta').click();
+  },
+};
+
+for (const [title, addCheese] of Object.entries(WEIGHING_STEPS)) {
+  test(`${title} sells 1.2 kg`, async () => {
+    const { shop, products } = await setUpShop(CHEESE);
+    const page = await openCounter(browser, shop);
+    await addCheese(page);
+    await payInCash(page);
+    await expect(getText(page, 'Registrada')).toBeVisible();
+    await expect(getFigure(page, 'Total')).toContainText('$ 3.000,00');
+    assert.equal(await getAvailableStock(shop, products[0]), 8800);
+  });
+}
+
+test('the cart names the promotion that applied', async () => {
+  const { shop } = await setUpShop(YERBA);
+  await createPromotion(shop, { name: 'Semana del mate' });
+  const page = await openCounter(browser, shop);
+  await scanBarcode(page, YERBA.barcode);
+  await expect(getFigure(page, 'Semana del mate')).toContainText('−$ 750,00');
+});
+
+test('parked and current carts survive a restart', async () => {
+  const { shop } = await setUpShop(YERBA, SUGAR);
+  const page = await openCounter(browser, shop);
+  await scanBarcode(page, YERBA.barcode);
+  await getButton(page, 'En espera').click();
+  await getButton(page, 'Dejar esta venta en espera').click();
+  await page.getByRole('button', { name: 'Azúcar' }).click();
+  await getButton(page, 'Ver la venta').click();
+
+  await page.reload();
+  await expect(getField(page, 'Cantidad de Azúcar')).toBeVisible();
+  await getButton(page, 'En espera (1)').click();
+  await page.getByRole('dialog').getByText('Yerba').click();
+  await expect(getField(page, 'Cantidad de Yerba')).toBeVisible();
+});
+
+test('a payment splits over a typed voucher and cash with change', async () => {
+  const page = await openCardPayment((await setUpShop(YERBA)).shop);
+  await getField(page, 'Importe').fill('3000');
+  await getField(page, 'Número de cupón de la tarjeta').fill('0042');
+  await getButton(page, 'Agregar pago').click();
+  await getField(page, 'Paga con').fill('10.000');
+  await getButton(page, 'Confirmar venta').click();
+  await expect(getText(page, 'Registrada')).toBeVisible();
+  await expect(getFigure(page, 'Vuelto')).toContainText('$ 5.500,00');
+});
+
+test('the terminal charges installments with their surcharge', async () => {
+  const { shop } = await setUpShop(YERBA);
+  await setTerminal(shop);
+  await saveCounterSettings(shop, { installmentPlans: [{ count: 3, surchargeRate: 1000 }] });
+  const page = await openCardPayment(shop);
+  await page.getByRole('radio', { name: '3 cuotas' }).click();
+  await getButton(page, 'Enviar a la terminal').click();
+  await expect(getText(page, 'Registrada')).toBeVisible();
+  const [sale] = await listRecordedSales(shop);
+  assert.equal(await server.standIns.terminal.getChargedAmount(sale.id), 825_000);
+});
+
+test('a declined card comes back to the cart', async () => {
+  const { shop } = await setUpShop(YERBA);
+  await setTerminal(shop, DECLINING_TERMINAL_ID);
+  const page = await openCardPayment(shop);
+  await getButton(page, 'Enviar a la terminal').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'La tarjeta fue rechazada. Fondos insuficientes.',
+  );
+});
+
+test('a waiting charge resumes after a restart and can be cancelled', async () => {
+  const { shop } = await setUpShop(YERBA);
+  await setTerminal(shop, WAITING_TERMINAL_ID);
+  const page = await openCardPayment(shop);
+  const firstReply = page.waitForResponse(/terminal-charges/);
+  await getButton(page, 'Enviar a la terminal').click();
+  await firstReply;
+  await page.reload();
+  await getButton(page, 'Cancelar el cobro').click();
+  await expect(page.getByRole('alert')).toContainText('quedó sin efecto');
+});
+
+test("the server's refusal comes back to the cart", async () => {
+  const { shop, products } = await setUpShop({ ...YERBA, stock: 1000 });
+  const page = await openCounter(browser, shop);
+  // With its timers stopped, the till cannot hand the sale over however slow the server is.
+  await page.clock.install();
+  await page.route(/\/sync\/stock/, () => undefined);
+  await confirmSale(shop, products);
+  await scanBarcode(page, YERBA.barcode);
+  await getButton(page, 'Cobrar').click();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await getButton(page, 'Confirmar venta').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('alert')).toContainText('No hay stock de Yerba.');
+});
+
+test('an administrator adds an installment plan', async () => {
+  const { shop } = await setUpShop();
+  const page = await browser.openApp(shop.admin, { route: '/settings/counter' });
+  await getButton(page, 'Agregar plan').click();
+  await getField(page, 'Recargo').fill('12,5');
+  await getButton(page, 'Guardar').click();
+  await expect(getText(page, 'Guardamos los ajustes')).toBeVisible();
+  const { installmentPlans } = await shop.admin.call(posApi.getCounterSettings);
+  assert.deepEqual(installmentPlans, [{ count: 3, surchargeRate: 1250 }]);
+});
