@@ -34,7 +34,7 @@ export function isPriceListRestricted(
 }
 
 function exceedsDiscountCap({ role, maxDiscountRate, amounts, sale, quote }: SaleChoices): boolean {
-  if (isEqual(sale.manualDiscount, quote?.manualDiscount)) return false;
+  if (!sale.manualDiscount || isEqual(sale.manualDiscount, quote?.manualDiscount)) return false;
   const allowedRate = hasPermission(role, 'sales.discount') ? maxDiscountRate : 0;
   const discountable = amounts.subtotal - amounts.promotionDiscount;
   return amounts.manualDiscount > discountable - applyRate(discountable, FULL_RATE - allowedRate);

@@ -9,7 +9,7 @@ const BREACH_LABELS = {
 
   surcharge_changed: 'Recargo desactualizado',
   unsellable_line: 'Producto modificado',
-  quote_refused: 'Presupuesto no vigente',
+  quote_unavailable: 'Presupuesto no vigente',
 };
 
 /** What being offline cannot explain. The sale is held, with no invoice, until a manager decides. */

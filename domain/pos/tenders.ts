@@ -41,7 +41,7 @@ export function applyTenders(amountDue: Centavos, tenders: readonly Tender[]) {
   const payments = tenders.map(({ method, amount, reference, plan }): CounterPayment => {
     const offered = amount ?? remaining;
     const covered = Math.min(offered, remaining);
-    const surcharge = applyRate(covered, plan?.surchargeRate ?? 0);
+    const surcharge = method === 'terminal' && plan ? applyRate(covered, plan.surchargeRate) : 0;
     remaining -= covered;
     return {
       method,

@@ -2,12 +2,14 @@ import type { SaleCommand } from '@persiana/contracts/pos';
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
 import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
+import { findQuotedPrice } from '@persiana/domain/pos/quoteTerms';
 import { requiresHold } from '@persiana/domain/pos/saleReview';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
 import { attachCatalogData, listPriceListRules } from '../../catalog';
 import { getCustomer, toBuyer } from '../../customers';
 import { verifyOverride } from '../../overrides';
+import { convertQuote } from '../../quotes';
 import { exchangeSale } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
 
@@ -17,8 +19,18 @@ import { checkUnitPrices } from './checkUnitPrices';
 import { repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
 
-async function getSeller(scope: SaleScope, { sellerId, isHandedOver }: SaleCommand) {
-  if (sellerId === null || sellerId === scope.userId) return scope.user;
+async function convertSaleQuote(scope: SaleScope, { quoteId, commandId }: SaleCommand) {
+  if (!quoteId) return null;
+  const conversion = { quoteId, saleId: commandId, soldAt: scope.soldAt };
+  return reportRefusal(scope, 'quote_unavailable', () => convertQuote(scope, conversion));
+}
+
+async function getSeller(
+  scope: SaleScope,
+  sellerId: string | null | undefined,
+  isHandedOver: boolean,
+) {
+  if (!sellerId || sellerId === scope.userId) return scope.user;
   const seller = await getStaffMember(scope, scope.branch.id, sellerId);
   if (!seller.hasAccess && !isHandedOver) {
     throw new RuleViolation('unknown_seller', `${seller.name} no trabaja en esta sucursal.`);
@@ -36,7 +48,9 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   for (const line of lines) {
     await reportRefusal(scope, 'unsellable_line', () => assertLineIsSellable(line));
   }
-  await checkUnitPrices(scope, command, lines, priceLists);
+  const quote = await convertSaleQuote(scope, command);
+  const unquotedLines = lines.filter((line) => line.unitPrice !== findQuotedPrice(quote, line));
+  await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
   const cart = await repriceSale(scope, command, lines);
 
@@ -47,7 +61,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
     priceList: priceLists.find(({ id }) => id === priceListId),
     customerPriceListId: customer?.priceListId ?? null,
     sale: command,
-    quote: null,
+    quote,
   });
   const use = { overrideId, branchId: branch.id, actions, referenceId: commandId, at: soldAt };
   await reportRefusal(scope, 'override_required', () => verifyOverride(scope, use));
@@ -60,7 +74,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
     channel: 'pos',
     customerId,
     buyer: customer ? toBuyer(customer) : FINAL_CONSUMER,
-    seller: await getSeller(scope, command),
+    seller: await getSeller(scope, command.sellerId ?? quote?.sellerId, isHandedOver),
     soldAt,
     cart,
     payments: command.payments.map(({ surcharge: _surcharge, ...payment }) => payment),
