@@ -28,7 +28,7 @@ const moduleZones = moduleNames.map((name) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.expo', '.cache']),
+  globalIgnores(['**/dist', '.expo', '.cache']),
   expoConfig,
   {
     settings: { 'import/ignore': ['node_modules'] },

@@ -4,7 +4,7 @@ import { dependencies } from '../server/package.json';
 // The workspaces are TypeScript source, so they are bundled; published packages stay external.
 buildSync({
   entryPoints: ['server/src/main.ts'],
-  outdir: 'dist/server',
+  outdir: 'server/dist',
   bundle: true,
   platform: 'node',
   target: 'node20',
