@@ -3,7 +3,7 @@ import type { Quantity } from '../numbers/quantity';
 import type { ManualDiscount } from '../pricing/cart';
 
 export interface QuoteTerms {
-  lines: { variantId: string; quantity: Quantity; unitPrice: Centavos }[];
+  lines: { variantId: string | null; quantity: Quantity; unitPrice: Centavos }[];
   priceListId: string | null;
   manualDiscount: ManualDiscount | null;
 }

@@ -1,12 +1,12 @@
 import type { SaleCommand } from '@persiana/contracts/pos';
-import { assertBranchAccess, isPermitted, type CommandContext } from '../../http/context';
+import { isPermitted, type CommandContext } from '../../http/context';
 import { createForbiddenError } from '../../http/errors';
 import { recordAudit } from '../audit';
 import { lockRegister, recomputeClosedRegister } from '../registers';
 import { getStaffMember } from './listStaff';
 import { openSaleReview } from './reviews/openSaleReview';
 import { recordCounterSale } from './sale/recordCounterSale';
-import { createSaleScope, type Register, type SaleScope } from './sale/saleScope';
+import { createSaleScope, toCashier, type Register, type SaleScope } from './sale/saleScope';
 
 /** A queued sale belongs to the user of its register, though a manager can send it for them. */
 async function createOwnerScope(
@@ -14,17 +14,20 @@ async function createOwnerScope(
   register: Register,
   command: SaleCommand,
 ): Promise<SaleScope> {
-  const { business } = context;
-  const branch = assertBranchAccess(context, command.branchId);
-  if (register.userId === context.userId) {
-    return createSaleScope(context, { business, branch, user: context.user }, register, command);
-  }
+  const sender = toCashier(context, command.branchId);
+  const { branch } = sender;
+  if (register.userId === context.userId)
+    return createSaleScope(context, sender, register, command);
   if (!command.isHandedOver || !isPermitted(context, 'sales.override', branch.id)) {
     throw createForbiddenError('Esa caja es de otra persona.');
   }
 
   const user = await getStaffMember(context, branch.id, register.userId);
-  const cashier = { business, user, branch: { ...branch, role: user.role } };
+  const cashier = {
+    ...sender,
+    user: { ...user, branchIds: [branch.id] },
+    branch: { ...branch, role: user.role },
+  };
   const scope = createSaleScope(context, cashier, register, command);
   if (!user.hasAccess) {
     scope.reportFinding('access_revoked', `${user.name} ya no tiene acceso a esta sucursal.`);

@@ -7,6 +7,7 @@ import { createNotFoundError } from '../../http/errors';
 interface StaffMember {
   id: string;
   name: string;
+  email: string;
   commissionRate: Rate;
   role: Role;
   /** Whether they may work at the branch today. */
@@ -16,7 +17,7 @@ interface StaffMember {
 /** Every user of the business, with their role at one branch. */
 export function listStaff(scope: Scope, branchId: string): Promise<StaffMember[]> {
   return scope.query<StaffMember>(sql`
-    SELECT u.id, u.name, u.commission_rate,
+    SELECT u.id, u.name, u.email, u.commission_rate,
       CASE WHEN u.role = 'admin' THEN u.role ELSE coalesce(a.role, u.role) END AS role,
       u.is_active AND (u.role = 'admin' OR a.id IS NOT NULL) AS has_access
     FROM users u

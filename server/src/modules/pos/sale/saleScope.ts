@@ -6,6 +6,7 @@ import type { Finding, FindingKind } from '@persiana/domain/pos/saleReview';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { formatDateTime } from '@persiana/domain/time';
 import type { TransactionScope } from '../../../db/scope';
+import { assertBranchAccess, type CommandContext } from '../../../http/context';
 import type { lockRegister } from '../../registers';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
@@ -15,13 +16,14 @@ export type Register = Awaited<ReturnType<typeof lockRegister>>;
 /** Who rang a sale up. That is not who records it when a manager or a job sends it. */
 export interface Cashier {
   business: BusinessProfile;
-  user: Pick<Session['user'], 'id' | 'name' | 'commissionRate'>;
+  user: Session['user'];
   branch: SessionBranch;
+  /** The session that brought the sale to the server. */
+  sessionId: string;
 }
 
-export interface SaleScope extends TransactionScope, Cashier {
-  userId: string;
-  branches: SessionBranch[];
+/** A context that acts as the cashier, at the sale's branch only. */
+export interface SaleScope extends CommandContext, Cashier {
   /** A manager is sending the sale for its cashier. */
   isSentByManager?: boolean;
   soldAt: Date;
@@ -30,6 +32,11 @@ export interface SaleScope extends TransactionScope, Cashier {
   findings: Finding[];
   /** Refuses the sale, or only notes the broken rule if the receipt was already handed over. */
   reportFinding(kind: FindingKind, message: string): void;
+}
+
+export function toCashier(context: CommandContext, branchId: string): Cashier {
+  const { business, user, sessionId } = context;
+  return { business, user, sessionId, branch: assertBranchAccess(context, branchId) };
 }
 
 export function createSaleScope(
@@ -66,6 +73,7 @@ export function createSaleScope(
     ...cashier,
     userId: cashier.user.id,
     branches: [cashier.branch],
+    branchIds: [cashier.branch.id],
     soldAt: isPlausible ? deviceTime : plausibleTime,
     oldestCacheAt: subDays(register.openedAt, 1),
     findings,

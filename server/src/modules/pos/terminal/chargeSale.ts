@@ -2,15 +2,12 @@ import { terminalApi, type ChargeCommand } from '@persiana/contracts/terminal';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { runTransaction } from '../../../db/runTransaction';
 import { sql } from '../../../db/sql';
-import {
-  assertBranchAccess,
-  type CommandContext,
-  type RequestContext,
-} from '../../../http/context';
+import type { CommandContext, RequestContext } from '../../../http/context';
 import { runIdempotently } from '../../../http/runIdempotently';
 import type { ChargeRequest } from '../../../integrations/cardTerminal';
 import { getCounterSetup } from '../getCounterSetup';
 import { TerminalCharge } from '../models';
+import { toCashier } from '../sale/saleScope';
 import { recordDraft } from './recordDraft';
 import { settleCharge } from './settleCharge';
 
@@ -28,7 +25,7 @@ function buildChargeRequest(command: ChargeCommand): ChargeRequest {
 }
 
 async function saveDraft(context: CommandContext, command: ChargeCommand): Promise<void> {
-  const { business, businessId, user, userId, transaction } = context;
+  const { businessId, userId, transaction } = context;
   const { commandId, branchId, terminalId } = command;
   const { terminals } = await getCounterSetup(context, { branchId });
   if (!terminals.some(({ id }) => id === terminalId)) {
@@ -36,10 +33,7 @@ async function saveDraft(context: CommandContext, command: ChargeCommand): Promi
     throw new RuleViolation('terminal_not_connected', message);
   }
 
-  const draft = {
-    cashier: { business, user, branch: assertBranchAccess(context, branchId) },
-    command,
-  };
+  const draft = { cashier: toCashier(context, branchId), command };
   // A trial run applies exactly the rules that the real sale will meet.
   await context.query(sql`SAVEPOINT trial`);
   await recordDraft(context, draft, null);
