@@ -1,73 +1,54 @@
 import { z } from 'zod';
-import { UNITS } from '@persiana/domain/catalog/units';
-import { DEFAULT_VAT_RATE, VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
-import {
-  allowBlank,
-  amountSchema,
-  centavosSchema,
-  createOptionalTextSchema,
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  positiveAmountSchema,
-  quantitySchema,
-  searchTextSchema,
-  thousandthsSchema,
-} from './core/fields';
+import { emptySchema, idSchema, searchTextSchema, versionSchema } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
-import { catalogEntrySchema } from './sync';
+import {
+  priceChangeSchema,
+  productDefinitionSchema,
+  productDetailSchema,
+  productFilterSchema,
+  productGroupsSchema,
+  productSummarySchema,
+  variantMatchSchema,
+  type productSelectionSchema,
+} from './productSchemas';
 
-export const barcodeSchema = z
-  .string()
-  .regex(/^[!-~]{1,48}$/, 'El código lleva hasta 48 letras o números, sin espacios.');
+export { attributesSchema, barcodeSchema } from './productSchemas';
 
-export const attributesSchema = z
-  .record(createTextSchema(40), createTextSchema(80))
-  .refine((attrs) => Object.keys(attrs).length <= 3, 'Una variante admite hasta 3 opciones.');
-
-const initialStockSchema = z.object({
-  branchId: idSchema,
-  quantity: quantitySchema.nullable().default(null),
-  batchCode: createOptionalTextSchema(40),
-  expiry: allowBlank(dateSchema),
-  minimum: quantitySchema.nullable().default(null),
-});
-
-const newVariantSchema = z.object({
-  attrs: attributesSchema.default({}),
-  barcode: allowBlank(barcodeSchema),
-  price: positiveAmountSchema.describe('Retail price in centavos, VAT included'),
-  stock: z.array(initialStockSchema).max(100).default([]),
-});
-
-const productSummarySchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  sku: z.string().nullable(),
-  unit: z.enum(UNITS),
-  variantCount: z.int(),
-  lowestPrice: centavosSchema,
-  available: thousandthsSchema,
-});
-
+export type ProductDefinition = z.infer<typeof productDefinitionSchema>;
+export type ProductDetail = z.infer<typeof productDetailSchema>;
 export type ProductSummary = z.infer<typeof productSummarySchema>;
-
-const variantMatchSchema = catalogEntrySchema.extend({
-  id: idSchema.describe('The same as variantId'),
-  name: z.string(),
-  imageId: idSchema.nullable(),
-  available: thousandthsSchema,
-  cost: centavosSchema.nullable().describe('Null for a role that may not see costs'),
-});
-
-const productGroupSchema = z.object({ id: idSchema, name: z.string() });
-
+export type ProductFilter = z.infer<typeof productFilterSchema>;
+export type ProductSelection = z.infer<typeof productSelectionSchema>;
 export type VariantMatch = z.infer<typeof variantMatchSchema>;
+export type PriceChange = z.infer<typeof priceChangeSchema>;
 /** A category, a brand or a supplier. */
-export type ProductGroup = z.infer<typeof productGroupSchema>;
+export type ProductGroup = z.infer<typeof productGroupsSchema>[number];
 
 export const productsApi = {
+  listProducts: defineEndpoint({
+    method: 'GET',
+    path: '/products',
+    summary: 'Products by name, with their stock at a branch',
+    access: 'products.view',
+    input: productFilterSchema.extend({ cursor: cursorSchema }),
+    output: createPageSchema(productSummarySchema),
+    topics: ['catalog', 'stock'],
+  }),
+
+  countProducts: defineEndpoint({
+    method: 'GET',
+    path: '/products/count',
+    summary: 'How many products match a filter, and how many of them each channel shows',
+    access: 'products.edit',
+    input: productFilterSchema,
+    output: z.object({
+      totalCount: z.int(),
+      visibleCounts: z.object({ store: z.int(), wholesale: z.int() }),
+    }),
+    topics: ['catalog'],
+  }),
+
   searchVariants: defineEndpoint({
     method: 'GET',
     path: '/variants',
@@ -84,7 +65,7 @@ export const productsApi = {
     summary: 'The categories that have products',
     access: 'products.view',
     input: z.object({}),
-    output: z.object({ items: z.array(productGroupSchema) }),
+    output: z.object({ items: productGroupsSchema }),
     topics: ['catalog'],
   }),
 
@@ -95,20 +76,31 @@ export const productsApi = {
     access: 'products.view',
     input: z.object({}),
     output: z.object({
-      categories: z.array(productGroupSchema),
-      brands: z.array(productGroupSchema),
-      suppliers: z.array(productGroupSchema),
+      categories: productGroupsSchema,
+      brands: productGroupsSchema,
+      suppliers: productGroupsSchema,
     }),
     topics: ['catalog', 'purchasing'],
   }),
-  listProducts: defineEndpoint({
+
+  getProduct: defineEndpoint({
     method: 'GET',
-    path: '/products',
-    summary: 'Products by name, with their stock at a branch',
+    path: '/products/:productId',
+    summary: 'A product with its photos, variants and prices',
     access: 'products.view',
-    input: z.object({ branchId: idSchema, search: searchTextSchema, cursor: cursorSchema }),
-    output: createPageSchema(productSummarySchema),
-    topics: ['catalog', 'stock'],
+    input: z.object({ productId: idSchema }),
+    output: productDetailSchema,
+    topics: ['catalog'],
+  }),
+
+  listPriceChanges: defineEndpoint({
+    method: 'GET',
+    path: '/products/:productId/price-changes',
+    summary: "A product's price history, newest first",
+    access: 'products.view',
+    input: z.object({ productId: idSchema, cursor: cursorSchema }),
+    output: createPageSchema(priceChangeSchema),
+    topics: ['catalog'],
   }),
 
   createProduct: defineEndpoint({
@@ -116,21 +108,44 @@ export const productsApi = {
     path: '/products',
     summary: 'Add a product with its variants and opening stock',
     access: 'products.edit',
-    input: z.object({
-      commandId: idSchema,
-      name: createTextSchema(200),
-      sku: createOptionalTextSchema(64),
-      description: createOptionalTextSchema(5000),
-      category: createOptionalTextSchema(120),
-      brand: createOptionalTextSchema(120),
-      supplier: createOptionalTextSchema(120),
-      isStoreVisible: z.boolean().default(false),
-      isWholesaleVisible: z.boolean().default(false),
-      unit: z.enum(UNITS).default('unit'),
-      cost: amountSchema.nullable().default(null),
-      vatRate: z.enum(VAT_RATES).default(DEFAULT_VAT_RATE),
-      variants: z.array(newVariantSchema).min(1).max(200),
-    }),
+    input: productDefinitionSchema.extend({ commandId: idSchema }),
     output: z.object({ id: idSchema, variantIds: z.array(idSchema) }),
+  }),
+
+  editProduct: defineEndpoint({
+    method: 'PUT',
+    path: '/products/:productId',
+    summary: "Replace a product's data. Variants that are left out are archived.",
+    access: 'products.edit',
+    input: productDefinitionSchema.extend({
+      commandId: idSchema,
+      productId: idSchema,
+      version: versionSchema,
+    }),
+    output: emptySchema,
+  }),
+
+  setProductArchived: defineEndpoint({
+    method: 'PUT',
+    path: '/products/:productId/archived',
+    summary: 'Archive or restore a product',
+    access: 'products.edit',
+    input: z.object({ productId: idSchema, isArchived: z.boolean() }),
+    output: emptySchema,
+  }),
+
+  setProductVisibility: defineEndpoint({
+    method: 'POST',
+    path: '/products/visibility',
+    summary:
+      'Show or hide every product that matches a filter in the store or the wholesale catalog',
+    access: 'products.edit',
+    input: productFilterSchema.extend({
+      commandId: idSchema,
+      channel: z.enum(['store', 'wholesale']),
+      isVisible: z.boolean(),
+    }),
+    output: z.object({ changeCount: z.int() }),
+    timeoutMs: 120_000,
   }),
 };

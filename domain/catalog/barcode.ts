@@ -1,6 +1,8 @@
 import { randomInt, sum } from 'es-toolkit';
 
-const GTIN_PATTERN = /^\d{8,14}$/;
+export function isGtin(text: string): boolean {
+  return /^\d{8,14}$/.test(text);
+}
 
 /** In the range that GS1 leaves for use inside a shop, away from the 20 that scales default to. */
 const IN_STORE_PREFIX = '299';
@@ -11,12 +13,12 @@ const IN_STORE_PREFIX = '299';
  */
 export function getBarcodeKey(barcode: string): string {
   const trimmed = barcode.trim().toUpperCase();
-  return GTIN_PATTERN.test(trimmed) ? trimmed.padStart(14, '0') : trimmed;
+  return isGtin(trimmed) ? trimmed.padStart(14, '0') : trimmed;
 }
 
 /** A GTIN without its leading zeros. Any other text is returned as it is. */
 export function stripGtinPadding(text: string): string {
-  return GTIN_PATTERN.test(text) ? String(Number(text)) : text;
+  return isGtin(text) ? String(Number(text)) : text;
 }
 
 function appendEan13CheckDigit(digits: string): string {

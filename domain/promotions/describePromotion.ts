@@ -1,8 +1,9 @@
+import { compact } from 'es-toolkit';
 import { formatMoney } from '../numbers/money';
 import { formatRate } from '../numbers/rate';
 import type { Promotion, PromotionBenefit } from '../pricing/promotions';
 import { PAYMENT_METHOD_LABELS, type PaymentMethod } from '../sales/payments';
-import { getBusinessDate } from '../time';
+import { formatDate, getBusinessDate } from '../time';
 
 /** Indexed by weekday, where 0 is Sunday. */
 const WEEKDAY_PLURALS = [
@@ -54,4 +55,30 @@ export function getValidityDates({ startsAt, endsAt }: Pick<Promotion, 'startsAt
     firstDate: startsAt && getBusinessDate(startsAt),
     lastDate: endsAt && getBusinessDate(Date.parse(endsAt) - 1),
   };
+}
+
+export function describeValidity(promotion: Promotion): string {
+  const { firstDate, lastDate } = getValidityDates(promotion);
+  if (firstDate && lastDate) return `Del ${formatDate(firstDate)} al ${formatDate(lastDate)}`;
+  if (firstDate) return `Desde el ${formatDate(firstDate)}`;
+  return lastDate ? `Hasta el ${formatDate(lastDate)}` : 'Sin vencimiento';
+}
+
+function describeCoverage({ productIds, categoryIds }: Promotion): string {
+  const describeCount = ({ length }: string[], noun: string) =>
+    length > 0 && `${length} ${noun}${length === 1 ? '' : 's'}`;
+  const parts = compact([
+    describeCount(categoryIds, 'categoría'),
+    describeCount(productIds, 'producto'),
+  ]);
+  return parts.join(' y ') || 'Todos los productos';
+}
+
+export function describeConditions(promotion: Promotion): string {
+  const { weekdays, paymentMethods } = promotion;
+  return compact([
+    describeCoverage(promotion),
+    weekdays.length > 0 && `los ${describeWeekdays(weekdays)}`,
+    paymentMethods.length > 0 && `con ${describePaymentMethods(paymentMethods)}`,
+  ]).join(', ');
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { priceListsApi } from '@persiana/contracts/priceLists';
+import { repricingsApi } from '@persiana/contracts/repricings';
 import { runTransaction } from '@persiana/server/db/runTransaction';
 import { createScope } from '@persiana/server/db/scope';
 import { setPrices } from '@persiana/server/modules/catalog/index';
@@ -20,4 +21,9 @@ export function changePrice(shop, { variantId }, price, priceListId = null) {
   return runTransaction(scope, (transaction) =>
     setPrices(transaction, [{ variantId, priceListId, price }]),
   );
+}
+
+export async function repriceProducts(shop, request) {
+  const { checksum } = await shop.admin.call(repricingsApi.previewRepricing, request);
+  return shop.admin.call(repricingsApi.applyRepricing, { ...request, checksum });
 }

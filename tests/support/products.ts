@@ -30,3 +30,24 @@ export async function getLots(shop, product, branchId = shop.branchId) {
 export async function getAvailableStock(shop, product, branchId = shop.branchId) {
   return sumBy(await getLots(shop, product, branchId), (lot) => lot.available);
 }
+
+export function getProduct(shop, { id }) {
+  return shop.admin.call(productsApi.getProduct, { productId: id });
+}
+
+/** The detail of a new product in sizes S, with 2 units in stock, and M, with none. */
+export async function createSizedProduct(shop) {
+  const product = await shop.admin.call(productsApi.createProduct, {
+    name: 'Buzo',
+    variants: [
+      {
+        attrs: { Talle: 'S' },
+        barcode: '1001',
+        price: 100_000,
+        stock: [{ branchId: shop.branchId, quantity: 2000 }],
+      },
+      { attrs: { Talle: 'M' }, barcode: '1002', price: 110_000 },
+    ],
+  });
+  return getProduct(shop, product);
+}

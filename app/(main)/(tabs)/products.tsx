@@ -1,22 +1,35 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { productsApi } from '@persiana/contracts/products';
-import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatMoney } from '@persiana/domain/numbers/money';
-import { NoProductsView } from '@/components/domain/products/NoProductsView';
-import { DataList, MessageView, Page, SearchBox } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
+import { ProductView } from '@/components/domain/products/detail/ProductView';
+import {
+  ProductFilterBar,
+  type ListFilter,
+} from '@/components/domain/products/list/ProductFilterBar';
+import { ProductList } from '@/components/domain/products/list/ProductList';
+import { VisibilitySheet } from '@/components/domain/products/list/VisibilitySheet';
+import { Page, SplitView } from '@/components/ui';
+import { useProductExport } from '@/hooks/productImport/useProductExport';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 
 export default function ProductsScreen() {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation(['products', 'prices']);
   const { branch } = useWorkspace();
+  const isWide = useIsWide();
   const canEdit = usePermission('products.edit');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
-  const query = usePagedQuery(productsApi.listProducts, { branchId: branch.id, search });
+  const canReprice = usePermission('prices.edit');
+  const canExport = usePermission('costs.view');
+  const exportAction = useProductExport();
+  const [listFilter, setListFilter] = useState<ListFilter>({ view: 'all', search: '' });
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isVisibilityOpen, setIsVisibilityOpen] = useState(false);
+  const filter = {
+    ...listFilter,
+    branchId: branch.id,
+    search: useDebouncedValue(listFilter.search.trim()),
+  };
   return (
     <Page
       title={t('title')}
@@ -29,44 +42,39 @@ export default function ProductsScreen() {
           icon: 'document-attach-outline',
           onPress: () => router.push('/products/import'),
         },
+        canReprice && {
+          label: t('prices:reprice.title'),
+          icon: 'trending-up-outline',
+          onPress: () => router.push('/prices/reprice'),
+        },
+        {
+          label: t('labels.open'),
+          icon: 'print-outline',
+          onPress: () => router.push('/products/labels'),
+        },
+        canEdit && {
+          label: t('visibility.title'),
+          icon: 'eye-outline',
+          onPress: () => setIsVisibilityOpen(true),
+        },
+        canExport && exportAction,
       ]}
     >
-      <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
-      <DataList
-        query={query}
-        empty={
-          search ? (
-            <MessageView
-              icon="search"
-              title={t('common:noResults.title')}
-              body={t('common:noResults.body')}
-            />
-          ) : (
-            <NoProductsView />
-          )
-        }
-        columns={[
-          { title: t('columns.name'), flex: 3, render: (product) => product.name },
-          { title: t('columns.sku'), render: (product) => product.sku ?? '' },
-          {
-            title: t('columns.stock'),
-            isNumeric: true,
-            render: (product) => formatQuantityWithUnit(product.available, product.unit),
-          },
-          {
-            title: t('columns.price'),
-            isNumeric: true,
-            render: (product) => formatMoney(product.lowestPrice),
-          },
-        ]}
-        describeItem={(product) => ({
-          title: product.name,
-          subtitle: t('stock', {
-            quantity: formatQuantityWithUnit(product.available, product.unit),
-          }),
-          value: formatMoney(product.lowestPrice),
-        })}
-      />
+      <SplitView
+        detail={selectedId && <ProductView key={selectedId} productId={selectedId} />}
+        detailTitle={t('detail.title')}
+        onCloseDetail={() => setSelectedId(null)}
+      >
+        <ProductFilterBar filter={listFilter} onChange={setListFilter} />
+        <ProductList
+          filter={filter}
+          selectedId={isWide ? selectedId : null}
+          onSelect={isWide ? setSelectedId : (id) => router.push(`/products/${id}`)}
+        />
+      </SplitView>
+      {isVisibilityOpen && (
+        <VisibilitySheet filter={filter} onClose={() => setIsVisibilityOpen(false)} />
+      )}
     </Page>
   );
 }

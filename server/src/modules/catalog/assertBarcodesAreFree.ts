@@ -10,8 +10,8 @@ export async function assertBarcodesAreFree(
   variants: { barcode: string | null }[],
 ): Promise<void> {
   const keys = variants.map(({ barcode }) => barcode && getBarcodeKey(barcode));
-  const owners = await scope.query<{ barcodeKey: string; name: string }>(sql`
-    SELECT v.barcode_key, p.name
+  const owners = await scope.query<{ barcodeKey: string; name: string; isArchived: boolean }>(sql`
+    SELECT v.barcode_key, p.name, p.is_archived
     FROM variants v JOIN products p ON p.id = v.product_id
     WHERE v.business_id = ${scope.businessId} AND v.barcode_key = ANY (${keys}::text[])
       AND NOT v.is_archived AND p.id <> ${productId}`);
@@ -21,7 +21,7 @@ export async function assertBarcodesAreFree(
     const owner = owners.find((row) => row.barcodeKey === key);
     if (!owner && keys.indexOf(key) === index) return;
     const message = owner
-      ? `Ese código ya es de «${owner.name}».`
+      ? `Ese código ya es de «${owner.name}»${owner.isArchived ? ', que está archivado' : ''}.`
       : 'Ese código está repetido en otra variante.';
     throw new RuleViolation('duplicate_barcode', message, `variants.${index}.barcode`);
   });

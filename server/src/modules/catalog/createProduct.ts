@@ -1,36 +1,26 @@
-import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
-import type { productsApi } from '@persiana/contracts/products';
-import { formatVariantName } from '@persiana/domain/catalog/variantName';
+import type { ProductDefinition } from '@persiana/contracts/products';
 import { generateId } from '../../db/model';
-import { assertBranchAccess, type CommandContext } from '../../http/context';
-import { moveStock, setMinimums } from '../stock';
+import type { CommandContext } from '../../http/context';
+import { addOpeningStock } from './addOpeningStock';
 import { assertBarcodesAreFree } from './assertBarcodesAreFree';
 import { insertProducts } from './insertProducts';
+import { setPrices } from './prices/setPrices';
+import { setProductPhotos } from './setProductPhotos';
 
-export async function createProduct(
-  context: CommandContext,
-  input: ParsedInputOf<typeof productsApi.createProduct>,
-) {
+export async function createProduct(context: CommandContext, definition: ProductDefinition) {
   const id = generateId();
-  const variants = input.variants.map((variant) => ({ ...variant, id: generateId() }));
-  const stockEntries = variants.flatMap((variant) => {
-    const name = formatVariantName(input.name, variant.attrs);
-    return variant.stock.map((entry) => ({ ...entry, name, variantId: variant.id }));
-  });
-  for (const { branchId } of stockEntries) assertBranchAccess(context, branchId);
+  const variants = definition.variants.map((variant) => ({ ...variant, id: generateId() }));
+  const product = { ...definition, id, variants };
   await assertBarcodesAreFree(context, id, variants);
 
-  await insertProducts(context, [{ ...input, id, variants }]);
-  await moveStock(
+  await insertProducts(context, [product]);
+  await setPrices(
     context,
-    { reason: 'initial', referenceId: id },
-    stockEntries.map((entry) => ({ ...entry, quantity: entry.quantity ?? 0 })),
-  );
-  await setMinimums(
-    context,
-    stockEntries.flatMap(({ minimum, ...entry }) =>
-      minimum === null ? [] : { ...entry, minimum },
+    variants.flatMap(({ id: variantId, listPrices }) =>
+      Object.entries(listPrices).map(([priceListId, price]) => ({ variantId, priceListId, price })),
     ),
   );
+  await setProductPhotos(context, id, definition.imageIds);
+  await addOpeningStock(context, product, variants);
   return { id, variantIds: variants.map((variant) => variant.id) };
 }

@@ -1,31 +1,29 @@
 import { omit } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { productsApi, ProductSummary } from '@persiana/contracts/products';
-import { getBusinessDate } from '@persiana/domain/time';
-import { buildPage, buildPageClause } from '../../db/paging';
-import { buildSearchFilter, sql } from '../../db/sql';
-import type { RequestContext } from '../../http/context';
-
-const SORT_KEY = sql`left(search_text, 100)`;
+import { buildPage } from '../../db/paging';
+import type { Scope } from '../../db/scope';
+import { sql } from '../../db/sql';
+import { buildFilterCondition } from './productFilters';
+import {
+  buildAvailableQuantity,
+  buildProductPageClause,
+  COVER_IMAGE_ID,
+  PRODUCT_SORT_KEY,
+} from './productQueries';
 
 export async function listProducts(
-  context: RequestContext,
-  { branchId, search, cursor }: ParsedInputOf<typeof productsApi.listProducts>,
+  scope: Scope,
+  { cursor, ...filter }: ParsedInputOf<typeof productsApi.listProducts>,
 ) {
-  const rows = await context.query<ProductSummary & { sortKey: string }>(sql`
-    SELECT p.*, totals.*
+  const rows = await scope.query<ProductSummary & { sortKey: string }>(sql`
+    SELECT p.*, totals.*, ${COVER_IMAGE_ID} AS image_id
     FROM (
-      SELECT id, name, sku, unit, ${SORT_KEY} AS sort_key FROM products
-      WHERE business_id = ${context.businessId} AND NOT is_archived
-        ${buildSearchFilter(sql`search_text`, search)}
-        ${buildPageClause(cursor, { columns: [SORT_KEY, sql`id`], type: 'text', direction: 'ASC' })}
+      SELECT id, name, sku, category_id, unit, ${PRODUCT_SORT_KEY} AS sort_key FROM products p
+      WHERE ${buildFilterCondition(scope, filter)} ${buildProductPageClause(cursor)}
     ) p, LATERAL (
       SELECT count(*) AS variant_count, min(v.price) AS lowest_price,
-        coalesce(sum((
-          SELECT sum(quantity - reserved) FROM stock_lots
-          WHERE variant_id = v.id AND branch_id = ${branchId}
-            AND (expiry IS NULL OR expiry >= ${getBusinessDate()})
-        )), 0) AS available
+        sum(${buildAvailableQuantity(filter.branchId)}) AS available
       FROM variants v WHERE v.product_id = p.id AND NOT v.is_archived
     ) totals
     ORDER BY p.sort_key, p.id`);

@@ -1,6 +1,11 @@
-import { omit, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { PromotionDefinition, promotionsApi } from '@persiana/contracts/promotions';
+import {
+  describeBenefit,
+  describeConditions,
+  describeValidity,
+} from '@persiana/domain/promotions/describePromotion';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { lockOwnedRow } from '../../db/model';
 import type { Scope, TransactionScope } from '../../db/scope';
@@ -8,7 +13,7 @@ import { assertVersion, createNotFoundError } from '../../http/errors';
 import { recordAudit } from '../audit';
 import { findCoupon } from './findCoupon';
 import { listCoveredRecords } from './getPromotion';
-import { PromotionRow, toPromotionRecord } from './models';
+import { PromotionRow, toPromotion } from './models';
 import { publishRevision } from './revisions';
 
 async function assertDefinitionIsValid(
@@ -38,7 +43,14 @@ function toColumns({ startsAt, endsAt, ...definition }: PromotionDefinition) {
 }
 
 function toAuditValues(row: PromotionRow) {
-  return omit(toPromotionRecord(row), ['id', 'useCount', 'version']);
+  const { name, code, maxUses, isActive } = row;
+  const promotion = toPromotion(row);
+  const description = [
+    describeBenefit(row.benefit),
+    describeConditions(promotion),
+    describeValidity(promotion),
+  ].join(' · ');
+  return { name, code, description, maxUses, isActive };
 }
 
 export async function createPromotion(scope: TransactionScope, definition: PromotionDefinition) {

@@ -44,9 +44,18 @@ function validateDefinition(priceLists: PriceList[], id: string, definition: Pri
   return { ...pick(definition, DEFINITION_FIELDS), baseListId: baseList.id };
 }
 
+function toAuditValues(
+  priceLists: PriceList[],
+  { baseListId, ...values }: Omit<PriceList, 'id' | 'version'>,
+) {
+  const baseList = getPriceList(priceLists, baseListId).name;
+  return { ...pick(values, ['name', 'adjustmentRate', 'isForCounter']), baseList };
+}
+
 /** A null `after` means that the list was archived. */
 async function recordChange(
   scope: TransactionScope,
+  priceLists: PriceList[],
   before: PriceList,
   after: PriceListDefinition | null,
 ) {
@@ -59,8 +68,8 @@ async function recordChange(
         entity: 'priceList',
         entityId: before.id,
         label: before.name,
-        before: pick(before, DEFINITION_FIELDS),
-        after,
+        before: toAuditValues(priceLists, before),
+        after: after && toAuditValues(priceLists, after),
       },
     ]),
   ]);
@@ -80,7 +89,13 @@ export async function createPriceList(scope: TransactionScope, definition: Price
   const values = validateDefinition(priceLists, id, definition);
   await PriceListRow.create({ ...values, id, businessId }, { transaction });
   await recordAudit(scope, [
-    { action: 'create', entity: 'priceList', entityId: id, label: values.name, after: values },
+    {
+      action: 'create',
+      entity: 'priceList',
+      entityId: id,
+      label: values.name,
+      after: toAuditValues(priceLists, values),
+    },
   ]);
   scope.publish('catalog');
   return { id };
@@ -98,7 +113,7 @@ export async function updatePriceList(
     { ...values, version: version + 1 },
     { where: { id }, transaction: scope.transaction },
   );
-  await recordChange(scope, priceList, values);
+  await recordChange(scope, priceLists, priceList, values);
   return {};
 }
 
@@ -117,6 +132,6 @@ export async function archivePriceList(
     { isArchived: true },
     { where: { id }, transaction: scope.transaction },
   );
-  await recordChange(scope, priceList, null);
+  await recordChange(scope, priceLists, priceList, null);
   return {};
 }

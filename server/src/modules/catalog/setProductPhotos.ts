@@ -1,0 +1,18 @@
+import { uniq } from 'es-toolkit';
+import { generateId } from '../../db/model';
+import type { TransactionScope } from '../../db/scope';
+import { sql } from '../../db/sql';
+import { assertImagesAreOwned } from '../images';
+
+export async function setProductPhotos(
+  scope: TransactionScope,
+  productId: string,
+  imageIds: string[],
+): Promise<void> {
+  await assertImagesAreOwned(scope, imageIds);
+  await scope.execute(sql`DELETE FROM product_photos WHERE product_id = ${productId}`);
+  await scope.insert(
+    'product_photos',
+    uniq(imageIds).map((imageId, position) => ({ id: generateId(), productId, imageId, position })),
+  );
+}

@@ -1,0 +1,88 @@
+/** The search, the scanner and the filters above the product list. */
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProductFilter } from '@persiana/contracts/products';
+import { PRODUCT_VIEWS } from '@persiana/contracts/productSchemas';
+import {
+  ChoiceChips,
+  IconAction,
+  Notice,
+  PillButton,
+  Row,
+  SearchBox,
+  Sheet,
+  Stack,
+} from '@/components/ui';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { GROUP_KINDS, useProductGroups } from '@/hooks/products/useProductGroups';
+import { ScanButton } from '../../scanner/ScanButton';
+import { GroupSelectors } from '../GroupSelectors';
+
+export type ListFilter = Omit<ProductFilter, 'branchId'> & { search: string };
+
+interface ProductFilterBarProps {
+  filter: ListFilter;
+  onChange(filter: ListFilter): void;
+}
+
+export function ProductFilterBar({ filter, onChange }: ProductFilterBarProps) {
+  const { t } = useTranslation('products');
+  const groups = useProductGroups();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const setSearch = (search: string) => onChange({ ...filter, search });
+  const activeFilters = compact([
+    filter.view !== 'all' && t(`views.${filter.view}`),
+    ...GROUP_KINDS.map(
+      ({ idField, listName }) => groups[listName].find(({ id }) => id === filter[idField])?.name,
+    ),
+  ]);
+  return (
+    <>
+      <Row>
+        <Stack fill>
+          <SearchBox
+            label={t('search')}
+            placeholder={t('shortSearch')}
+            value={filter.search}
+            onChangeText={setSearch}
+          />
+        </Stack>
+        <ScanButton onScan={setSearch} />
+        <IconAction
+          icon="options-outline"
+          label={t('filters.title')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
+      {activeFilters.length > 0 && (
+        <Notice
+          icon="options-outline"
+          message={activeFilters.join(' · ')}
+          action={{
+            label: t('filters.clear'),
+            onPress: () => onChange({ view: 'all', search: filter.search }),
+          }}
+        />
+      )}
+      {isSheetOpen && (
+        <Sheet
+          title={t('filters.title')}
+          onClose={closeSheet}
+          footer={<PillButton label={t('filters.apply')} onPress={closeSheet} />}
+        >
+          <FieldFrame label={t('filters.view')}>
+            <ChoiceChips
+              label={t('filters.view')}
+              options={PRODUCT_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={filter.view}
+              onChange={(view) => onChange({ ...filter, view })}
+            />
+          </FieldFrame>
+          <GroupSelectors selection={filter} onChange={onChange} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { createProduct } from '../../../support/products';
+import { defineBusinessSample } from '../sample';
+
+export const listLabelVariants = defineBusinessSample();
+
+export const generateBarcodes = defineBusinessSample(async ({ shop }) => ({
+  variantIds: [(await createProduct(shop)).variantId],
+}));
+
+export const renderLabels = defineBusinessSample(async ({ shop }) => ({
+  format: 'shelf',
+  items: [{ variantId: (await createProduct(shop)).variantId, copyCount: 1 }],
+}));
