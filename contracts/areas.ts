@@ -6,6 +6,7 @@ export { businessApi } from './business';
 export { campaignsApi } from './campaigns';
 export { connectionsApi } from './connections';
 export { crmApi } from './crm';
+export { customerImportApi } from './customerImport';
 export { customersApi } from './customers';
 export { dashboardApi } from './dashboard';
 export { dataExportApi } from './dataExport';

@@ -67,7 +67,7 @@ export const accountTermsSchema = z.object({
   priceListId: idSchema.nullable().default(null),
 });
 
-const customerSummarySchema = z.object({
+export const customerSummarySchema = z.object({
   id: idSchema,
   name: z.string(),
   cuit: z.string().nullable(),

@@ -1,3 +1,5 @@
+import { formatMoney, type Centavos } from '../numbers/money';
+
 export const ACCOUNT_ENTRY_REASONS = [
   'sale',
   'refund',
@@ -28,4 +30,17 @@ export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
 export function formatReceiptTitle(number: number): string {
   return `Recibo ${String(number).padStart(8, '0')}`;
+}
+
+/** Cash and card vouchers are counted when a register closes, so they must enter one. */
+export function requiresRegister(method: CollectionMethod): boolean {
+  return method === 'cash' || method === 'terminal';
+}
+
+/** A balance in words that do not depend on its sign. */
+export function describeBalance(balance: Centavos): { label: string; value: string } {
+  return {
+    label: balance < 0 ? 'Saldo a favor' : 'Saldo a pagar',
+    value: formatMoney(Math.abs(balance)),
+  };
 }

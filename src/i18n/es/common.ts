@@ -6,6 +6,7 @@ export const common = {
   save: 'Guardar',
   retry: 'Reintentar',
   loading: 'Cargando',
+  loadMore: 'Ver más',
   search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
   choose: 'Elegí una opción',

@@ -96,5 +96,5 @@ CREATE TABLE campaign_recipients (
   FOREIGN KEY (business_id, campaign_id) REFERENCES campaigns (business_id, id),
   FOREIGN KEY (business_id, customer_id) REFERENCES customers (business_id, id)
 );
-CREATE INDEX ON campaign_recipients (campaign_id, status);
+CREATE INDEX ON campaign_recipients (campaign_id, status, id);
 `;

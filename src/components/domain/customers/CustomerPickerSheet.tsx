@@ -52,6 +52,12 @@ export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
       }
     : serverQuery;
 
+  function pickFirstMatch(): void {
+    const firstMatch = query.data?.[0];
+    const isSettled = search !== '' && search === searchText && !query.isFetching;
+    if (firstMatch && isSettled) onPick(firstMatch);
+  }
+
   if (isCreating) {
     const initialName = /\d/.test(searchText) ? '' : searchText;
     return (
@@ -81,8 +87,9 @@ export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
         label={t('search')}
         value={searchText}
         onChangeText={setSearchText}
+        onSubmitEditing={pickFirstMatch}
       />
-      <DataList
+      <DataList<CustomerSummary>
         query={query}
         header={
           onPickFinalConsumer && !search ? (

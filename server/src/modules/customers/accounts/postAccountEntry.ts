@@ -3,17 +3,17 @@ import {
   assertWithinCreditLimit,
   computeCreditExcess,
 } from '@persiana/domain/accounts/creditLimit';
-import type { AccountEntryReason } from '@persiana/domain/accounts/entries';
+import { ACCOUNT_ENTRY_LABELS, type AccountEntryReason } from '@persiana/domain/accounts/entries';
 import { settleCharges, type OpenCharge } from '@persiana/domain/accounts/settleCharges';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time';
 import { generateId, lockOwnedRow } from '../../../db/model';
 import type { TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
-import { recordAudit, type AuditEvent } from '../../audit';
+import { recordAudit } from '../../audit';
 import { Customer } from '../models';
 
-export interface NewAccountEntry {
+interface NewAccountEntry {
   customerId: string;
   reason: AccountEntryReason;
   /** Positive for a charge, negative for a payment or a credit. */
@@ -28,9 +28,7 @@ export interface NewAccountEntry {
   occurredAt?: Date;
   /** Of a charge. Defaults to the day of `occurredAt` plus the customer's payment term. */
   dueDate?: IsoDate | null;
-  /** The manager who allows this charge to pass the limit. */
-  authorizedBy?: { id: string; name: string } | null;
-  /** For a charge that is already a fact, such as an offline sale or a debit note. */
+  /** For a charge that a manager authorized, or that is already a fact, such as an offline sale. */
   allowsExcess?: boolean;
 }
 
@@ -51,25 +49,6 @@ async function applyCredit(scope: TransactionScope, entry: NewAccountEntry): Pro
   ]);
 }
 
-function buildAuditEvent(customer: Customer, entry: NewAccountEntry, excess: Centavos): AuditEvent {
-  const { name, balance, creditLimit } = customer;
-  const { amount, branchId, note, authorizedBy } = entry;
-  const event = {
-    entity: 'account',
-    entityId: customer.id,
-    branchId,
-    before: { balance },
-  } as const;
-  const after = { balance: balance + amount, amount, note };
-  if (excess === 0 || !authorizedBy) return { ...event, action: 'update', label: name, after };
-  return {
-    ...event,
-    action: 'override',
-    label: `${name}: ${authorizedBy.name} autorizó superar el límite`,
-    after: { ...after, creditLimit, managerId: authorizedBy.id, managerName: authorizedBy.name },
-  };
-}
-
 /**
  * Posts to a customer's account under their row lock, so that the limit holds between tills. Returns
  * the new balance, and by how much a charge left it above the limit.
@@ -77,7 +56,7 @@ function buildAuditEvent(customer: Customer, entry: NewAccountEntry, excess: Cen
 export async function postAccountEntry(scope: TransactionScope, entry: NewAccountEntry) {
   const { customerId, reason, amount, branchId, referenceId, saleId, note } = entry;
   const customer = await lockOwnedRow(scope, Customer, customerId);
-  if (!entry.allowsExcess && !entry.authorizedBy) assertWithinCreditLimit(customer, amount);
+  if (!entry.allowsExcess) assertWithinCreditLimit(customer, amount);
   const excess = computeCreditExcess(customer, amount);
   const balance = customer.balance + amount;
   if (amount === 0) return { balance, excess };
@@ -99,7 +78,17 @@ export async function postAccountEntry(scope: TransactionScope, entry: NewAccoun
     scope.insert('account_entries', [{ id, customerId, amount, balance, dueDate, ...cause }]),
     unpaidAmount > 0 &&
       scope.insert('open_charges', [{ id, customerId, dueDate, amount: unpaidAmount }]),
-    recordAudit(scope, [buildAuditEvent(customer, entry, excess)]),
+    recordAudit(scope, [
+      {
+        action: 'update',
+        entity: 'account',
+        entityId: customerId,
+        branchId,
+        label: `${customer.name}: ${ACCOUNT_ENTRY_LABELS[reason]}`,
+        before: { balance: customer.balance },
+        after: { balance, note },
+      },
+    ]),
   ]);
   scope.publish('customers');
   return { balance, excess };

@@ -1,0 +1,18 @@
+import { canAnnounceCoupon, describeCouponOffer } from '@persiana/domain/campaigns/campaignMail';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import type { Scope } from '../../db/scope';
+import { findCoupon } from '../promotions';
+
+/** The coupon as the email shows it. */
+export async function resolveCouponOffer(scope: Scope, couponCode: string | null) {
+  if (couponCode === null) return { couponCode, couponDescription: null };
+  const coupon = await findCoupon(scope, couponCode);
+  if (!coupon || !canAnnounceCoupon(coupon)) {
+    throw new RuleViolation(
+      'coupon_refused',
+      `El cupón ${couponCode} ya no está vigente. Elegí otro.`,
+      'couponCode',
+    );
+  }
+  return { couponCode: coupon.code, couponDescription: describeCouponOffer(coupon) };
+}

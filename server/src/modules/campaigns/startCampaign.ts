@@ -1,0 +1,71 @@
+import { CAMPAIGN_STATUS_LABELS, CAMPAIGN_TRANSITIONS } from '@persiana/domain/campaigns/campaign';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { assertTransition } from '@persiana/domain/transitions';
+import { sql } from '../../db/sql';
+import type { CommandContext } from '../../http/context';
+import { createConflictError } from '../../http/errors';
+import { lockCampaign, recordCampaignChange } from './campaignChanges';
+import { enqueueCampaign } from './delivery/jobs';
+import type { Campaign } from './models';
+import { resolveCouponOffer } from './resolveCouponOffer';
+import { buildSegmentSource, IS_REACHABLE } from './segmentQuery';
+
+async function insertRecipients(context: CommandContext, campaign: Campaign) {
+  const [counts] = await context.query<{ recipientCount: number; skippedCount: number }>(sql`
+    WITH inserted AS (
+      INSERT INTO campaign_recipients (business_id, campaign_id, customer_id, status)
+      SELECT c.business_id, ${campaign.id}::uuid, c.id,
+        CASE WHEN ${IS_REACHABLE} AND row_number() OVER same_address = 1 THEN 'pending' ELSE 'skipped' END
+      ${buildSegmentSource(context, campaign.rules)}
+      WINDOW same_address AS (PARTITION BY c.email ORDER BY c.has_opted_in DESC, c.id)
+      RETURNING status
+    )
+    SELECT count(*) AS recipient_count, count(*) FILTER (WHERE status = 'skipped') AS skipped_count
+    FROM inserted`);
+  if (!counts || counts.recipientCount === counts.skippedCount) {
+    throw new RuleViolation(
+      'no_recipients',
+      'Ningún cliente de este segmento tiene correo y acepta promociones.',
+    );
+  }
+  return counts;
+}
+
+async function markSending(context: CommandContext, campaign: Campaign): Promise<void> {
+  assertTransition(CAMPAIGN_TRANSITIONS, CAMPAIGN_STATUS_LABELS, campaign.status, 'sending');
+  campaign.status = 'sending';
+  await campaign.save({ transaction: context.transaction });
+  await recordCampaignChange(context, 'update', campaign);
+}
+
+/** Fixes a draft's recipients, once. Any later call only makes sure that the job is queued. */
+export async function startCampaign(
+  context: CommandContext,
+  { campaignId }: { campaignId: string },
+) {
+  const campaign = await lockCampaign(context, campaignId);
+  if (campaign.status === 'draft') {
+    const offer = await resolveCouponOffer(context, campaign.couponCode);
+    const counts = await insertRecipients(context, campaign);
+    campaign.set({ ...offer, ...counts, replyTo: context.user.email, startedAt: new Date() });
+    await markSending(context, campaign);
+  }
+  if (campaign.status === 'sending') await enqueueCampaign(context, campaignId);
+  return {};
+}
+
+export async function retryCampaign(
+  context: CommandContext,
+  { campaignId }: { campaignId: string },
+) {
+  const campaign = await lockCampaign(context, campaignId);
+  if (campaign.failedCount === 0) {
+    throw createConflictError('nothing_to_retry', 'Esta campaña no tiene correos fallidos.');
+  }
+  campaign.failedCount = 0;
+  await markSending(context, campaign);
+  await context.execute(sql`
+    UPDATE campaign_recipients SET status = 'pending' WHERE campaign_id = ${campaignId} AND status = 'failed'`);
+  await enqueueCampaign(context, campaignId);
+  return {};
+}

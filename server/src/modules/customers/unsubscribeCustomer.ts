@@ -1,0 +1,26 @@
+import { compact } from 'es-toolkit';
+import { Op } from 'sequelize';
+import type { TransactionScope } from '../../db/scope';
+import { Customer } from './models';
+import { saveCustomerChanges } from './saveCustomerChanges';
+
+/** Withdraws the consent of a customer, and of any other profile with the address that was mailed. */
+export async function unsubscribeCustomer(
+  scope: TransactionScope,
+  { customerId, email }: { customerId: string; email: string | null },
+): Promise<void> {
+  const { businessId, transaction } = scope;
+  const customers = await Customer.findAll({
+    where: {
+      businessId,
+      unsubscribedAt: null,
+      [Op.or]: compact([{ id: customerId }, email && { email }]),
+    },
+    order: ['id'],
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+  });
+  for (const customer of customers) {
+    await saveCustomerChanges(scope, customer, { hasOptedIn: false, unsubscribedAt: new Date() });
+  }
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { DEBT_AGES } from '@persiana/domain/accounts/debtAges';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { AppText, Columns, GradientPanel, Stack } from '@/components/ui';
+import { useDebtSummary } from '@/hooks/accounts/useDebtSummary';
+
+export function DebtAgingPanel() {
+  const { t } = useTranslation('customers');
+  const summary = useDebtSummary();
+  if (!summary?.total) return null;
+  return (
+    <GradientPanel>
+      <Stack gap="none" role="group" aria-label={t('debtors.total')}>
+        <AppText variant="overline" color="onBrandMuted">
+          {t('debtors.total')}
+        </AppText>
+        <AppText variant="hero" color="onBrand">
+          {formatMoney(summary.total)}
+        </AppText>
+      </Stack>
+      <Columns minWidth={130} gap="sm">
+        {DEBT_AGES.map((age) => (
+          <Stack key={age} gap="none" role="group" aria-label={t(`debtors.ages.${age}`)}>
+            <AppText variant="caption" color="onBrandMuted">
+              {t(`debtors.ages.${age}`)}
+            </AppText>
+            <AppText variant="amount" color="onBrand">
+              {formatMoney(summary.amounts[age] ?? 0)}
+            </AppText>
+          </Stack>
+        ))}
+      </Columns>
+    </GradientPanel>
+  );
+}

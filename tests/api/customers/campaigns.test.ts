@@ -1,0 +1,293 @@
+import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
+import { before, describe, test } from 'node:test';
+import { range } from 'es-toolkit';
+import { campaignsApi } from '@persiana/contracts/campaigns';
+import { customerImportApi } from '@persiana/contracts/customerImport';
+import { customersApi } from '@persiana/contracts/customers';
+import { productsApi } from '@persiana/contracts/products';
+import { resumeCampaignsJob } from '@persiana/server/modules/campaigns/delivery/jobs';
+import { getDateFromToday } from '../../support/accounts';
+import {
+  createCampaign,
+  createSubscriber,
+  startCampaign,
+  waitForCampaign,
+} from '../../support/campaigns';
+import { createCustomer, getProfile } from '../../support/customers';
+import { createProduct } from '../../support/products';
+import { createPromotion } from '../../support/promotions';
+import { returnGoods } from '../../support/refunds';
+import { confirmSale, waitForInvoice } from '../../support/sales';
+import { addBranch, createShop } from '../../support/shop';
+import { setUpTestServer } from '../../support/testServer';
+import { signIn } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
+
+const server = setUpTestServer();
+
+const listMessages = ({ email }) => server.standIns.mailbox.listMessages(email);
+const getUnsubscribeUrl = (customer) =>
+  listMessages(customer)[0].headers['List-Unsubscribe'].slice(1, -1);
+const deliverCampaign = async (shop, overrides?) =>
+  waitForCampaign(shop, await startCampaign(shop, overrides));
+
+async function createAudience(subscriberCount = 1) {
+  const shop = await createShop(server);
+  return {
+    shop,
+    subscribers: await Promise.all(range(subscriberCount).map(() => createSubscriber(shop))),
+  };
+}
+
+/** Blocks campaign messages at the mail server until `release` is called or the test ends. */
+function blockCampaignMail(testContext) {
+  const { mailbox } = server.standIns;
+  const { send } = mailbox;
+  const emitter = new EventEmitter();
+  const released = once(emitter, 'release');
+  const blockedAddresses = [];
+  const release = () => void emitter.emit('release');
+  testContext.after(release);
+  testContext.mock.method(mailbox, 'send', async (message) => {
+    if (message.headers?.['List-Unsubscribe']) {
+      blockedAddresses.push(message.to);
+      await released;
+    }
+    await send(message);
+  });
+  return { release, waitForFirstAddress: () => waitUntil(() => blockedAddresses[0]) };
+}
+
+describe('a segment', () => {
+  let shop, records;
+  before(async () => {
+    shop = await createShop(server);
+    const branchId = await addBranch(shop);
+    const wine = await createProduct(shop, {
+      name: 'Vino',
+      category: 'Bebidas',
+      price: 500_000,
+      branchId,
+    });
+    const recentBuyer = await createSubscriber(shop, { tags: ['vecino'] });
+    const formerBuyer = await createCustomer(shop, { balance: 100, dueDate: getDateFromToday(-5) });
+    await createCustomer(shop, { balance: 100 });
+
+    await returnGoods(
+      shop,
+      await confirmSale(shop, [{ ...wine, quantity: 2000 }], {
+        branchId,
+        customerId: recentBuyer.id,
+      }),
+    );
+    const oldSaleId = await confirmSale(shop, [await createProduct(shop, { price: 100_000 })], {
+      customerId: formerBuyer.id,
+    });
+    await server.pool.query("UPDATE sales SET sold_at = now() - interval '90 days' WHERE id = $1", [
+      oldSaleId,
+    ]);
+    const [category] = (await shop.admin.call(productsApi.listCategories)).items;
+    records = { product: wine, category, branch: { id: branchId, name: 'Sucursal 2' } };
+  });
+
+  const countSegment = (rules) => shop.admin.call(campaignsApi.countSegment, { rules });
+
+  test('with no rules counts everyone, and those who accept email', async () => {
+    assert.deepEqual(await countSegment({}), { customerCount: 3, reachableCount: 1 });
+  });
+
+  for (const [rules, expectedCount] of [
+    [{ purchasedWithinDays: 30 }, 1],
+    [{ inactiveForDays: 60 }, 1],
+    [{ minSpent: 500_000, maxSpent: 500_000 }, 1],
+    [{ maxSpent: 100_000 }, 2],
+    [{ tag: 'Vecino' }, 1],
+    [{ balance: 'owes' }, 2],
+    [{ balance: 'overdue' }, 1],
+    [{ tag: 'vecino', balance: 'owes' }, 0],
+  ]) {
+    test(`of ${JSON.stringify(rules)} counts ${expectedCount}`, async () => {
+      assert.equal((await countSegment(rules)).customerCount, expectedCount);
+    });
+  }
+
+  for (const rule of ['product', 'category', 'branch']) {
+    test(`by ${rule} counts only its buyer`, async () => {
+      assert.deepEqual(await countSegment({ [rule]: records[rule] }), {
+        customerCount: 1,
+        reachableCount: 1,
+      });
+    });
+  }
+
+  test('saved under a name in use replaces it', async () => {
+    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'a' } });
+    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'b' } });
+    const { items } = await shop.admin.call(campaignsApi.listSegments);
+    assert.deepEqual(
+      items.map(({ rules }) => rules.tag),
+      ['b'],
+    );
+  });
+});
+
+describe('a campaign', () => {
+  test("carries the customer's name and the coupon", async () => {
+    const { shop, subscribers } = await createAudience();
+    await createPromotion(shop, { code: 'HOLA10' });
+    await deliverCampaign(shop, { couponCode: 'hola10' });
+    assert.match(
+      listMessages(subscribers[0])[0].text,
+      /^Hola, Lucía Fernández\s+Cupón HOLA10: 10\s?% de descuento/,
+    );
+  });
+
+  test('with an expired coupon is refused', async () => {
+    const { shop } = await createAudience();
+    await createPromotion(shop, { code: 'VIEJO', endsAt: '2020-01-01T03:00:00.000Z' });
+    const key = await createCampaign(shop, { couponCode: 'VIEJO' });
+    assert.equal(
+      (await shop.admin.expectRefusal(campaignsApi.sendCampaign, key)).code,
+      'coupon_refused',
+    );
+  });
+
+  test("is tested at the user's own address", async () => {
+    const shop = await createShop(server);
+    await shop.admin.call(campaignsApi.sendTestMessage, await createCampaign(shop));
+    assert.equal(listMessages(shop.admin)[0].subject, '[Prueba] Novedades');
+  });
+
+  test('skips customers with no consent, no address or a repeated address', async () => {
+    const { shop, subscribers } = await createAudience();
+    await createSubscriber(shop, { hasOptedIn: false });
+    await createSubscriber(shop, { email: null });
+    await createSubscriber(shop, { email: subscribers[0].email });
+    assert.deepEqual(await deliverCampaign(shop), {
+      sentCount: 1,
+      failedCount: 0,
+      skippedCount: 3,
+    });
+  });
+
+  test('skips a customer who opts out while it is being sent', async (testContext) => {
+    const { shop, subscribers } = await createAudience(2);
+    const mail = blockCampaignMail(testContext);
+    const key = await startCampaign(shop);
+    const firstAddress = await mail.waitForFirstAddress();
+    const waiting = subscribers.find(({ email }) => email !== firstAddress);
+    await shop.admin.call(customersApi.updateCustomer, {
+      ...waiting,
+      customerId: waiting.id,
+      version: 0,
+      hasOptedIn: false,
+    });
+    mail.release();
+    assert.deepEqual(await waitForCampaign(shop, key), {
+      sentCount: 1,
+      failedCount: 0,
+      skippedCount: 1,
+    });
+  });
+
+  test('mails nobody twice, however often Send is pressed', async () => {
+    const { shop, subscribers } = await createAudience(3);
+    const key = await createCampaign(shop);
+    await Promise.all(range(3).map(() => shop.admin.call(campaignsApi.sendCampaign, key)));
+    await waitForCampaign(shop, key);
+    await shop.admin.call(campaignsApi.sendCampaign, key);
+    await waitForCampaign(shop, key);
+    assert.deepEqual(
+      subscribers.map((customer) => listMessages(customer).length),
+      [1, 1, 1],
+    );
+  });
+
+  test('left by a killed worker resumes without repeating the message in doubt', async () => {
+    const { shop, subscribers } = await createAudience(2);
+    const key = await createCampaign(shop);
+    await server.pool.query(
+      `WITH started AS (UPDATE campaigns SET status = 'sending', recipient_count = 2 WHERE id = $2)
+       INSERT INTO campaign_recipients (business_id, campaign_id, customer_id, status, claimed_at)
+       VALUES ($1, $2, $3, 'claimed', now() - interval '1 hour'), ($1, $2, $4, 'pending', NULL)`,
+      [shop.businessId, key.campaignId, ...subscribers.map(({ id }) => id)],
+    );
+    await resumeCampaignsJob.run(server.runtime);
+    assert.deepEqual(await waitForCampaign(shop, key), {
+      sentCount: 1,
+      failedCount: 1,
+      skippedCount: 0,
+    });
+    assert.deepEqual(listMessages(subscribers[0]), []);
+  });
+
+  test('retries only its failed messages', async (testContext) => {
+    const { shop, subscribers } = await createAudience(2);
+    const { mock } = testContext.mock.method(server.standIns.mailbox, 'send');
+    mock.mockImplementationOnce(() => Promise.reject(new Error('Mailbox unavailable')));
+    const key = await startCampaign(shop);
+    assert.equal((await waitForCampaign(shop, key)).failedCount, 1);
+    await shop.admin.call(campaignsApi.retryCampaign, key);
+    await waitForCampaign(shop, key);
+    assert.deepEqual(
+      subscribers.map((customer) => listMessages(customer).length),
+      [1, 1],
+    );
+  });
+});
+
+test('more blocked campaigns than workers delay no sign-in code or invoice', async (testContext) => {
+  const { shop } = await createAudience();
+  const mail = blockCampaignMail(testContext);
+  const keys = await Promise.all(range(8).map(() => startCampaign(shop)));
+  await mail.waitForFirstAddress();
+
+  await signIn(server);
+  await waitForInvoice(shop, await confirmSale(shop, [await createProduct(shop)]));
+
+  mail.release();
+  await Promise.all(keys.map((key) => waitForCampaign(shop, key)));
+});
+
+describe('the unsubscribe link', () => {
+  async function receiveCampaign() {
+    const {
+      shop,
+      subscribers: [customer],
+    } = await createAudience();
+    await deliverCampaign(shop);
+    const url = getUnsubscribeUrl(customer);
+    const body = listMessages(customer)[0].headers['List-Unsubscribe-Post'];
+    return { shop, customer, url, postOneClick: () => fetch(url, { method: 'POST', body }) };
+  }
+
+  test('changes nothing on a GET', async () => {
+    const { shop, customer, url } = await receiveCampaign();
+    assert.equal((await fetch(url)).status, 200);
+    assert.equal((await getProfile(shop, customer)).hasOptedIn, true);
+  });
+
+  test('opts out every profile of that address on the one-click POST', async () => {
+    const { shop, customer, postOneClick } = await receiveCampaign();
+    await createSubscriber(shop, { email: customer.email });
+    await postOneClick();
+    assert.equal(
+      (await shop.admin.call(campaignsApi.countSegment, { rules: {} })).reachableCount,
+      0,
+    );
+  });
+
+  test('is not reversed by an import', async () => {
+    const { shop, customer, postOneClick } = await receiveCampaign();
+    await postOneClick();
+    await shop.admin.call(customerImportApi.importCustomers, {
+      customers: [{ row: 2, name: customer.name, hasOptedIn: true }],
+    });
+    assert.equal((await getProfile(shop, customer)).hasOptedIn, false);
+  });
+
+  test('is a 404 when its token is truncated', async () => {
+    assert.equal((await fetch(`${server.url}/baja/0a1b2c`, { method: 'POST' })).status, 404);
+  });
+});
