@@ -114,7 +114,7 @@ test('goods received at a higher cost lead to new prices', async () => {
   await getButton(page, 'Agregar producto').click();
   await getProductRow(page).click();
   await getField(page, 'Cantidad').fill('12');
-  await getField(page, 'Costo unitario').fill('600');
+  await getField(page, 'Costo unit. sin IVA').fill('600');
   await getButton(page, 'Confirmar ingreso').click();
   await expect(getFigure(page, 'Proveedor')).toContainText('Molino Sur');
   await getButton(page, 'Revisar precios').click();

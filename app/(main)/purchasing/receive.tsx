@@ -4,14 +4,14 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { purchasingApi } from '@persiana/contracts/purchasing';
-import { formatMoney } from '@persiana/domain/numbers/money';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { sumLineCosts } from '@persiana/domain/purchasing/costs';
 import { ReceiptLineFields } from '@/components/domain/purchasing/ReceiptLineFields';
 import { SupplierSheet } from '@/components/domain/purchasing/SupplierSheet';
 import { AddVariantButton } from '@/components/domain/stock/AddVariantButton';
 import { FormPage, SelectField, TextField } from '@/components/forms';
-import { Columns, DetailRow, Panel, PillButton, Section } from '@/components/ui';
+import { Columns, Panel, PillButton, Section } from '@/components/ui';
+import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -48,7 +48,7 @@ export default function ReceiveGoodsScreen() {
       parent="/purchasing"
       permission="stock.manage"
       submitLabel={t('receipt.submit')}
-      footer={<DetailRow label={t('receipt.total')} variant="figure" value={formatMoney(total)} />}
+      footer={<MoneyRow label={t('receipt.total')} variant="figure" amount={total} />}
     >
       <Section
         title={t('receipt.source')}

@@ -25,7 +25,8 @@ export const purchasing = {
     date: 'Fecha',
     receivedBy: 'Recibió',
     total: 'Total al costo',
-    unitCost: 'Costo unitario',
+    netCost: 'Costo unit. sin IVA',
+    grossCost: 'Costo unit. con IVA',
     costOf: 'Costo {{cost}}',
     addLot: 'Cargar lote y vencimiento',
     submit: 'Confirmar ingreso',
@@ -45,7 +46,7 @@ export const purchasing = {
   },
   restock: {
     intro:
-      'Lo que {{branch}} necesita para {{coverageDays}} días, según tus mínimos y lo vendido en los últimos {{salesDays}}.',
+      'Lo que {{branch}} necesita para al menos {{coverageDays}} días, según tus mínimos y lo vendido en los últimos {{salesDays}}.',
     truncated:
       'Estos son los {{count}} productos con menos stock. A medida que los repongas aparecen los demás.',
     transferFrom: 'Traer de {{branch}}',

@@ -22,6 +22,7 @@ export const transfers = {
   },
   form: { available: 'Hay {{quantity}}' },
   lines: {
+    sentTitle: 'Productos enviados',
     sent: 'Enviado: {{quantity}}',
     received: 'Recibido: {{quantity}}',
     inTransit: '{{quantity}} en tránsito',

@@ -27,6 +27,7 @@ export default function StockCountScreen() {
   const canCancel = isUnfinished && managedBranchIds.includes(data.branchId);
   return (
     <Page
+      isNarrow
       title={t('counts.detailTitle')}
       subtitle={data?.branchName}
       parent="/stock/counts"

@@ -7,6 +7,7 @@ import { UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
 import { DateField, MoneyField, QuantityField, TextField } from '@/components/forms';
 import { AppText, Columns, IconAction, Panel, PillButton, Row, Stack } from '@/components/ui';
 import type { AppForm } from '@/hooks/useSchemaForm';
+import { useWorkspace } from '@/hooks/useWorkspace';
 
 interface ReceiptLineFieldsProps {
   form: AppForm<InputOf<typeof purchasingApi.receiveGoods>>;
@@ -17,6 +18,7 @@ interface ReceiptLineFieldsProps {
 
 export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFieldsProps) {
   const { t } = useTranslation(['purchasing', 'stock']);
+  const { business } = useWorkspace();
   const [showsLot, setShowsLot] = useState(false);
   return (
     <Panel role="group" aria-label={item.name} gap="sm">
@@ -38,7 +40,11 @@ export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFi
           label={t('stock:quantity')}
           suffix={UNIT_SYMBOLS[item.unit]}
         />
-        <MoneyField form={form} name={`lines.${index}.unitCost`} label={t('receipt.unitCost')} />
+        <MoneyField
+          form={form}
+          name={`lines.${index}.unitCost`}
+          label={t(business.vatCondition === 'RI' ? 'receipt.netCost' : 'receipt.grossCost')}
+        />
       </Columns>
       {showsLot ? (
         <Columns minWidth={140}>

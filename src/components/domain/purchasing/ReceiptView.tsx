@@ -6,6 +6,7 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatLot } from '@persiana/domain/stock/formatLot';
 import { formatDateTime } from '@persiana/domain/time';
 import { DetailRow, ListRow, Notice, Panel, QueryView, RowPanel, Section } from '@/components/ui';
+import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { joinDetails } from '../stock/stockText';
 import { RepriceSheet } from './RepriceSheet';
@@ -32,11 +33,7 @@ export function ReceiptView({ receiptId }: { receiptId: string }) {
             <DetailRow label={t('common:branch')} value={receipt.branchName} />
             <DetailRow label={t('receipt.date')} value={formatDateTime(receipt.receivedAt)} />
             {userName ? <DetailRow label={t('receipt.receivedBy')} value={userName} /> : null}
-            <DetailRow
-              label={t('receipt.total')}
-              variant="figure"
-              value={formatMoney(receipt.total)}
-            />
+            <MoneyRow label={t('receipt.total')} variant="figure" amount={receipt.total} />
           </Panel>
           <Section title={t('stock:lines.title')}>
             <RowPanel>

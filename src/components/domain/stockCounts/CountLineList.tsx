@@ -4,13 +4,12 @@ import { stockCountsApi, type CountDetail, type CountLine } from '@persiana/cont
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { ChoiceChips, DataList, MessageView, StatusTag } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
-import { formatQuantityChange } from '../stock/stockText';
 import { CountEntrySheet } from './CountEntrySheet';
 
 function DifferenceTag({ line: { counted, expected, unit } }: { line: CountLine }) {
   const { t } = useTranslation('stock');
   if (counted === expected) return <StatusTag tone="good" label={t('counts.matches')} />;
-  const quantity = formatQuantityChange(counted - expected, unit);
+  const quantity = formatQuantityWithUnit(Math.abs(counted - expected), unit);
   if (counted < expected)
     return <StatusTag tone="bad" label={t('counts.shortfall', { quantity })} />;
   return <StatusTag tone="caution" label={t('counts.surplus', { quantity })} />;

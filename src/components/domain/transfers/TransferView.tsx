@@ -43,7 +43,7 @@ export function TransferView({ transfer, action }: TransferViewProps) {
         ) : null}
       </Panel>
       {status === 'discrepancy' && <DiscrepancySection transfer={transfer} />}
-      <Section title={t('stock:lines.title')}>
+      <Section title={t(isReceived ? 'lines.sentTitle' : 'stock:lines.title')}>
         <RowPanel>
           {transfer.lines.map((line) => (
             <ListRow

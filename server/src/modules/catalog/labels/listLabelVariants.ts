@@ -18,13 +18,11 @@ export async function listLabelVariants(
     WHERE ${buildSelectionCondition(scope, selection)} ${buildFilter(repricingId, wasRepriced)}
     ORDER BY ${PRODUCT_SORT_KEY}, v.id LIMIT ${MAX_LABEL_COUNT + 1}`);
   return {
-    items: rows
-      .slice(0, MAX_LABEL_COUNT)
-      .map(({ id, name, attrs, barcode }) => ({
-        id,
-        name: formatVariantName(name, attrs),
-        barcode,
-      })),
+    items: rows.slice(0, MAX_LABEL_COUNT).map(({ id, name, attrs, barcode }) => ({
+      id,
+      name: formatVariantName(name, attrs),
+      barcode,
+    })),
     isTruncated: rows.length > MAX_LABEL_COUNT,
   };
 }
