@@ -28,6 +28,8 @@ export interface TaxAuthorityStandIn extends TaxAuthority {
   /** While set, every document is rejected with this. */
   rejection: { code: number; message: string } | null;
   listAuthorized(): Promise<AuthorizedDocument[]>;
+  /** Approves a document with no checks, as one that an earlier system of the seller had sent. */
+  recordDocument(document: FiscalDocument): Promise<AuthorizationResult>;
 }
 
 function getSeriesKey({ sellerCuit, posNumber, typeCode }: FiscalSeries): string {
@@ -58,7 +60,10 @@ export function createTaxAuthorityStandIn(
   async function authorizeInvoice(document: FiscalDocument): Promise<AuthorizationResult> {
     const rejection = standIn.rejection ?? (await findRejection(document));
     if (rejection) return { status: 'rejected', code: rejection.code, message: rejection.message };
+    return recordDocument(document);
+  }
 
+  async function recordDocument(document: FiscalDocument): Promise<AuthorizationResult> {
     const dueDate = addDays(parseISO(document.date), CAE_VALIDITY_DAYS);
     const authorization = {
       cae: String(randomInt(70_000_000_000_000, 80_000_000_000_000)),
@@ -74,6 +79,7 @@ export function createTaxAuthorityStandIn(
     enforcesLetter: false,
     rejection: null,
     listAuthorized: store.list,
+    recordDocument,
     authorizeInvoice: (document) => control.runCommand(() => authorizeInvoice(document)),
     getLastNumber: (series) =>
       control.runQuery(
