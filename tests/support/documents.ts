@@ -87,3 +87,14 @@ export async function buildTaxSettings(shop, overrides = {}) {
 export async function updateTaxSettings(shop, overrides = {}) {
   await shop.admin.call(taxSettingsApi.updateTaxSettings, await buildTaxSettings(shop, overrides));
 }
+
+/** Extends the shop's back-off indefinitely, so that only a manual retry sends its documents. */
+export function suspendAutomaticRetry(shop) {
+  return waitUntil(async () => {
+    const { rowCount } = await shop.server.pool.query(
+      "UPDATE series_leases SET expires_at = 'infinity' WHERE business_id = $1 AND holder_id IS NULL",
+      [shop.businessId],
+    );
+    return rowCount > 0;
+  });
+}

@@ -7,19 +7,24 @@ import express from 'express';
  * with its own code, so that the client is tested against the document and not against itself.
  */
 export async function startGatewayServer(operations, credential) {
-  const app = express().post('/:operation', express.text({ type: 'application/json' }), async (request, response) => {
-    const signature = createHmac('sha256', credential)
-      .update(`${request.get('X-Persiana-Timestamp')}.${request.body}`)
-      .digest('hex');
-    const isAuthentic =
-      request.get('Authorization') === `Bearer ${credential}` && request.get('X-Persiana-Signature') === signature;
-    if (!isAuthentic) return response.sendStatus(401);
-    try {
-      response.json(await operations[request.params.operation](JSON.parse(request.body)));
-    } catch {
-      response.sendStatus(502);
-    }
-  });
+  const app = express().post(
+    '/:operation',
+    express.text({ type: 'application/json' }),
+    async (request, response) => {
+      const signature = createHmac('sha256', credential)
+        .update(`${request.get('X-Persiana-Timestamp')}.${request.body}`)
+        .digest('hex');
+      const isAuthentic =
+        request.get('Authorization') === `Bearer ${credential}` &&
+        request.get('X-Persiana-Signature') === signature;
+      if (!isAuthentic) return response.sendStatus(401);
+      try {
+        response.json(await operations[request.params.operation](JSON.parse(request.body)));
+      } catch {
+        response.sendStatus(502);
+      }
+    },
+  );
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

@@ -37,7 +37,9 @@ async function retryAndWait(shop, invoice, correction = {}) {
 }
 
 function expireLeases(shop) {
-  return server.pool.query("UPDATE series_leases SET expires_at = 'epoch' WHERE business_id = $1", [shop.businessId]);
+  return server.pool.query("UPDATE series_leases SET expires_at = 'epoch' WHERE business_id = $1", [
+    shop.businessId,
+  ]);
 }
 
 describe('numbering', () => {
@@ -56,7 +58,10 @@ describe('numbering', () => {
 
     const [, ...records] = await listAuthorityRecords(shop);
     assert.deepEqual([recovered.number, next.number], [725, 726]);
-    assert.deepEqual(records.map(({ cae }) => cae), [recovered.cae, next.cae]);
+    assert.deepEqual(
+      records.map(({ cae }) => cae),
+      [recovered.cae, next.cae],
+    );
   });
 
   test('a number in doubt is not shown', async () => {
@@ -87,14 +92,21 @@ describe('numbering', () => {
 
   test('a failed consult holds the rest of the series', async (context) => {
     const shop = await createShop(server);
-    const consult = context.mock.method(server.standIns.tax, 'consultDocument', () => Promise.reject(new Error('down')));
+    const consult = context.mock.method(server.standIns.tax, 'consultDocument', () =>
+      Promise.reject(new Error('down')),
+    );
     const inDoubt = await createDelayedInvoice(shop, { mode: 'lose-reply' });
     server.standIns.switches.tax.mode = 'succeed';
     const saleId = await sellProduct(shop);
     consult.mock.resetCalls();
     await retryDocument(shop, inDoubt);
-    await waitUntil(() => consult.mock.calls.some((call) => call.arguments[0].sellerCuit === shop.cuit));
-    assert.equal((await waitForInvoice(shop, saleId, (invoice) => invoice.statusMessage)).status, 'pending');
+    await waitUntil(() =>
+      consult.mock.calls.some((call) => call.arguments[0].sellerCuit === shop.cuit),
+    );
+    assert.equal(
+      (await waitForInvoice(shop, saleId, (invoice) => invoice.statusMessage)).status,
+      'pending',
+    );
     assert.equal((await listAuthorityRecords(shop)).length, 1);
   });
 
@@ -111,8 +123,14 @@ describe('numbering', () => {
 
   test('the database refuses to change or delete an authorized document', async () => {
     const { id } = await createAuthorizedInvoice(await createShop(server));
-    await assert.rejects(server.pool.query('UPDATE documents SET total = 1 WHERE id = $1', [id]), /cannot change/);
-    await assert.rejects(server.pool.query('DELETE FROM documents WHERE id = $1', [id]), /cannot change/);
+    await assert.rejects(
+      server.pool.query('UPDATE documents SET total = 1 WHERE id = $1', [id]),
+      /cannot change/,
+    );
+    await assert.rejects(
+      server.pool.query('DELETE FROM documents WHERE id = $1', [id]),
+      /cannot change/,
+    );
   });
 });
 
@@ -125,7 +143,10 @@ describe('an outage', () => {
   });
 
   test('doubles the delay after each failure, up to a minute', () => {
-    assert.deepEqual([0, 1, 2, 6, 5000].map(computeRetryDelayMs), [1000, 2000, 4000, 60_000, 60_000]);
+    assert.deepEqual(
+      [0, 1, 2, 6, 5000].map(computeRetryDelayMs),
+      [1000, 2000, 4000, 60_000, 60_000],
+    );
   });
 
   test('of a worker ends when the sweep takes over its expired lease', async (context) => {
@@ -151,7 +172,9 @@ describe('an outage', () => {
     );
     call.resume();
     await waitUntil(async () => {
-      const { rowCount } = await server.pool.query('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
+      const { rowCount } = await server.pool.query(
+        'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+      );
       return rowCount === 0;
     });
     assert.deepEqual(await listAuthorityRecords(shop), []);
@@ -172,14 +195,21 @@ describe('a rejection', () => {
     const customer = await createCustomer(shop);
     const rejected = await createRejectedInvoice(shop, { customerId: customer.id });
     const correction = { name: 'Kiosco Sur S.R.L.', cuit: generateCuit(), vatCondition: 'RI' };
-    await shop.admin.call(customersApi.updateCustomer, { customerId: customer.id, version: 0, ...correction });
+    await shop.admin.call(customersApi.updateCustomer, {
+      customerId: customer.id,
+      version: 0,
+      ...correction,
+    });
     const invoice = await retryAndWait(shop, rejected);
     assert.deepEqual([invoice.letter, invoice.buyer.cuit], ['A', correction.cuit]);
   });
 
   test('for the letter is reissued as A', async (context) => {
     const shop = await createShop(server);
-    const customer = await createCustomer(shop, { cuit: generateCuit(), vatCondition: 'Monotributo' });
+    const customer = await createCustomer(shop, {
+      cuit: generateCuit(),
+      vatCondition: 'Monotributo',
+    });
     server.standIns.tax.enforcesLetter = true;
     context.after(() => (server.standIns.tax.enforcesLetter = false));
     const saleId = await sellProduct(shop, { customerId: customer.id });
@@ -191,11 +221,17 @@ describe('a rejection', () => {
   test('of an unidentified buyer above the threshold keeps a handed-over sale', async () => {
     const shop = await createShop(server);
     await updateTaxSettings(shop, { identificationThreshold: 100_000 });
-    const { status, invoice } = await getSale(shop, await sellProduct(shop, { isHandedOver: true }));
+    const { status, invoice } = await getSale(
+      shop,
+      await sellProduct(shop, { isHandedOver: true }),
+    );
     assert.deepEqual([status, invoice.status], ['paid', 'rejected']);
 
     const customer = await createCustomer(shop, { dni: '28456789' });
-    assert.equal((await retryAndWait(shop, invoice, { customerId: customer.id })).buyer.dni, '28456789');
+    assert.equal(
+      (await retryAndWait(shop, invoice, { customerId: customer.id })).buyer.dni,
+      '28456789',
+    );
   });
 
   test('needs attention, and so does a long wait', async () => {
@@ -203,9 +239,15 @@ describe('a rejection', () => {
     const rejected = await createRejectedInvoice(shop);
     const delayed = await createDelayedInvoice(shop);
     await sellProduct(shop);
-    await server.pool.query("UPDATE documents SET created_at = now() - interval '1 hour' WHERE id = $1", [delayed.id]);
+    await server.pool.query(
+      "UPDATE documents SET created_at = now() - interval '1 hour' WHERE id = $1",
+      [delayed.id],
+    );
     const { items } = await shop.admin.call(documentsApi.listDocuments, { status: 'attention' });
-    assert.deepEqual(items.map(({ id }) => id), [rejected.id, delayed.id]);
+    assert.deepEqual(
+      items.map(({ id }) => id),
+      [rejected.id, delayed.id],
+    );
   });
 
   test('holds a credit note, which then follows the corrected invoice', async () => {
@@ -227,7 +269,9 @@ describe('cancelling a sale', () => {
     await call.started;
     await cancelSale(shop, saleId);
     call.resume(result);
-    const { items: [note, invoice] } = await shop.admin.call(documentsApi.listSaleDocuments, { saleId });
+    const {
+      items: [note, invoice],
+    } = await shop.admin.call(documentsApi.listSaleDocuments, { saleId });
     return { shop, note, invoice };
   }
 

@@ -5,7 +5,10 @@ import { connectionsApi } from '@persiana/contracts/connections';
 import { taxSettingsApi } from '@persiana/contracts/taxSettings';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import { createGatewayCall, createGatewayConnector } from '@persiana/server/integrations/gateway';
-import { buildSignatureHeaders, hasValidSignature } from '@persiana/server/integrations/gatewaySignature';
+import {
+  buildSignatureHeaders,
+  hasValidSignature,
+} from '@persiana/server/integrations/gatewaySignature';
 import { createTaxAuthorityClient } from '@persiana/server/integrations/taxAuthority';
 import { parseProductionSettings } from '@persiana/server/settings';
 import { sellProduct, updateTaxSettings } from '../../support/documents';
@@ -21,7 +24,10 @@ let gateway;
 
 before(async () => {
   await server.started;
-  const operations = { ...createTaxOperations(server.standIns.tax), neverAnswer: () => new Promise(() => {}) };
+  const operations = {
+    ...createTaxOperations(server.standIns.tax),
+    neverAnswer: () => new Promise(() => {}),
+  };
   gateway = await startGatewayServer(operations, CREDENTIAL);
 });
 after(() => gateway.stop());
@@ -104,7 +110,9 @@ for (const [name, getAuthority] of Object.entries(AUTHORITIES)) {
 describe('a gateway call', () => {
   test('times out when there is no answer', async () => {
     const call = createGatewayCall(gateway.url, CREDENTIAL);
-    await assert.rejects(call('neverAnswer', {}, z.unknown(), { timeoutMs: 20 }), { name: 'TimeoutError' });
+    await assert.rejects(call('neverAnswer', {}, z.unknown(), { timeoutMs: 20 }), {
+      name: 'TimeoutError',
+    });
   });
 
   test('throws on a reply of another shape', async () => {
@@ -125,15 +133,25 @@ describe('a gateway call', () => {
 });
 
 test('production needs CREDENTIALS_KEY only once a gateway address is set', () => {
-  const environment = { DATABASE_URL: server.databaseUrl, SMTP_URL: 'smtp://localhost', MAIL_FROM: 'persiana@example.test' };
+  const environment = {
+    DATABASE_URL: server.databaseUrl,
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'persiana@example.test',
+  };
   assert.doesNotThrow(() => parseProductionSettings(environment));
-  assert.throws(() => parseProductionSettings({ ...environment, TAX_GATEWAY_URL: gateway.url }), /CREDENTIALS_KEY/);
+  assert.throws(
+    () => parseProductionSettings({ ...environment, TAX_GATEWAY_URL: gateway.url }),
+    /CREDENTIALS_KEY/,
+  );
 });
 
 describe('a server with the production connector', () => {
   before(() => {
     server.runtime.settings.TAX_GATEWAY_URL = gateway.url;
-    server.runtime.services.connectors.tax = createGatewayConnector(gateway.url, createTaxAuthorityClient);
+    server.runtime.services.connectors.tax = createGatewayConnector(
+      gateway.url,
+      createTaxAuthorityClient,
+    );
   });
 
   async function connectShop(shop, credential = CREDENTIAL) {
@@ -150,7 +168,11 @@ describe('a server with the production connector', () => {
   test('keeps an invoice pending, and says why, until the business has a credential', async () => {
     const shop = await createShop(server);
     const saleId = await sellProduct(shop);
-    const { statusMessage } = await waitForInvoice(shop, saleId, (invoice) => invoice.statusMessage);
+    const { statusMessage } = await waitForInvoice(
+      shop,
+      saleId,
+      (invoice) => invoice.statusMessage,
+    );
     assert.match(statusMessage, /no está conectado/);
     await connectShop(shop);
     assert.equal((await waitForInvoice(shop, saleId)).number, 1);
@@ -163,21 +185,30 @@ describe('a server with the production connector', () => {
 
   test('refuses to connect an RI business that has not answered both questions', async () => {
     const shop = await createShop(server);
-    const refusal = await shop.admin.expectRefusal(connectionsApi.saveCredential, { role: 'tax', credential: CREDENTIAL });
+    const refusal = await shop.admin.expectRefusal(connectionsApi.saveCredential, {
+      role: 'tax',
+      credential: CREDENTIAL,
+    });
     assert.equal(refusal.code, 'regulation_unanswered');
   });
 
   test('stores the credential encrypted', async () => {
     const shop = await createShop(server);
     await connectShop(shop);
-    const { rows } = await server.pool.query('SELECT ciphertext FROM credentials WHERE business_id = $1', [shop.businessId]);
+    const { rows } = await server.pool.query(
+      'SELECT ciphertext FROM credentials WHERE business_id = $1',
+      [shop.businessId],
+    );
     assert.ok(!rows[0].ciphertext.includes(CREDENTIAL));
   });
 
   test("does not connect a business through another's credential for the same CUIT", async () => {
     const shop = await createShop(server);
     await connectShop(shop);
-    assert.equal(await getTaxStatus(await createShop(server, { cuit: shop.cuit })), 'needsCredential');
+    assert.equal(
+      await getTaxStatus(await createShop(server, { cuit: shop.cuit })),
+      'needsCredential',
+    );
   });
 
   test('disconnects a business that removes its credential', async () => {

@@ -29,7 +29,11 @@ describe('quotes', () => {
 
   function buildConversion(quote, overrides = {}) {
     const items = quote.lines.map((line) => ({ ...line, price: line.unitPrice }));
-    return buildSaleCommand(shop, items, { quoteId: quote.id, payments: [{ method: 'cash', amount: quote.total }], ...overrides });
+    return buildSaleCommand(shop, items, {
+      quoteId: quote.id,
+      payments: [{ method: 'cash', amount: quote.total }],
+      ...overrides,
+    });
   }
 
   test('are numbered in sequence, also when written at once', async () => {
@@ -41,7 +45,10 @@ describe('quotes', () => {
 
   test('apply the price list and then the discount', async () => {
     const { id: priceListId } = await createPriceList(shop, { adjustmentRate: -1000 });
-    const quote = await createQuote(shop, [await createProduct(shop, { price: 100_000 })], { priceListId, discountRate: 500 });
+    const quote = await createQuote(shop, [await createProduct(shop, { price: 100_000 })], {
+      priceListId,
+      discountRate: 500,
+    });
     assert.equal(quote.total, 85_500);
   });
 
@@ -50,7 +57,10 @@ describe('quotes', () => {
     const quote = await createQuote(shop, [product], { discountRate: 500 });
     await changePrice(shop, product, 150_000);
     const user = await addMember(shop, 'cashier');
-    const command = await buildConversion(quote, { user, manualDiscount: { type: 'percent', rate: 500 } });
+    const command = await buildConversion(quote, {
+      user,
+      manualDiscount: { type: 'percent', rate: 500 },
+    });
     const { saleId } = await user.call(posApi.confirmSale, command);
     assert.equal((await getSale(shop, saleId)).total, 95_000);
     assert.equal((await getDocument(shop, quote.id)).saleId, saleId);
@@ -59,26 +69,38 @@ describe('quotes', () => {
   test('are converted only once', async () => {
     const quote = await createQuote(shop, [await createProduct(shop)]);
     const commands = [await buildConversion(quote), await buildConversion(quote)];
-    const replies = await Promise.all(commands.map((command) => shop.admin.request(posApi.confirmSale, command)));
+    const replies = await Promise.all(
+      commands.map((command) => shop.admin.request(posApi.confirmSale, command)),
+    );
     assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 422]);
   });
 
   test('are not converted after their validity date', async () => {
     const quote = await createQuote(shop, [await createProduct(shop)]);
-    await server.pool.query('UPDATE documents SET valid_until = current_date - 3 WHERE id = $1', [quote.id]);
-    assert.match((await shop.admin.expectRefusal(posApi.confirmSale, await buildConversion(quote))).message, /vencido/);
+    await server.pool.query('UPDATE documents SET valid_until = current_date - 3 WHERE id = $1', [
+      quote.id,
+    ]);
+    assert.match(
+      (await shop.admin.expectRefusal(posApi.confirmSale, await buildConversion(quote))).message,
+      /vencido/,
+    );
   });
 
   test("hold a salesperson to the business's discount cap", async () => {
     const salesperson = await addMember(shop, 'salesperson');
     const quote = buildQuote(shop, [await createProduct(shop)], { discountRate: 1001 });
-    assert.equal((await salesperson.expectRefusal(quotesApi.createQuote, quote)).code, 'discount_above_cap');
+    assert.equal(
+      (await salesperson.expectRefusal(quotesApi.createQuote, quote)).code,
+      'discount_above_cap',
+    );
   });
 });
 
 describe('tax settings', () => {
   async function printDocument(shop, { id }) {
-    return (await shop.admin.call(documentsApi.getDocumentPrintout, { documentId: id, format: 'a4' })).html;
+    return (
+      await shop.admin.call(documentsApi.getDocumentPrintout, { documentId: id, format: 'a4' })
+    ).html;
   }
 
   test('give a branch its own series with its own point of sale', async () => {
@@ -91,7 +113,10 @@ describe('tax settings', () => {
 
   test('give a Monotributo customer an A only once that is switched on', async () => {
     const shop = await createShop(server);
-    const { id: customerId } = await createCustomer(shop, { cuit: generateCuit(), vatCondition: 'Monotributo' });
+    const { id: customerId } = await createCustomer(shop, {
+      cuit: generateCuit(),
+      vatCondition: 'Monotributo',
+    });
     assert.equal((await createAuthorizedInvoice(shop, { customerId })).letter, 'B');
     await updateTaxSettings(shop, { issuesAToMonotributo: true });
     assert.equal((await createAuthorizedInvoice(shop, { customerId })).letter, 'A');
@@ -108,19 +133,26 @@ describe('tax settings', () => {
   test('put the logo inside the printout', async () => {
     const shop = await createShop(server);
     await updateTaxSettings(shop, { logoImageId: await uploadPicture(shop) });
-    assert.match(await printDocument(shop, await createAuthorizedInvoice(shop)), /src="data:image\/png;base64,/);
+    assert.match(
+      await printDocument(shop, await createAuthorizedInvoice(shop)),
+      /src="data:image\/png;base64,/,
+    );
   });
 
   test('keep the CUIT once it has invoiced', async () => {
     const shop = await createShop(server);
     await createAuthorizedInvoice(shop);
     const settings = await buildTaxSettings(shop, { cuit: generateCuit() });
-    assert.equal((await shop.admin.expectRefusal(taxSettingsApi.updateTaxSettings, settings)).code, 'cuit_in_use');
+    assert.equal(
+      (await shop.admin.expectRefusal(taxSettingsApi.updateTaxSettings, settings)).code,
+      'cuit_in_use',
+    );
   });
 
   test('tell a known CUIT from an unknown one and from an outage', async () => {
     const { admin } = await createShop(server);
-    const getStatus = async (cuit) => (await admin.call(taxSettingsApi.lookupTaxId, { cuit })).status;
+    const getStatus = async (cuit) =>
+      (await admin.call(taxSettingsApi.lookupTaxId, { cuit })).status;
     assert.equal(await getStatus('30-71234567-1'), 'found');
     assert.equal(await getStatus('34-99903208-9'), 'unknown');
     server.standIns.switches.tax.mode = 'fail';

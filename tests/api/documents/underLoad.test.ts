@@ -41,7 +41,16 @@ const lineArbitrary = fc.record({
 
 const cartArbitrary = fc
   .record({
-    lines: fc.array(lineArbitrary.map((line) => ({ ...line, variantId: null, name: 'Artículo', unit: 'kg', unitCost: null })), { minLength: 1, maxLength: 8 }),
+    lines: fc.array(
+      lineArbitrary.map((line) => ({
+        ...line,
+        variantId: null,
+        name: 'Artículo',
+        unit: 'kg',
+        unitCost: null,
+      })),
+      { minLength: 1, maxLength: 8 },
+    ),
     manualDiscount: fc.oneof(
       fc.constant(null),
       fc.nat(9000).map((rate) => ({ type: 'percent', rate })),
@@ -61,7 +70,9 @@ const buyerArbitrary = fc.constantFrom(...BUYER_VAT_CONDITIONS).map((vatConditio
 }));
 
 async function isDrained() {
-  const { rowCount } = await server.pool.query("SELECT FROM documents WHERE status = 'pending' LIMIT 1");
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM documents WHERE status = 'pending' LIMIT 1",
+  );
   return rowCount === 0;
 }
 
@@ -76,8 +87,14 @@ async function listAuthorized(shops) {
 async function invoiceGeneratedCarts(taxSettings, sellerIndex) {
   const shop = await createShop(server);
   await updateTaxSettings(shop, taxSettings);
-  const { business, branches: [branch] } = await shop.admin.call(authApi.getSession);
-  const samples = fc.sample(fc.tuple(cartArbitrary, buyerArbitrary), { seed: SEED + sellerIndex, numRuns: 1000 / SELLERS.length });
+  const {
+    business,
+    branches: [branch],
+  } = await shop.admin.call(authApi.getSession);
+  const samples = fc.sample(fc.tuple(cartArbitrary, buyerArbitrary), {
+    seed: SEED + sellerIndex,
+    numRuns: 1000 / SELLERS.length,
+  });
   await runTransaction(createScope(server.runtime, shop.businessId), async (scope) => {
     for (const [cart, buyer] of samples) {
       const lines = settleLines(cart.lines, business.vatCondition, 0);
@@ -112,15 +129,25 @@ test('200 concurrent sales through two processes, with lost replies, leave no ga
 
   // The first reply is always lost, so that the test cannot pass with no fault.
   await setMode('lose-reply');
-  await waitForInvoice(shop, await confirmSale(shop, [product]), (invoice) => invoice.statusMessage);
+  await waitForInvoice(
+    shop,
+    await confirmSale(shop, [product]),
+    (invoice) => invoice.statusMessage,
+  );
 
   const command = omit(await buildSaleCommand(shop, [product]), ['commandId']);
   const selling = Promise.all(
     range(200).map((index) =>
-      clients[index % 2].call(posApi.confirmSale, { ...command, customerId: index % 3 === 0 ? customer.id : null }),
+      clients[index % 2].call(posApi.confirmSale, {
+        ...command,
+        customerId: index % 3 === 0 ? customer.id : null,
+      }),
     ),
   );
-  const modes = fc.sample(fc.constantFrom('succeed', 'succeed', 'lose-reply'), { seed: SEED, numRuns: 100 });
+  const modes = fc.sample(fc.constantFrom('succeed', 'succeed', 'lose-reply'), {
+    seed: SEED,
+    numRuns: 100,
+  });
   let switchCount = 0;
   const switching = waitUntil(async () => {
     await setMode(modes[switchCount++ % modes.length]);
@@ -132,7 +159,16 @@ test('200 concurrent sales through two processes, with lost replies, leave no ga
 
   const invoices = await listAuthorized([shop]);
   const series = groupBy(invoices, (invoice) => invoice.letter);
-  assert.deepEqual(series.A.map(({ number }) => number), range(1, 68));
-  assert.deepEqual(series.B.map(({ number }) => number), range(1, 135));
-  assert.deepEqual(invoices.map(({ cae }) => cae), (await listAuthorityRecords(shop)).map(({ cae }) => cae));
+  assert.deepEqual(
+    series.A.map(({ number }) => number),
+    range(1, 68),
+  );
+  assert.deepEqual(
+    series.B.map(({ number }) => number),
+    range(1, 135),
+  );
+  assert.deepEqual(
+    invoices.map(({ cae }) => cae),
+    (await listAuthorityRecords(shop)).map(({ cae }) => cae),
+  );
 });

@@ -2,24 +2,38 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { buildAmountLine, buildCreditLines, capCreditLines, computeCreditableAmount } from '@persiana/domain/documents/noteLines';
+import {
+  buildAmountLine,
+  buildCreditLines,
+  capCreditLines,
+  computeCreditableAmount,
+} from '@persiana/domain/documents/noteLines';
 import { sumGross, VAT_RATES } from '@persiana/domain/tax/vat';
 import { assertProperty } from '../../support/assertProperty';
 
 const linesArbitrary = fc.array(
-  fc.record({ total: fc.integer({ min: 1, max: 10_000_000 }), vatRate: fc.constantFrom(...VAT_RATES) }).map((line) => buildAmountLine('Artículo', line)),
+  fc
+    .record({
+      total: fc.integer({ min: 1, max: 10_000_000 }),
+      vatRate: fc.constantFrom(...VAT_RATES),
+    })
+    .map((line) => buildAmountLine('Artículo', line)),
   { minLength: 1, maxLength: 8 },
 );
 
 function creditShare(invoice, percentage) {
   const amount = Math.ceil((computeCreditableAmount(invoice) * percentage) / 100);
   const creditLines = buildCreditLines(invoice, amount, 'Bonificación');
-  assert.equal(sumBy(creditLines, (line) => line.total), amount);
+  assert.equal(
+    sumBy(creditLines, (line) => line.total),
+    amount,
+  );
   return { ...invoice, creditedLines: [...invoice.creditedLines, ...creditLines] };
 }
 
 function assertCreditedExactly(lines, creditedLines) {
-  for (const vatRate of VAT_RATES) assert.equal(sumGross(creditedLines, vatRate), sumGross(lines, vatRate));
+  for (const vatRate of VAT_RATES)
+    assert.equal(sumGross(creditedLines, vatRate), sumGross(lines, vatRate));
 }
 
 test('partial credits followed by the rest add up to the invoice at every VAT rate', () => {
@@ -42,5 +56,8 @@ test('returning everything after a partial credit credits exactly the rest', () 
 
 test('a credit above what is left names the amount that is', () => {
   const lines = [buildAmountLine('Artículo', { total: 1000, vatRate: '21' })];
-  assert.throws(() => buildCreditLines({ lines, creditedLines: [] }, 1001, 'Bonificación'), /10,00/);
+  assert.throws(
+    () => buildCreditLines({ lines, creditedLines: [] }, 1001, 'Bonificación'),
+    /10,00/,
+  );
 });

@@ -43,19 +43,40 @@ test("the QR holds the authority's example, in pesos", () => {
   const content = buildContent({ document: { letter: 'A' }, buyer: { cuit: '20000000001' } });
   const payload =
     '{"ver":1,"fecha":"2020-10-13","cuit":30000000007,"ptoVta":10,"tipoCmp":1,"nroCmp":94,"importe":12100,"moneda":"PES","ctz":1,"tipoDocRec":80,"nroDocRec":20000000001,"tipoCodAut":"E","codAut":70417054367476}';
-  assert.equal(describePrintout(content).authorization.qrUrl, `https://www.arca.gob.ar/fe/qr/?p=${Buffer.from(payload).toString('base64')}`);
+  assert.equal(
+    describePrintout(content).authorization.qrUrl,
+    `https://www.arca.gob.ar/fe/qr/?p=${Buffer.from(payload).toString('base64')}`,
+  );
 });
 
-const RENDERERS = { 'an A4 page': renderA4Page, 'a ticket': (content) => renderTicket(content, 58) };
+const RENDERERS = {
+  'an A4 page': renderA4Page,
+  'a ticket': (content) => renderTicket(content, 58),
+};
 
 for (const [format, render] of Object.entries(RENDERERS)) {
   const renderHtml = (overrides?) => render(buildContent(overrides)).html;
 
   test(`${format} has the fiscal data of seller, document and buyer`, () => {
     const html = renderHtml();
-    const sellerTexts = ['El Ceibo S.R.L.', 'San Martín 845', '30-00000000-7', '921-123456-7', 'Responsable inscripto', '01/03/2015'];
-    const documentTexts = ['Cód. 006', '00010-00000094', '13/10/2020', '70417054367476', '23/10/2020', 'Código QR'];
-    for (const text of [...sellerTexts, ...documentTexts, 'A CONSUMIDOR FINAL']) assert.ok(html.includes(text), text);
+    const sellerTexts = [
+      'El Ceibo S.R.L.',
+      'San Martín 845',
+      '30-00000000-7',
+      '921-123456-7',
+      'Responsable inscripto',
+      '01/03/2015',
+    ];
+    const documentTexts = [
+      'Cód. 006',
+      '00010-00000094',
+      '13/10/2020',
+      '70417054367476',
+      '23/10/2020',
+      'Código QR',
+    ];
+    for (const text of [...sellerTexts, ...documentTexts, 'A CONSUMIDOR FINAL'])
+      assert.ok(html.includes(text), text);
   });
 
   test(`${format} shows VAT separately only on an A`, () => {
@@ -64,7 +85,10 @@ for (const [format, render] of Object.entries(RENDERERS)) {
   });
 
   test(`${format} of a B has the transparency block once that is switched on`, () => {
-    assert.match(renderHtml({ seller: { showsVatTransparency: true } }), /Ley 27\.743.*IVA Contenido: \$\s2\.100,00/s);
+    assert.match(
+      renderHtml({ seller: { showsVatTransparency: true } }),
+      /Ley 27\.743.*IVA Contenido: \$\s2\.100,00/s,
+    );
   });
 
   test(`${format} of an A to a Monotributo buyer has the legend of Ley 27.618`, () => {

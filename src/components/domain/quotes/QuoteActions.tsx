@@ -1,22 +1,52 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { DocumentDetail } from '@persiana/contracts/documents';
-import { PillButton, Stack } from '@/components/ui';
+import { quotesApi } from '@persiana/contracts/quotes';
+import { formatDocumentName } from '@persiana/domain/documents/document';
+import { getQuoteStatus, toManualDiscount } from '@persiana/domain/documents/quote';
+import { PillButton } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
 import { usePermission } from '@/hooks/useWorkspace';
+import { callApi } from '@/services/api/callApi';
+import { loadQuoteIntoCart } from '@/services/pos/loadQuoteIntoCart';
 
 export function QuoteActions({ quote }: { quote: DocumentDetail }) {
   const { t } = useTranslation('quotes');
   const canQuote = usePermission('quotes.manage');
+  const { id: quoteId, customerId } = quote;
+
+  const convert = useAction(async () => {
+    const { priceListId, discountRate } = await callApi(quotesApi.getQuoteTerms, { quoteId });
+    await loadQuoteIntoCart({
+      quoteId,
+      title: formatDocumentName(quote),
+      customerId,
+      priceListId,
+      manualDiscount: toManualDiscount(discountRate),
+      lines: quote.lines.flatMap(({ variantId, quantity, unitPrice }) =>
+        variantId ? [{ variantId, quantity, unitPrice }] : [],
+      ),
+    });
+    router.dismissTo('/sell');
+  });
+
   return (
-    <Stack gap="sm">
-      {canQuote && (
+    <>
+      {getQuoteStatus(quote) === 'open' && (
         <PillButton
-          variant="secondary"
-          icon="copy-outline"
-          label={t('copy')}
-          onPress={() => router.push(`/quotes/new?copyOf=${quote.id}`)}
+          icon="cart-outline"
+          label={t('convert')}
+          loading={convert.isPending}
+          onPress={convert.run}
         />
       )}
-    </Stack>
+      {canQuote && (
+        <PillButton
+          variant="text"
+          label={t('copy')}
+          onPress={() => router.push(`/quotes/new?copyOf=${quoteId}`)}
+        />
+      )}
+    </>
   );
 }
