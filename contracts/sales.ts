@@ -77,6 +77,7 @@ const saleRefundSchema = z.object({
 const saleSchema = saleHeaderSchema.extend({
   customerId: idSchema.nullable(),
   customerEmail: z.string().nullable(),
+  orderId: idSchema.nullable().describe('The order that became this sale'),
   buyer: buyerSchema,
   lines: z.array(saleLineSchema),
   payments: z.array(salePaymentSchema),

@@ -15,6 +15,7 @@ export const sales = {
   exchangeCredit: 'Crédito por cambio',
   held: 'Esta venta se hizo sin conexión y queda sin factura hasta que la revise un encargado.',
   review: 'Revisar',
+  viewOrder: 'Ver el pedido',
   status: { paid: 'Pagada', refunded: 'Con devolución', cancelled: 'Anulada', held: 'Retenida' },
   totals: {
     sold: 'Vendido',

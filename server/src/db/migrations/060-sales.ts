@@ -26,6 +26,7 @@ CREATE TABLE sales (
   FOREIGN KEY (business_id, seller_id) REFERENCES users (business_id, id)
 );
 CREATE INDEX ON sales (branch_id, sold_at, id);
+CREATE INDEX ON sales (branch_id, sold_at, id) WHERE status = 'cancelled' OR is_held;
 CREATE INDEX ON sales (register_id) WHERE register_id IS NOT NULL;
 -- The code on a receipt.
 CREATE INDEX ON sales (right(id::text, 8));
@@ -58,6 +59,7 @@ CREATE TABLE sale_lines (
   FOREIGN KEY (business_id, variant_id) REFERENCES variants (business_id, id)
 );
 CREATE INDEX ON sale_lines (sale_id);
+CREATE INDEX ON sale_lines (variant_id);
 
 -- A return, an exchange or a cancellation. Its amounts are positive and are subtracted from sales.
 CREATE TABLE refunds (

@@ -1,5 +1,7 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { refundsApi } from '@persiana/contracts/refunds';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import type { SaleChannel } from '@persiana/domain/sales/channels';
 import { sql } from '../../db/sql';
 import { assertBranchAccess, type CommandContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
@@ -17,11 +19,19 @@ export async function refundAtCounter(
   command: RefundCommand,
 ) {
   const { commandId, saleId, overrideId } = command;
-  const [sale] = await context.query<{ branchId: string; isHeld: boolean }>(sql`
-    SELECT branch_id, is_held FROM sales WHERE business_id = ${context.businessId} AND id = ${saleId}`);
+  const [sale] = await context.query<{
+    branchId: string;
+    isHeld: boolean;
+    channel: SaleChannel;
+  }>(sql`
+    SELECT branch_id, is_held, channel FROM sales
+    WHERE business_id = ${context.businessId} AND id = ${saleId}`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   const { id: branchId } = assertBranchAccess(context, sale.branchId);
   if (sale.isHeld) throw createHeldSaleError();
+  if (kind === 'cancellation' && sale.channel !== 'pos') {
+    throw new RuleViolation('order_sale', 'Esta venta se anula cancelando su pedido.');
+  }
 
   const registerId = await findOpenRegisterId(context, branchId);
   await verifyOverride(context, { overrideId, branchId, actions: [kind], referenceId: saleId });

@@ -5,8 +5,7 @@ import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { recordAudit } from '../audit';
 import { Branch, getBusinessProfile } from '../business';
-import { issueInvoice } from '../documents';
-import { getBuyer } from './getBuyer';
+import { getBuyer, issueInvoice } from '../documents';
 import { lockSale, type LockedSale } from './lockSale';
 
 async function invoiceSale(scope: TransactionScope, sale: LockedSale): Promise<void> {

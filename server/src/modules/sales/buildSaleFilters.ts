@@ -1,6 +1,7 @@
 import type { SaleFilters } from '@persiana/contracts/sales';
 import { SALE_CODE_LENGTH } from '@persiana/domain/sales/saleCode';
 import { BUSINESS_TIME_ZONE, getDateInterval } from '@persiana/domain/time';
+import type { Scope } from '../../db/scope';
 import { buildFilter, buildSearchFilter, empty, raw, sql, type Sql } from '../../db/sql';
 
 const SALE_CODE = new RegExp(`^[0-9a-f]{${SALE_CODE_LENGTH}}$`, 'i');
@@ -12,11 +13,17 @@ const STATUS_CONDITIONS = {
   held: sql`s.is_held`,
 };
 
-function buildProductCondition(condition: Sql): Sql {
-  return sql`EXISTS (
-    SELECT FROM sale_lines l
-    JOIN variants v ON v.id = l.variant_id JOIN products p ON p.id = v.product_id
-    WHERE l.sale_id = s.id AND ${condition})`;
+async function buildProductFilter(scope: Scope, { categoryId, productId }: SaleFilters) {
+  if (!categoryId && !productId) return empty;
+  // Read apart, so that the planner can tell from the ids whether these goods sell often or rarely.
+  const variants = await scope.query<{ id: string }>(sql`
+    SELECT v.id FROM products p JOIN variants v ON v.product_id = p.id
+    WHERE p.business_id = ${scope.businessId}
+      ${buildFilter(categoryId, sql`p.category_id = ${categoryId}`)}
+      ${buildFilter(productId, sql`p.id = ${productId}`)}`);
+  return sql`AND EXISTS (
+    SELECT FROM sale_lines
+    WHERE sale_id = s.id AND variant_id = ANY (${variants.map(({ id }) => id)}::uuid[]))`;
 }
 
 function buildCodeOrCustomerFilter(businessId: string, search: string | undefined): Sql {
@@ -31,9 +38,8 @@ function buildCodeOrCustomerFilter(businessId: string, search: string | undefine
 }
 
 /** `AND …` conditions on the sale `s`. The caller limits the branches. */
-export function buildSaleFilters(businessId: string, filters: SaleFilters): Sql {
-  const { from, to, registerId, channel, method, status, hour } = filters;
-  const { sellerId, customerId, categoryId, productId } = filters;
+export async function buildSaleFilters(scope: Scope, filters: SaleFilters): Promise<Sql> {
+  const { from, to, registerId, channel, method, status, hour, sellerId, customerId } = filters;
   return sql`
     ${from ? sql`AND s.sold_at >= ${getDateInterval(from).start}` : empty}
     ${to ? sql`AND s.sold_at < ${getDateInterval(to).end}` : empty}
@@ -43,8 +49,7 @@ export function buildSaleFilters(businessId: string, filters: SaleFilters): Sql 
     ${buildFilter(method, sql`s.payments @> ${JSON.stringify([{ method }])}::jsonb`)}
     ${buildFilter(sellerId, sql`s.seller_id = ${sellerId}`)}
     ${buildFilter(customerId, sql`s.customer_id = ${customerId}`)}
-    ${buildFilter(categoryId, buildProductCondition(sql`p.category_id = ${categoryId}`))}
-    ${buildFilter(productId, buildProductCondition(sql`p.id = ${productId}`))}
+    ${await buildProductFilter(scope, filters)}
     ${buildFilter(hour, sql`extract(hour FROM s.sold_at AT TIME ZONE ${BUSINESS_TIME_ZONE}) = ${hour}`)}
-    ${buildCodeOrCustomerFilter(businessId, filters.search)}`;
+    ${buildCodeOrCustomerFilter(scope.businessId, filters.search)}`;
 }

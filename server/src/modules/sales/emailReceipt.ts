@@ -7,6 +7,7 @@ import { renderReceipt } from '@persiana/domain/sales/renderReceipt';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { HttpError } from '../../http/errors';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
+import { renderDocumentAttachment } from '../documents';
 import { getSale } from './getSale';
 
 const RECEIPTS_PER_USER: RateLimit = { name: 'receipt', maxAttempts: 120, windowSeconds: 3600 };
@@ -29,10 +30,22 @@ export async function emailReceipt(
     `Total: ${formatMoney(sale.total)}`,
   ].join('\n');
 
+  const subject = `Tu compra en ${business.name}`;
+  const attachments =
+    sale.invoice?.status === 'authorized'
+      ? [await renderDocumentAttachment(context, sale.invoice.id)]
+      : [];
+
   // Sent directly, so that the cashier learns of a failure while the customer is still there.
   try {
-    const subject = `Tu compra en ${business.name}`;
-    await runtime.services.mail.send({ to: email, senderName: business.name, subject, text, html });
+    await runtime.services.mail.send({
+      to: email,
+      senderName: business.name,
+      subject,
+      text,
+      html,
+      attachments,
+    });
   } catch (err) {
     runtime.logger.warn({ err }, 'receipt mail was not sent');
     throw new HttpError(503, 'mail_failed', 'No pudimos enviar el correo. Probá en un momento.');

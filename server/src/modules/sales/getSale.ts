@@ -3,8 +3,7 @@ import { sql } from '../../db/sql';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import type { Reply } from '../../http/route';
-import { findSaleInvoice } from '../documents';
-import { getBuyer } from './getBuyer';
+import { findSaleInvoice, getBuyer } from '../documents';
 import { SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleColumns';
 
 type SaleRow = Reply<Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice'>>;
@@ -22,7 +21,8 @@ function listRefunds(context: RequestContext, saleId: string) {
 export async function getSale(context: RequestContext, { saleId }: { saleId: string }) {
   const [sale] = await context.query<SaleRow>(sql`
     SELECT ${SALE_HEADER_COLUMNS}, s.payments, s.exchange_credit, s.customer_id,
-      (SELECT email FROM customers WHERE id = s.customer_id) AS customer_email
+      (SELECT email FROM customers WHERE id = s.customer_id) AS customer_email,
+      (SELECT id FROM orders WHERE sale_id = s.id) AS order_id
     FROM sales s WHERE s.business_id = ${context.businessId} AND s.id = ${saleId}`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   assertBranchAccess(context, sale.branchId);

@@ -15,7 +15,7 @@ export async function getSalesTotals(context: RequestContext, filters: SaleFilte
   const isCounted = sql`
     s.branch_id = ANY (${branchIds}::uuid[])
     AND (s.branch_id = ANY (${reportBranchIds}::uuid[]) OR s.user_id = ${context.userId})
-    ${buildSaleFilters(context.businessId, filters)}`;
+    ${await buildSaleFilters(context, filters)}`;
   const [totals = NO_SALES] = await context.query<SalesTotals>(sql`
     SELECT count(*), sum(s.total) AS total,
       (SELECT coalesce(sum(r.total), 0) FROM refunds r JOIN sales s ON s.id = r.sale_id

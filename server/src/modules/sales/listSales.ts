@@ -25,7 +25,7 @@ export async function listSales(
         ORDER BY method) AS methods
     FROM unnest(${branchIds}::uuid[]) AS branch (id), LATERAL (
       SELECT * FROM sales s
-      WHERE s.branch_id = branch.id ${buildSaleFilters(context.businessId, filters)} ${pageClause}
+      WHERE s.branch_id = branch.id ${await buildSaleFilters(context, filters)} ${pageClause}
     ) s
     WHERE s.business_id = ${context.businessId} ${pageClause}`);
   return buildPage(rows, (row) => row.soldAt);

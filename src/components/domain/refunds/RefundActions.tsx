@@ -10,6 +10,7 @@ import { CancelSaleSheet } from './CancelSaleSheet';
 export function RefundActions({ sale }: { sale: SaleDetail }) {
   const { t } = useTranslation('sales');
   const canReview = usePermission('sales.override');
+  const canViewOrders = usePermission('orders.manage');
   const [isCancelling, setIsCancelling] = useState(false);
   if (sale.isHeld) {
     const review = { label: t('review'), onPress: () => router.push('/offline/reviews') };
@@ -24,12 +25,22 @@ export function RefundActions({ sale }: { sale: SaleDetail }) {
         label={t('refund.title')}
         onPress={() => router.push(`/sales/refund?saleId=${sale.id}`)}
       />
-      <PillButton
-        fill
-        variant="danger"
-        label={t('cancellation.title')}
-        onPress={() => setIsCancelling(true)}
-      />
+      {sale.channel === 'pos' && (
+        <PillButton
+          fill
+          variant="danger"
+          label={t('cancellation.title')}
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      {sale.orderId !== null && canViewOrders && (
+        <PillButton
+          fill
+          variant="secondary"
+          label={t('viewOrder')}
+          onPress={() => router.push(`/orders/${sale.orderId}`)}
+        />
+      )}
       {isCancelling && <CancelSaleSheet sale={sale} onClose={() => setIsCancelling(false)} />}
     </Row>
   );

@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { DocumentPanel } from '../documents/DocumentPanel';
+import { SaleDocumentsPanel } from '../documents/SaleDocumentsPanel';
 import { RefundActions } from '../refunds/RefundActions';
 import { RefundPanel } from '../refunds/RefundPanel';
 import { ReceiptActions } from './ReceiptActions';
@@ -72,7 +72,7 @@ function SaleSections({ sale }: { sale: SaleDetail }) {
       <Section title={t('receipt.title')}>
         <ReceiptActions receipt={{ ...sale, issuesInvoice: sale.invoice !== null }} />
       </Section>
-      {sale.invoice && <DocumentPanel document={sale.invoice} />}
+      <SaleDocumentsPanel sale={sale} />
       <Section title={t('details')}>
         {customerId ? (
           <RowPanel>

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ShiftDetail } from '@persiana/contracts/registers';
+import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { FormPage, MoneyField, TextField } from '@/components/forms';
+import { Columns, Panel, Section } from '@/components/ui';
+import { MoneyRow } from '@/components/ui/MoneyRow';
+import { useCloseRegisterForm } from '@/hooks/registers/useCloseRegisterForm';
+import { BanknoteCounter } from './BanknoteCounter';
+import { DifferenceRow } from './shiftTags';
+
+export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
+  const { t } = useTranslation('registers');
+  const form = useCloseRegisterForm(shift, () => router.dismissTo(`/register/${shift.id}`));
+  const counts = useWatch({ control: form.control, name: 'counted' });
+
+  function setCountedCash(total: number): void {
+    form.setValue('counted.cash', total, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function renderMethod(method: keyof typeof counts) {
+    const expected = shift.expected[method] ?? 0;
+    const difference = (counts[method] ?? NaN) - expected;
+    return (
+      <Section title={PAYMENT_METHOD_LABELS[method]}>
+        <Panel>
+          <MoneyRow label={t('expected')} amount={expected} />
+          <MoneyField form={form} name={`counted.${method}`} label={t(`close.counted.${method}`)} />
+          {method === 'cash' && <BanknoteCounter onCount={setCountedCash} />}
+          {!Number.isNaN(difference) && <DifferenceRow difference={difference} />}
+        </Panel>
+      </Section>
+    );
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title={t('close.title')}
+      subtitle={`${shift.userName} · ${shift.branchName}`}
+      parent="/register"
+      submitLabel={t('close.submit')}
+    >
+      {renderMethod('cash')}
+      <Columns minWidth={300} gap="lg">
+        {renderMethod('terminal')}
+        {renderMethod('transfer')}
+        {shift.expected.online !== undefined && renderMethod('online')}
+      </Columns>
+      <Panel>
+        <TextField
+          form={form}
+          name="note"
+          label={t('close.note')}
+          hint={t('close.noteHint')}
+          multiline
+        />
+      </Panel>
+    </FormPage>
+  );
+}
