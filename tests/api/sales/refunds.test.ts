@@ -34,7 +34,7 @@ async function createSale(productOptions = {}) {
 /** The credit note as the tax authority received it. */
 function waitForCreditNote(shop) {
   return waitUntil(async () => {
-    const records = await server.standIns.taxAuthority.listAuthorized();
+    const records = await server.standIns.tax.listAuthorized();
     return records
       .map(({ document }) => document)
       .find(({ sellerCuit, typeCode }) => sellerCuit === shop.cuit && typeCode === CREDIT_NOTE_B);
@@ -164,7 +164,7 @@ test('cancelling a sale with an authorized invoice issues a credit note', async 
 });
 
 test('cancelling a sale voids its unsent invoice', async () => {
-  server.standIns.switches.taxAuthority.mode = 'fail';
+  server.standIns.switches.tax.mode = 'fail';
   const { shop, saleId } = await createSale();
   await cancelSale(shop, saleId);
   assert.equal((await getSale(shop, saleId)).invoice.status, 'voided');

@@ -12,9 +12,10 @@ interface ReceiptActionsProps {
   receipt: Receipt;
   /** The sale is still in this device's queue. */
   isUnsynced?: boolean;
+  printShortcut?: string;
 }
 
-export function ReceiptActions({ receipt, isUnsynced }: ReceiptActionsProps) {
+export function ReceiptActions({ receipt, isUnsynced, printShortcut }: ReceiptActionsProps) {
   const { t } = useTranslation('sales');
   const { sale, print, share } = useReceipt(receipt, isUnsynced);
   const [isEmailing, setIsEmailing] = useState(false);
@@ -26,6 +27,7 @@ export function ReceiptActions({ receipt, isUnsynced }: ReceiptActionsProps) {
           variant="secondary"
           icon="print-outline"
           label={t('receipt.print')}
+          shortcut={printShortcut}
           loading={print.isPending}
           onPress={print.run}
         />
