@@ -20,7 +20,7 @@ runEntryPoint(async () => {
     environment: { LOG_LEVEL: 'warn', ...process.env, DATABASE_URL: getDatabaseUrl() },
     standInTimeoutMs: STAND_IN_TIMEOUT_MS,
   });
-  await startConsole(server.standIns, server.port + 1);
+  await startConsole(server, server.port + 1);
   await seedDemo(server);
 
   const expoPort = process.env.EXPO_PORT ?? '8081';

@@ -1,16 +1,21 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { z } from 'zod';
-import type { StandIns } from '../standIns/createStandIns';
 import { STAND_IN_MODES } from '../standIns/standIn';
+import type { DevServer } from '../startDevServer';
+import { createPaymentPageRouter } from './createPaymentPageRouter';
+import { createStoreServicesRouter } from './createStoreServicesRouter';
 import { renderConsolePage } from './renderConsolePage';
 
 const modeChangeSchema = z.object({ mode: z.enum(STAND_IN_MODES) });
 
 /** Listens on loopback only, because it shows everyone's sign-in codes. */
-export async function startConsole(standIns: StandIns, port: number): Promise<Server> {
+export async function startConsole(devServer: DevServer, port: number): Promise<Server> {
+  const { standIns } = devServer;
   const app = express();
+  app.use(createPaymentPageRouter(standIns.payments), createStoreServicesRouter(devServer));
   app.get('/', (_request, response) => void response.send(renderConsolePage(standIns)));
 
   app.get('/mail', (request, response) => {
@@ -37,5 +42,6 @@ export async function startConsole(standIns: StandIns, port: number): Promise<Se
 
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
+  standIns.payments.pageOrigin = `http://localhost:${(server.address() as AddressInfo).port}`;
   return server;
 }

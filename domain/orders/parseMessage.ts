@@ -17,9 +17,9 @@ export interface MessageItem {
 
 const MAX_ITEM_COUNT = 50;
 
-/** A comma between digits is decimal, and "y" before "medio" continues a quantity. */
+/** A comma before a digit is decimal, and "y medio" continues a quantity unless a unit follows. */
 const ITEM_SEPARATOR =
-  /[\n;+!?]|[,.](?!\d)|\s(?:y(?!\s+(?:medi[oa]|cuarto)\s+de\b)|también|tambien|además|ademas)\s/i;
+  /[\n;+!?]|[,.](?!\d)|\s(?:y(?! medi[oa]\b(?! (?:k|litro|metro|docena)))|también|tambien|además|ademas)\s/i;
 
 const NUMBER_WORDS = new Map(
   Object.entries({

@@ -13,7 +13,11 @@ interface Candidate {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-const MIN_PREFIX_LENGTH = 3;
+/** "200 de jamón" means grams. */
+const MIN_IMPLIED_GRAMS = 50 * ONE_UNIT;
+
+/** A shorter term matches only a whole word. */
+export const MIN_PREFIX_LENGTH = 3;
 
 const SCORES = { wholeWord: 4, prefix: 2, measure: 3 };
 
@@ -38,7 +42,7 @@ function scoreSize({ sizePreference }: MessageItem, packSize: Measure | null): n
 /** "2 kilos de yerba" is 2 kg of loose goods, or four packs of 500 g. */
 function computeQuantity({ count, measure }: MessageItem, unit: Unit, packSize: Measure | null) {
   if (measure?.unit === unit) return (measure.quantity * (count ?? ONE_UNIT)) / ONE_UNIT;
-  if (count !== null) return count;
+  if (count !== null) return unit === 'kg' && count >= MIN_IMPLIED_GRAMS ? count / 1000 : count;
   if (!measure || packSize?.unit !== measure.unit) return ONE_UNIT;
   return Math.max(1, Math.round(measure.quantity / packSize.quantity)) * ONE_UNIT;
 }

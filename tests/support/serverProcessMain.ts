@@ -12,7 +12,7 @@ runEntryPoint(async () => {
     environment: { ...process.env, DATABASE_URL: databaseUrl },
     standInTimeoutMs: 200,
   });
-  const devConsole = await startConsole(server.standIns, 0);
+  const devConsole = await startConsole(server, 0);
   if (process.argv.includes('--demo')) await seedDemo(server);
 
   stopOnSignal(async () => {

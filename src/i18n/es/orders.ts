@@ -75,9 +75,7 @@ export const orders = {
   picking: {
     title: 'Lista de armado',
     progress: '{{picked}} de {{total}} listos',
-    lot: '{{quantity}} del lote {{batchCode}}',
-    unnamedLot: '{{quantity}} sin lote',
-    expiry: '{{lot}} (vence {{date}})',
+    noLot: 'Sin lote',
     print: 'Imprimir lista',
     submit: 'Marcar como preparado',
   },

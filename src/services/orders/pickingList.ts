@@ -7,8 +7,8 @@ import {
 } from '@persiana/domain/orders/order';
 import type { Printout } from '@persiana/domain/printouts/printout';
 import { buildTicket } from '@persiana/domain/printouts/renderTicket';
+import { formatLot } from '@persiana/domain/stock/formatLot';
 import { html } from '@persiana/domain/text/html';
-import { formatDate } from '@persiana/domain/time';
 import { i18n } from '@/i18n';
 
 const PAPER_WIDTH_MM = 80;
@@ -17,14 +17,11 @@ const t = i18n.getFixedT(null, 'orders');
 
 /** Empty for a product that is not kept in lots. */
 function describeLots({ reservedLots, unit }: OrderDetail['lines'][number]): string[] {
-  if (reservedLots.every((lot) => !lot.batchCode && !lot.expiry)) return [];
-  return reservedLots.map(({ batchCode, expiry, quantity: reserved }) => {
-    const quantity = formatQuantityWithUnit(reserved, unit);
-    const lot = batchCode
-      ? t('picking.lot', { quantity, batchCode })
-      : t('picking.unnamedLot', { quantity });
-    return expiry ? t('picking.expiry', { lot, date: formatDate(expiry) }) : lot;
-  });
+  if (!reservedLots.some(formatLot)) return [];
+  return reservedLots.map(
+    (lot) =>
+      `${formatQuantityWithUnit(lot.quantity, unit)} · ${formatLot(lot) || t('picking.noLot')}`,
+  );
 }
 
 export function listPickingItems({ lines }: OrderDetail) {

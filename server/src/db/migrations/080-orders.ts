@@ -44,6 +44,7 @@ CREATE TABLE orders (
   FOREIGN KEY (business_id, delivery_note_id) REFERENCES documents (business_id, id)
 );
 CREATE INDEX ON orders (branch_id) WHERE is_unread;
+CREATE INDEX ON orders (sale_id) WHERE sale_id IS NOT NULL;
 CREATE INDEX ON orders (business_id, activity_at, id);
 CREATE INDEX ON orders (status, business_id, activity_at, id);
 CREATE INDEX ON orders (checkout_started_at) WHERE checkout_started_at IS NOT NULL;

@@ -2,7 +2,7 @@ import type { Scope } from '../../db/scope';
 import type { IntegrationRole, Integrations } from '../../integrations/services';
 import { connectIntegration } from '../connections';
 
-/** Null when the business is not connected or the call fails. `sweepOrdersJob` tries again later. */
+/** Null when the business is not connected or the call fails. The caller tries again later. */
 export async function attemptServiceCall<Role extends IntegrationRole, Result>(
   scope: Scope,
   role: Role,

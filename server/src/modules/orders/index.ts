@@ -26,6 +26,7 @@ import { sweepOrdersJob } from './sweepOrders';
 import { syncShipmentJob } from './syncShipment';
 
 export { acceptOrder, cancelOrder, fulfilOrder, lockOrder, startOnlinePayment, syncOnlinePayment };
+export { attemptServiceCall } from './attemptServiceCall';
 export { getCallbackUrl } from './callbackUrl';
 export { createOrder, lockOrderCreation } from './createOrder';
 export { Order } from './models';

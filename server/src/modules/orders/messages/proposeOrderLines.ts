@@ -3,7 +3,7 @@ import type { LineProposal } from '@persiana/contracts/orders';
 import type { Unit } from '@persiana/domain/catalog/units';
 import { formatVariantName, type VariantAttributes } from '@persiana/domain/catalog/variantName';
 import { parseMessage, type MessageItem } from '@persiana/domain/orders/parseMessage';
-import { rankCandidates } from '@persiana/domain/orders/rankCandidates';
+import { MIN_PREFIX_LENGTH, rankCandidates } from '@persiana/domain/orders/rankCandidates';
 import type { Scope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import type { RequestContext } from '../../../http/context';
@@ -13,7 +13,6 @@ import { getPermittedOrder } from '../orderAccess';
 
 const MAX_TERM_COUNT = 12;
 const MAX_PRODUCT_COUNT = 60;
-const MIN_PREFIX_LENGTH = 3;
 
 interface VariantRow {
   variantId: string;

@@ -25,7 +25,7 @@ async function getInboxBranchId(scope: Scope): Promise<string> {
   const [branch] = await scope.query<{ id: string }>(sql`
     SELECT b.id FROM branches b LEFT JOIN stores s ON s.business_id = b.business_id
     WHERE b.business_id = ${scope.businessId} AND NOT b.is_archived
-    ORDER BY b.id::text = s.published->>'branchId' DESC, b.id LIMIT 1`);
+    ORDER BY b.id = s.branch_id DESC, b.id LIMIT 1`);
   if (!branch) throw new Error(`Business ${scope.businessId} has no active branch`);
   return branch.id;
 }

@@ -1,0 +1,57 @@
+import { UniqueConstraintError } from 'sequelize';
+import type { StoreConfig } from '@persiana/contracts/storeConfig';
+import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { getOwnedRow } from '../../db/model';
+import type { CommandContext } from '../../http/context';
+import { assertVersion } from '../../http/errors';
+import { getCheckoutOptions } from '../../storefront/checkout/checkoutForm';
+import { Branch } from '../business';
+import { ensureStore, getPublishedUrl, recordStoreChange } from './storeRow';
+
+/** Why a shopper could not finish a purchase, in the owner's words, or null when they can. */
+async function findCheckoutBlocker(
+  context: CommandContext,
+  draft: StoreConfig,
+): Promise<string | null> {
+  const { paymentOptions, deliveryKinds } = await getCheckoutOptions(context, draft);
+  const branch = await getOwnedRow(context, Branch, draft.branchId);
+  if (branch.isArchived) return 'Elegí la sucursal que prepara los pedidos.';
+  if (deliveryKinds.length === 0) return 'Activá al menos una forma de entrega.';
+  if (paymentOptions.length === 0) return 'Activá al menos una forma de pago.';
+  if (
+    deliveryKinds.includes('shipping') &&
+    paymentOptions.every((option) => option === 'onDelivery')
+  ) {
+    return 'Para hacer envíos, activá la transferencia o el pago online.';
+  }
+  return null;
+}
+
+export async function publishStore(context: CommandContext, { version }: { version: number }) {
+  const store = await ensureStore(context);
+  const { draft } = store;
+  const { slug, branchId } = draft;
+  assertVersion(store.version, version);
+  const blocker = await findCheckoutBlocker(context, draft);
+  if (blocker) throw new RuleViolation('checkout_blocked', blocker);
+
+  await store
+    .update(
+      { published: draft, slug, branchId, isOpen: true },
+      { transaction: context.transaction },
+    )
+    .catch((error: unknown) => {
+      if (!(error instanceof UniqueConstraintError)) throw error;
+      const message = `La dirección «${slug}» ya es de otra tienda. Elegí otra en Dirección.`;
+      throw new RuleViolation('slug_taken', message, 'slug');
+    });
+  await recordStoreChange(context, store, 'Tienda publicada');
+  return { url: getPublishedUrl(context, store, slug) };
+}
+
+export async function unpublishStore(context: CommandContext) {
+  const store = await ensureStore(context);
+  await store.update({ isOpen: false }, { transaction: context.transaction });
+  await recordStoreChange(context, store, 'Tienda pausada');
+  return {};
+}

@@ -1,0 +1,90 @@
+import { sumBy, zipWith } from 'es-toolkit';
+import { formatQuantityWithUnit, isSellableQuantity } from '@persiana/domain/catalog/units';
+import { formatVariantName } from '@persiana/domain/catalog/variantName';
+import type { Centavos } from '@persiana/domain/numbers/money';
+import type { OrderLine, PaymentOption } from '@persiana/domain/orders/order';
+import { listPromisedMethods, priceOrderLines } from '@persiana/domain/orders/priceOrderLines';
+import { findCouponRefusal, type Coupon } from '@persiana/domain/promotions/coupons';
+import { findCoupon } from '../../modules/promotions';
+import { listProductsOfVariants, type StoreProduct, type StoreVariant } from '../catalog';
+import type { Storefront } from '../storefront';
+import type { StoredCart } from './cartCookie';
+
+export interface CartItem {
+  product: StoreProduct;
+  variant: StoreVariant;
+  line: OrderLine;
+}
+
+export interface ShopperCart {
+  items: CartItem[];
+  lines: OrderLine[];
+  /** Null also when the cart's coupon was refused. */
+  coupon: Coupon | null;
+  couponRefusal: string | null;
+  total: Centavos;
+}
+
+/** Why the item cannot be bought as it is, in the shopper's words, or null when it can. */
+export function describeShortage({ variant: { available }, line }: CartItem): string | null {
+  if (line.quantity <= available) return null;
+  return available > 0
+    ? `Solo tenemos ${formatQuantityWithUnit(available, line.unit)} en stock.`
+    : 'Nos quedamos sin stock.';
+}
+
+export function canCheckOut({ items }: ShopperCart): boolean {
+  return items.length > 0 && !items.some(describeShortage);
+}
+
+/** What the store no longer offers is left out. */
+async function listSelections(storefront: Storefront, { quantities }: StoredCart) {
+  const products = await listProductsOfVariants(storefront, Object.keys(quantities));
+  const offered = new Map(
+    products.flatMap((product) =>
+      product.variants.map((variant) => [variant.id, { product, variant }]),
+    ),
+  );
+  return Object.entries(quantities).flatMap(([variantId, quantity]) => {
+    const selection = offered.get(variantId);
+    return selection && isSellableQuantity(quantity, selection.product.unit)
+      ? { ...selection, quantity }
+      : [];
+  });
+}
+
+export async function priceStoredCart(
+  storefront: Storefront,
+  stored: StoredCart,
+  paymentOption: PaymentOption | null = null,
+): Promise<ShopperCart> {
+  const selections = await listSelections(storefront, stored);
+  const requestedLines = selections.map(({ product, variant, quantity }) => ({
+    ...product,
+    productId: product.id,
+    variantId: variant.id,
+    name: formatVariantName(product.name, variant.attrs),
+    unitPrice: variant.price,
+    quantity,
+  }));
+
+  const found = stored.coupon && (await findCoupon(storefront.scope, stored.coupon.code));
+  const candidate = found?.id === stored.coupon?.id ? found : null;
+  const paymentMethods = paymentOption ? listPromisedMethods(paymentOption) : undefined;
+  const couponRefusal =
+    candidate &&
+    findCouponRefusal(candidate, { soldAt: new Date(), paymentMethods, lines: requestedLines });
+  const coupon = couponRefusal ? null : candidate;
+
+  const lines = priceOrderLines(requestedLines, {
+    promotions: storefront.promotions,
+    coupon,
+    paymentOption,
+  });
+  const items = zipWith(selections, lines, ({ product, variant }, line) => ({
+    product,
+    variant,
+    line,
+  }));
+  return { items, lines, coupon, couponRefusal, total: sumBy(lines, (line) => line.total) };
+}

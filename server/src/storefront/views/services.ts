@@ -1,0 +1,36 @@
+import { compact, upperFirst } from 'es-toolkit';
+import { html } from '@persiana/domain/text/html';
+import type { Storefront } from '../storefront';
+import { renderIcon, type IconName } from './icons';
+import { formatPrice } from './text';
+
+const alternatives = new Intl.ListFormat('es-AR', { type: 'disjunction' });
+
+function renderService(icon: IconName, title: string, detail: string) {
+  return html`<li>
+    <span class="icon-frame">${renderIcon(icon)}</span>
+    <p><b>${title}</b> <small>${detail}</small></p>
+  </li>`;
+}
+
+function describeShipping({ config: { ownShipping } }: Storefront): string {
+  return ownShipping.isEnabled && ownShipping.freeThreshold !== null
+    ? `Gratis en nuestra zona desde ${formatPrice(ownShipping.freeThreshold)}`
+    : 'El costo se calcula con tu código postal';
+}
+
+/** How the store delivers and takes payment. */
+export function renderServices(storefront: Storefront) {
+  const { config, branch } = storefront;
+  const payments = compact([
+    config.acceptsOnlinePayment && 'online',
+    config.transfer.isEnabled && 'por transferencia',
+    config.acceptsPaymentOnPickup && config.offersPickup && 'al retirar',
+  ]);
+  const hasShipping = config.ownShipping.isEnabled || config.offersCarrier;
+  return html`<ul class="services">
+    ${config.offersPickup && renderService('shop', 'Retirá gratis', branch.address)}
+    ${hasShipping && renderService('truck', 'Envíos a domicilio', describeShipping(storefront))}
+    ${payments.length > 0 && renderService('card', 'Formas de pago', upperFirst(alternatives.format(payments)))}
+  </ul>`;
+}
