@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import type { Quantity } from '../numbers/quantity';
-import { allocateLots, DEFAULT_LOT, type LotAllocation, type LotBalance } from '../stock/lots';
+import { allocateLots, DEFAULT_LOT, type LotAllocation, type LotOnHand } from '../stock/lots';
 
 /** No lot is expired on this date, so expired lots are reduced first. */
 const EARLIEST_DATE = '0001-01-01';
 
 /** The signed lot changes that bring the quantity on hand to `targetQuantity`. */
 export function planStockChange(
-  lots: readonly (LotBalance & { quantity: Quantity })[],
+  lots: readonly LotOnHand[],
   targetQuantity: Quantity,
 ): LotAllocation[] {
   const difference = targetQuantity - sumBy(lots, (lot) => lot.quantity);

@@ -1,5 +1,6 @@
 import { analyse } from 'chardet';
 import { countBy, maxBy } from 'es-toolkit';
+// Stay on 0.7: 1.x needs a TextDecoder with UTF-16 and Latin-1, and Expo's has only UTF-8.
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { RuleViolation } from '../RuleViolation';
