@@ -5,6 +5,7 @@ export interface CatalogVariant extends Omit<ImportedVariant, 'row'> {
   id: string;
   /** On hand at the branch of the import or export. */
   stock: Quantity;
+  reserved: Quantity;
 }
 
 /** A stored product, in the terms of a spreadsheet: what an import compares and an export writes. */

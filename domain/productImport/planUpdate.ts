@@ -1,5 +1,6 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { getBarcodeKey } from '../catalog/barcode';
+import { formatQuantity } from '../numbers/quantity';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { normalizeText } from '../text/search';
 import type { CatalogProduct, CatalogVariant } from './catalogProduct';
@@ -80,6 +81,13 @@ function assertVariantCanBeAdded(
   }
 }
 
+function assertReservationsAreKept({ stock }: ImportedVariant, current: CatalogVariant): void {
+  if (stock === undefined || stock >= Math.min(current.stock, current.reserved)) return;
+  throw new RowError(
+    `El stock no puede ser menor que lo reservado para pedidos (${formatQuantity(current.reserved)}).`,
+  );
+}
+
 /** Compares a product of the file with its match, and adds what it matched to `state`. */
 export function planUpdate(
   { variants, exportedId: _exportedId, ...details }: ImportedProduct,
@@ -101,6 +109,7 @@ export function planUpdate(
     }
     const { price, barcode, stock, minimum } = variant;
     for (const match of matches) {
+      assertReservationsAreKept(variant, match);
       matchedIds.add(match.id);
       const values = pickChangedValues<VariantUpdate['values']>(
         { price, barcode, stock, minimum },

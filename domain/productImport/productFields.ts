@@ -101,7 +101,7 @@ export const PRODUCT_FIELDS = [
     'cost',
     'Costo',
     [
-      '((precio|p|pr) )?(costo|coste|compra)( unitario| unit| actual)?|(unit )?cost( per item| price)?',
+      '((precio|p|pr) )?(costo|coste|compra)( unitario| unit| actual| neto| (sin|s) iva)?|(unit )?cost( per item| price)?',
       '(?!.*(usd|u s|dolar|total|envio|flete|fecha|anterior)).*\\bcosto\\b.*|precio proveedor|purchase price',
     ],
     { numberKind: 'money' },

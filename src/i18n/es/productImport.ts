@@ -73,7 +73,7 @@ export const productImport = {
     updates: 'Se actualizan',
     creations: 'Se crean',
     variantCount: '{{total}} variantes',
-    stockBranch: 'El stock de la planilla pasa a ser el de {{branch}}.',
+    stockBranch: 'El stock de la planilla reemplaza al que esos productos tengan en {{branch}}.',
     nothingToImport: 'Esta planilla no trae nada nuevo para tu catálogo.',
     back: 'Atrás',
     submit_zero: 'Importar',

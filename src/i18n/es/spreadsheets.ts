@@ -25,6 +25,8 @@ export const spreadsheets = {
     noHeader: 'No tiene títulos',
     notImported: 'No importar',
     unassigned: 'Sin elegir',
+    unlisted_one: 'Y 1 columna más.',
+    unlisted_other: 'Y {{count}} columnas más.',
     emptyColumn: 'Está vacía',
     required: 'Elegí una columna.',
     done: 'Listo',

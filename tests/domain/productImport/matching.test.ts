@@ -9,7 +9,11 @@ function readRows(rows) {
 }
 
 /** Stored products have their index in `storedRows` as their id. */
-function planRows(storedRows, fileRows, { acceptsRenames = false, isArchived = false } = {}) {
+function planRows(
+  storedRows,
+  fileRows,
+  { acceptsRenames = false, isArchived = false, reserved = 0 } = {},
+) {
   const catalog = readRows(storedRows).map((product, index) => ({
     ...product,
     id: String(index),
@@ -17,7 +21,8 @@ function planRows(storedRows, fileRows, { acceptsRenames = false, isArchived = f
     variants: product.variants.map((variant) => ({
       ...variant,
       id: `variant ${variant.row}`,
-      stock: 0,
+      stock: variant.stock ?? 0,
+      reserved,
     })),
   }));
   const products = readRows(fileRows);
@@ -106,4 +111,9 @@ test('a stock with no size cannot be assigned to one of several sizes', () => {
 test('the barcode of an archived product is an error', () => {
   const { errors } = planRows(['Yerba;10;;77900001'], ['Yerba;12;;77900001'], { isArchived: true });
   assert.match(errors[0].reason, /archivado/);
+});
+
+test('a stock below the reserved quantity is an error', () => {
+  const { errors } = planRows(['Yerba;10;;;;5'], ['Yerba;10;;;;2'], { reserved: 3000 });
+  assert.match(errors[0].reason, /reservado para pedidos/);
 });

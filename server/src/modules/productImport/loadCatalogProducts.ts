@@ -13,12 +13,15 @@ export async function loadCatalogProducts(scope: Scope, branchId: string, produc
       (SELECT name FROM suppliers WHERE id = p.supplier_id) AS supplier,
       (SELECT coalesce(json_agg(json_strip_nulls(json_build_object(
           'id', v.id, 'attrs', v.attrs, 'barcode', v.barcode, 'price', v.price,
-          'stock', (SELECT coalesce(sum(quantity), 0) FROM stock_lots
-            WHERE variant_id = v.id AND branch_id = ${branchId}),
+          'stock', lots.quantity, 'reserved', lots.reserved,
           'minimum', (SELECT minimum FROM stock_minimums
             WHERE variant_id = v.id AND branch_id = ${branchId})
         )) ORDER BY v.id), '[]')
-        FROM variants v WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
+        FROM variants v, LATERAL (
+          SELECT coalesce(sum(quantity), 0) AS quantity, coalesce(sum(reserved), 0) AS reserved
+          FROM stock_lots WHERE variant_id = v.id AND branch_id = ${branchId}
+        ) lots
+        WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
     FROM products p WHERE p.id = ANY (${productIds}::uuid[]) ORDER BY p.id`);
   return rows.map((row) => omitBy(row, isNull) as CatalogProduct);
 }

@@ -3,19 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import type { FieldDefinition } from '@persiana/domain/spreadsheets/table';
-import {
-  AppText,
-  DetailRow,
-  Icon,
-  Notice,
-  Panel,
-  PillButton,
-  Row,
-  Section,
-  Stack,
-} from '@/components/ui';
+import { AppText, Icon, Notice, Panel, PillButton, Row, Section, Stack } from '@/components/ui';
 import type { Spreadsheet } from '@/hooks/spreadsheets/useSpreadsheet';
 import { MappingSheet } from './MappingSheet';
+import { MappingSummary } from './MappingSummary';
 import { QuestionPanel } from './QuestionPanel';
 
 interface TableSetupProps<Field extends string> {
@@ -75,26 +66,7 @@ export function TableSetup<Field extends string>({
             </Stack>
           </Row>
           <Divider />
-          <Stack gap="xs">
-            <Row justify="space-between">
-              <AppText variant="overline">{t('mapping.field')}</AppText>
-              <AppText variant="overline">{t('mapping.column')}</AppText>
-            </Row>
-            {fields.map(({ field, label, isRequired }) => {
-              const column = table.columns.find(({ index }) => index === table.mapping[field]);
-              if (column) return <DetailRow key={field} label={label} value={column.label} />;
-              return (
-                isRequired && (
-                  <DetailRow
-                    key={field}
-                    label={label}
-                    value={t('mapping.unassigned')}
-                    color="bad"
-                  />
-                )
-              );
-            })}
-          </Stack>
+          <MappingSummary table={table} fields={fields} />
           <Row wrap>
             <PillButton
               fill
