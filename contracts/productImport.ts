@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
+import { MAX_VARIANT_COUNT } from '@persiana/domain/catalog/variantGrid';
 import {
   MAX_BATCH_BYTES,
   MAX_BATCH_COUNT,
   MAX_BATCH_PRODUCTS,
 } from '@persiana/domain/productImport/batches';
-import {
-  MAX_TEXT_LENGTHS,
-  MAX_VARIANT_COUNT,
-} from '@persiana/domain/productImport/importedProduct';
+import { MAX_TEXT_LENGTHS } from '@persiana/domain/productImport/importedProduct';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
 import {
@@ -21,7 +19,7 @@ import {
   quantitySchema,
   queryFlagSchema,
 } from './core/fields';
-import { attributesSchema, barcodeSchema } from './products';
+import { attributesSchema, barcodeSchema } from './productSchemas';
 
 const BULK_TIMEOUT_MS = 10 * 60 * 1000;
 

@@ -3,9 +3,6 @@ import type { VariantAttributes } from '../catalog/variantName';
 import type { Centavos } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 import type { VatRate } from '../tax/vat';
-import { normalizeText } from '../text/search';
-
-export const MAX_VARIANT_COUNT = 200;
 
 export const MAX_TEXT_LENGTHS = {
   name: 200,
@@ -46,14 +43,6 @@ export interface ImportedProduct extends ProductDetails {
   exportedId?: string;
   name: string;
   variants: ImportedVariant[];
-}
-
-/** Equal for variants with the same options, whatever their order, case or accents. */
-export function getAttributesKey(attrs: VariantAttributes): string {
-  return Object.entries(attrs)
-    .map(([name, value]) => normalizeText(`${name}=${value}`))
-    .sort()
-    .join('\n');
 }
 
 export function hasStockFigures(products: readonly ImportedProduct[]): boolean {

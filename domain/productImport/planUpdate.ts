@@ -1,16 +1,12 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { getBarcodeKey } from '../catalog/barcode';
+import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
+import { getAttributesKey } from '../catalog/variantName';
 import { formatQuantity } from '../numbers/quantity';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { normalizeText } from '../text/search';
 import type { CatalogProduct, CatalogVariant } from './catalogProduct';
-import {
-  getAttributesKey,
-  MAX_VARIANT_COUNT,
-  type ImportedProduct,
-  type ImportedVariant,
-  type ProductDetails,
-} from './importedProduct';
+import { type ImportedProduct, type ImportedVariant, type ProductDetails } from './importedProduct';
 import type { CatalogIndex, MatchState } from './matchProduct';
 
 export interface VariantUpdate {
@@ -46,6 +42,10 @@ function pickChangedValues<Values extends object>(
   });
 }
 
+function hasOptions({ attrs }: ImportedVariant): boolean {
+  return Object.keys(attrs).length > 0;
+}
+
 /** The stored variants that a row describes. None means a new variant. Throws `RowError`. */
 function matchVariants(variant: ImportedVariant, current: CatalogProduct, index: CatalogIndex) {
   if (current.isArchived)
@@ -60,7 +60,7 @@ function matchVariants(variant: ImportedVariant, current: CatalogProduct, index:
 
   const attributesKey = getAttributesKey(variant.attrs);
   const withSameOptions = variants.filter(({ attrs }) => getAttributesKey(attrs) === attributesKey);
-  if (attributesKey !== '' || withSameOptions.length > 0) return withSameOptions;
+  if (hasOptions(variant) || withSameOptions.length > 0) return withSameOptions;
   // A price list names the product once, and its price applies to every variant.
   if (variants.length === 1 || (!variant.barcode && variant.stock === undefined)) return variants;
   throw new RowError(`«${current.name}» tiene variantes y la fila no dice a cuál corresponde.`);
@@ -132,7 +132,7 @@ export function planUpdate(
   // A row such as "Remera talle M" that matches one variant by barcode does not rename its product.
   const describesOneVariant =
     current.variants.length > 1 &&
-    variants.every(({ attrs, barcode }) => barcode && !getAttributesKey(attrs));
+    variants.every((variant) => variant.barcode && !hasOptions(variant));
   if (!matchedIds.has(current.id) && !describesOneVariant)
     update.values = pickChangedValues(details, current);
   matchedIds.add(current.id);

@@ -1,17 +1,13 @@
 import { getBarcodeKey } from '../catalog/barcode';
+import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
+import { getAttributesKey } from '../catalog/variantName';
 import { isBlankCell } from '../spreadsheets/cells';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { createRecord } from '../spreadsheets/table';
 import type { WorksheetRow } from '../spreadsheets/worksheet';
 import { DEFAULT_VAT_RATE, VAT_BASIS_POINTS } from '../tax/vat';
 import { normalizeText } from '../text/search';
-import {
-  getAttributesKey,
-  MAX_TEXT_LENGTHS,
-  MAX_VARIANT_COUNT,
-  type ImportedProduct,
-  type ImportedVariant,
-} from './importedProduct';
+import { MAX_TEXT_LENGTHS, type ImportedProduct, type ImportedVariant } from './importedProduct';
 import { getFieldLabel } from './productFields';
 import type { ProductRecord } from './readOptionalCells';
 import { readProductDetails } from './readProductDetails';

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { MAX_OPTION_COUNT } from '../catalog/variantGrid';
 import type { VariantAttributes } from '../catalog/variantName';
 import { apportionAmount } from '../numbers/apportionAmount';
 import { MAX_AMOUNT, MONEY_SCALE, type Centavos } from '../numbers/money';
@@ -49,8 +50,8 @@ function readOptions(record: ProductRecord, firstRecord: ProductRecord): Variant
 
 function assertAttributesFit(attrs: VariantAttributes): void {
   const entries = Object.entries(attrs);
-  if (entries.length > OPTION_NUMBERS.length) {
-    throw new RowError(`Una variante admite hasta ${OPTION_NUMBERS.length} opciones.`);
+  if (entries.length > MAX_OPTION_COUNT) {
+    throw new RowError(`Una variante admite hasta ${MAX_OPTION_COUNT} opciones.`);
   }
   for (const [name, value] of entries) {
     if (name.length > MAX_TEXT_LENGTHS.optionName || value.length > MAX_TEXT_LENGTHS.optionValue) {

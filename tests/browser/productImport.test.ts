@@ -79,3 +79,15 @@ test('a commit whose reply is lost is retried without importing twice', async ()
   await getButton(page, 'Importar 1 producto').click();
   await expect(getText(page, 'Listo: importamos 1 producto.')).toBeVisible();
 });
+
+test('the product list exports the catalog', async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { name: 'Yerba', price: 123_450 });
+  const page = await browser.openApp(shop.admin, { route: '/products' });
+  await getButton(page, 'Más acciones').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Exportar planilla').click(),
+  ]);
+  assert.match(await readFile(await download.path(), 'utf8'), /Yerba;;;1234,50/);
+});

@@ -41,10 +41,10 @@ export async function importFile(shop, content, options = {}) {
   return shop.admin.call(productImportApi.commitProductImport, { importId, ...options });
 }
 
-/** The lines of a CSV file whose products each have a SKU, a barcode and 5 units of stock. */
-export function generatePriceList(productCount, price = '1000') {
+/** The lines of a CSV file whose products each have a SKU, a barcode, a price of $1000 and 5 units of stock. */
+export function generatePriceList(productCount) {
   const rows = range(1, productCount + 1).map(
-    (number) => `Producto ${number};SKU${number};${2e12 + number};${price};5`,
+    (number) => `Producto ${number};SKU${number};${2e12 + number};1000;5`,
   );
   return ['Nombre;SKU;EAN;Precio;Stock', ...rows];
 }

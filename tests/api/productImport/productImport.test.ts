@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { productImportApi } from '@persiana/contracts/productImport';
 import { buildExportFile } from '@persiana/domain/productImport/exportRows';
 import { purgeAbandonedImportsJob } from '@persiana/server/modules/productImport/purgeAbandonedImports';
+import { repriceProducts } from '../../support/prices';
 import { generatePriceList, importFile, stageFile } from '../../support/productImport';
 import { createProduct, getLots } from '../../support/products';
 import { addBranch, createShop } from '../../support/shop';
@@ -61,6 +62,29 @@ test('rows that share a handle become one product with three variants and stock 
   assert.deepEqual(
     (await listVariants(shop)).map(({ stock }) => stock),
     [1000, 2000, 3000],
+  );
+});
+
+test('a re-import with no stock column and a 15% raise keep the stock and audit each price', async () => {
+  const shop = await createShop(server);
+  const lines = generatePriceList(100);
+  await importFile(shop, lines);
+  const linesWithoutStock = lines.map((line) => line.replace(/;[^;]*$/, ''));
+  linesWithoutStock[1] = linesWithoutStock[1].replace(/1000$/, '1200');
+  await importFile(shop, linesWithoutStock);
+  await repriceProducts(shop, { rule: { method: 'raise', rate: 1500 } });
+
+  const variants = await listVariants(shop);
+  assert.equal(variants.length, 100);
+  assert.deepEqual([variants[0].price, variants[0].stock], [138_000, 5000]);
+  const { rows: auditEvents } = await server.pool.query(
+    `SELECT after FROM audit_events
+     WHERE business_id = $1 AND entity = 'price' AND label = $2 ORDER BY occurred_at`,
+    [shop.businessId, variants[0].name],
+  );
+  assert.deepEqual(
+    auditEvents.map(({ after }) => after.price),
+    [100_000, 120_000, 138_000],
   );
 });
 
