@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineEndpoint } from './core/endpoint';
 import { idSchema } from './core/fields';
+import { printoutSchema } from './documents';
 import { productSelectionSchema } from './productSchemas';
 
 export const MAX_LABEL_COUNT = 1000;
@@ -53,12 +54,7 @@ export const labelsApi = {
           'Se imprimen hasta 1.000 etiquetas por vez.',
         ),
     }),
-    output: z.object({
-      title: z.string(),
-      html: z.string(),
-      widthMm: z.number(),
-      heightMm: z.number(),
-    }),
+    output: printoutSchema,
     timeoutMs: 60_000,
   }),
 };

@@ -15,6 +15,13 @@ export function formatAttributes(attrs: VariantAttributes): string {
   return Object.values(attrs).join(' / ');
 }
 
+/** With the option names, for a variant shown apart from its product: "Talle M · Color Azul". */
+export function describeAttributes(attrs: VariantAttributes): string {
+  return Object.entries(attrs)
+    .map(([name, value]) => `${name} ${value}`)
+    .join(' · ');
+}
+
 export function formatVariantName(productName: string, attrs: VariantAttributes): string {
   const options = formatAttributes(attrs);
   return options ? `${productName} (${options})` : productName;

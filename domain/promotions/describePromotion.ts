@@ -45,7 +45,7 @@ export function describeBenefit(benefit: PromotionBenefit): string {
     case 'fixed':
       return `${formatMoney(benefit.amount)} de descuento`;
     case 'nXm':
-      return `${benefit.takeCount}×${benefit.payCount}`;
+      return `Lleva ${benefit.takeCount}, paga ${benefit.payCount}`;
   }
 }
 

@@ -65,6 +65,15 @@ test('a size that is removed and added again is still the same variant', async (
   assert.deepEqual((await getProduct(shop, product)).variants, product.variants);
 });
 
+test("the first variant's price is copied to all", async () => {
+  const shop = await createShop(server);
+  const product = await createSizedProduct(shop);
+  const page = await browser.openApp(shop.admin, { route: `/products/${product.id}/edit` });
+  await getField(getFigure(page, 'S'), 'Precio de venta').fill('1.500');
+  await getButton(page, 'Copiar estos precios a todas').click();
+  await expect(getField(getFigure(page, 'M'), 'Precio de venta')).toHaveValue('1.500,00');
+});
+
 test('an edited list price shows in the detail beside the list', async () => {
   const shop = await createShop(server);
   await createProduct(shop);

@@ -42,7 +42,8 @@ export const prices = {
       date: 'Fecha',
       status: 'Estado',
     },
-    user: 'La hizo',
+    user: 'Hecha por',
+    priceList: 'Lista {{name}}',
     rule: {
       raise: 'Aumento del {{rate}}',
       lower: 'Baja del {{rate}}',
@@ -73,7 +74,7 @@ export const prices = {
     ownPricesHint:
       'Estos productos pasan a tener precio propio en la lista y dejan de seguir a su lista base.',
     method: 'Cambio',
-    methods: { raise: 'Aumentar', lower: 'Bajar', markup: 'Margen sobre el costo' },
+    methods: { raise: 'Aumentar', lower: 'Bajar', markup: 'Costo + margen' },
     rate: 'Porcentaje',
     markupHint: {
       withVat:

@@ -100,7 +100,7 @@ export const products = {
     name: 'Nombre',
     sku: 'Código interno',
     barcode: 'Código de barras',
-    generateBarcode: 'Generar un código',
+    generateBarcode: 'Generar',
     unit: 'Se vende por',
     pricing: 'Costo e IVA',
     price: 'Precio de venta',

@@ -41,7 +41,7 @@ export const promotions = {
     maxUsesHint: 'Con límite, la caja necesita conexión para aceptarlo.',
     benefit: 'Beneficio',
     type: 'Tipo de descuento',
-    types: { percent: 'Porcentaje', fixed: 'Monto fijo', nXm: '2×1, 3×2…' },
+    types: { percent: 'Porcentaje', fixed: 'Monto fijo', nXm: 'Tipo 2×1' },
     rate: 'Descuento',
     amount: 'Monto',
     amountHints: {

@@ -11,13 +11,16 @@ export async function archiveVariants(
 ): Promise<void> {
   if (variantIds.length === 0) return;
   const [stocked] = await scope.query<{ attrs: VariantAttributes }>(sql`
-    SELECT v.attrs FROM variants v JOIN stock_lots l ON l.variant_id = v.id
-    WHERE v.id = ANY (${variantIds}::uuid[]) AND (l.quantity <> 0 OR l.reserved <> 0) LIMIT 1`);
+    SELECT attrs FROM variants v
+    WHERE id = ANY (${variantIds}::uuid[]) AND (
+      EXISTS (SELECT 1 FROM stock_lots WHERE variant_id = v.id AND (quantity <> 0 OR reserved <> 0))
+      OR EXISTS (SELECT 1 FROM stock_in_transit WHERE variant_id = v.id))
+    LIMIT 1`);
   if (stocked) {
     const name = formatVariantName(productName, stocked.attrs);
     throw new RuleViolation(
       'variant_has_stock',
-      `${name} todavía tiene stock. Ajustalo a cero en cada sucursal antes de quitar la variante.`,
+      `${name} todavía tiene stock en una sucursal o en tránsito. Dejalo en cero antes de quitar la variante.`,
     );
   }
   await scope.execute(

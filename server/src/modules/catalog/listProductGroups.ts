@@ -21,7 +21,7 @@ export async function listProductGroups(scope: Scope) {
     listUsedGroups(scope, sql`categories`, sql`category_id`),
     listUsedGroups(scope, sql`brands`, sql`brand_id`),
     scope.query<ProductGroup>(sql`
-      SELECT id, name FROM suppliers WHERE business_id = ${scope.businessId}
+      SELECT id, name FROM suppliers WHERE business_id = ${scope.businessId} AND NOT is_archived
       ORDER BY normalized_name`),
   ]);
   return { categories, brands, suppliers };

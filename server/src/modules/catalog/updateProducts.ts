@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { chunk, pickBy } from 'es-toolkit';
 import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { recordAudit } from '../audit';
@@ -9,6 +9,7 @@ import {
   type ProductFields,
 } from './productFields';
 import { reindexProducts } from './reindexProducts';
+import { WRITE_BATCH_SIZE } from './writeBatchSize';
 
 type StoredProduct = Required<ProductFields> & { id: string };
 
@@ -55,12 +56,10 @@ async function writeProducts(scope: TransactionScope, products: StoredProduct[])
     WHERE p.id = c.id`);
 }
 
-/** Changes any number of products in a fixed number of statements, and audits what differs. */
-export async function updateProducts(
+async function applyBatch(
   scope: TransactionScope,
   updates: readonly ProductUpdate[],
 ): Promise<void> {
-  if (updates.length === 0) return;
   await lockProducts(
     scope,
     updates.map(({ id }) => id),
@@ -89,4 +88,12 @@ export async function updateProducts(
     renamed.map(({ product }) => product.id),
   );
   scope.publish('catalog');
+}
+
+/** Changes any number of products with set-based statements, and audits what differs. */
+export async function updateProducts(
+  scope: TransactionScope,
+  updates: readonly ProductUpdate[],
+): Promise<void> {
+  for (const batch of chunk(updates, WRITE_BATCH_SIZE)) await applyBatch(scope, batch);
 }

@@ -9,7 +9,7 @@ export function describeRule({ method, rate }: RepricingRule): string {
 }
 
 export function describeScope({ groupNames, priceListName }: Repricing): string {
-  return [...groupNames, priceListName].join(' · ');
+  return [...groupNames, i18n.t('prices:history.priceList', { name: priceListName })].join(' · ');
 }
 
 export function describeRoundingStep(step: Centavos): string {

@@ -5,7 +5,7 @@ import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
-import { DataList, MessageView, SearchBox, Sheet } from '@/components/ui';
+import { DataList, MessageView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/useApiQuery';
@@ -13,6 +13,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { callApi } from '@/services/api/callApi';
 import { Thumbnail } from '../images/Thumbnail';
+import { ScanButton } from '../scanner/ScanButton';
 
 interface VariantSearchSheetProps {
   onPick(variant: VariantMatch): void;
@@ -49,14 +50,20 @@ export function VariantSearchSheet(props: VariantSearchSheetProps) {
     formatQuantityWithUnit(available, unit);
   return (
     <Sheet title={title} onClose={onClose} scrolls={false}>
-      <SearchBox
-        autoFocus
-        label={t('search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        submitBehavior="submit"
-        onSubmitEditing={() => pickOnlyMatch.run(searchText)}
-      />
+      <Row>
+        <Stack fill>
+          <SearchBox
+            placeholder={t('shortSearch')}
+            autoFocus
+            label={t('search')}
+            value={searchText}
+            onChangeText={setSearchText}
+            submitBehavior="submit"
+            onSubmitEditing={() => pickOnlyMatch.run(searchText)}
+          />
+        </Stack>
+        <ScanButton onScan={pickOnlyMatch.run} />
+      </Row>
       <DataList
         query={query}
         onPressItem={onPick}

@@ -20,7 +20,7 @@ export const COMMON_LABEL_CSS = `
   p { flex: none; white-space: nowrap; overflow: hidden }
   .ends { display: flex; justify-content: space-between; align-items: baseline; gap: 2mm }
   .ends > :only-child { margin: auto }
-  .bars { flex: 1; min-height: 0; padding: 0 2.5mm }
+  .bars { flex: 1; min-height: 0; padding: 0 3mm }
   .bars svg { display: block; width: 100%; height: 100% }`;
 
 export const LABEL_LAYOUTS: Record<LabelFormat, LabelLayout> = {

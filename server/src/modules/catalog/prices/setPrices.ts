@@ -1,4 +1,4 @@
-import { partition, uniq } from 'es-toolkit';
+import { chunk, partition, uniq } from 'es-toolkit';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { getOwnPrice, type PriceChangeReason } from '@persiana/domain/pricing/priceChanges';
 import { generateId } from '../../../db/model';
@@ -6,6 +6,7 @@ import type { TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import { recordAudit, type AuditEvent } from '../../audit';
 import { attachCatalogData } from '../attachCatalogData';
+import { WRITE_BATCH_SIZE } from '../writeBatchSize';
 import { lockProductsOfVariants } from '../lockProducts';
 import { getPriceList, listPriceListRules } from './listPriceListRules';
 
@@ -79,13 +80,11 @@ function describeChange({ variantId, label, previousPrice, price }: PriceChange)
   return { ...event, action: 'update', before: { price: previousPrice }, after: { price } };
 }
 
-/** The only writer of existing variants' prices. It keeps their history and skips unchanged ones. */
-export async function setPrices(
+async function applyBatch(
   scope: TransactionScope,
   updates: readonly PriceUpdate[],
-  { reason, repricingId }: PriceChangeCause = { reason: 'edit' },
+  { reason, repricingId }: PriceChangeCause,
 ): Promise<void> {
-  if (updates.length === 0) return;
   await lockProductsOfVariants(scope, updates);
   const changes = await listEffectiveChanges(scope, updates);
   if (changes.length === 0) return;
@@ -116,4 +115,13 @@ export async function setPrices(
     ),
   ]);
   scope.publish('catalog');
+}
+
+/** The only writer of existing variants' prices. It keeps their history and skips unchanged ones. */
+export async function setPrices(
+  scope: TransactionScope,
+  updates: readonly PriceUpdate[],
+  cause: PriceChangeCause = { reason: 'edit' },
+): Promise<void> {
+  for (const batch of chunk(updates, WRITE_BATCH_SIZE)) await applyBatch(scope, batch, cause);
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { productsApi, type PriceChange } from '@persiana/contracts/products';
-import { formatAttributes } from '@persiana/domain/catalog/variantName';
+import { describeAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import { formatDateTime } from '@persiana/domain/time';
 import { AppText, DataList, MessageView, Sheet } from '@/components/ui';
@@ -19,7 +19,7 @@ export function PriceHistorySheet({ productId, onClose }: PriceHistorySheetProps
     price === null ? t('history.automatic') : formatMoney(price);
   const describeChange = ({ attrs, priceListName, reason, userName }: PriceChange) =>
     compact([
-      formatAttributes(attrs),
+      describeAttributes(attrs),
       priceListName,
       t(`history.reasons.${reason}`),
       userName,

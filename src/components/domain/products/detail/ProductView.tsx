@@ -1,7 +1,7 @@
 /** Everything about one product: on its own screen on a phone, beside the list on a computer. */
 import { useTranslation } from 'react-i18next';
 import { productsApi, type ProductDetail } from '@persiana/contracts/products';
-import { formatAttributes } from '@persiana/domain/catalog/variantName';
+import { describeAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatVatRate } from '@persiana/domain/tax/vat';
 import {
@@ -27,7 +27,7 @@ import { ProductSummaryPanel } from './ProductSummaryPanel';
 function DataSections({ product }: { product: ProductDetail }) {
   const { t } = useTranslation('products');
   const { sku, supplier, description, variants } = product;
-  const plainVariant = variants.find(({ attrs }) => formatAttributes(attrs) === '');
+  const plainVariant = variants.find(({ attrs }) => describeAttributes(attrs) === '');
   return (
     <>
       {!plainVariant && (
@@ -36,7 +36,7 @@ function DataSections({ product }: { product: ProductDetail }) {
             {variants.map(({ variantId, attrs, barcode, price }) => (
               <ListRow
                 key={variantId}
-                title={formatAttributes(attrs)}
+                title={describeAttributes(attrs)}
                 subtitle={barcode ?? t('detail.noBarcode')}
                 value={formatMoney(price)}
               />

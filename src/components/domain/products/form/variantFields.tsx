@@ -6,7 +6,7 @@ import { generateBarcode } from '@persiana/domain/catalog/barcode';
 import { formatAmount } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import { MoneyField, QuantityField, TextField } from '@/components/forms';
-import { AppText, Columns, IconAction, Row, Stack } from '@/components/ui';
+import { AppText, Columns, PillButton, Row, Stack } from '@/components/ui';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { ScanButton } from '../../scanner/ScanButton';
@@ -66,8 +66,8 @@ export function BarcodeField({ form, index }: VariantFieldProps) {
           />
         </Stack>
         {!barcode && (
-          <IconAction
-            icon="sparkles-outline"
+          <PillButton
+            variant="secondary"
             label={t('form.generateBarcode')}
             onPress={() => setBarcode(generateBarcode())}
           />

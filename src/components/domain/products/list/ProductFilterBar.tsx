@@ -7,12 +7,12 @@ import { PRODUCT_VIEWS } from '@persiana/contracts/productSchemas';
 import {
   ChoiceChips,
   IconAction,
-  Notice,
   PillButton,
   Row,
   SearchBox,
   Sheet,
   Stack,
+  StatusTag,
 } from '@/components/ui';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { GROUP_KINDS, useProductGroups } from '@/hooks/products/useProductGroups';
@@ -57,14 +57,14 @@ export function ProductFilterBar({ filter, onChange }: ProductFilterBarProps) {
         />
       </Row>
       {activeFilters.length > 0 && (
-        <Notice
-          icon="options-outline"
-          message={activeFilters.join(' · ')}
-          action={{
-            label: t('filters.clear'),
-            onPress: () => onChange({ view: 'all', search: filter.search }),
-          }}
-        />
+        <Row justify="space-between">
+          <StatusTag tone="info" icon="options-outline" label={activeFilters.join(' · ')} />
+          <PillButton
+            variant="text"
+            label={t('filters.clear')}
+            onPress={() => onChange({ view: 'all', search: filter.search })}
+          />
+        </Row>
       )}
       {isSheetOpen && (
         <Sheet
