@@ -13,8 +13,6 @@ import {
   type productSelectionSchema,
 } from './productSchemas';
 
-export { attributesSchema, barcodeSchema } from './productSchemas';
-
 export type ProductDefinition = z.infer<typeof productDefinitionSchema>;
 export type ProductDetail = z.infer<typeof productDetailSchema>;
 export type ProductSummary = z.infer<typeof productSummarySchema>;

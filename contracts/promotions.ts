@@ -71,11 +71,11 @@ export const promotionDefinitionSchema = z
     message: 'Solo un cupón puede tener límite de usos.',
   });
 
-export const promotionSchema = z.object({ id: idSchema, ...ruleFields });
+const promotionSchema = z.object({ id: idSchema, ...ruleFields });
 
 const usageFields = { id: idSchema, ...definitionFields, useCount: z.int() };
 
-export const couponSchema = z.object({ ...usageFields, code: couponCodeSchema });
+const couponSchema = z.object({ ...usageFields, code: couponCodeSchema });
 
 const promotionRecordSchema = z.object({ ...usageFields, version: versionSchema });
 

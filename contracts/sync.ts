@@ -21,6 +21,10 @@ export const catalogEntrySchema = z.object({
   isArchived: z.boolean(),
 });
 
+const catalogFeedEntrySchema = catalogEntrySchema.extend({
+  imageId: idSchema.nullable().describe("The product's cover photo"),
+});
+
 const stockEntrySchema = z.object({
   variantId: idSchema,
   lots: z.array(
@@ -33,6 +37,7 @@ const stockEntrySchema = z.object({
 });
 
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+export type CatalogFeedEntry = z.infer<typeof catalogFeedEntrySchema>;
 export type StockEntry = z.infer<typeof stockEntrySchema>;
 
 export const syncApi = {
@@ -42,7 +47,7 @@ export const syncApi = {
     summary: 'Variants changed since a cursor, archived ones included; all of them with no cursor',
     access: 'products.view',
     input: z.object({ cursor: cursorSchema }),
-    output: createChangeFeedSchema(catalogEntrySchema),
+    output: createChangeFeedSchema(catalogFeedEntrySchema),
     topics: ['catalog'],
   }),
 

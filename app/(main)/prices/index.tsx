@@ -6,7 +6,6 @@ import { formatDateTime } from '@persiana/domain/time';
 import { PriceListsSection } from '@/components/domain/prices/PriceListsSection';
 import { RepricingSheet, RepricingTag } from '@/components/domain/prices/RepricingSheet';
 import { describeRule, describeScope } from '@/components/domain/prices/repricingText';
-import { buildCountOptions } from '@/components/domain/products/buildCountOptions';
 import { DataList, MessageView, Page, PillButton, Section } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -22,7 +21,7 @@ export default function PricesScreen() {
     onPress: () => router.push('/prices/reprice'),
   } as const;
   const describeCount = ({ changeCount }: Repricing) =>
-    t('history.priceCount', buildCountOptions(changeCount));
+    t('history.priceCount', { count: changeCount });
   return (
     <Page
       title={t('title')}

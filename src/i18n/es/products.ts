@@ -33,20 +33,20 @@ export const products = {
     title: 'Publicar u ocultar en lote',
     scope_one: 'Se aplica al único producto de la lista.',
     scope_other:
-      'Se aplica a los {{total}} productos de la lista. Para elegir menos, buscá o filtrá primero.',
-    summary: 'Publicados: {{visible}} de {{total}}',
+      'Se aplica a los {{count, number}} productos de la lista. Para elegir menos, buscá o filtrá primero.',
+    summary: 'Publicados: {{visible, number}} de {{total, number}}',
     show: 'Publicar',
     hide: 'Ocultar',
     confirmShow_one: '¿Publicar 1 producto?',
-    confirmShow_other: '¿Publicar {{total}} productos?',
+    confirmShow_other: '¿Publicar {{count, number}} productos?',
     confirmHide_one: '¿Ocultar 1 producto?',
-    confirmHide_other: '¿Ocultar {{total}} productos?',
+    confirmHide_other: '¿Ocultar {{count, number}} productos?',
     effect: {
       store: 'El cambio se ve enseguida en tu tienda online.',
       wholesale: 'Tus revendedores ven el cambio enseguida.',
     },
     done_one: 'Listo: cambió 1 producto.',
-    done_other: 'Listo: cambiaron {{total}} productos.',
+    done_other: 'Listo: cambiaron {{count, number}} productos.',
   },
   images: {
     title: 'Fotos',
@@ -147,6 +147,7 @@ export const products = {
     tooMany: 'Un producto admite hasta {{maximum}} variantes.',
     grid: 'Combinaciones que vendés',
     showDetails: 'Código y listas de {{name}}',
+    showAll: 'Ver las {{total, number}} variantes',
     copyPrices: 'Copiar estos precios a todas',
   },
   labels: {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { productsApi } from '@persiana/contracts/products';
 import { syncApi } from '@persiana/contracts/sync';
+import { uploadPicture } from '../../support/images';
 import { createProduct, createSizedProduct, getProduct } from '../../support/products';
 import { addMember, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
@@ -106,6 +107,19 @@ test('a renamed product reaches devices with all of its variants', async () => {
   assert.deepEqual(
     items.map(({ productName }) => productName),
     ['Canguro', 'Canguro'],
+  );
+});
+
+test('a new cover photo reaches devices', async () => {
+  const shop = await createShop(server);
+  const product = await getProduct(shop, await createProduct(shop));
+  const imageIds = [await uploadPicture(shop)];
+  const { cursor } = await shop.admin.call(syncApi.listCatalogChanges);
+  await editProduct(shop, product, { imageIds });
+  const { items } = await shop.admin.call(syncApi.listCatalogChanges, { cursor });
+  assert.deepEqual(
+    items.map(({ imageId }) => imageId),
+    imageIds,
   );
 });
 

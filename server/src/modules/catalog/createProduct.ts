@@ -20,7 +20,7 @@ export async function createProduct(context: CommandContext, definition: Product
       Object.entries(listPrices).map(([priceListId, price]) => ({ variantId, priceListId, price })),
     ),
   );
-  await setProductPhotos(context, id, definition.imageIds);
+  if (definition.imageIds.length > 0) await setProductPhotos(context, id, definition.imageIds);
   await addOpeningStock(context, product, variants);
   return { id, variantIds: variants.map((variant) => variant.id) };
 }

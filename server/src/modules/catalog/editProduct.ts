@@ -105,7 +105,9 @@ export async function editProduct(
   await keepVariants(context, stored, keptVariants);
   await writeNewVariants(context, [{ ...product, variants: newVariants }]);
   await setPricesInAllLists(context, variants);
-  await setProductPhotos(context, id, definition.imageIds);
+  if (!isEqual(stored.imageIds, definition.imageIds)) {
+    await setProductPhotos(context, id, definition.imageIds);
+  }
   await addOpeningStock(context, product, newVariants);
   await auditVariantList(context, stored, definition);
   await reindexProducts(context, [id]);

@@ -3,12 +3,11 @@ import { CATALOG_ROUTES } from './routes';
 
 export { attachCatalogData, type CatalogLine } from './attachCatalogData';
 export { createRetailPriceList } from './createRetailPriceList';
-export { insertProducts, type NewProduct } from './insertProducts';
+export { insertProducts } from './insertProducts';
 export { insertVariants } from './insertVariants';
 export { listPriceListRules } from './prices/listPriceListRules';
 export { listPricesInForce } from './prices/listPricesInForce';
 export { setPrices } from './prices/setPrices';
-export { resolveNames } from './resolveNames';
 export { setBarcodes } from './setBarcodes';
 export { updateProducts } from './updateProducts';
 

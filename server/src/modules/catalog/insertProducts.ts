@@ -3,7 +3,7 @@ import type { TransactionScope } from '../../db/scope';
 import { writeNewVariants, type NewVariant } from './insertVariants';
 import { createProductRowBuilder, type ProductFields } from './productFields';
 
-export interface NewProduct extends ProductFields {
+interface NewProduct extends ProductFields {
   id: string;
   variants: NewVariant[];
 }

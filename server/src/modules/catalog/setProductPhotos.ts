@@ -10,6 +10,10 @@ export async function setProductPhotos(
   imageIds: string[],
 ): Promise<void> {
   await assertImagesAreOwned(scope, imageIds);
+  // Devices get the cover with each variant.
+  await scope.execute(
+    sql`UPDATE variants SET sync_xid = pg_current_xact_id() WHERE product_id = ${productId}`,
+  );
   await scope.execute(sql`DELETE FROM product_photos WHERE product_id = ${productId}`);
   await scope.insert(
     'product_photos',

@@ -10,7 +10,6 @@ import { FormFooter } from '@/components/forms';
 import { AppText, ListRow, MessageView, Notice, RowPanel, Sheet } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/stores/useFeedbackStore';
-import { buildCountOptions } from '../products/buildCountOptions';
 
 export interface PreviewedRepricing {
   request: RepricingRequest;
@@ -38,27 +37,24 @@ export function RepricingPreviewSheet({
       onClose={onClose}
       footer={
         changeCount > 0 && (
-          <FormFooter
-            form={form}
-            submitLabel={t('preview.apply', buildCountOptions(changeCount))}
-          />
+          <FormFooter form={form} submitLabel={t('preview.apply', { count: changeCount })} />
         )
       }
     >
       {belowCostCount > 0 && (
-        <Notice tone="bad" message={t('preview.belowCost', buildCountOptions(belowCostCount))} />
+        <Notice tone="bad" message={t('preview.belowCost', { count: belowCostCount })} />
       )}
       {loweredCount > 0 && request.rule.method !== 'lower' && (
-        <Notice tone="caution" message={t('preview.lowered', buildCountOptions(loweredCount))} />
+        <Notice tone="caution" message={t('preview.lowered', { count: loweredCount })} />
       )}
       {missingCostCount > 0 && (
-        <Notice message={t('preview.missingCost', buildCountOptions(missingCostCount))} />
+        <Notice message={t('preview.missingCost', { count: missingCostCount })} />
       )}
       {changeCount > firstChanges.length && (
         <AppText variant="caption">
           {t('preview.truncated', {
             shown: firstChanges.length,
-            ...buildCountOptions(changeCount),
+            total: changeCount,
           })}
         </AppText>
       )}

@@ -7,7 +7,6 @@ import { DetailRow, Panel, PillButton, Sheet, StatusTag } from '@/components/ui'
 import { useAction } from '@/hooks/useAction';
 import { useSendCommand } from '@/hooks/useSendCommand';
 import { requestConfirmation, showToast } from '@/stores/useFeedbackStore';
-import { buildCountOptions } from '../products/buildCountOptions';
 import { describeRoundingStep, describeRule, describeScope } from './repricingText';
 
 export function RepricingTag({ repricing }: { repricing: Repricing }) {
@@ -35,9 +34,8 @@ export function RepricingSheet({ repricing, onClose }: RepricingSheetProps) {
     });
     if (!isConfirmed) return;
     const { restoredCount, skippedCount } = await sendUndo({ repricingId: repricing.id });
-    const skipped =
-      skippedCount > 0 ? ` ${t('undo.skipped', buildCountOptions(skippedCount))}` : '';
-    showToast(t('undo.done', buildCountOptions(restoredCount)) + skipped);
+    const skipped = skippedCount > 0 ? ` ${t('undo.skipped', { count: skippedCount })}` : '';
+    showToast(t('undo.done', { count: restoredCount }) + skipped);
     onClose();
   });
 
@@ -56,7 +54,7 @@ export function RepricingSheet({ repricing, onClose }: RepricingSheetProps) {
         <DetailRow label={t('history.columns.scope')} value={describeScope(repricing)} />
         <DetailRow
           label={t('history.columns.count')}
-          value={buildCountOptions(repricing.changeCount).total}
+          value={t('history.priceCount', { count: repricing.changeCount })}
         />
         <DetailRow
           label={t('reprice.rounding')}

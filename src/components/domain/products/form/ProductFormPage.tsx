@@ -24,7 +24,7 @@ import { PhotosSection } from './PhotosSection';
 import { buildNewProductDraft, buildVariantDrafts } from './productDraft';
 import { useVariantGrid } from './useVariantGrid';
 import { BarcodeField, ListPriceFields, PriceAndStockFields } from './variantFields';
-import { VariantPanel } from './VariantPanel';
+import { VariantList } from './VariantList';
 
 interface ProductFormPageProps {
   title: string;
@@ -79,10 +79,7 @@ function LoadedFormPage(props: ProductFormPageProps & { priceLists: PriceList[] 
       </Panel>
       <Section title={t('variants.title')}>
         <OptionsPanel grid={grid} />
-        {!onlyVariant &&
-          grid.rows.map(({ key, ...row }, index) => (
-            <VariantPanel key={key} form={form} index={index} priceLists={priceLists} {...row} />
-          ))}
+        {!onlyVariant && <VariantList form={form} rows={grid.rows} priceLists={priceLists} />}
       </Section>
       <CostSection form={form} />
       {onlyVariant && priceLists.length > 1 && (

@@ -1,6 +1,5 @@
 /** One variant of the grid. Its barcode and list prices open on demand, or when one has an error. */
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PriceList } from '@persiana/contracts/priceLists';
 import { formatAttributes, type VariantAttributes } from '@persiana/domain/catalog/variantName';
@@ -15,14 +14,21 @@ import {
 interface VariantPanelProps extends VariantFieldProps {
   attrs: VariantAttributes;
   isNew: boolean;
+  hasDetailError: boolean;
   priceLists: PriceList[];
 }
 
-export function VariantPanel({ form, index, attrs, isNew, priceLists }: VariantPanelProps) {
+export function VariantPanel({
+  form,
+  index,
+  attrs,
+  isNew,
+  hasDetailError,
+  priceLists,
+}: VariantPanelProps) {
   const { t } = useTranslation('products');
   const [isExpanded, setIsExpanded] = useState(false);
-  const errors = useFormState({ control: form.control }).errors.variants?.[index];
-  if (!isExpanded && (errors?.barcode || errors?.listPrices)) setIsExpanded(true);
+  if (!isExpanded && hasDetailError) setIsExpanded(true);
   const name = formatAttributes(attrs);
 
   function copyPricesToAll(): void {

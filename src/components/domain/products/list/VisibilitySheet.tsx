@@ -6,7 +6,6 @@ import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
 import { requestConfirmation, showToast } from '@/stores/useFeedbackStore';
-import { buildCountOptions } from '../buildCountOptions';
 
 const CHANNELS = ['store', 'wholesale'] as const;
 
@@ -24,14 +23,14 @@ function ChannelPanel({ filter, channel, totalCount, visibleCount }: ChannelPane
   async function setVisibility(isVisible: boolean): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: isVisible
-        ? t('visibility.confirmShow', buildCountOptions(totalCount - visibleCount))
-        : t('visibility.confirmHide', buildCountOptions(visibleCount)),
+        ? t('visibility.confirmShow', { count: totalCount - visibleCount })
+        : t('visibility.confirmHide', { count: visibleCount }),
       message: t(`visibility.effect.${channel}`),
       confirmLabel: t(isVisible ? 'visibility.show' : 'visibility.hide'),
     });
     if (!isConfirmed) return;
     const { changeCount } = await sendCommand({ ...filter, channel, isVisible });
-    showToast(t('visibility.done', buildCountOptions(changeCount)));
+    showToast(t('visibility.done', { count: changeCount }));
   }
   const showAll = useAction(() => setVisibility(true));
   const hideAll = useAction(() => setVisibility(false));
@@ -42,8 +41,8 @@ function ChannelPanel({ filter, channel, totalCount, visibleCount }: ChannelPane
         <AppText variant="strong">{t(`channels.${channel}`)}</AppText>
         <AppText variant="caption">
           {t('visibility.summary', {
-            visible: buildCountOptions(visibleCount).total,
-            total: buildCountOptions(totalCount).total,
+            visible: visibleCount,
+            total: totalCount,
           })}
         </AppText>
       </Stack>
@@ -83,7 +82,7 @@ export function VisibilitySheet({ filter, onClose }: VisibilitySheetProps) {
       <QueryView query={query}>
         {({ totalCount, visibleCounts }) => (
           <>
-            <AppText color="muted">{t('visibility.scope', buildCountOptions(totalCount))}</AppText>
+            <AppText color="muted">{t('visibility.scope', { count: totalCount })}</AppText>
             {CHANNELS.map((channel) => (
               <ChannelPanel
                 key={channel}
