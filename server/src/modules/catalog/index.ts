@@ -2,12 +2,19 @@ import type { ServerModule } from '../../serverModule';
 import { CATALOG_ROUTES } from './routes';
 
 export { attachCatalogData, type CatalogLine } from './attachCatalogData';
+export { CATALOG_ENTRY_COLUMNS } from './catalogEntryColumns';
 export { createRetailPriceList } from './createRetailPriceList';
 export { insertProducts } from './insertProducts';
 export { insertVariants } from './insertVariants';
 export { listPriceListRules } from './prices/listPriceListRules';
 export { listPricesInForce } from './prices/listPricesInForce';
 export { setPrices } from './prices/setPrices';
+export {
+  buildProductPageClause,
+  buildProductSearchFilter,
+  COVER_IMAGE_ID,
+  PRODUCT_SORT_KEY,
+} from './productQueries';
 export { setBarcodes } from './setBarcodes';
 export { updateProducts } from './updateProducts';
 
