@@ -1,6 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { campaignsApi } from '@persiana/contracts/campaigns';
 import { CampaignEditor } from '@/components/domain/campaigns/CampaignEditor';
-import { CampaignLoader } from '@/components/domain/campaigns/CampaignLoader';
+import { FormLoader } from '@/components/forms/FormLoader';
+import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function EditCampaignScreen() {
-  return <CampaignLoader>{(campaign) => <CampaignEditor source={campaign} />}</CampaignLoader>;
+  const { t } = useTranslation('campaigns');
+  const { campaignId } = useLocalSearchParams<{ campaignId: string }>();
+  const query = useApiQuery(campaignsApi.getCampaign, { campaignId });
+  return (
+    <FormLoader
+      query={query}
+      title={t('campaign')}
+      parent="/campaigns"
+      permission="campaigns.manage"
+    >
+      {(campaign) => <CampaignEditor source={campaign} />}
+    </FormLoader>
+  );
 }

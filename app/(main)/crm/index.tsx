@@ -15,7 +15,8 @@ export default function PipelineScreen() {
   const query = useApiQuery(crmApi.getPipeline, { ownerId });
   return (
     <Page
-      title={t('pipeline.title')}
+      title={t('title')}
+      subtitle={t('pipeline.title')}
       parent="/more"
       permission="crm.manage"
       scrolls={false}

@@ -43,7 +43,7 @@ export default function DebtorsScreen() {
         />
         <DataList
           query={query}
-          header={<DebtAgingPanel />}
+          header={selection.selectedId ? undefined : <DebtAgingPanel />}
           selectedId={selection.selectedId}
           onPressItem={selection.openCustomer}
           columns={[

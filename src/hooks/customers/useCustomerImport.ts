@@ -7,12 +7,13 @@ import {
   type ImportedCustomer,
 } from '@persiana/contracts/customerImport';
 import { describeError } from '@/services/api/ApiError';
+import { callApi } from '@/services/api/callApi';
+import { generateId } from '@/services/generateId';
+import { announceChanges } from '@/services/live/changeListeners';
 import { useAction } from '../useAction';
-import { useSendCommand } from '../useSendCommand';
 
 /** Sends customers batch by batch. Running it again after a failure duplicates nothing. */
 export function useCustomerImport() {
-  const importBatch = useSendCommand(customerImportApi.importCustomers);
   const [fraction, setFraction] = useState(0);
   const [results, setResults] = useState<CustomerImportResult[] | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -24,9 +25,11 @@ export function useCustomerImport() {
     try {
       for (const batch of batches) {
         setFraction(batchResults.length / batches.length);
-        batchResults.push(await importBatch({ customers: batch }));
+        const command = { commandId: generateId(), customers: batch };
+        batchResults.push(await callApi(customerImportApi.importCustomers, command));
       }
       setResults(batchResults);
+      announceChanges();
     } catch (error) {
       setErrorMessage(describeError(error));
     }

@@ -1,4 +1,5 @@
 export const crm = {
+  title: 'Seguimiento',
   scope: { label: 'De quién', team: 'Todas', own: 'Mías' },
   assignee: 'Responsable',
   pipeline: {

@@ -287,6 +287,18 @@ describe('the unsubscribe link', () => {
     assert.equal((await getProfile(shop, customer)).hasOptedIn, false);
   });
 
+  test('also holds for a new profile imported with that address', async () => {
+    const { shop, customer, postOneClick } = await receiveCampaign();
+    await postOneClick();
+    await shop.admin.call(customerImportApi.importCustomers, {
+      customers: [{ row: 2, name: 'Otro nombre', email: customer.email, hasOptedIn: true }],
+    });
+    assert.deepEqual(await shop.admin.call(campaignsApi.countSegment, { rules: {} }), {
+      customerCount: 2,
+      reachableCount: 0,
+    });
+  });
+
   test('is a 404 when its token is truncated', async () => {
     assert.equal((await fetch(`${server.url}/baja/0a1b2c`, { method: 'POST' })).status, 404);
   });

@@ -5,6 +5,7 @@ import { buildLookupColumns, toCustomerSummary } from './customerRows';
 import { lockBusinessResource } from './lockBusinessResource';
 import { Customer } from './models';
 import { saveCustomerChanges } from './saveCustomerChanges';
+import { listUnsubscribedEmails } from './unsubscribeCustomer';
 
 type Contact = Pick<CustomerDetails, 'name'> & Partial<Omit<CustomerDetails, 'tags' | 'notes'>>;
 
@@ -44,6 +45,7 @@ export async function findOrCreateCustomer(
 ): Promise<CustomerSummary> {
   const { businessId, transaction } = scope;
   const details = toDetails(contact);
+  details.hasOptedIn &&= (await listUnsubscribedEmails(scope, [details.email])).size === 0;
   const condition = selectMatchCondition(details);
   if (!condition) return insertCustomer(scope, details);
 
@@ -56,7 +58,7 @@ export async function findOrCreateCustomer(
   });
   if (!customer) return insertCustomer(scope, details);
 
-  if (details.hasOptedIn && details.email === customer.email && !customer.unsubscribedAt) {
+  if (details.hasOptedIn && details.email === customer.email) {
     await saveCustomerChanges(scope, customer, { hasOptedIn: true });
   }
   return toCustomerSummary(customer);

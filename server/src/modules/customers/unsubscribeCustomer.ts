@@ -24,3 +24,16 @@ export async function unsubscribeCustomer(
     await saveCustomerChanges(scope, customer, { hasOptedIn: false, unsubscribedAt: new Date() });
   }
 }
+
+/** Those of `emails` whose owner unsubscribed. Neither an import nor an order may opt them in. */
+export async function listUnsubscribedEmails(
+  { businessId, transaction }: TransactionScope,
+  emails: (string | null)[],
+) {
+  const customers = await Customer.findAll({
+    attributes: ['email'],
+    where: { businessId, email: compact(emails), unsubscribedAt: { [Op.ne]: null } },
+    transaction,
+  });
+  return new Set(customers.map(({ email }) => email));
+}

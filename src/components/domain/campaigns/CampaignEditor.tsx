@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +9,7 @@ import {
 } from '@persiana/contracts/campaigns';
 import { NAME_PLACEHOLDER } from '@persiana/domain/campaigns/campaignMail';
 import { FormPage, SelectField, TextField } from '@/components/forms';
-import { Columns, Panel, Section, Stack } from '@/components/ui';
+import { Panel, Section } from '@/components/ui';
 import { useCouponOffers } from '@/hooks/campaigns/useCouponOffers';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -25,7 +24,7 @@ export function CampaignEditor({ source }: { source?: CampaignDetail }) {
   const { t } = useTranslation('campaigns');
   const createCampaign = useSendCommand(campaignsApi.createCampaign);
   const updateCampaign = useSendCommand(campaignsApi.updateCampaign);
-  const [draft] = useState(source?.status === 'draft' ? source : null);
+  const draft = source?.status === 'draft' ? source : null;
   const couponOptions = useCouponOffers().map(({ code, description }) => ({
     value: code,
     label: code,
@@ -55,38 +54,35 @@ export function CampaignEditor({ source }: { source?: CampaignDetail }) {
   return (
     <FormPage
       form={form}
-      isNarrow={false}
+
       title={t(draft ? 'edit' : 'add')}
       parent="/campaigns"
       permission="campaigns.manage"
       submitLabel={t('message.submit')}
     >
-      <Columns minWidth={320} gap="lg">
-        <SegmentBuilder form={form} />
-        <Stack gap="lg">
-          <Section title={t('message.title')}>
-            <Panel>
-              <TextField form={form} name="subject" label={t('message.subject')} />
-              <TextField
-                form={form}
-                name="body"
-                label={t('message.body')}
-                hint={t('message.bodyHint', { placeholder: NAME_PLACEHOLDER })}
-                multiline
-                numberOfLines={BODY_LINE_COUNT}
-              />
-              <SelectField
-                form={form}
-                name="couponCode"
-                label={t('message.coupon')}
-                hint={t('message.couponHint')}
-                options={[{ value: null, label: t('message.noCoupon') }, ...couponOptions]}
-              />
-            </Panel>
-          </Section>
-          <MessagePreview message={{ subject, body, couponCode }} />
-        </Stack>
-      </Columns>
+      <SegmentBuilder form={form} />
+
+      <Section title={t('message.title')}>
+        <Panel>
+          <TextField form={form} name="subject" label={t('message.subject')} />
+          <TextField
+            form={form}
+            name="body"
+            label={t('message.body')}
+            hint={t('message.bodyHint', { placeholder: NAME_PLACEHOLDER })}
+            multiline
+            numberOfLines={BODY_LINE_COUNT}
+          />
+          <SelectField
+            form={form}
+            name="couponCode"
+            label={t('message.coupon')}
+            hint={t('message.couponHint')}
+            options={[{ value: null, label: t('message.noCoupon') }, ...couponOptions]}
+          />
+        </Panel>
+      </Section>
+      <MessagePreview message={{ subject, body, couponCode }} />
     </FormPage>
   );
 }

@@ -4,16 +4,7 @@ import type { OpportunityDetail } from '@persiana/contracts/crm';
 import { isOpenStage } from '@persiana/domain/crm/stages';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatDate, getBusinessDate } from '@persiana/domain/time';
-import {
-  AppText,
-  DetailRow,
-  ListRow,
-  Panel,
-  PillButton,
-  Row,
-  RowPanel,
-  Section,
-} from '@/components/ui';
+import { AppText, DetailRow, ListRow, Panel, RowPanel, Section } from '@/components/ui';
 import { LinkedTasksSection } from './LinkedTasksSection';
 import { StageTag } from './StageTag';
 import { useStageActions } from './useStageActions';
@@ -55,11 +46,11 @@ export function OpportunityView({ opportunity }: { opportunity: OpportunityDetai
       </RowPanel>
       <LinkedTasksSection link={{ opportunityId: id }} />
       <Section title={t('opportunity.move')}>
-        <Row wrap>
-          {stageActions.map((action) => (
-            <PillButton key={action.label} variant="secondary" {...action} />
+        <RowPanel>
+          {stageActions.map(({ label, icon, onPress }) => (
+            <ListRow key={label} icon={icon} title={label} onPress={onPress} />
           ))}
-        </Row>
+        </RowPanel>
       </Section>
     </>
   );

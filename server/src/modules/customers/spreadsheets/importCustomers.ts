@@ -5,6 +5,7 @@ import type { CommandContext } from '../../../http/context';
 import { recordAudit } from '../../audit';
 import { buildLookupColumns } from '../customerRows';
 import { lockBusinessResource } from '../lockBusinessResource';
+import { listUnsubscribedEmails } from '../unsubscribeCustomer';
 import { planCustomerImport, type CustomerRow, type StoredCustomer } from './planCustomerImport';
 
 const IMPORTED_COLUMNS = [
@@ -55,7 +56,13 @@ export async function importCustomers(
   { customers }: { customers: ImportedCustomer[] },
 ) {
   await lockBusinessResource(context, 'customerMatching');
-  const plan = planCustomerImport(customers, await lockCandidates(context, customers));
+  const candidates = await lockCandidates(context, customers);
+  const emails = customers.map(({ email }) => email);
+  const plan = planCustomerImport(
+    customers,
+    candidates,
+    await listUnsubscribedEmails(context, emails),
+  );
   const { created, updated, openings, warnings } = plan;
   const cause = { reason: 'opening', userId: context.userId, occurredAt: new Date() };
 

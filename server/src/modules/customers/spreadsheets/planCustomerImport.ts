@@ -82,6 +82,7 @@ function planOpening(customer: CustomerRow, dueDate: IsoDate | null) {
 export function planCustomerImport(
   rows: ImportedCustomer[],
   candidates: StoredCustomer[],
+  unsubscribedEmails: ReadonlySet<string | null>,
 ): ImportPlan {
   const plan: ImportPlan = {
     created: [],
@@ -105,7 +106,8 @@ export function planCustomerImport(
     }
     rowNumberById.set(stored.id, imported.row);
 
-    const { current, merged, reasons } = mergeRow(stored, imported);
+    const hasUnsubscribed = stored.hasUnsubscribed || unsubscribedEmails.has(imported.email);
+    const { current, merged, reasons } = mergeRow({ ...stored, hasUnsubscribed }, imported);
     reasons.forEach(addWarning);
     if (!match) index.add({ ...stored, ...merged });
     const after = pickBy(merged, (value, field) => !isEqual(value, current[field]));

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { before, describe, test } from 'node:test';
+import { crmApi } from '@persiana/contracts/crm';
+import { buildTaskInput, createOpportunity, createTask } from '../../support/crm';
+import { createQuote } from '../../support/documents';
+import { createProduct } from '../../support/products';
+import { confirmSale } from '../../support/sales';
+import { addMember, createShop } from '../../support/shop';
+import { setUpTestServer } from '../../support/testServer';
+
+const server = setUpTestServer();
+
+test('the pipeline totals each stage', async () => {
+  const shop = await createShop(server);
+  const [lost] = await Promise.all(
+    [700, 100, 200].map((value) => createOpportunity(shop, { value })),
+  );
+  await shop.admin.call(crmApi.moveOpportunity, { opportunityId: lost.id, stage: 'lost' });
+  assert.deepEqual((await shop.admin.call(crmApi.getPipeline)).stages, [
+    { stage: 'lead', count: 2, value: 300 },
+    { stage: 'proposal', count: 0, value: 0 },
+    { stage: 'won', count: 0, value: 0 },
+    { stage: 'lost', count: 1, value: 700 },
+  ]);
+});
+
+describe('an opportunity', () => {
+  let shop, product;
+  before(async () => {
+    shop = await createShop(server);
+    product = await createProduct(shop, { price: 100_000 });
+  });
+
+  const quoteOpportunity = ({ id, customerId }, quantity) =>
+    createQuote(shop, [{ ...product, quantity }], { opportunityId: id, customerId });
+
+  async function getStageAndValue({ id }) {
+    const { stage, value } = await shop.admin.call(crmApi.getOpportunity, { opportunityId: id });
+    return [stage, value];
+  }
+
+  test('becomes a proposal worth its quote', async () => {
+    const opportunity = await createOpportunity(shop);
+    await quoteOpportunity(opportunity, 2000);
+    assert.deepEqual(await getStageAndValue(opportunity), ['proposal', 200_000]);
+  });
+
+  test('is won by converting the earlier of two quotes', async () => {
+    const opportunity = await createOpportunity(shop);
+    const earlierQuote = await quoteOpportunity(opportunity, 1000);
+    await quoteOpportunity(opportunity, 3000);
+    await confirmSale(shop, [product], {
+      quoteId: earlierQuote.id,
+      customerId: opportunity.customerId,
+    });
+    assert.deepEqual(await getStageAndValue(opportunity), ['won', 100_000]);
+  });
+
+  test('cannot go from won to lost', async () => {
+    const { id: opportunityId } = await createOpportunity(shop);
+    await shop.admin.call(crmApi.moveOpportunity, { opportunityId, stage: 'won' });
+    const refusal = await shop.admin.expectRefusal(crmApi.moveOpportunity, {
+      opportunityId,
+      stage: 'lost',
+    });
+    assert.equal(refusal.code, 'invalid_transition');
+  });
+});
+
+describe('a task', () => {
+  const listTitles = async (shop, filter) =>
+    (await shop.admin.call(crmApi.listTasks, filter)).items.map(({ title }) => title);
+
+  test('is due from its date on, oldest first', async () => {
+    const shop = await createShop(server);
+    for (const dueDate of ['2027-03-11', '2027-03-10', '2027-03-01'])
+      await createTask(shop, { title: dueDate, dueDate });
+    assert.deepEqual(await listTitles(shop, { dueBy: '2027-03-10' }), ['2027-03-01', '2027-03-10']);
+  });
+
+  test('leaves the open list when completed', async () => {
+    const shop = await createShop(server);
+    await shop.admin.call(crmApi.setTaskDone, {
+      taskId: (await createTask(shop)).id,
+      isDone: true,
+    });
+    assert.deepEqual(await listTitles(shop, {}), []);
+  });
+
+  test("of an opportunity is listed for that opportunity's customer", async () => {
+    const shop = await createShop(server);
+    const { id, customerId } = await createOpportunity(shop);
+    await createTask(shop, { title: 'Mandar muestra', opportunityId: id });
+    assert.deepEqual(await listTitles(shop, { customerId }), ['Mandar muestra']);
+  });
+
+  test('cannot be assigned to a cashier', async () => {
+    const shop = await createShop(server);
+    const input = buildTaskInput(shop, { assigneeId: (await addMember(shop, 'cashier')).id });
+    assert.equal((await shop.admin.expectRefusal(crmApi.createTask, input)).code, 'not_assignable');
+  });
+});
