@@ -33,6 +33,7 @@ CREATE INDEX ON customers USING gin (search_vector(search_text));
 CREATE INDEX ON customers (business_id, cuit) WHERE cuit IS NOT NULL;
 CREATE INDEX ON customers (business_id, dni_key) WHERE dni_key IS NOT NULL;
 CREATE INDEX ON customers (business_id, email) WHERE email IS NOT NULL;
+CREATE INDEX ON customers (business_id, email) WHERE unsubscribed_at IS NOT NULL;
 CREATE INDEX ON customers (business_id, phone_key) WHERE phone_key IS NOT NULL;
 CREATE INDEX ON customers (business_id, tags) WHERE tags <> '{}' AND NOT is_archived;
 CREATE INDEX ON customers (business_id, balance, id) WHERE balance > 0;

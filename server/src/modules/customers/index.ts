@@ -23,6 +23,7 @@ import { exportCustomers } from './spreadsheets/exportCustomers';
 import { importCustomers } from './spreadsheets/importCustomers';
 import { updateCustomer } from './updateCustomer';
 
+export { setAccountTerms };
 export { postAccountEntry } from './accounts/postAccountEntry';
 export { toBuyer } from './customerRows';
 export { findOrCreateCustomer } from './findOrCreateCustomer';
