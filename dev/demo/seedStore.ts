@@ -15,8 +15,6 @@ interface DemoOrder {
   status: 'new' | 'accepted' | 'shipped' | 'delivered';
 }
 
-export const DEMO_STORE_SLUG = 'el-ceibo';
-
 const PICKUP = { deliveryKind: 'pickup', paymentOption: 'onDelivery' };
 const SHIPPING = { deliveryKind: 'shipping', paymentOption: 'transfer' };
 
@@ -109,7 +107,7 @@ async function publishStore({ admin, mainBranchId }: DemoShop): Promise<string> 
     version,
     draft: {
       ...draft,
-      slug: DEMO_STORE_SLUG,
+      slug: 'el-ceibo',
       description: 'Almacén, fiambrería y regalos regionales en Rosario.',
       email: 'hola@demo.test',
       phone: '341 555-0100',

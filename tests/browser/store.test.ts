@@ -22,6 +22,14 @@ import { generateEmail } from '../support/users';
 const server = setUpTestServer();
 const { openApp, openPage } = setUpBrowser(server);
 
+const RECORD_NOTIFICATIONS = `void (window.Notification = class extends EventTarget {
+  static permission = 'granted';
+  constructor(title) {
+    super();
+    window.notificationTitle = title;
+  }
+})`;
+
 function getLink(page, name) {
   return page.getByRole('link', { name, exact: true });
 }
@@ -60,7 +68,8 @@ async function expectCompletedSale(page, shop, product) {
 test('a store is published, sells on its own host name with no JavaScript, and delivers', async () => {
   const shop = await createShop(server, { name: 'El Ceibo' });
   const product = await createProduct(shop, { isStoreVisible: true });
-  const page = await openApp(shop.admin, { route: '/store', viewport: DESKTOP });
+  const page = await openApp(shop.admin, { viewport: DESKTOP });
+  await openMenuItem(page, 'Tienda online');
   await getButton(page, 'Publicar tienda').click();
   await getText(page, 'Dominio propio').click();
   await getField(page, 'Dominio').fill('ceibo.localhost');
@@ -95,7 +104,10 @@ test('a message arrives live, and its proposed lines are confirmed and delivered
   const product = await createProduct(shop, { name: 'Yerba Playadito 1 kg' });
   const page = await openApp(shop.admin, { route: '/orders' });
   await expect(getText(page, 'Todavía no hay pedidos')).toBeVisible();
+  await page.evaluate(RECORD_NOTIFICATIONS);
   await sendInboundMessage(shop, { text: 'Hola! 2 yerba playadito 1kg' });
+
+  await expect.poll(() => page.evaluate('window.notificationTitle')).toBe('Nuevo pedido #1');
 
   await expect(getText(page, '1 sin leer')).toBeVisible();
   await getText(page, '#1 · Sofía Ruiz').click();

@@ -16,6 +16,7 @@ const MAX_PAGE_BYTES = 64 * 1024 * 1024;
 
 interface StoreState {
   businessId: string;
+  /** The draft's, on the verified domain of a store that was never published and so is closed. */
   config: StoreConfig;
   isOpen: boolean;
   verifiedDomain: string | null;
@@ -47,7 +48,7 @@ async function readStoreState(
   const [state] = await queryRows<StoreState>(
     runtime.sequelize,
     sql`
-    SELECT s.business_id, s.published AS config, s.is_open,
+    SELECT s.business_id, coalesce(s.published, s.draft) AS config, s.is_open,
       CASE WHEN s.is_domain_verified THEN s.domain END AS verified_domain,
       pg_current_snapshot()::text AS snapshot,
       concat_ws(' ', ${getBusinessDate(now)}::text, s.xmin,
@@ -62,8 +63,7 @@ async function readStoreState(
         OR ${buildChangeTest(sql`stock_lots WHERE branch_id = s.branch_id`, snapshot)}
         AS has_catalog_changes
     FROM stores s
-    WHERE s.published IS NOT NULL
-      AND ${kind === 'slug' ? sql`s.slug = ${value}` : sql`s.domain = ${value} AND s.is_domain_verified`}`,
+    WHERE ${kind === 'slug' ? sql`s.slug = ${value}` : sql`s.domain = ${value} AND s.is_domain_verified`}`,
   );
   return state;
 }

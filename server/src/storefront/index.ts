@@ -38,7 +38,7 @@ export function createStorefrontRouter(runtime: Runtime): Router {
   router.use(ASSET_PATH, createAssetRouter());
 
   router.use(async (request, response, next) => {
-    const isImage = request.method === 'GET' && IMAGE_PATH.test(request.path);
+    const isImage = IMAGE_PATH.test(request.path);
     const storefront = isImage ? null : await findStoreByHost(request.hostname);
     if (storefront) servePage(storefront, request, response, next);
     else next();

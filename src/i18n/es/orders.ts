@@ -96,7 +96,7 @@ export const orders = {
     done: 'Pago registrado.',
   },
   cancel: {
-    irreversible: 'Le avisamos al cliente. Esto no se puede deshacer.',
+    irreversible: 'Esto no se puede deshacer.',
     releasesStock: 'El stock reservado vuelve a estar disponible.',
     reversesSale: 'Se anula la venta y los productos vuelven al stock.',
     refundsOnline: 'Le devolvemos {{amount}} por el mismo medio de pago.',

@@ -10,7 +10,7 @@ export const store = {
   },
   noProducts: {
     message:
-      'Todavía no mostrás ningún producto. Activá la tienda online en los que quieras vender.',
+      'Todavía no mostrás ningún producto. Activá «Mostrar en la tienda online» en los que quieras vender.',
     action: 'Ir a productos',
   },
   publish: {

@@ -278,6 +278,15 @@ describe('messages', () => {
     );
   });
 
+  test('only what was written after the last confirmation is proposed', async () => {
+    const { shop, product } = await createStockedShop();
+    const phone = '341 555-0888';
+    const orderId = await createOrder(shop, [product], { contact: { phone } });
+    await sendInboundMessage(shop, { phone, text: 'un pan' });
+    const { proposals } = await shop.admin.call(ordersApi.proposeOrderLines, { orderId });
+    assert.deepEqual(proposals, [{ text: 'un pan', candidates: [] }]);
+  });
+
   test('accepting replies to the sender', async () => {
     const { shop, product } = await createStockedShop();
     await createAcceptedOrder(shop, [product], { contact: { phone: '341 555-0777' } });

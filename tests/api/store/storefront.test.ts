@@ -220,6 +220,14 @@ describe('own domain', () => {
     }
   });
 
+  test('shows a closed store until the first publication', async () => {
+    const shop = await createShop(server);
+    await server.standIns.domain.createTxtRecord(await claimDomain(shop, 'closed.localhost'));
+    await shop.admin.call(storeApi.verifyStoreDomain);
+    const shopper = createShopper(server.url, { Host: 'closed.localhost' });
+    assert.match(await readPage({ shopper }, '/app/'), /Abrimos pronto/);
+  });
+
   test('cannot be claimed by another business once verified', async () => {
     const domain = 'taken.localhost';
     await createVerifiedStore(domain);

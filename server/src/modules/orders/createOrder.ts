@@ -53,6 +53,6 @@ export async function createOrder(scope: TransactionScope, { coupon, ...fields }
 
   if (coupon) await redeemCoupon(scope, { couponId: coupon.id, referenceId: order.id });
   await recordOrderEvent(scope, order, { kind: 'new' });
-  if (order.lines.length > 0) await notifyOrderStatus(scope, order);
+  await notifyOrderStatus(scope, order);
   return order;
 }

@@ -60,6 +60,8 @@ export async function notifyOrderStatus(
   order: Order,
   reason: string | null = null,
 ) {
+  // A message whose lines were never confirmed may have been a greeting and not an order.
+  if (order.lines.length === 0 && !reason) return;
   const notice = describeOrderStatus(order, await getOwnedRow(scope, Branch, order.branchId));
   const detail = reason ? `${notice.detail} Motivo: ${reason}` : notice.detail;
   await notifyShopper(scope, order, { ...notice, detail });

@@ -21,7 +21,7 @@ function listSummaryRows({ lines, delivery, total }: Order) {
       amount: line.total,
     })),
     delivery.cost > 0 && { label: 'Envío', amount: delivery.cost },
-    { label: 'Total', amount: total },
+    lines.length > 0 && { label: 'Total', amount: total },
   ]);
 }
 

@@ -34,7 +34,7 @@ function startVisit(request: Request, response: PageResponse, next: NextFunction
 function requireOpenStore(_request: Request, response: PageResponse, next: NextFunction): void {
   if (response.locals.storefront.isOpen) return next();
   const body = 'Por ahora no estamos tomando pedidos online.';
-  response.status(503).send(renderMessagePage(response.locals, { title: 'Volvemos pronto', body }));
+  response.status(503).send(renderMessagePage(response.locals, { title: 'Abrimos pronto', body }));
 }
 
 function getErrorStatus(error: unknown): number {

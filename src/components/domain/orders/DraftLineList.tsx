@@ -41,11 +41,12 @@ interface DraftLineListProps {
 }
 
 export function buildDraftLines(order: OrderDetail, proposals: LineProposal[]): DraftLine[] {
-  if (order.lines.length > 0) return order.lines.map((variant) => ({ id: generateId(), variant }));
-  return proposals.flatMap((proposal) => {
+  const confirmedLines = order.lines.map((variant) => ({ id: generateId(), variant }));
+  const proposedLines = proposals.flatMap((proposal) => {
     const [variant] = proposal.candidates;
     return variant ? [{ id: generateId(), variant, proposal }] : [];
   });
+  return [...confirmedLines, ...proposedLines];
 }
 
 function DraftLineCard({ line: { variant, proposal }, onChange }: DraftLineCardProps) {

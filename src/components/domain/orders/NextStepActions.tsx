@@ -60,6 +60,8 @@ function ReservedOrderActions({ order }: { order: OrderDetail }) {
       {sheet === 'picking' && <PickingSheet order={order} onClose={closeSheet} />}
       {sheet === 'fulfilment' && (
         <FulfilOrderSheet
+          // A payment that arrives while the sheet is open starts its form again.
+          key={String(order.isPaid)}
           order={order}
           status={isPickup ? 'delivered' : 'shipped'}
           onClose={closeSheet}

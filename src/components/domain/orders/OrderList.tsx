@@ -80,9 +80,9 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
     <>
       <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
       <OrderFilters value={filter} onChange={setFilter} isCompact={selectedId !== undefined} />
-      <NotificationOffer message={t('notification.offer')} />
       <DataList
         query={query}
+        header={<NotificationOffer message={t('notification.offer')} />}
         selectedId={selectedId}
         onPressItem={onSelect}
         empty={search || filter.status || filter.channel ? noResults : <NoOrdersView />}

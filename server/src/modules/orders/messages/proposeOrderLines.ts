@@ -1,4 +1,4 @@
-import { pick, uniq } from 'es-toolkit';
+import { pick, takeRightWhile, uniq } from 'es-toolkit';
 import type { LineProposal } from '@persiana/contracts/orders';
 import type { Unit } from '@persiana/domain/catalog/units';
 import { formatVariantName, type VariantAttributes } from '@persiana/domain/catalog/variantName';
@@ -50,7 +50,9 @@ async function findVariants(scope: Scope, branchId: string, { terms }: MessageIt
 
 export async function proposeOrderLines(context: RequestContext, { orderId }: { orderId: string }) {
   const { branchId } = await getPermittedOrder(context, orderId);
-  const messages = await OrderEvent.findAll({ where: { orderId, kind: 'message' }, order: ['id'] });
+  const where = { orderId, kind: ['message', 'linesConfirmed'] };
+  const events = await OrderEvent.findAll({ where, order: ['id'] });
+  const messages = takeRightWhile(events, (event) => event.kind === 'message');
 
   const proposals: LineProposal[] = [];
   for (const item of parseMessage(messages.map((message) => message.note).join('\n'))) {
