@@ -28,7 +28,6 @@ export function PipelineView({ totals, ownerId }: PipelineViewProps) {
     return (
       <>
         <ChoiceChips
-          scrolls
           label={t('pipeline.stage')}
           options={totals.map((total) => ({ value: total.stage, label: formatHeading(total) }))}
           value={selectedStage}
