@@ -46,7 +46,8 @@ export const registers = {
     note: 'Nota',
     noteHint: 'Si hay una diferencia, contá qué pasó. La lee el encargado al aprobar.',
     offline: 'Necesitás conexión para cerrar la caja.',
-    done: 'Caja cerrada.',
+    noteRequired: 'Contá por qué hay diferencia.',
+    countRequired: 'Escribí cuánto contaste. Si no hay nada, poné 0.',
     unsent: {
       title_one: 'Queda {{count}} venta sin sincronizar',
       title_other: 'Quedan {{count}} ventas sin sincronizar',

@@ -5,8 +5,8 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import { renderReceipt } from '@persiana/domain/sales/renderReceipt';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
-import { HttpError } from '../../http/errors';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
+import { sendMailNow } from '../../http/sendMailNow';
 import { renderDocumentAttachment } from '../documents';
 import { getSale } from './getSale';
 
@@ -37,18 +37,7 @@ export async function emailReceipt(
       : [];
 
   // Sent directly, so that the cashier learns of a failure while the customer is still there.
-  try {
-    await runtime.services.mail.send({
-      to: email,
-      senderName: business.name,
-      subject,
-      text,
-      html,
-      attachments,
-    });
-  } catch (err) {
-    runtime.logger.warn({ err }, 'receipt mail was not sent');
-    throw new HttpError(503, 'mail_failed', 'No pudimos enviar el correo. Probá en un momento.');
-  }
+  const content = { subject, text, html, attachments };
+  await sendMailNow(runtime, { to: email, senderName: business.name, ...content });
   return {};
 }

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { ShiftDetail } from '@persiana/contracts/registers';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { FormPage, MoneyField, TextField } from '@/components/forms';
-import { Columns, Panel, Section } from '@/components/ui';
+import { Columns, Notice, Panel, Section } from '@/components/ui';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useCloseRegisterForm } from '@/hooks/registers/useCloseRegisterForm';
+import { useConnectionStore } from '@/stores/useConnectionStore';
 import { BanknoteCounter } from './BanknoteCounter';
 import { DifferenceRow } from './shiftTags';
 
 export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
   const { t } = useTranslation('registers');
   const form = useCloseRegisterForm(shift, () => router.dismissTo(`/register/${shift.id}`));
+  const isOnline = useConnectionStore((state) => state.isOnline);
   const counts = useWatch({ control: form.control, name: 'counted' });
 
   function setCountedCash(total: number): void {
@@ -42,6 +44,9 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
       parent="/register"
       submitLabel={t('close.submit')}
     >
+      {!isOnline && (
+        <Notice tone="caution" icon="cloud-offline-outline" message={t('close.offline')} />
+      )}
       {renderMethod('cash')}
       <Columns minWidth={300} gap="lg">
         {renderMethod('terminal')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { salesApi } from '@persiana/contracts/sales';
-import { FormSheet, TextField } from '@/components/forms';
+import { FormSheet } from '@/components/forms';
+import { EmailField } from '@/components/forms/EmailField';
 import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/stores/useFeedbackStore';
 
@@ -26,16 +27,7 @@ export function EmailReceiptSheet({ saleId, defaultEmail, onClose }: EmailReceip
       submitLabel={t('receipt.send')}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="email"
-        label={t('receipt.address')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        submitsOnEnter
-      />
+      <EmailField form={form} name="email" label={t('receipt.address')} autoFocus submitsOnEnter />
     </FormSheet>
   );
 }

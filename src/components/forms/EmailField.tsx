@@ -1,0 +1,6 @@
+import type { FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+export function EmailField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  return <TextField inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
