@@ -16,6 +16,7 @@ export {
   PRODUCT_SORT_KEY,
 } from './productQueries';
 export { setBarcodes } from './setBarcodes';
+export { setProductPhotos } from './setProductPhotos';
 export { updateProducts } from './updateProducts';
 
 export const catalogModule: ServerModule = { routes: CATALOG_ROUTES };
