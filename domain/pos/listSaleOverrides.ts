@@ -3,6 +3,7 @@ import { hasPermission, type Role } from '../access/permissions';
 import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
 import type { OverrideAction } from '../overrides/overrideActions';
 import type { ManualDiscount, PricedAmounts } from '../pricing/cart';
+import { findQuotedPrice, type QuoteTerms, type SoldQuantity } from './quoteTerms';
 
 interface CounterPriceList {
   id: string;
@@ -13,7 +14,7 @@ interface CounterPriceList {
 interface SaleChoices {
   role: Role;
   maxDiscountRate: Rate;
-  amounts: PricedAmounts;
+  amounts: PricedAmounts & { lines: readonly SoldQuantity[] };
   /** Undefined for retail prices. */
   priceList: CounterPriceList | undefined;
   customerPriceListId: string | null;
@@ -23,7 +24,7 @@ interface SaleChoices {
     exchange: object | null;
   };
   /** The terms of the quote being converted, which were allowed when it was written. */
-  quote: { priceListId: string | null; manualDiscount: ManualDiscount | null } | null;
+  quote: QuoteTerms | null;
 }
 
 export function isPriceListRestricted(
@@ -47,9 +48,14 @@ function usesRestrictedList({ priceList, customerPriceListId, quote }: SaleChoic
 
 /** What in a counter sale only a manager may do or authorize. */
 export function listSaleOverrides(choices: SaleChoices): OverrideAction[] {
+  const { lines } = choices.amounts;
+  const isWithinQuote = lines.every(
+    ({ variantId }) => findQuotedPrice(choices.quote, variantId, lines) !== undefined,
+  );
+  const pricing = { ...choices, quote: isWithinQuote ? choices.quote : null };
   return compact<OverrideAction | false>([
-    exceedsDiscountCap(choices) && 'discount',
-    usesRestrictedList(choices) && 'priceList',
+    exceedsDiscountCap(pricing) && 'discount',
+    usesRestrictedList(pricing) && 'priceList',
     choices.sale.allowsCreditExcess && 'creditLimit',
     choices.sale.exchange !== null && 'return',
   ]);

@@ -1,18 +1,27 @@
+import { sumBy } from 'es-toolkit';
 import type { Centavos } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 import type { ManualDiscount } from '../pricing/cart';
 
+export interface SoldQuantity {
+  variantId: string | null;
+  quantity: Quantity;
+}
+
 export interface QuoteTerms {
-  lines: { variantId: string | null; quantity: Quantity; unitPrice: Centavos }[];
+  lines: (SoldQuantity & { unitPrice: Centavos })[];
   priceListId: string | null;
   manualDiscount: ManualDiscount | null;
 }
 
-/** A quoted price holds up to the quoted quantity. */
+/** A variant's quoted price, which holds while the sale takes no more than the quoted quantity. */
 export function findQuotedPrice(
   quote: QuoteTerms | null,
-  { variantId, quantity }: { variantId: string; quantity: Quantity },
+  variantId: string | null,
+  saleLines: readonly SoldQuantity[],
 ): Centavos | undefined {
-  return quote?.lines.find((line) => line.variantId === variantId && line.quantity >= quantity)
-    ?.unitPrice;
+  const quoted = quote?.lines.find((line) => line.variantId === variantId);
+  if (!quoted) return undefined;
+  const sold = sumBy(saleLines, (line) => (line.variantId === variantId ? line.quantity : 0));
+  return sold <= quoted.quantity ? quoted.unitPrice : undefined;
 }

@@ -110,7 +110,8 @@ export function createSaleQueue({ storage, send, runExclusive, onChange }: SaleQ
         await writeEntry(sale);
         const request = sendEntry(sale, false);
         request.then(refresh).catch(noop);
-        const failure = await Promise.race([request, delay(handOverAfterMs, timer)]);
+        const timeout = delay(handOverAfterMs, { signal: timer.signal });
+        const failure = await Promise.race([request, timeout]);
         if (failure && isRefusal(failure)) {
           await storage.removeItem(key);
           throw new RuleViolation(failure.code, failure.message);

@@ -41,6 +41,12 @@ async function setUpShop(...definitions) {
   return { shop, products };
 }
 
+/** Stops the page's clock and timers, so that a slow machine cannot change the outcome. */
+async function pauseClock(page) {
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+}
+
 async function openCardPayment(shop) {
   const page = await openCounter(browser, shop);
   await scanBarcode(page, YERBA.barcode);
@@ -69,6 +75,17 @@ test('a scan reaches the cart after a click took the focus away', async () => {
   await page.getByRole('button', { name: 'Yerba' }).click();
   await page.keyboard.type(`${SUGAR.barcode}\n`);
   await expect(getFigure(page, 'Total')).toContainText('$ 8.500,00');
+});
+
+test('a scan typed into a quantity field is added as a product', async () => {
+  const { shop } = await setUpShop(YERBA, SUGAR);
+  const page = await openCounter(browser, shop, { viewport: DESKTOP });
+  await scanBarcode(page, YERBA.barcode);
+  await getField(page, 'Cantidad de Yerba').fill('3');
+  await pauseClock(page);
+  await page.keyboard.type(`${SUGAR.barcode}\n`);
+  await expect(getField(page, 'Cantidad de Azúcar')).toHaveValue('1');
+  await expect(getField(page, 'Cantidad de Yerba')).toHaveValue('3');
 });
 
 test('the start of a barcode adds nothing', async () => {
@@ -187,13 +204,11 @@ test('a waiting charge resumes after a restart and can be cancelled', async () =
 test("the server's refusal comes back to the cart", async () => {
   const { shop, products } = await setUpShop({ ...YERBA, stock: 1000 });
   const page = await openCounter(browser, shop);
-  // With its timers stopped, the till cannot hand the sale over however slow the server is.
-  await page.clock.install();
   await page.route(/\/sync\/stock/, () => undefined);
   await confirmSale(shop, products);
   await scanBarcode(page, YERBA.barcode);
   await getButton(page, 'Cobrar').click();
-  await page.clock.pauseAt(Date.now() + 10_000);
+  await pauseClock(page);
   await getButton(page, 'Confirmar venta').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('alert')).toContainText('No hay stock de Yerba.');

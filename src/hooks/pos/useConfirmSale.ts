@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@persiana/domain/access/permissions';
 import { assertWithinCreditLimit } from '@persiana/domain/accounts/creditLimit';
-import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
-import { findInvoiceBlocker } from '@persiana/domain/documents/invoiceRules';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
 import { sumPayments } from '@persiana/domain/sales/payments';
-import { assertStockCovers } from '@persiana/domain/stock/assertStockCovers';
-import { selectInvoiceLetter } from '@persiana/domain/tax/invoiceLetter';
+import { assertCartIsSellable } from '@/services/pos/assertCartIsSellable';
 import { buildQueuedSale } from '@/services/pos/buildQueuedSale';
 import type { CounterSale } from '@/services/pos/priceCounterCart';
 import { submitSale } from '@/services/pos/submitSale';
@@ -33,25 +29,13 @@ export function useConfirmSale(data: CounterData) {
   const { business, branch } = workspace;
   const { requestOverride, overrideSheet } = useOverride();
 
-  function assertCachedRules(sale: CounterSale, allowsCreditExcess: boolean): void {
-    for (const line of sale.priced.lines) {
-      assertLineIsSellable(line);
-      if (business.allowsNegativeStock) continue;
-      assertStockCovers(line.name, line.quantity, data.getSellableStock(line.variantId));
-    }
-    if (sale.couponRefusal) throw new RuleViolation('coupon_refused', sale.couponRefusal);
-    const buyer = sale.customer ?? FINAL_CONSUMER;
-    const letter = selectInvoiceLetter(business, buyer.vatCondition);
-    const blocker = findInvoiceBlocker(business, { letter, buyer, total: sale.priced.total });
-    if (blocker && sale.cart.issuesInvoice) throw new RuleViolation('invalid_invoice', blocker);
+  /** Throws a broken rule. Resolves with false if the manager's PIN was asked for and not given. */
+  async function confirmSale(sale: CounterSale, allowsCreditExcess: boolean): Promise<boolean> {
+    assertCartIsSellable(sale, data, business);
     if (sale.customer && !allowsCreditExcess) {
       assertWithinCreditLimit(sale.customer, sumPayments(sale.payments, 'account'));
     }
-  }
 
-  /** Throws a broken rule. Resolves with false if the manager's PIN was asked for and not given. */
-  async function confirmSale(sale: CounterSale, allowsCreditExcess: boolean): Promise<boolean> {
-    assertCachedRules(sale, allowsCreditExcess);
     const actions = listSaleOverrides({
       role: branch.role,
       maxDiscountRate: business.maxDiscountRate,

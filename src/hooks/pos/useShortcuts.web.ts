@@ -4,9 +4,12 @@ import type { Shortcuts } from './useShortcuts';
 
 function findHandler(shortcuts: Shortcuts, { key, target }: KeyboardEvent) {
   const element = target as HTMLElement;
-  const isInField = element.matches('input, textarea');
-  if (key === 'Enter' && (isInField || element.tabIndex >= 0)) return undefined;
-  return shortcuts[key] ?? (/^\S$/.test(key) && !isInField && shortcuts.Character);
+  const isInField = element instanceof HTMLInputElement;
+  const isCharacter = /^\S$/.test(key);
+  const editsText = isInField && element.value !== '' && (isCharacter || key === 'Delete');
+  const activatesControl = key === 'Enter' && element.tabIndex >= 0;
+  if (editsText || activatesControl) return undefined;
+  return shortcuts[key] ?? (isCharacter && !isInField && shortcuts.Character);
 }
 
 /** Handles keys while the caller's screen, or its sheet, is the one in front. */

@@ -3,8 +3,8 @@ export const offline = {
   unsyncedCount_one: '{{count}} venta sin sincronizar',
   unsyncedCount_other: '{{count}} ventas sin sincronizar',
   queue: {
-    title: 'Ventas sin conexión',
-    subtitle: 'Las que esperan en este dispositivo',
+    title: 'Sincronización',
+    subtitle: 'Ventas que esperan en este dispositivo',
     connection: 'Conexión',
     online: 'Conectado',
     total: 'Total sin sincronizar',

@@ -1,6 +1,6 @@
 export const pos = {
   title: 'Vender',
-  staleSubtitle: '{{branch}} · datos del {{time}}',
+  staleSubtitle: 'Datos: {{time}}',
   search: 'Buscá o escaneá un producto',
   notFound: 'No hay ningún producto con «{{text}}».',
   noResults: 'Probá con menos palabras o con el código.',
@@ -15,15 +15,14 @@ export const pos = {
   shortcuts: {
     search: 'Buscar',
     choose: 'Elegir',
-    add: 'Agregar',
     quantity: 'Cantidad',
     remove: 'Quitar',
-    multiply: 'antes del código agrega 3',
+    multiply: 'Tres iguales',
   },
 
   cart: 'Venta actual',
   products: 'Productos',
-  saleDetails: 'Cliente y descuentos',
+  saleDetails: 'Descuentos y opciones',
   browse: 'Agregar producto',
   viewCart: 'Ver la venta',
   emptyCart: {
@@ -153,6 +152,7 @@ export const pos = {
       body: 'Todavía no sabemos si se cobró, así que no lo cobres de nuevo. Seguimos consultando.',
     },
     cancel: 'Cancelar el cobro',
+    cannotClose: 'Esperá el resultado o cancelá el cobro.',
     park: 'Dejar en espera y seguir vendiendo',
     declined: 'La tarjeta fue rechazada. {{reason}}',
     cancelled: '{{reason}} El cobro con tarjeta quedó sin efecto.',

@@ -29,9 +29,12 @@ async function readCarts(storageKey: string) {
 export function startCartStorage(userId: string, branchId: string): () => void {
   const storageKey = `cart.${userId}.${branchId}`;
   let isStopped = false;
-  void readCarts(storageKey).then((carts) => {
-    if (!isStopped) useCartStore.setState({ ...carts, storageKey });
-  });
+  // An unreadable cart must not keep the counter from opening.
+  void readCarts(storageKey)
+    .catch(() => ({}))
+    .then((carts) => {
+      if (!isStopped) useCartStore.setState({ ...carts, storageKey, receipt: null });
+    });
 
   const unsubscribe = useCartStore.subscribe(({ cart, isConfirming }, previous) => {
     if (previous.storageKey === null) return;

@@ -25,7 +25,8 @@ export function priceCounterCart(
     if (!variant) return [];
     const name = formatVariantName(variant.productName, variant.attrs);
     const unitPrice =
-      findQuotedPrice(cart.quote, line) ?? resolveListPrice(variant, priceListId, data.priceLists);
+      findQuotedPrice(cart.quote, line.variantId, cart.lines) ??
+      resolveListPrice(variant, priceListId, data.priceLists);
     return [{ ...variant, ...line, name, unitPrice }];
   });
 

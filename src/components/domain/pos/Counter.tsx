@@ -6,9 +6,11 @@ import type { CounterData } from '@/hooks/pos/useCounterData';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { describeError } from '@/services/api/ApiError';
+import { assertCartIsSellable } from '@/services/pos/assertCartIsSellable';
 import { priceCounterCart } from '@/services/pos/priceCounterCart';
 import { getCorrectedTime } from '@/services/pos/serverClock';
-import { useCartStore } from '@/stores/useCartStore';
+import { returnToCart, useCartStore } from '@/stores/useCartStore';
 import { CounterActions } from './CounterActions';
 import { SHEET_KEYS, type CounterSheetName } from './counterProps';
 import { PaymentSheet } from './payment/PaymentSheet';
@@ -37,32 +39,40 @@ interface CounterProps {
 
 export function Counter({ data, staleSince }: CounterProps) {
   const { t } = useTranslation('pos');
-  const { branch } = useWorkspace();
+  const { branch, business } = useWorkspace();
   const cart = useCartStore((state) => state.cart);
   const sale = useMemo(() => priceCounterCart(cart, data, getCorrectedTime()), [cart, data]);
   const [sheetName, setSheetName] = useState<CounterSheetName | null>(null);
 
+  function openSheet(name: CounterSheetName): void {
+    try {
+      // Before the cashier takes any money.
+      if (name === 'payment') assertCartIsSellable(sale, data, business);
+      setSheetName(name);
+    } catch (error) {
+      returnToCart(describeError(error));
+    }
+  }
+
   useShortcuts({
-    [SHEET_KEYS.customer]: () => setSheetName('customer'),
-    [SHEET_KEYS.discount]: () => setSheetName('discount'),
-    [SHEET_KEYS.coupon]: () => setSheetName('coupon'),
-    [SHEET_KEYS.options]: () => setSheetName('options'),
-    [SHEET_KEYS.parked]: () => setSheetName('parked'),
-    [SHEET_KEYS.payment]: sale.priced.lines.length > 0 && (() => setSheetName('payment')),
+    [SHEET_KEYS.customer]: () => openSheet('customer'),
+    [SHEET_KEYS.discount]: () => openSheet('discount'),
+    [SHEET_KEYS.coupon]: () => openSheet('coupon'),
+    [SHEET_KEYS.options]: () => openSheet('options'),
+    [SHEET_KEYS.parked]: () => openSheet('parked'),
+    [SHEET_KEYS.payment]: sale.priced.lines.length > 0 && (() => openSheet('payment')),
   });
 
   const header = {
     title: t('title'),
-    subtitle: staleSince
-      ? t('staleSubtitle', { branch: branch.name, time: formatDateTime(staleSince) })
-      : branch.name,
-    accessory: <CounterActions onOpenParked={() => setSheetName('parked')} />,
+    subtitle: staleSince ? t('staleSubtitle', { time: formatDateTime(staleSince) }) : branch.name,
+    accessory: <CounterActions onOpenParked={() => openSheet('parked')} />,
   };
   const Layout = useIsWide() ? WideCounter : PhoneCounter;
   const OpenSheet = sheetName && COUNTER_SHEETS[sheetName];
   return (
     <>
-      <Layout header={header} data={data} sale={sale} onOpenSheet={setSheetName} />
+      <Layout header={header} data={data} sale={sale} onOpenSheet={openSheet} />
       {OpenSheet && <OpenSheet data={data} sale={sale} onClose={() => setSheetName(null)} />}
       {cart.pendingCharge && <TerminalChargeSheet charge={cart.pendingCharge} />}
     </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Page, Panel, PillButton, Row, RowPanel, Section, Stack } from '@/components/ui';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 import { useCartStore } from '@/stores/useCartStore';
@@ -20,6 +20,9 @@ function CartCards({ onBrowse, ...cartProps }: CartProps & { onBrowse(): void })
   const { t } = useTranslation('pos');
   return (
     <>
+      <RowPanel>
+        <CustomerRow {...cartProps} />
+      </RowPanel>
       <Section title={t('products')}>
         <RowPanel>
           <CartLines {...cartProps} />
@@ -29,9 +32,6 @@ function CartCards({ onBrowse, ...cartProps }: CartProps & { onBrowse(): void })
         </RowPanel>
       </Section>
       <Section title={t('saleDetails')}>
-        <RowPanel>
-          <CustomerRow {...cartProps} />
-        </RowPanel>
         <Panel gap="sm">
           <CartOptions {...cartProps} />
           <CartAdjustments {...cartProps} />
@@ -50,6 +50,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
   const hasLines = sale.priced.lines.length > 0;
 
   function openSheet(name: CounterSheetName): void {
+    Keyboard.dismiss();
     setIsBrowsing(false);
     onOpenSheet(name);
   }

@@ -1,6 +1,5 @@
 /** What follows a sale: the change to give, the invoice, and the ways to hand the receipt over. */
 import { useTranslation } from 'react-i18next';
-import { salesApi } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { computeChange, formatPaymentLabel } from '@persiana/domain/sales/payments';
 import type { Receipt } from '@persiana/domain/sales/receipt';
@@ -17,12 +16,14 @@ import {
 } from '@/components/ui';
 import { useShortcutLabel } from '@/hooks/pos/useShortcutLabel';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useReceipt } from '@/hooks/sales/useReceipt';
 import { clearCart, useCartStore } from '@/stores/useCartStore';
 import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
 import { DocumentPanel } from '../documents/DocumentPanel';
 import { UnsyncedTag } from '../offline/UnsyncedTag';
 import { ReceiptActions } from '../sales/ReceiptActions';
+
+const PRINT_KEY = 'F10';
 
 export function SaleReceipt({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('pos');
@@ -30,11 +31,8 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
   const isUnsynced = useSaleQueueStore(({ sales }) =>
     sales.some(({ command }) => command.commandId === receipt.id),
   );
-  const recorded = useApiQuery(
-    salesApi.getSale,
-    { saleId: receipt.id },
-    { enabled: !isUnsynced },
-  ).data;
+  const { sale: recorded, print } = useReceipt(receipt, isUnsynced);
+  useShortcuts({ [PRINT_KEY]: print.run });
   const change = computeChange(receipt.payments);
 
   return (

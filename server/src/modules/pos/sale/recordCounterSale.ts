@@ -49,7 +49,9 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
     await reportRefusal(scope, 'unsellable_line', () => assertLineIsSellable(line));
   }
   const quote = await convertSaleQuote(scope, command);
-  const unquotedLines = lines.filter((line) => line.unitPrice !== findQuotedPrice(quote, line));
+  const unquotedLines = lines.filter(
+    (line) => line.unitPrice !== findQuotedPrice(quote, line.variantId, lines),
+  );
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
   const cart = await repriceSale(scope, command, lines);

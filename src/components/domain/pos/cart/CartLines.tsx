@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { formatQuantityWithUnit, UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import type { Quantity } from '@persiana/domain/numbers/quantity';
+import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
 import { AppText, MessageView, QuantityControl, Row, Stack, StatusTag } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { CounterLine } from '@/services/pos/priceCounterCart';
@@ -41,7 +41,9 @@ const CartLineRow = memo(function CartLineRow({
           <AppText variant="amount" color="deep">
             {formatMoney(subtotal - promotionDiscount)}
           </AppText>
-          <AppText variant="caption">{`${formatMoney(unitPrice)} / ${UNIT_SYMBOLS[unit]}`}</AppText>
+          {quantity !== ONE_UNIT && (
+            <AppText variant="caption">{`${formatMoney(unitPrice)} / ${UNIT_SYMBOLS[unit]}`}</AppText>
+          )}
           {promotionName ? <StatusTag tone="good" icon="pricetag" label={promotionName} /> : null}
           {quantity > sellableStock && <StatusTag tone="caution" label={stockLabel} />}
         </Row>

@@ -6,6 +6,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { parseProductQuery } from '@persiana/domain/pos/parseProductQuery';
 import { MessageView, Notice, Row, SearchBox, Stack } from '@/components/ui';
+import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -32,7 +33,6 @@ export function ProductFinder({
   const isWide = useIsWide();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  const [isFocused, setIsFocused] = useState(false);
   const [activeIndex, setActiveIndex] = useState(0);
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
 
@@ -66,16 +66,19 @@ export function ProductFinder({
   const focusInput = () => inputRef.current?.focus();
   const moveSelection = (step: number) =>
     setActiveIndex(clamp(activeIndex + step, 0, Math.max(0, (results?.length ?? 0) - 1)));
-  const isIdle = isFocused && text === '';
+  useMisdirectedScan((barcode) => {
+    focusInput();
+    submitText(barcode);
+  });
   useShortcuts({
     F2: focusInput,
     Character: focusInput,
     Escape: () => changeText(''),
     ArrowDown: results !== null && (() => moveSelection(1)),
     ArrowUp: results !== null && (() => moveSelection(-1)),
-    '+': isIdle && (() => adjustLastLine(ONE_UNIT)),
-    '-': isIdle && (() => adjustLastLine(-ONE_UNIT)),
-    Delete: isIdle && (() => adjustLastLine(-Infinity)),
+    '+': () => adjustLastLine(ONE_UNIT),
+    '-': () => adjustLastLine(-ONE_UNIT),
+    Delete: () => adjustLastLine(-Infinity),
   });
 
   return (
@@ -90,8 +93,6 @@ export function ProductFinder({
             value={text}
             onChangeText={changeText}
             onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
           />
         </Stack>
         <ScanButton onScan={(code) => finishSearch(catalog.findByCode(code, scaleFormat), code)} />

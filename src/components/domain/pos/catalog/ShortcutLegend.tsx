@@ -8,7 +8,6 @@ import { KeyCap } from '../KeyCap';
 const SHORTCUTS = [
   { key: 'F2', action: 'search' },
   { key: '↑ ↓', action: 'choose' },
-  { key: 'Enter', action: 'add' },
   { key: '+ −', action: 'quantity' },
   { key: 'Supr', action: 'remove' },
   { key: '3*', action: 'multiply' },

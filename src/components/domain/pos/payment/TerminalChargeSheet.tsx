@@ -1,11 +1,11 @@
 /** Covers the cart until its card charge has an outcome, so that it cannot be charged twice. */
-import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { AppText, MessageView, PillButton, Sheet } from '@/components/ui';
 import { useTerminalCharge } from '@/hooks/pos/useTerminalCharge';
 import { switchCart } from '@/services/pos/cartStorage';
 import { updateCart, type PendingCharge } from '@/stores/useCartStore';
+import { showToast } from '@/stores/useFeedbackStore';
 
 export function TerminalChargeSheet({ charge }: { charge: PendingCharge }) {
   const { t } = useTranslation('pos');
@@ -17,7 +17,7 @@ export function TerminalChargeSheet({ charge }: { charge: PendingCharge }) {
   return (
     <Sheet
       title={t('terminal.title')}
-      onClose={charge.isCancelling ? noop : cancelCharge}
+      onClose={() => showToast(t('terminal.cannotClose'))}
       footer={
         <>
           {!isResponding && (

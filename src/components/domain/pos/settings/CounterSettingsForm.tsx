@@ -15,6 +15,7 @@ import { AppText, Columns, Panel, PillButton, Section } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import type { AppForm } from '@/hooks/useSchemaForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { goBack } from '@/navigation/goBack';
 import { showToast } from '@/stores/useFeedbackStore';
 import { RemovableRow } from './RemovableRow';
 
@@ -132,7 +133,10 @@ export function CounterSettingsForm({ settings }: { settings: CounterSettings })
   const { t } = useTranslation('pos');
   const form = useApiForm(posApi.saveCounterSettings, {
     defaultValues: settings,
-    onSuccess: () => showToast(t('settings.saved')),
+    onSuccess() {
+      showToast(t('settings.saved'));
+      goBack('/settings');
+    },
   });
   return (
     <FormPage
