@@ -1,6 +1,6 @@
 /** Look-ups over the local catalog: by code in constant time, and by words in one pass. */
 import { compact, groupBy, once, sortBy } from 'es-toolkit';
-import type { CatalogEntry } from '@persiana/contracts/sync';
+import type { CatalogFeedEntry } from '@persiana/contracts/sync';
 import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import {
@@ -12,7 +12,7 @@ import { buildSearchText, tokenizeText } from '@persiana/domain/text/search';
 
 const MAX_SEARCH_RESULTS = 60;
 
-export interface LocalVariant extends CatalogEntry {
+export interface LocalVariant extends CatalogFeedEntry {
   /** Starts with a space, so that `includes(' word')` matches the start of any word. */
   searchText: string;
 }
@@ -29,7 +29,7 @@ export interface ScanResult {
 export type CatalogIndex = ReturnType<typeof createCatalogIndex>;
 
 /** Runs once per download, so that start-up does not normalize the whole catalog again. */
-export function toLocalVariant(entry: CatalogEntry): LocalVariant {
+export function toLocalVariant(entry: CatalogFeedEntry): LocalVariant {
   const fields = [entry.productName, ...Object.values(entry.attrs), entry.sku, entry.barcode];
   return { ...entry, searchText: ` ${buildSearchText(fields)}` };
 }

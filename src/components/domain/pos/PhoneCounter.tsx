@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Page, Panel, PillButton, Row, RowPanel, Section, Stack } from '@/components/ui';
@@ -47,6 +47,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
   const { pickProduct, pickerSheet } = useProductPicker({ data, sale });
   // The catalog stays open while products are tapped in it; a search or a scan shows the cart.
   const [isBrowsing, setIsBrowsing] = useState(false);
+  const cartScroller = useRef<ScrollView>(null);
   const hasLines = sale.priced.lines.length > 0;
 
   function openSheet(name: CounterSheetName): void {
@@ -58,6 +59,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
   function addProduct(result: ScanResult, keepsCatalogOpen: boolean): void {
     setIsBrowsing(keepsCatalogOpen);
     pickProduct(result);
+    cartScroller.current?.scrollTo({ y: 0, animated: false });
   }
 
   const cartProps = { data, sale, onOpenSheet: openSheet };
@@ -88,6 +90,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
         ) : (
           <ScrollView
             key={receipt?.id}
+            ref={cartScroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -32,6 +32,7 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
     sales.some(({ command }) => command.commandId === receipt.id),
   );
   const { sale: recorded, print } = useReceipt(receipt, isUnsynced);
+  const printShortcut = useShortcutLabel()(PRINT_KEY);
   useShortcuts({ [PRINT_KEY]: print.run });
   const change = computeChange(receipt.payments);
 
@@ -89,7 +90,7 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
           message={t(receipt.issuesInvoice ? 'receipt.queuedWithInvoice' : 'receipt.queued')}
         />
       )}
-      <ReceiptActions receipt={receipt} isUnsynced={isUnsynced} />
+      <ReceiptActions receipt={receipt} isUnsynced={isUnsynced} printShortcut={printShortcut} />
       {recorded?.invoice && <DocumentPanel document={recorded.invoice} />}
     </Stack>
   );

@@ -1,13 +1,16 @@
 /** A product to tap, as a tile or a row, with how many are in the cart. */
 import { sumBy } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import { AppText, Row, Stack } from '@/components/ui';
 import type { VariantGroup } from '@/services/pos/catalogIndex';
 import { getCartQuantity, useCartStore } from '@/stores/useCartStore';
 import { palette, radius, space } from '@/theme';
+import { Thumbnail } from '../../images/Thumbnail';
 import type { describeVariants } from './describeVariants';
+
+const TILE_PHOTO_SIZE = 54;
 
 interface ProductCardProps extends ReturnType<typeof describeVariants> {
   variants: VariantGroup;
@@ -21,7 +24,11 @@ export function ProductCard(props: ProductCardProps) {
   const cartQuantity = useCartStore(({ cart }) =>
     sumBy(variants, ({ variantId }) => getCartQuantity(cart, variantId)),
   );
-  const Layout = isTile ? Stack : Row;
+  const priceText = (
+    <AppText variant="amount" color="deep">
+      {price}
+    </AppText>
+  );
   return (
     <TouchableRipple
       role="button"
@@ -29,26 +36,26 @@ export function ProductCard(props: ProductCardProps) {
       onPress={() => onPress()}
       style={[styles.card, cartQuantity > 0 && styles.inCart, isActive && styles.active]}
     >
-      <Layout gap="sm" justify="space-between" style={isTile && styles.tile}>
-        <Stack fill={!isTile} gap="none">
+      <Row gap="md">
+        <View>
+          <Thumbnail imageId={variants[0].imageId} size={isTile ? TILE_PHOTO_SIZE : undefined} />
+          {cartQuantity > 0 && (
+            <AppText variant="tag" color="onBrand" numberOfLines={1} style={styles.badge}>
+              {formatQuantity(cartQuantity)}
+            </AppText>
+          )}
+        </View>
+        <Stack fill gap="none">
           <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
+          {isTile && priceText}
           <AppText variant="caption" color={hasStock ? 'muted' : 'caution'}>
             {detail}
           </AppText>
         </Stack>
-        <Row justify="space-between" style={!isTile && styles.reversed}>
-          <AppText variant="amount" color="deep">
-            {price}
-          </AppText>
-          {cartQuantity > 0 && (
-            <AppText variant="tag" color="onBrand" style={styles.badge}>
-              {formatQuantity(cartQuantity)}
-            </AppText>
-          )}
-        </Row>
-      </Layout>
+        {!isTile && priceText}
+      </Row>
     </TouchableRipple>
   );
 }
@@ -60,19 +67,21 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     borderWidth: 1,
     flexGrow: 1,
+    justifyContent: 'center',
     margin: space.xs,
-    paddingHorizontal: 14,
-    paddingVertical: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
   },
   inCart: { borderColor: palette.brand },
   active: { backgroundColor: palette.tint, borderColor: palette.brand },
-  tile: { flexGrow: 1, minHeight: 90 },
-  reversed: { flexDirection: 'row-reverse' },
   badge: {
     backgroundColor: palette.brand,
     borderRadius: radius.control,
     overflow: 'hidden',
     paddingHorizontal: 7,
     paddingVertical: 2,
+    position: 'absolute',
+    right: -6,
+    top: -6,
   },
 });

@@ -64,8 +64,10 @@ export function ProductFinder({
   }
 
   const focusInput = () => inputRef.current?.focus();
-  const moveSelection = (step: number) =>
-    setActiveIndex(clamp(activeIndex + step, 0, Math.max(0, (results?.length ?? 0) - 1)));
+  function moveSelection(step: number): void {
+    const resultCount = catalog.search(parseProductQuery(text).term).length;
+    setActiveIndex(clamp(activeIndex + step, 0, Math.max(0, resultCount - 1)));
+  }
   useMisdirectedScan((barcode) => {
     focusInput();
     submitText(barcode);
@@ -74,8 +76,8 @@ export function ProductFinder({
     F2: focusInput,
     Character: focusInput,
     Escape: () => changeText(''),
-    ArrowDown: results !== null && (() => moveSelection(1)),
-    ArrowUp: results !== null && (() => moveSelection(-1)),
+    ArrowDown: text !== '' && (() => moveSelection(1)),
+    ArrowUp: text !== '' && (() => moveSelection(-1)),
     '+': () => adjustLastLine(ONE_UNIT),
     '-': () => adjustLastLine(-ONE_UNIT),
     Delete: () => adjustLastLine(-Infinity),

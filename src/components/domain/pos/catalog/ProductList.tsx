@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { describeVariants } from './describeVariants';
 import { ProductCard } from './ProductCard';
 
-const MIN_TILE_WIDTH = 165;
+const MIN_TILE_WIDTH = 240;
 
 export interface CatalogProps {
   data: CounterData;
@@ -27,7 +27,7 @@ interface ProductListProps extends CatalogProps {
 export function ProductList(props: ProductListProps) {
   const { data, priceListId, onPick, groups, empty, isGrid = false, activeIndex } = props;
   const listRef = useRef<FlashListRef<VariantGroup>>(null);
-  const [width, setWidth] = useState(3 * MIN_TILE_WIDTH);
+  const [width, setWidth] = useState(2 * MIN_TILE_WIDTH);
 
   useEffect(() => {
     if (activeIndex) void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
