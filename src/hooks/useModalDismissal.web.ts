@@ -19,13 +19,14 @@ export function useModalDismissal(onClose: () => void) {
       delayInitialFocus: false,
       returnFocusOnDeactivate: false,
       allowOutsideClick: true,
-      escapeDeactivates: () => {
-        closeModal();
-        return false;
-      },
+      escapeDeactivates: false,
     });
     trap.activate();
+    // On the element itself, because a text input stops its keys before they reach the document.
+    const closeOnEscape = (event: KeyboardEvent) => event.key === 'Escape' && closeModal();
+    element.addEventListener('keydown', closeOnEscape);
     return () => {
+      element.removeEventListener('keydown', closeOnEscape);
       trap.deactivate();
       if (document.activeElement === document.body) opener.focus();
     };

@@ -124,9 +124,9 @@ export function listMenuGroups(role: Role): MenuGroup[] {
 }
 
 /** Opens a module in place of the screens that are open, so that they do not pile up. */
-export function openMenuItem({ path, isTab }: MenuItem): void {
-  if (!router.canDismiss()) return router.navigate(path);
+export function openMenuItem({ path, isTab }: MenuItem, isOnTab: boolean): void {
+  if (isOnTab) return router.navigate(path);
   if (isTab) return router.dismissTo(path);
-  router.dismissAll();
+  if (router.canDismiss()) router.dismissAll();
   router.navigate(path);
 }

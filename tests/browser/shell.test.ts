@@ -1,5 +1,6 @@
 import { test } from 'node:test';
 import {
+  DESKTOP,
   expect,
   getButton,
   getField,
@@ -81,4 +82,13 @@ test('leaving a form asks before typed text is lost', async () => {
   await getButton(page, 'Volver').click();
   await getButton(page, 'Seguir editando').click();
   await expect(getField(page, 'Nombre')).toHaveValue('A medio escribir');
+});
+
+test('the side menu moves between modules and tabs after a reload', async () => {
+  const shop = await createShop(server);
+  const page = await browser.openApp(shop.admin, { route: '/team', viewport: DESKTOP });
+  for (const name of ['Ajustes', 'Pedidos', 'Productos', 'Equipo', 'Ajustes', 'Pedidos']) {
+    await getButton(page.getByRole('navigation'), name).click();
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  }
 });

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,13 +13,14 @@ import { AccountPanel } from './AccountPanel';
 function MenuLink({ item, badgeCount }: { item: MenuItem; badgeCount: number }) {
   const { t } = useTranslation('navigation');
   const pathname = usePathname();
+  const segments: string[] = useSegments();
   const isCurrent = pathname === item.path || pathname.startsWith(`${item.path}/`);
   return (
     <TouchableRipple
       role="button"
       aria-current={isCurrent ? 'page' : undefined}
       borderless
-      onPress={() => openMenuItem(item)}
+      onPress={() => openMenuItem(item, segments.includes('(tabs)'))}
       style={[styles.link, isCurrent && styles.currentLink]}
     >
       <Row gap="md">

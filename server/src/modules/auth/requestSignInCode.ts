@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns';
-import { HttpError } from '../../http/errors';
 import { consumeRateLimit } from '../../http/rateLimit';
 import type { PublicContext } from '../../http/route';
+import { sendMailNow } from '../../http/sendMailNow';
 import {
   CODE_LIFETIME_MINUTES,
   CODES_PER_ADDRESS,
@@ -27,15 +27,11 @@ export async function requestSignInCode(
   });
 
   // Sent directly: a job would store the code in clear text and could wait behind other work.
-  try {
-    await runtime.services.mail.send({
-      to: email,
-      subject: 'Tu código para ingresar a Persiana',
-      text: `Tu código es ${code}\n\nVence en ${CODE_LIFETIME_MINUTES} minutos y sirve una sola vez. Si no lo pediste, ignorá este correo.`,
-    });
-  } catch (err) {
-    runtime.logger.warn({ err }, 'sign-in mail was not sent');
-    throw new HttpError(503, 'mail_failed', 'No pudimos enviar el correo. Probá en un momento.');
-  }
+  await sendMailNow(runtime, {
+    to: email,
+    subject: 'Tu código para ingresar a Persiana',
+    text: `Tu código es ${code}\n\nVence en ${CODE_LIFETIME_MINUTES} minutos y sirve una sola vez. Si no lo pediste, ignorá este correo.`,
+  });
+
   return {};
 }

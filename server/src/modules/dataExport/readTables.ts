@@ -5,7 +5,18 @@ import { raw, sql } from '../../db/sql';
 
 const ROWS_PER_FETCH = 2000;
 /** Machinery, not records of the business. */
-const INTERNAL_TABLES = ['commands', 'connections', 'export_links', 'series_leases'];
+const INTERNAL_TABLES = [
+  'commands',
+  'credentials',
+  'export_links',
+  'manager_pins',
+  'payment_totals',
+  'pending_totals',
+  'product_import_batches',
+  'product_totals',
+  'sale_totals',
+  'series_leases',
+];
 const INTERNAL_COLUMNS = 'hash|secret|token|credential|^business_id$|^sync_xid$|^search_text$';
 
 export interface ExportedTable {

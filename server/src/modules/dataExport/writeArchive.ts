@@ -4,6 +4,7 @@ import { ZipFile } from 'yazl';
 import { runTransaction } from '../../db/runTransaction';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
+import { listImages, readImage } from './readImages';
 import { listExportedTables, readTableCsv } from './readTables';
 
 /** A stalled download must not hold its database connection for ever. */
@@ -42,6 +43,8 @@ export function writeArchive(outer: Scope, destination: Writable): Promise<void>
     for (const table of await listExportedTables(scope)) {
       addEntry(`${table.name}.csv`, readTableCsv(scope, table));
     }
+    for (const { id } of await listImages(scope))
+      addEntry(`images/${id}.webp`, readImage(scope, id));
     archive.end();
     await pipeline(archive.outputStream, destination, {
       signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
