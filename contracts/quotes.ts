@@ -15,7 +15,6 @@ const quoteLineSchema = z.object({ variantId: idSchema, quantity: positiveQuanti
 
 const quoteTermsSchema = z.object({
   customerId: idSchema.nullable(),
-  sellerId: idSchema,
   priceListId: idSchema.nullable(),
   discountRate: rateSchema.nullable(),
   note: z.string().nullable(),

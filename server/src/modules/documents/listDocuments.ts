@@ -9,6 +9,9 @@ import type { RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
 import { NEEDS_ATTENTION, SUMMARY_COLUMNS } from './documentSql';
 
+/** A shorter number would match the start of many customers' CUITs and phones. */
+const MIN_DNI_LENGTH = 7;
+
 const STATUS_CONDITIONS: Record<StatusFilter, Sql> = {
   attention: NEEDS_ATTENTION,
   unauthorized: sql`d.status IN ('pending', 'rejected')`,
@@ -21,8 +24,10 @@ const STATUS_CONDITIONS: Record<StatusFilter, Sql> = {
 function buildDocumentSearch(businessId: string, search: string | undefined): Sql {
   if (!search) return empty;
   const { number = null, posNumber } = parseDocumentNumber(search) ?? {};
+  const matchesNumber = sql`(d.number = ${number} ${buildFilter(posNumber, sql`d.pos_number = ${posNumber}`)})`;
+  if (number !== null && search.length < MIN_DNI_LENGTH) return sql`AND ${matchesNumber}`;
   return sql`AND (
-    (d.number = ${number} ${buildFilter(posNumber, sql`d.pos_number = ${posNumber}`)})
+    ${matchesNumber}
     OR d.cae = ${search}
     OR d.customer_id = ANY (ARRAY(
       SELECT id FROM customers WHERE business_id = ${businessId}

@@ -7,14 +7,13 @@ import { Quote } from './models';
 
 export async function getQuoteTerms(context: RequestContext, { quoteId }: { quoteId: string }) {
   const { customerId, note, lines } = await getDocument(context, { documentId: quoteId });
-  const { sellerId, priceListId, discountRate } = await getOwnedRow(context, Quote, quoteId);
+  const { priceListId, discountRate } = await getOwnedRow(context, Quote, quoteId);
   const catalogLines = await attachCatalogData(
     context,
     lines.flatMap(({ variantId, quantity }) => (variantId ? [{ variantId, quantity }] : [])),
   );
   return {
     customerId,
-    sellerId,
     priceListId,
     discountRate,
     note,

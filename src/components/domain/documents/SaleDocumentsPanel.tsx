@@ -62,7 +62,7 @@ export function SaleDocumentsPanel({ sale }: { sale: SaleDetail }) {
               onPress={() => setSheet('invoice')}
             />
           )}
-          {!hasDeliveryNote && sale.channel === 'pos' && (
+          {!hasDeliveryNote && (
             <PillButton
               variant="secondary"
               icon="cube-outline"

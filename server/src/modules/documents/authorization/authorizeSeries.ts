@@ -6,6 +6,7 @@ import type { Runtime } from '../../../runtime';
 import { connectIntegration } from '../../connections';
 import { IS_READY_TO_SEND } from '../documentSql';
 import { computeRetryDelayMs, describeFailure, NOT_CONNECTED_MESSAGE } from './delays';
+import { listPendingDocuments } from './pendingDocument';
 import { sendBatch } from './sendBatch';
 import { buildSeriesCondition, type Series } from './series';
 import { acquireLease, releaseLease, suspendLease, type Lease } from './seriesLease';
@@ -51,9 +52,12 @@ async function authorizeSeries(runtime: Runtime, series: Series): Promise<void> 
   const lease = await acquireLease(scope, series);
   if (!lease) return;
   try {
-    const authority = await connectIntegration(scope, 'tax');
-    if (!authority) return await scheduleRetry(scope, lease, NOT_CONNECTED_MESSAGE);
-    await sendBatch(scope, authority, lease);
+    const documents = await listPendingDocuments(scope, series);
+    if (documents.length > 0) {
+      const authority = await connectIntegration(scope, 'tax');
+      if (!authority) return await scheduleRetry(scope, lease, NOT_CONNECTED_MESSAGE);
+      await sendBatch({ scope, authority, lease }, documents);
+    }
     await releaseLease(scope, lease);
   } catch (err) {
     runtime.logger.warn({ err, series }, 'authorization postponed');

@@ -4,10 +4,10 @@ import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import type { Scope } from '../../../db/scope';
 import type { TaxAuthority } from '../../../integrations/taxAuthority';
 import { getBusinessProfile } from '../../business';
+import { OutOfSequenceError } from './delays';
 import {
   buildFiscalDocument,
   isSameDocument,
-  listPendingDocuments,
   toFiscalSeries,
   type Attempt,
   type PendingDocument,
@@ -71,7 +71,7 @@ async function sendDocument(
     return isSaved ? 'authorized' : 'interrupted';
   }
   if (result.code === REJECTION_CODES.outOfSequence) {
-    throw new Error(
+    throw new OutOfSequenceError(
       `Number ${attempt.number} of document ${document.id} was refused: ${result.message}`,
     );
   }
@@ -79,14 +79,8 @@ async function sendDocument(
 }
 
 /** Sends pending documents one at a time. Stops early when one was voided or the lease was lost. */
-export async function sendBatch(
-  scope: Scope,
-  authority: TaxAuthority,
-  lease: Lease,
-): Promise<void> {
-  const documents = await listPendingDocuments(scope, lease.series);
-  if (documents.length === 0) return;
-  const sender = { scope, authority, lease };
+export async function sendBatch(sender: Sender, documents: PendingDocument[]): Promise<void> {
+  const { scope, authority, lease } = sender;
   const deadline = Date.now() + BATCH_DURATION_MS;
   const business = await getBusinessProfile(scope);
   let lastNumber = await authority.getLastNumber(toFiscalSeries(business.cuit, lease.series));
