@@ -40,6 +40,11 @@ export async function startConsole(devServer: DevServer, port: number): Promise<
     }
   });
 
+  app.put('/stand-ins/tax/letter-rule', express.json(), (request, response) => {
+    standIns.tax.enforcesLetter = request.body?.isEnforced === true;
+    response.json({ isEnforced: standIns.tax.enforcesLetter });
+  });
+
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
   standIns.payments.pageOrigin = `http://localhost:${(server.address() as AddressInfo).port}`;

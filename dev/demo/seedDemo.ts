@@ -13,6 +13,7 @@ import { seedPromotions } from './seedPromotions';
 import { seedRegisters } from './seedRegisters';
 import { seedStock } from './seedStock';
 import { seedStore } from './seedStore';
+import { seedTaxSettings } from './seedTaxSettings';
 import { seedTodaysSales } from './seedTodaysSales';
 import { seedWholesale } from './seedWholesale';
 
@@ -24,6 +25,8 @@ export async function seedDemo(server: DevServer): Promise<void> {
   if (rowCount) return;
 
   const shop = await createDemoShop(server);
+  // First, because an invoice records the fiscal data of the moment it is authorized.
+  await seedTaxSettings(shop);
   await seedCatalog(shop);
   await seedPrices(shop);
   await seedStock(shop);

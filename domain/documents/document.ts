@@ -5,9 +5,9 @@ import type { TransitionTable } from '../transitions';
 
 export const DOCUMENT_KINDS = [
   'invoice',
+  'quote',
   'creditNote',
   'debitNote',
-  'quote',
   'deliveryNote',
 ] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentsApi } from '@persiana/contracts/documents';
-import {
-  formatDocumentName,
-  formatDocumentNumber,
-  formatDocumentTitle,
-} from '@persiana/domain/documents/document';
+import { formatDocumentNumber, formatDocumentTitle } from '@persiana/domain/documents/document';
 import { formatAmount, formatMoney } from '@persiana/domain/numbers/money';
 import { formatDate } from '@persiana/domain/time';
 import { openDocument } from '@/components/domain/documents/describeDocument';
@@ -48,8 +44,13 @@ export default function VatBookScreen() {
         }
         onPressItem={({ id }) => openDocument(id)}
         columns={[
-          { title: t('document'), flex: 2.3, render: (entry) => formatDocumentName(entry) },
-          { title: t('date'), render: ({ issueDate }) => formatDate(issueDate) },
+          {
+            title: t('document'),
+            flex: 1.7,
+            render: ({ kind, letter, posNumber, number }) =>
+              `${formatDocumentTitle(kind, letter)}\n${formatDocumentNumber(posNumber, number)}`,
+          },
+          { title: t('date'), flex: 1.2, render: ({ issueDate }) => formatDate(issueDate) },
           { title: t('customer'), flex: 1.6, render: ({ buyer }) => buyer.name },
           {
             title: t('vatBook.net'),

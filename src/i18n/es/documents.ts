@@ -1,7 +1,7 @@
 export const documents = {
   title: 'Comprobantes',
   document: 'Comprobante',
-  search: 'Buscá por número, cliente, CUIT o CAE',
+  search: 'Número, cliente o CAE',
   newQuote: 'Nuevo presupuesto',
   filters: {
     open: 'Filtros',
@@ -49,6 +49,7 @@ export const documents = {
   caeDueDate: 'Vencimiento del CAE',
   validUntil: 'Válido hasta',
   lines: 'Detalle',
+  netLines: 'Detalle, sin IVA',
   related: 'Relacionados',
   source: { sale: 'Ver la venta', order: 'Ver el pedido', transfer: 'Ver la transferencia' },
   waitsForInvoice: 'Se envía a ARCA cuando se autorice su factura.',
@@ -71,7 +72,8 @@ export const documents = {
   printout: {
     print: 'Imprimir',
     share: 'Compartir PDF',
-    email: 'Enviar por correo',
+    email: 'Por correo',
+    emailTitle: 'Enviar por correo',
     address: 'Correo del cliente',
     addressHint: 'Le llega el comprobante en PDF.',
     send: 'Enviar',

@@ -10,7 +10,7 @@ export function DocumentLines({ document }: { document: DocumentDetail }) {
   const { showsPrices, total, creditedAmount, note } = document;
   const { lines, subtotals } = describeLines(document.letter, document.lines);
   return (
-    <Section title={t('lines')}>
+    <Section title={t(document.letter === 'A' ? 'netLines' : 'lines')}>
       <RowPanel>
         {lines.map((line, index) =>
           showsPrices ? (

@@ -29,7 +29,7 @@ function EmailSheet({ documentId, email, onClose }: PrintoutActionsProps & { onC
   return (
     <FormSheet
       form={form}
-      title={t('printout.email')}
+      title={t('printout.emailTitle')}
       submitLabel={t('printout.send')}
       onClose={onClose}
     >

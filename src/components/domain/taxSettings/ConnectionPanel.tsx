@@ -9,7 +9,7 @@ import {
 } from '@persiana/contracts/connections';
 import { taxSettingsApi } from '@persiana/contracts/taxSettings';
 import { FormSheet, TextField } from '@/components/forms';
-import { AppText, IconAction, Notice, Panel, PillButton, Row, StatusTag } from '@/components/ui';
+import { AppText, Columns, Notice, Panel, PillButton, Row, StatusTag } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -90,20 +90,7 @@ export function ConnectionPanel({ connection }: { connection: Connection }) {
       {status === 'noGateway' ? (
         <Notice tone="neutral" icon="information-circle" message={t('connections.noGateway')} />
       ) : (
-        <Row wrap>
-          <PillButton
-            variant="secondary"
-            label={t(hasCredential ? 'connections.replace' : 'connections.enter')}
-            onPress={editCredential}
-          />
-          {hasCredential && (
-            <IconAction
-              icon="trash-outline"
-              color="bad"
-              label={t('connections.remove')}
-              onPress={removeCredential.run}
-            />
-          )}
+        <Columns minWidth={180} gap="sm">
           {role === 'tax' && isConnected && (
             <PillButton
               variant="secondary"
@@ -112,7 +99,19 @@ export function ConnectionPanel({ connection }: { connection: Connection }) {
               onPress={testConnection.run}
             />
           )}
-        </Row>
+          <PillButton
+            variant="secondary"
+            label={t(hasCredential ? 'connections.replace' : 'connections.enter')}
+            onPress={editCredential}
+          />
+          {hasCredential && (
+            <PillButton
+              variant="danger"
+              label={t('connections.remove')}
+              onPress={removeCredential.run}
+            />
+          )}
+        </Columns>
       )}
       {isEditing && <CredentialSheet role={role} onClose={() => setIsEditing(false)} />}
     </Panel>
