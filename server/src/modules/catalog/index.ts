@@ -15,6 +15,7 @@ export {
   COVER_IMAGE_ID,
   PRODUCT_SORT_KEY,
 } from './productQueries';
+export { resolveNames } from './resolveNames';
 export { setBarcodes } from './setBarcodes';
 export { setProductPhotos } from './setProductPhotos';
 export { updateProducts } from './updateProducts';
