@@ -19,6 +19,9 @@ const SEARCHABLE_PHONE_LENGTHS = [NATIONAL_PHONE_LENGTH, 8, 7, 6];
 
 const extractDigits = (text: string) => text.replace(/\D/g, '');
 
+/** A domain such as gmail.com would match most customers, so it is neither indexed nor searched. */
+const stripEmailDomain = (text: string) => text.replace(/@\S*/, '');
+
 export function normalizeDni(text: string): string {
   return text.replace(/[\s.]/g, '').replace(/^0+/, '');
 }
@@ -40,7 +43,8 @@ export function getNameKey(name: string): string {
 export function buildCustomerSearchText(customer: CustomerIdentifiers): string {
   const phoneDigits = extractDigits(customer.phone ?? '').replace(/^0+/, '');
   const phoneSuffixes = SEARCHABLE_PHONE_LENGTHS.map((length) => phoneDigits.slice(-length));
-  const { name, cuit, email } = customer;
+  const { name, cuit } = customer;
+  const email = stripEmailDomain(customer.email ?? '');
   return buildSearchText(
     uniq(compact([name, cuit, getDniKey(customer), phoneDigits, ...phoneSuffixes, email])),
   );
@@ -48,7 +52,7 @@ export function buildCustomerSearchText(customer: CustomerIdentifiers): string {
 
 /** Joins a number typed with separators, such as "30-71234567-1", into the word that is indexed. */
 export function normalizeCustomerSearch(search: string): string {
-  if (!/^[\d\s().+-]+$/.test(search)) return search;
+  if (!/^[\d\s().+-]+$/.test(search)) return stripEmailDomain(search);
   const digits = extractDigits(search).replace(/^0+/, '');
   return digits.length > CUIT_LENGTH ? getPhoneKey(digits) : digits;
 }

@@ -40,6 +40,7 @@ describe('finding a customer', () => {
 
   for (const search of [
     'nunez jo',
+    'jose@example.test',
     '30-71234567-1',
     '28.456.789',
     '555-1234',

@@ -14,12 +14,15 @@ export async function listCustomers(
   context: RequestContext,
   { search = '', tag, isArchived, cursor }: ParsedInputOf<typeof customersApi.listCustomers>,
 ) {
+  // A search sorts by an expression that no index has. PostgreSQL would otherwise walk the whole
+  // name index for a rare word, such as a DNI, instead of using the search index.
+  const sortKey = search ? sql`(name_key || '')` : sql`name_key`;
   const rows = await context.query<CustomerSummary & { nameKey: string }>(sql`
     SELECT ${SUMMARY_COLUMNS}, name_key FROM customers
     WHERE business_id = ${context.businessId} AND is_archived = ${isArchived}
       ${buildSearchFilter(sql`search_text`, normalizeCustomerSearch(search))}
       ${buildFilter(tag, sql`tags <> '{}' AND ${tag} = ANY (tags)`)}
-      ${buildPageClause(cursor, { columns: [sql`name_key`, sql`id`], type: 'text', direction: 'ASC' })}`);
+      ${buildPageClause(cursor, { columns: [sortKey, sql`id`], type: 'text', direction: 'ASC' })}`);
   const { items, nextCursor } = buildPage(rows, (row) => row.nameKey);
   return { items: items.map((row) => omit(row, ['nameKey'])), nextCursor };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { accountsApi, type AccountStatement } from '@persiana/contracts/accounts';
-import { FormSheet, TextField } from '@/components/forms';
+import { FormSheet } from '@/components/forms';
+import { EmailField } from '@/components/forms/EmailField';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/useFeedbackStore';
@@ -36,15 +37,7 @@ export function EmailStatementSheet({
       submitLabel={t('statement.send')}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="email"
-        label={t('form.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        submitsOnEnter
-      />
+      <EmailField form={form} name="email" label={t('form.email')} submitsOnEnter />
     </FormSheet>
   );
 }

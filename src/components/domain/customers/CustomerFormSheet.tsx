@@ -12,6 +12,7 @@ import {
 import type { Taxpayer } from '@persiana/contracts/taxSettings';
 import { BUYER_VAT_CONDITIONS, VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
 import { FormSheet, SelectField, SwitchField, TextField } from '@/components/forms';
+import { EmailField } from '@/components/forms/EmailField';
 import { Columns, Section } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -97,15 +98,7 @@ export function CustomerFormSheet({
       {cuit ? <TaxIdLookup cuit={cuit} onFound={fillFromTaxpayer} /> : null}
       <Columns minWidth={200}>
         <TextField form={form} name="phone" label={t('form.phone')} isOptional inputMode="tel" />
-        <TextField
-          form={form}
-          name="email"
-          label={t('form.email')}
-          isOptional
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <EmailField form={form} name="email" label={t('form.email')} isOptional />
       </Columns>
       <DuplicateWarning
         identifiers={{ name, cuit, dni, email, phone }}
