@@ -61,6 +61,8 @@ const PARTY_FIELDS = {
   note: defineField('Nota'),
   notes: defineField('Notas'),
   tags: defineListField('Etiquetas'),
+  priceListId: defineField('Lista de precios', () => 'Una lista especial'),
+  unsubscribedAt: defineField('Pidió la baja el', formatDateTime),
   hasOptedIn: defineFlagField('Acepta campañas'),
   creditLimit: defineMoneyField('Límite de crédito'),
   paymentTermDays: defineField('Días de plazo'),

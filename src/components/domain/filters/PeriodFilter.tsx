@@ -50,6 +50,9 @@ export function PeriodFilter({ value, onChange }: PeriodFilterProps) {
     ? t('period.custom')
     : `${formatDate(value.from)} – ${formatDate(value.to)}`;
 
+  const customOption = { value: null, label: customLabel };
+  const presetOptions = PERIOD_PRESETS.map((name) => ({ value: name, label: t(`period.${name}`) }));
+
   function selectPreset(name: PeriodPreset | null): void {
     if (name === null) return setIsEditing(true);
     setLastPreset(name);
@@ -63,10 +66,8 @@ export function PeriodFilter({ value, onChange }: PeriodFilterProps) {
         label={t('period.label')}
         value={preset ?? null}
         onChange={selectPreset}
-        options={[
-          ...PERIOD_PRESETS.map((name) => ({ value: name, label: t(`period.${name}`) })),
-          { value: null, label: customLabel },
-        ]}
+        // A custom period goes first, where a phone shows it without scrolling.
+        options={preset ? [...presetOptions, customOption] : [customOption, ...presetOptions]}
       />
       {isEditing && (
         <CustomPeriodSheet value={value} onChange={onChange} onClose={() => setIsEditing(false)} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { teamApi } from '@persiana/contracts/team';
-import { FormSheet, TextField } from '@/components/forms';
+import { FormSheet } from '@/components/forms';
+import { EmailField } from '@/components/forms/EmailField';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/useFeedbackStore';
@@ -27,14 +28,7 @@ export function InviteSheet({ onClose }: { onClose(): void }) {
       submitLabel={t('form.send')}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="email"
-        label={t('form.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField form={form} name="email" label={t('form.email')} />
       <MembershipFields form={form} />
     </FormSheet>
   );
