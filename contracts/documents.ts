@@ -44,7 +44,7 @@ const sellerSchema = z.object({
   showsVatTransparency: z.boolean(),
 });
 
-export const documentLineSchema = z.object({
+const documentLineSchema = z.object({
   variantId: idSchema.nullable(),
   name: z.string(),
   unit: z.enum(UNITS),

@@ -267,19 +267,6 @@ test('the list finds a document by number, CAE, customer name and CUIT', async (
   }
 });
 
-test('an emailed document arrives as a PDF', async () => {
-  const { id } = await createAuthorizedInvoice(shop);
-  await shop.admin.call(documentsApi.emailDocument, {
-    documentId: id,
-    email: 'cliente@example.test',
-  });
-  const {
-    attachments: [attachment],
-  } = await waitUntil(() => server.standIns.mailbox.listMessages('cliente@example.test')[0]);
-  assert.match(attachment.filename, /^Factura B 00001-\d{8}\.pdf$/);
-  assert.equal(attachment.content.subarray(0, 5).toString(), '%PDF-');
-});
-
 describe('the VAT book', () => {
   let issuer;
   let month;
@@ -325,4 +312,17 @@ describe('the VAT book', () => {
     const { content } = await issuer.admin.call(documentsApi.exportVatBook, { month });
     assert.match(content, /\r\nTotal;+318,50;58,18;7,77;384,45;235,54;49,47;82,96;8,71;/);
   });
+});
+
+test('an emailed document arrives as a PDF', async () => {
+  const { id } = await createAuthorizedInvoice(shop);
+  await shop.admin.call(documentsApi.emailDocument, {
+    documentId: id,
+    email: 'cliente@example.test',
+  });
+  const {
+    attachments: [attachment],
+  } = await waitUntil(() => server.standIns.mailbox.listMessages('cliente@example.test')[0]);
+  assert.match(attachment.filename, /^Factura B 00001-\d{8}\.pdf$/);
+  assert.equal(attachment.content.subarray(0, 5).toString(), '%PDF-');
 });

@@ -2,7 +2,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentsApi, PRINT_FORMATS, type PrintFormat } from '@persiana/contracts/documents';
-import { FormSheet, TextField } from '@/components/forms';
+import { FormSheet } from '@/components/forms';
+import { EmailField } from '@/components/forms/EmailField';
 import { Columns, ListRow, PillButton, RowPanel, Sheet } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -33,14 +34,11 @@ function EmailSheet({ documentId, email, onClose }: PrintoutActionsProps & { onC
       submitLabel={t('printout.send')}
       onClose={onClose}
     >
-      <TextField
+      <EmailField
         form={form}
         name="email"
         label={t('printout.address')}
         hint={t('printout.addressHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         submitsOnEnter
       />
     </FormSheet>
