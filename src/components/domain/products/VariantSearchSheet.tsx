@@ -1,8 +1,10 @@
 /** Finds a variant on the server by name or barcode. It stays open after a pick unless the caller closes it. */
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
+import { describeAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import { DataList, MessageView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
@@ -78,7 +80,11 @@ export function VariantSearchSheet(props: VariantSearchSheetProps) {
         describeItem={(variant) => ({
           leading: <Thumbnail imageId={variant.imageId} />,
           title: variant.name,
-          subtitle: t('stock', { quantity: formatStock(variant) }),
+          // A long title is cut before its options.
+          subtitle: compact([
+            describeAttributes(variant.attrs),
+            t('stock', { quantity: formatStock(variant) }),
+          ]).join('\n'),
           value: formatPrice(variant),
         })}
       />
