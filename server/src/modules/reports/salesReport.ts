@@ -1,0 +1,68 @@
+import type { ReportFilters, SalesFilters, SalesReport } from '@persiana/contracts/reports';
+import { formatIntervalLabel } from '@persiana/domain/reports/dateLabels';
+import { sumFields } from '@persiana/domain/reports/figures';
+import { isInterval, SALE_GROUPING_LABELS } from '@persiana/domain/reports/groupings';
+import {
+  countDays,
+  includesDate,
+  shiftRange,
+  splitPeriod,
+  type DateRange,
+} from '@persiana/domain/reports/intervals';
+import { formatDate, type IsoDate } from '@persiana/domain/time';
+import { sql } from '../../db/sql';
+import type { RequestContext } from '../../http/context';
+import { listSaleGroups } from './listSaleGroups';
+import { buildReportFile, listReportBranchIds, toMoneyCells } from './reportScope';
+import { selectSaleTotals } from './totals/selectTotals';
+
+type DailySales = SalesReport['totals'] & { date: IsoDate };
+
+function listDailySales(context: RequestContext, filters: ReportFilters) {
+  return context.query<DailySales>(sql`
+    SELECT date, sum(sale_count) AS sale_count, sum(sold) AS sold, sum(refunded) AS refunded,
+      sum(sold - refunded) AS total
+    FROM ${selectSaleTotals(listReportBranchIds(context, filters), filters)} t GROUP BY date`);
+}
+
+function sumDays(days: DailySales[], range: DateRange) {
+  const includedDays = days.filter(({ date }) => includesDate(range, date));
+  return sumFields(includedDays, ['saleCount', 'sold', 'refunded', 'total']);
+}
+
+export async function getSalesReport(
+  context: RequestContext,
+  filters: SalesFilters,
+): Promise<SalesReport> {
+  const { groupBy } = filters;
+  const dayCount = countDays(filters);
+  const previousPeriod = shiftRange(filters, -dayCount);
+  const days = await listDailySales(context, { ...filters, from: previousPeriod.from });
+  const rows = isInterval(groupBy)
+    ? splitPeriod(filters, groupBy).map((range) => ({
+        ...range,
+        ...sumDays(days, range),
+        key: range.from,
+        label: formatIntervalLabel(range, groupBy),
+        previousTotal: sumDays(days, shiftRange(range, -dayCount)).total,
+      }))
+    : await listSaleGroups(context, groupBy, filters, previousPeriod);
+  const totals = sumDays(days, filters);
+  return { totals, previousPeriod, previousTotals: sumDays(days, previousPeriod), rows };
+}
+
+const FIGURE_TITLES = ['Ventas', 'Vendido', 'Devoluciones', 'Total', 'Período anterior'];
+
+export async function exportSalesReport(context: RequestContext, filters: SalesFilters) {
+  const { rows } = await getSalesReport(context, filters);
+  return buildReportFile('ventas', filters, [
+    [SALE_GROUPING_LABELS[filters.groupBy], 'Desde', 'Hasta', ...FIGURE_TITLES],
+    ...rows.map((row) => [
+      row.label,
+      formatDate(row.from),
+      formatDate(row.to),
+      row.saleCount,
+      ...toMoneyCells(row.sold, row.refunded, row.total, row.previousTotal),
+    ]),
+  ]);
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FIRST_STEPS, type FirstStep } from '@persiana/contracts/dashboard';
+import { ListRow, RowPanel, Section, StatusTag, type IconName } from '@/components/ui';
+
+const LINKS: Record<FirstStep, { icon: IconName; path: string }> = {
+  products: { icon: 'pricetags-outline', path: '/products' },
+  fiscalData: { icon: 'document-text-outline', path: '/settings/tax' },
+  register: { icon: 'cash-outline', path: '/register' },
+  sale: { icon: 'cart-outline', path: '/sell' },
+};
+
+export function FirstStepsSection({ pendingSteps }: { pendingSteps: FirstStep[] }) {
+  const { t } = useTranslation('dashboard');
+  if (pendingSteps.length === 0) return null;
+  const stepCount = FIRST_STEPS.length;
+  return (
+    <Section title={t('steps.title', { doneCount: stepCount - pendingSteps.length, stepCount })}>
+      <RowPanel>
+        {FIRST_STEPS.map((step) => {
+          const { icon, path } = LINKS[step];
+          const state = pendingSteps.includes(step)
+            ? { subtitle: t(`steps.${step}.detail`), onPress: () => router.navigate(path) }
+            : { status: <StatusTag tone="good" label={t('steps.done')} /> };
+          return <ListRow key={step} icon={icon} title={t(`steps.${step}.title`)} {...state} />;
+        })}
+      </RowPanel>
+    </Section>
+  );
+}

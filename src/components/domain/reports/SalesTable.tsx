@@ -1,0 +1,67 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { SalesFilters, SalesRow } from '@persiana/contracts/reports';
+import type { SaleFilters } from '@persiana/contracts/sales';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import {
+  isInterval,
+  SALE_GROUPING_LABELS,
+  type SaleDimension,
+} from '@persiana/domain/reports/groupings';
+import { ShortTable } from '@/components/ui';
+import { buildMoneyColumn, openSales } from './reportParts';
+import { ChangeTag } from './salesChange';
+
+const FILTER_NAMES: Record<SaleDimension, keyof SaleFilters> = {
+  hour: 'hour',
+  branch: 'branchId',
+  channel: 'channel',
+  method: 'method',
+  seller: 'sellerId',
+  category: 'categoryId',
+};
+
+function renderChange(row: SalesRow) {
+  return <ChangeTag current={row.total} previous={row.previousTotal} />;
+}
+
+export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: SalesFilters }) {
+  const { t } = useTranslation('reports');
+  const { groupBy, branchId } = filters;
+  const hasCounts = rows.some(({ saleCount }) => saleCount !== null);
+
+  function openRowSales({ key, from, to }: SalesRow): void {
+    const rowFilter = isInterval(groupBy) || key === null ? {} : { [FILTER_NAMES[groupBy]]: key };
+    openSales({ from, to, branchId, ...rowFilter });
+  }
+
+  return (
+    <ShortTable<SalesRow>
+      items={isInterval(groupBy) ? [...rows].reverse() : rows}
+      onPressItem={openRowSales}
+      columns={compact([
+        { title: SALE_GROUPING_LABELS[groupBy], flex: 1.3, render: (row: SalesRow) => row.label },
+        hasCounts && {
+          title: t('sales.count'),
+          flex: 0.5,
+          isNumeric: true,
+          render: (row: SalesRow) => row.saleCount,
+        },
+        buildMoneyColumn<SalesRow>(t('sales.refunded'), (row) => row.refunded || null),
+        buildMoneyColumn<SalesRow>(t('sales.total'), (row) => row.total),
+        buildMoneyColumn<SalesRow>(t('sales.previous'), (row) => row.previousTotal),
+        { title: t('sales.change'), flex: 0.8, isNumeric: true, render: renderChange },
+      ])}
+      describeItem={(row) => ({
+        title: row.label,
+        subtitle: compact([
+          row.saleCount !== null && t('saleCount', { count: row.saleCount }),
+          row.refunded > 0 && t('sales.refundedAmount', { amount: formatMoney(row.refunded) }),
+          t('sales.previousAmount', { amount: formatMoney(row.previousTotal) }),
+        ]).join('\n'),
+        value: formatMoney(row.total),
+        status: renderChange(row),
+      })}
+    />
+  );
+}
