@@ -8,17 +8,27 @@ import { UnsyncedTag } from '@/components/domain/offline/UnsyncedTag';
 import { DataList, MessageView, Page, PillButton } from '@/components/ui';
 import { useSendableSales } from '@/hooks/pos/useSendableSales';
 import { useAction } from '@/hooks/useAction';
+import { useIsWide } from '@/hooks/useIsWide';
 import { saleQueue } from '@/services/pos/deviceSaleQueue';
 import { showToast } from '@/stores/useFeedbackStore';
 
 export default function SaleQueueScreen() {
   const { t } = useTranslation('offline');
+  const isWide = useIsWide();
   const { sales, isSendable, otherCount } = useSendableSales();
   const send = useAction(async () => {
     const count = (await saleQueue.flush(isSendable)).sales.filter(isSendable).length;
     showToast(count > 0 ? t('queue.stillQueued', { count }) : t('queue.sent'));
   });
 
+  const sendButton = sales.length > 0 && (
+    <PillButton
+      icon="cloud-upload-outline"
+      label={t('queue.send')}
+      loading={send.isPending}
+      onPress={send.run}
+    />
+  );
   const allSentView = (
     <MessageView
       tone="good"
@@ -40,16 +50,8 @@ export default function SaleQueueScreen() {
       parent="/more"
       permission="sales.create"
       scrolls={false}
-      footer={
-        sales.length > 0 && (
-          <PillButton
-            icon="cloud-upload-outline"
-            label={t('queue.send')}
-            loading={send.isPending}
-            onPress={send.run}
-          />
-        )
-      }
+      accessory={isWide && sendButton}
+      footer={!isWide && sendButton}
     >
       <DataList
         query={{ data: sales, error: null, staleSince: null, isFetching: false, refetch: send.run }}

@@ -38,7 +38,7 @@ export const offline = {
   saleTitle: 'Venta {{code}}',
   reviews: {
     title: 'Ventas para revisar',
-    subtitle: 'Hechas sin conexión, con alguna regla incumplida',
+    subtitle: 'Sin conexión, incumplieron una regla',
     filter: 'Estado',
     pending: 'Pendientes',
     resolved: 'Resueltas',

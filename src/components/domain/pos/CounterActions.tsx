@@ -27,7 +27,7 @@ export function CounterActions({ onOpenParked }: { onOpenParked(): void }) {
     <>
       <PillButton
         variant="secondary"
-        icon="pause-outline"
+        icon={parkedCount > 0 ? undefined : 'pause-outline'}
         label={
           parkedCount > 0 ? t('parked.openWithCount', { total: parkedCount }) : t('parked.open')
         }

@@ -12,6 +12,30 @@ const SCANNER_SETTINGS: BarcodeSettings = {
 
 type CameraStatus = 'requesting' | 'granted' | 'denied' | 'unavailable';
 
+function TypedCodeEntry({ onSubmit }: { onSubmit(code: string): void }) {
+  const { t } = useTranslation('scanner');
+  const [typedCode, setTypedCode] = useState('');
+  return (
+    <>
+      <TextBox
+        label={t('code')}
+        isNumeric
+        autoFocus
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        value={typedCode}
+        onChangeText={setTypedCode}
+        onSubmitEditing={() => onSubmit(typedCode)}
+      />
+      <PillButton
+        label={t('submit')}
+        disabled={typedCode.trim() === ''}
+        onPress={() => onSubmit(typedCode)}
+      />
+    </>
+  );
+}
+
 interface ScannerSheetProps {
   onScan(barcode: string): void;
   onClose(): void;
@@ -20,7 +44,6 @@ interface ScannerSheetProps {
 export function ScannerSheet({ onScan, onClose }: ScannerSheetProps) {
   const { t } = useTranslation('scanner');
   const [status, setStatus] = useState<CameraStatus>('requesting');
-  const [typedCode, setTypedCode] = useState('');
   // The camera reports the same code on every frame until the sheet unmounts.
   const hasScanned = useRef(false);
 
@@ -60,21 +83,7 @@ export function ScannerSheet({ onScan, onClose }: ScannerSheetProps) {
       {(status === 'denied' || status === 'unavailable') && (
         <>
           <Notice tone="caution" icon="camera-outline" message={t(status)} />
-          <TextBox
-            label={t('code')}
-            isNumeric
-            autoFocus
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
-            value={typedCode}
-            onChangeText={setTypedCode}
-            onSubmitEditing={() => submitCode(typedCode)}
-          />
-          <PillButton
-            label={t('submit')}
-            disabled={typedCode.trim() === ''}
-            onPress={() => submitCode(typedCode)}
-          />
+          <TypedCodeEntry onSubmit={submitCode} />
         </>
       )}
     </Sheet>

@@ -16,7 +16,7 @@ import { ScanButton } from '../../scanner/ScanButton';
 import { ProductList, type CatalogProps } from './ProductList';
 
 /** Longer than the gap between a scanner's keystrokes, so that a scan never runs a search. */
-const SEARCH_DELAY_MS = 25;
+const NUMBER_SEARCH_DELAY_MS = 250;
 const BARCODE_PATTERN = /^\d{6,}$/;
 
 function adjustLastLine(difference: number): void {
@@ -36,7 +36,7 @@ export function ProductFinder({
   const [activeIndex, setActiveIndex] = useState(0);
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
 
-  const delayedText = useDebouncedValue(text, SEARCH_DELAY_MS);
+  const delayedText = useDebouncedValue(text, /^\d+$/.test(text) ? NUMBER_SEARCH_DELAY_MS : 0);
   const { term, quantity } = parseProductQuery(text && delayedText);
   const results = useMemo(() => (term ? catalog.search(term) : null), [catalog, term]);
 
@@ -106,22 +106,31 @@ export function ProductFinder({
           action={{ label: t('dismiss'), onPress: () => setUnknownCode(null) }}
         />
       )}
-      {results && (
-        <ProductList
-          {...catalogProps}
-          groups={results}
-          activeIndex={isWide ? activeIndex : undefined}
-          onPick={({ variants }) => finishSearch({ variants, quantity }, term)}
-          empty={
-            <MessageView icon="search" title={t('common:noResults.title')} body={t('noResults')} />
-          }
-        />
-      )}
-      <Stack fill style={results && styles.hidden}>
-        {children}
+      <Stack fill>
+        {results && (
+          <ProductList
+            {...catalogProps}
+            groups={results}
+            activeIndex={isWide ? activeIndex : undefined}
+            onPick={({ variants }) => finishSearch({ variants, quantity }, term)}
+            empty={
+              <MessageView
+                icon="search"
+                title={t('common:noResults.title')}
+                body={t('noResults')}
+              />
+            }
+          />
+        )}
+        <Stack fill aria-hidden={results !== null} style={results && styles.covered}>
+          {children}
+        </Stack>
       </Stack>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  // Keeps its size, so that the list under the results is not laid out again.
+  covered: { ...StyleSheet.absoluteFill, opacity: 0, zIndex: -1 },
+});

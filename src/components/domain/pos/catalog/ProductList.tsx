@@ -28,6 +28,7 @@ export function ProductList(props: ProductListProps) {
   const { data, priceListId, onPick, groups, empty, isGrid = false, activeIndex } = props;
   const listRef = useRef<FlashListRef<VariantGroup>>(null);
   const [width, setWidth] = useState(2 * MIN_TILE_WIDTH);
+  const columnCount = isGrid ? Math.max(1, Math.floor(width / MIN_TILE_WIDTH)) : 1;
 
   useEffect(() => {
     if (activeIndex) void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
@@ -38,13 +39,15 @@ export function ProductList(props: ProductListProps) {
     <Stack
       fill
       style={styles.list}
-      // A hidden list measures zero.
+      // A screen behind another one measures zero.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <FlashList
+        // FlashList keeps its old row heights when the number of columns changes.
+        key={columnCount}
         ref={listRef}
         data={groups}
-        numColumns={isGrid ? Math.max(1, Math.floor(width / MIN_TILE_WIDTH)) : 1}
+        numColumns={columnCount}
         keyExtractor={([first]) => first.productId}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Columns, IconAction, Row, Stack } from '@/components/ui';
-import { space } from '@/theme';
+import { palette, space } from '@/theme';
 
 interface RemovableRowProps {
   /** Of the remove button. */
@@ -14,7 +14,7 @@ interface RemovableRowProps {
 /** The fields of one item of a list, with the button that removes it. */
 export function RemovableRow({ label, minWidth, onRemove, children }: RemovableRowProps) {
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" style={styles.row}>
       <Stack fill>
         <Columns minWidth={minWidth}>{children}</Columns>
       </Stack>
@@ -31,4 +31,7 @@ export function RemovableRow({ label, minWidth, onRemove, children }: RemovableR
   );
 }
 
-const styles = StyleSheet.create({ belowLabel: { paddingTop: space.xl } });
+const styles = StyleSheet.create({
+  row: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.md },
+  belowLabel: { paddingTop: space.xl },
+});
