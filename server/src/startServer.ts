@@ -9,9 +9,14 @@ import { createApp } from './http/createApp';
 import { startJobRunner } from './jobs/startJobRunner';
 import { JOB_HANDLERS } from './moduleRegistry';
 import type { Runtime } from './runtime';
+import { ConfigurationError } from './settings';
 
 const AUXILIARY_POOL_SIZE = 6;
 const IDLE_SOCKET_SWEEP_MS = 100;
+/** A request still unfinished this long after `stop`, such as a stalled upload, is cut off. */
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+/** Longer than nginx and Caddy keep an idle socket, so that they never reuse one as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface RunningServer {
   port: number;
@@ -37,8 +42,10 @@ export async function startServer({
   await migrateDatabase(sequelize, auxiliaryPool);
   const events = await startEventBus(auxiliaryPool, logger);
 
-  const httpServer = createServer().listen(settings.PORT);
-  await once(httpServer, 'listening');
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  await once(httpServer.listen(settings.PORT), 'listening').catch((error: Error) => {
+    throw new ConfigurationError(`Cannot listen on PORT ${settings.PORT} (${error.message}).`);
+  });
   const { port } = httpServer.address() as AddressInfo;
   const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${port}`).origin;
   const runtime = { settings, publicUrl, services, logger, sequelize, auxiliaryPool, events };
@@ -47,10 +54,15 @@ export async function startServer({
 
   async function stop(): Promise<void> {
     const closed = once(httpServer.close(), 'close');
-    events.disconnectSubscribers();
-    const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SOCKET_SWEEP_MS);
+    // Repeated, because a request in progress may still become an event stream or an idle socket.
+    const sweep = setInterval(() => {
+      events.disconnectSubscribers();
+      httpServer.closeIdleConnections();
+    }, IDLE_SOCKET_SWEEP_MS);
+    const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([closed, jobRunner.stop()]);
     clearInterval(sweep);
+    clearTimeout(deadline);
     await events.stop();
     await Promise.all([sequelize.close(), auxiliaryPool.end()]);
   }

@@ -6,7 +6,7 @@ import type { ChangeEvent } from '@persiana/contracts/core/events';
 
 const CHANNEL = 'persiana_changes';
 const BATCH_INTERVAL_MS = 100;
-const RECONNECT_DELAY_MS = 1000;
+const RETRY_DELAY_MS = 1000;
 /** Keeps a notification under PostgreSQL's limit of 8000 bytes. */
 const EVENTS_PER_NOTIFICATION = 80;
 
@@ -33,20 +33,36 @@ export async function startEventBus(pool: Pool, logger: Logger): Promise<EventBu
   const subscribersByBusiness = new Map<string, Set<Subscriber>>();
   const unsentChanges = new Map<string, ChangeEvent[]>();
   let listener: PoolClient | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  function scheduleRetry(retry: () => void): void {
+    setTimeout(() => {
+      if (!isStopped) retry();
+    }, RETRY_DELAY_MS).unref();
+  }
+
+  function publish(businessId: string, changes: ChangeEvent[]): void {
+    if (changes.length === 0) return;
+    unsentChanges.set(businessId, [...(unsentChanges.get(businessId) ?? []), ...changes]);
+    scheduleBatch();
+  }
 
   async function sendBatch(): Promise<void> {
-    const payloads = [...unsentChanges].flatMap(([businessId, allChanges]) =>
+    const notifications = [...unsentChanges].flatMap(([businessId, allChanges]) =>
       chunk(
         uniqBy(allChanges, ({ topic, branchId }) => `${topic}:${branchId}`),
         EVENTS_PER_NOTIFICATION,
-      ).map((changes) => JSON.stringify({ businessId, changes } satisfies Notification)),
+      ).map((changes): Notification => ({ businessId, changes })),
     );
     unsentChanges.clear();
+    const payloads = notifications.map((notification) => JSON.stringify(notification));
     try {
       await pool.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads]);
     } catch (err) {
       logger.warn({ err }, 'change events were not sent');
+      scheduleRetry(() => {
+        for (const { businessId, changes } of notifications) publish(businessId, changes);
+      });
     }
   }
   const scheduleBatch = throttle(() => void sendBatch(), BATCH_INTERVAL_MS);
@@ -58,10 +74,7 @@ export async function startEventBus(pool: Pool, logger: Logger): Promise<EventBu
   }
 
   function scheduleReconnect(): void {
-    reconnectTimer = setTimeout(
-      () => startListening().then(disconnectSubscribers, scheduleReconnect),
-      RECONNECT_DELAY_MS,
-    );
+    scheduleRetry(() => void startListening().then(disconnectSubscribers, scheduleReconnect));
   }
 
   async function startListening(): Promise<void> {
@@ -76,6 +89,7 @@ export async function startEventBus(pool: Pool, logger: Logger): Promise<EventBu
       client.release(true);
       throw error;
     }
+    if (isStopped) return client.release(true);
     listener = client;
     client.once('error', () => {
       listener = undefined;
@@ -87,11 +101,7 @@ export async function startEventBus(pool: Pool, logger: Logger): Promise<EventBu
   await startListening();
 
   return {
-    publish(businessId, changes) {
-      if (changes.length === 0) return;
-      unsentChanges.set(businessId, [...(unsentChanges.get(businessId) ?? []), ...changes]);
-      scheduleBatch();
-    },
+    publish,
     subscribe(businessId, subscriber) {
       const subscribers = subscribersByBusiness.get(businessId) ?? new Set();
       subscribersByBusiness.set(businessId, subscribers.add(subscriber));
@@ -103,7 +113,7 @@ export async function startEventBus(pool: Pool, logger: Logger): Promise<EventBu
     },
     disconnectSubscribers,
     async stop() {
-      clearTimeout(reconnectTimer);
+      isStopped = true;
       scheduleBatch.cancel();
       await sendBatch();
       listener?.release(true);

@@ -1,8 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ConnectionError } from 'sequelize';
 import type { ErrorBody } from '@persiana/contracts/core/errors';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { isConnectionFailure } from '../db/isConnectionFailure';
 import {
   FOREIGN_KEY_VIOLATION,
   getSqlState,
@@ -27,7 +27,7 @@ function convertError(error: unknown): HttpError | null {
     if (code === 'invalid_transition') return createConflictError(code, message);
     return new HttpError(422, code, message, field ? { [field]: message } : undefined);
   }
-  if (error instanceof ConnectionError) {
+  if (isConnectionFailure(error)) {
     return new HttpError(
       503,
       'unavailable',

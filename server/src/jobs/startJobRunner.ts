@@ -1,11 +1,23 @@
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { isConnectionFailure } from '../db/isConnectionFailure';
 import type { Runtime } from '../runtime';
 import type { JobHandler } from './job';
+import { unlockAbandonedJobsJob } from './unlockAbandonedJobs';
 
 const JOB_CONCURRENCY = 6;
 
-export function startJobRunner(runtime: Runtime, handlers: JobHandler[]): Promise<Runner> {
-  return run({
+export async function startJobRunner(runtime: Runtime, moduleHandlers: JobHandler[]) {
+  const handlers: JobHandler[] = [...moduleHandlers, unlockAbandonedJobsJob];
+
+  // graphile-worker does not await the statement that ends a job. A connection lost during it would
+  // crash the process; this way the job only stays locked until `unlockAbandonedJobs` repeats it.
+  function handleRejection(err: unknown): void {
+    if (!isConnectionFailure(err)) throw err;
+    runtime.logger.warn({ err }, 'job outcome was not saved');
+  }
+  process.on('unhandledRejection', handleRejection);
+
+  const runner = await run({
     pgPool: runtime.auxiliaryPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -22,4 +34,11 @@ export function startJobRunner(runtime: Runtime, handlers: JobHandler[]): Promis
       ),
     ),
   });
+
+  return {
+    async stop(): Promise<void> {
+      await runner.stop();
+      process.off('unhandledRejection', handleRejection);
+    },
+  };
 }
