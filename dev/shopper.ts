@@ -17,7 +17,7 @@ export function createShopper(storeUrl: string, headers: Form = {}) {
   const http = axios.create({
     baseURL: storeUrl,
     // An address of its own, so that shoppers do not share a rate limit.
-    headers: { 'X-Forwarded-For': `2001:db8::1:${randomInt(9999)}:${randomInt(9999)}`, ...headers },
+    headers: { 'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`, ...headers },
     maxRedirects: 0,
     proxy: false,
     responseType: 'text',

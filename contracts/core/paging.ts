@@ -16,5 +16,12 @@ export function createPageSchema<Item extends z.ZodType>(item: Item) {
 
 /** One page of a change feed. Store `cursor`, and ask again at once while `hasMore` is true. */
 export function createChangeFeedSchema<Item extends z.ZodType>(item: Item) {
-  return z.object({ items: z.array(item), cursor: z.string(), hasMore: z.boolean() });
+  return z.object({
+    items: z.array(item),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    isReset: z
+      .boolean()
+      .describe('A full copy starts with this page, and replaces what the device has'),
+  });
 }

@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 /** A start-up problem that the operator can fix. Its message is printed with no stack trace. */
@@ -17,7 +18,9 @@ const serverSettingsSchema = z.object({
   }),
   DATABASE_POOL_SIZE: z.coerce.number('must be an integer from 2').int().min(2).default(10),
   PORT: z.coerce.number('must be a TCP port').int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url('must be an address such as https://persiana.example.com').optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an address such as https://persiana.example.com' })
+    .optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be an integer from 0').int().min(0).default(0),
   WEB_APP_DIRECTORY: z.string().default('dist/web'),
   LOG_LEVEL: z
@@ -58,7 +61,8 @@ export type ProductionSettings = z.infer<typeof productionSettingsSchema>;
 type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  const result = schema.safeParse(environment);
+  // A line such as `PORT=` means that the setting is not given.
+  const result = schema.safeParse(pickBy(environment, (value) => value !== ''));
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
   throw new ConfigurationError(problems.join('\n'));

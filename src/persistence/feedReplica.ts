@@ -8,6 +8,8 @@ export interface FeedPage<Value> {
   changes: [id: string, value: Value | null][];
   cursor: string;
   hasMore: boolean;
+  /** A full copy starts with this page, as after the server's database was restored. */
+  isReset: boolean;
 }
 
 /** A view of the records. Each change produces a new one, so that React can compare them. */
@@ -68,10 +70,16 @@ export function createFeedReplica<Value>(options: FeedReplicaOptions<Value>) {
 
   async function pullChanges(): Promise<void> {
     let page: FeedPage<Value> | undefined;
+    let staleIds = new Set<string>();
     do {
       page = await fetchPage(page?.cursor ?? cursor);
-      for (const [id, value] of page.changes) applyChange(id, value);
+      if (page.isReset) staleIds = new Set(Object.values(pages).flatMap(Object.keys));
+      for (const [id, value] of page.changes) {
+        applyChange(id, value);
+        staleIds.delete(id);
+      }
     } while (page.hasMore);
+    for (const id of staleIds) applyChange(id, null);
     const hasChanged = cursor === undefined || unsavedPageIds.size > 0;
     cursor = page.cursor;
 

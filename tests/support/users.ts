@@ -8,7 +8,7 @@ export function generateEmail() {
 
 /** Each test client claims its own IP address, so that tests do not share a rate limit. */
 export function generateClientHeaders() {
-  return { 'X-Forwarded-For': `2001:db8::${randomInt(9999)}:${randomInt(9999)}` };
+  return { 'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1` };
 }
 
 /** An API client that also checks every successful reply against its contract, extra keys included. */

@@ -23,8 +23,8 @@ const snapshotSchema = z
   .refine(isOrderedSnapshot);
 
 const feedCursorSchema = z.object({
-  /** Transaction ids mean nothing in another cluster, such as one restored from a dump. */
-  clusterId: z.string(),
+  /** Changes with a restore: to another cluster, to a point in time, or over the same tables. */
+  historyId: z.string(),
   since: snapshotSchema.nullable(),
   /** Present while a pass is being paged. */
   pass: z.object({ snapshot: snapshotSchema, lastId: z.uuid() }).nullable(),
@@ -43,14 +43,15 @@ export async function readChangeFeed<Row>(
   encodedCursor: string | undefined,
   { xidColumn, idColumn, getId, buildQuery }: ChangeFeed<Row>,
 ) {
-  const [current] = await scope.query<{ clusterId: string; snapshot: string }>(sql`
-    SELECT system_identifier::text AS cluster_id, pg_current_snapshot()::text AS snapshot
-    FROM pg_control_system()`);
+  const [current] = await scope.query<{ historyId: string; snapshot: string }>(sql`
+    SELECT concat_ws('.', system_identifier, timeline_id, 'migrations'::regclass::oid) AS history_id,
+      pg_current_snapshot()::text AS snapshot
+    FROM pg_control_system(), pg_control_checkpoint()`);
   if (!current) throw new Error('pg_control_system() returned no row');
-  const { clusterId } = current;
+  const { historyId } = current;
 
   const decoded = encodedCursor ? decodeCursor(encodedCursor, feedCursorSchema) : null;
-  const { since = null, pass = null } = decoded?.clusterId === clusterId ? decoded : {};
+  const { since = null, pass = null } = decoded?.historyId === historyId ? decoded : {};
   const changedSince = sql`
     ${xidColumn} >= pg_snapshot_xmin(${since}::pg_snapshot)
     AND ${xidColumn} < pg_snapshot_xmax(${current.snapshot}::pg_snapshot)
@@ -65,7 +66,12 @@ export async function readChangeFeed<Row>(
   const snapshot = pass?.snapshot ?? current.snapshot;
   const lastRow = items.length === FEED_PAGE_SIZE ? items.at(-1) : undefined;
   const nextCursor: z.infer<typeof feedCursorSchema> = lastRow
-    ? { clusterId, since, pass: { snapshot, lastId: getId(lastRow) } }
-    : { clusterId, since: snapshot, pass: null };
-  return { items, cursor: encodeCursor(nextCursor), hasMore: lastRow !== undefined };
+    ? { historyId, since, pass: { snapshot, lastId: getId(lastRow) } }
+    : { historyId, since: snapshot, pass: null };
+  return {
+    items,
+    cursor: encodeCursor(nextCursor),
+    hasMore: lastRow !== undefined,
+    isReset: since === null && pass === null,
+  };
 }

@@ -10,6 +10,7 @@ import type { Runtime } from '../runtime';
 import { authenticateRequest } from './authenticateRequest';
 import type { FindSession } from './context';
 import { HttpError } from './errors';
+import { getClientNetwork } from './rateLimit';
 import type { Route } from './route';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
@@ -43,7 +44,7 @@ export function createApiRouter(runtime: Runtime, routes: Route[], findSession: 
       });
       const reply = await route.handle({
         runtime,
-        ipAddress: request.ip ?? 'unknown',
+        ipAddress: getClientNetwork(request),
         userAgent: request.headers['user-agent'] ?? '',
         authenticate: () => authenticateRequest(runtime, findSession, request),
         async readInput(endpoint) {

@@ -1,4 +1,6 @@
 /** Rate limits are counted in PostgreSQL, so they hold across server processes. */
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Runtime } from '../runtime';
 import { HttpError } from './errors';
@@ -7,6 +9,14 @@ export interface RateLimit {
   name: string;
   maxAttempts: number;
   windowSeconds: number;
+}
+
+/** The key of a limit per IP address. An IPv6 subscriber has a whole /64, so that counts as one. */
+export function getClientNetwork({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  if (!(address instanceof ipaddr.IPv6)) return address.toString();
+  return `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0])}/64`;
 }
 
 function createLimiter(runtime: Runtime, limit: RateLimit): RateLimiterPostgres {

@@ -50,6 +50,12 @@ test('a change rewrites only its own page', async (t) => {
   assert.deepEqual(writtenKeys, ['feed.page.bb', 'feed.cursor']);
 });
 
+test('a full copy removes the records that it lacks', async () => {
+  const storage = await createSyncedStorage();
+  await startReplica(storage, [{ ...buildPage('3', { bb: 'arroz' }), isReset: true }]);
+  assert.deepEqual((await startReplica(storage)).values, ['arroz']);
+});
+
 test('a removal survives a restart', async () => {
   const storage = await createSyncedStorage();
   await startReplica(storage, [buildPage('3', { aa: null })]);

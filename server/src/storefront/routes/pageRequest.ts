@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { HttpError } from '../../http/errors';
-import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
+import { consumeRateLimit, getClientNetwork, type RateLimit } from '../../http/rateLimit';
 import type { Storefront, Visit } from '../storefront';
 import type { FormState } from '../views/formFields';
 
@@ -14,7 +14,7 @@ export function redirectTo(response: PageResponse, path: string): void {
 }
 
 export function limitShopper(request: Request, { scope }: Storefront, limit: RateLimit) {
-  return consumeRateLimit(scope.runtime, limit, `${scope.businessId}:${request.ip}`);
+  return consumeRateLimit(scope.runtime, limit, `${scope.businessId}:${getClientNetwork(request)}`);
 }
 
 export function readFormValues(request: Request): FormState['values'] {
