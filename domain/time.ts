@@ -1,5 +1,8 @@
 import { addDays, format, parseISO } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { memoize } from 'es-toolkit';
+
+const HOUR_MS = 60 * 60 * 1000;
 
 export const BUSINESS_TIME_ZONE = 'America/Argentina/Buenos_Aires';
 
@@ -8,9 +11,14 @@ export type IsoDate = string;
 
 type Instant = Date | string | number;
 
+/** A zone conversion is slow, and Argentina's offset is a whole number of hours. */
+const getDateOfEpochHour = memoize((epochHour: number) =>
+  formatInTimeZone(epochHour * HOUR_MS, BUSINESS_TIME_ZONE, 'yyyy-MM-dd'),
+);
+
 /** The Argentine calendar day of `instant`, whatever zone this process runs in. */
 export function getBusinessDate(instant: Instant = Date.now()): IsoDate {
-  return formatInTimeZone(instant, BUSINESS_TIME_ZONE, 'yyyy-MM-dd');
+  return getDateOfEpochHour(Math.floor(new Date(instant).getTime() / HOUR_MS));
 }
 
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {

@@ -21,5 +21,5 @@ runEntryPoint(async () => {
   });
   process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
   const consoleUrl = `http://127.0.0.1:${devConsole.address().port}`;
-  process.send({ url: server.url, port: server.port, consoleUrl });
+  process.send({ url: server.url, port: server.port, consoleUrl, databaseUrl });
 });

@@ -2,6 +2,7 @@ import { types, type Client } from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
 import { ConfigurationError, type Settings } from '../settings';
 import { initializeModels } from './model';
+import { preparingDriver } from './preparedStatements';
 
 /** The default for development tools. The production entry requires DATABASE_URL. */
 export const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/persiana';
@@ -28,6 +29,7 @@ export function createUnreachableDatabaseError(databaseUrl: string, cause: Error
 
 export async function connectDatabase(settings: Settings): Promise<Sequelize> {
   const sequelize = new Sequelize(settings.DATABASE_URL, {
+    dialectModule: preparingDriver,
     logging: false,
     pool: { max: settings.DATABASE_POOL_SIZE },
     define: { underscored: true, timestamps: false },

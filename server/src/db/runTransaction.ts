@@ -1,8 +1,8 @@
-import { limitAsync } from 'es-toolkit';
 import type { ChangeEvent } from '@persiana/contracts/core/events';
-import { createWriteBatcher } from './createWriteBatcher';
-import { queryRows, type Scope, type TransactionScope } from './scope';
-import { buildInsert, type Sql } from './sql';
+import { createStatementRunner } from './createStatementRunner';
+import { markPrepared } from './preparedStatements';
+import type { Scope, TransactionScope } from './scope';
+import { buildInsert } from './sql';
 import { DEADLOCK_DETECTED, getSqlState } from './sqlState';
 
 const MAX_ATTEMPTS = 3;
@@ -10,28 +10,41 @@ const MAX_ATTEMPTS = 3;
 type Work<Outer, Result> = (scope: Outer & TransactionScope) => Promise<Result>;
 
 async function runAttempt<Outer extends Scope, Result>(outer: Outer, work: Work<Outer, Result>) {
-  const { sequelize, events } = outer.runtime;
-  const changes: ChangeEvent[] = [];
-  const result = await sequelize.transaction((transaction) => {
-    // One connection runs one statement at a time.
-    const query = limitAsync(
-      <Row>(statement: Sql) => queryRows<Row>(sequelize, statement, transaction),
-      1,
-    );
-    const execute = createWriteBatcher(query);
-    const scope: TransactionScope = {
-      ...outer,
+  const { runtime } = outer;
+  const changesByBusiness: Record<string, ChangeEvent[]> = {};
+  const result = await runtime.sequelize.transaction(async (transaction) => {
+    const { executeDeferredWrites, ...runner } = createStatementRunner(
+      runtime.sequelize,
       transaction,
-      query,
-      execute,
-      async insert(table, rows) {
-        if (rows.length > 0) await execute(buildInsert(table, outer.businessId, rows));
-      },
-      publish: (topic, branchId = null) => void changes.push({ topic, branchId }),
-    };
-    return work({ ...outer, ...scope });
+    );
+
+    function createTransactionScope(businessId: string, userId: string | null): TransactionScope {
+      const changes = (changesByBusiness[businessId] ??= []);
+      return {
+        runtime,
+        businessId,
+        userId,
+        transaction,
+        ...runner,
+        async insert(table, rows) {
+          if (rows.length === 0) return;
+          await runner.execute(markPrepared(buildInsert(table, businessId, rows)));
+        },
+        publish: (topic, branchId = null) => void changes.push({ topic, branchId }),
+        enterBusiness: (otherBusinessId) => createTransactionScope(otherBusinessId, null),
+      };
+    }
+
+    const workResult = await work({
+      ...outer,
+      ...createTransactionScope(outer.businessId, outer.userId),
+    });
+    await executeDeferredWrites();
+    return workResult;
   });
-  events.publish(outer.businessId, changes);
+  for (const [businessId, changes] of Object.entries(changesByBusiness)) {
+    runtime.events.publish(businessId, changes);
+  }
   return result;
 }
 

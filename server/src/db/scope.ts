@@ -13,19 +13,30 @@ export interface Scope {
   transaction?: Transaction;
   /** Rows come back with their column names in camel case. */
   query<Row>(statement: Sql): Promise<Row[]>;
+  /**
+   * As `query`, but in a transaction it travels with the statements started beside it: see `execute`.
+   * Its rows may come back through JSON, so it must return no timestamp.
+   */
+  queryInBatch<Row>(statement: Sql): Promise<Row[]>;
 }
 
 export interface TransactionScope extends Scope {
   transaction: Transaction;
   /**
-   * Runs a write that returns nothing. Writes started together, as in one `Promise.all`, travel as a
+   * Runs an INSERT, UPDATE or DELETE. Those started together, as in one `Promise.all`, travel as a
    * single statement: they cannot see each other's rows nor update the same row.
    */
   execute(statement: Sql): Promise<void>;
+  /** Executes a write just before commit, with the others deferred. For rows that nothing reads back. */
+  deferWrite(statement: Sql): void;
+  /** Runs `work` to learn whether it would be refused, then undoes its writes. */
+  runAndRollBack(work: () => Promise<unknown>): Promise<void>;
   /** Inserts rows of this business through `execute`. See `buildInsert`. */
   insert(table: string, rows: readonly object[]): Promise<void>;
   /** Tells the business's devices, after commit, that a topic changed. */
   publish(topic: Topic, branchId?: string | null): void;
+  /** The same transaction on behalf of another business, with no user. Only for `wholesale/crossing`. */
+  enterBusiness(businessId: string): TransactionScope;
 }
 
 const toPropertyName = memoize(camelCase);
@@ -49,10 +60,6 @@ export function createScope(
   businessId: string,
   userId: string | null = null,
 ): Scope {
-  return {
-    runtime,
-    businessId,
-    userId,
-    query: (statement) => queryRows(runtime.sequelize, statement),
-  };
+  const query = <Row>(statement: Sql) => queryRows<Row>(runtime.sequelize, statement);
+  return { runtime, businessId, userId, query, queryInBatch: query };
 }

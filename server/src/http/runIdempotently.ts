@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { omit } from 'es-toolkit';
 import type { Endpoint } from '@persiana/contracts/core/endpoint';
+import { markPrepared } from '../db/preparedStatements';
 import type { TransactionScope } from '../db/scope';
 import { sql } from '../db/sql';
 import { createConflictError } from './errors';
@@ -22,14 +23,18 @@ export async function runIdempotently<Result>(
   const contentHash = hash('sha256', JSON.stringify([endpoint.method, endpoint.path, content]));
   const isThisCommand = sql`business_id = ${scope.businessId} AND id = ${commandId}`;
 
-  const inserted = await scope.query(sql`
+  const inserted = await scope.query(
+    markPrepared(sql`
     INSERT INTO commands (business_id, id, content_hash)
     VALUES (${scope.businessId}, ${commandId}, ${contentHash})
-    ON CONFLICT DO NOTHING RETURNING id`);
+    ON CONFLICT DO NOTHING RETURNING id`),
+  );
   if (inserted.length > 0) {
     const result = await work();
-    await scope.execute(
-      sql`UPDATE commands SET result = ${JSON.stringify(result)} WHERE ${isThisCommand}`,
+    scope.deferWrite(
+      markPrepared(
+        sql`UPDATE commands SET result = ${JSON.stringify(result)} WHERE ${isThisCommand}`,
+      ),
     );
     return result;
   }

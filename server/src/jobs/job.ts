@@ -1,3 +1,4 @@
+import { markPrepared } from '../db/preparedStatements';
 import type { TransactionScope } from '../db/scope';
 import { sql, type Sql } from '../db/sql';
 import type { Runtime } from '../runtime';
@@ -21,15 +22,17 @@ interface JobOptions {
 }
 
 /** Adds a job as part of the transaction: it runs only if that commits. */
-export function enqueueJob<Payload>(
+export async function enqueueJob<Payload>(
   scope: TransactionScope,
   job: JobHandler<Payload>,
   payload: Payload,
   { runAt, priority = 0, key, condition = sql`true` }: JobOptions = {},
 ): Promise<void> {
-  return scope.execute(sql`
+  await scope.queryInBatch(
+    markPrepared(sql`
     SELECT graphile_worker.add_job(
       ${job.name}::text, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}::timestamptz,
       priority => ${priority}::integer, job_key => ${key ?? null}::text)
-    WHERE ${condition}`);
+    WHERE ${condition}`),
+  );
 }

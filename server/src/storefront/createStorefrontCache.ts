@@ -6,6 +6,7 @@ import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { StoreConfig } from '@persiana/contracts/storeConfig';
 import { getBusinessDate } from '@persiana/domain/time';
+import { markPrepared } from '../db/preparedStatements';
 import { createScope, queryRows } from '../db/scope';
 import { sql, type Sql } from '../db/sql';
 import type { Runtime } from '../runtime';
@@ -47,7 +48,7 @@ async function readStoreState(
   const now = new Date();
   const [state] = await queryRows<StoreState>(
     runtime.sequelize,
-    sql`
+    markPrepared(sql`
     SELECT s.business_id, coalesce(s.published, s.draft) AS config, s.is_open,
       CASE WHEN s.is_domain_verified THEN s.domain END AS verified_domain,
       pg_current_snapshot()::text AS snapshot,
@@ -63,7 +64,7 @@ async function readStoreState(
         OR ${buildChangeTest(sql`stock_lots WHERE branch_id = s.branch_id`, snapshot)}
         AS has_catalog_changes
     FROM stores s
-    WHERE ${kind === 'slug' ? sql`s.slug = ${value}` : sql`s.domain = ${value} AND s.is_domain_verified`}`,
+    WHERE ${kind === 'slug' ? sql`s.slug = ${value}` : sql`s.domain = ${value} AND s.is_domain_verified`}`),
   );
   return state;
 }

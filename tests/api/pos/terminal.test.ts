@@ -65,6 +65,16 @@ test('a declined card records no sale', async () => {
   assert.deepEqual(await getOutcome(), NOT_SOLD);
 });
 
+test('the trial run before a charge leaves no audit event', async () => {
+  const { charge, command } = await setUpCharge({ terminalId: DECLINING_TERMINAL_ID });
+  await charge();
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM audit_events WHERE entity = 'sale' AND entity_id = $1",
+    [command.commandId],
+  );
+  assert.equal(rowCount, 0);
+});
+
 test('a timeout leaves the charge pending', async () => {
   const { shop, command } = await setUpCharge();
   server.standIns.switches.terminal.mode = 'timeout';

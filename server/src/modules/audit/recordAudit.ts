@@ -1,6 +1,11 @@
 import type { AuditAction, AuditEntity } from '@persiana/domain/audit/auditEvents';
 import { generateId } from '../../db/model';
+import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
+import { buildInsert } from '../../db/sql';
+
+/** Bulk work writes its events as it goes, so that they do not accumulate in memory. */
+const MAX_DEFERRED_EVENT_COUNT = 100;
 
 export interface AuditEvent {
   action: AuditAction;
@@ -13,19 +18,20 @@ export interface AuditEvent {
   after?: object | null;
 }
 
-export function recordAudit(scope: TransactionScope, events: AuditEvent[]): Promise<void> {
-  return scope.insert(
-    'audit_events',
-    events.map(({ action, entity, entityId, label, branchId, before, after }) => ({
-      id: generateId(),
-      userId: scope.userId,
-      action,
-      entity,
-      entityId,
-      label,
-      branchId,
-      before,
-      after,
-    })),
-  );
+export async function recordAudit(scope: TransactionScope, events: AuditEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  const rows = events.map(({ action, entity, entityId, label, branchId, before, after }) => ({
+    id: generateId(),
+    userId: scope.userId,
+    action,
+    entity,
+    entityId,
+    label,
+    branchId,
+    before,
+    after,
+  }));
+  const statement = markPrepared(buildInsert('audit_events', scope.businessId, rows));
+  if (events.length > MAX_DEFERRED_EVENT_COUNT) await scope.execute(statement);
+  else scope.deferWrite(statement);
 }

@@ -1,4 +1,5 @@
 import type { Session } from '@persiana/contracts/auth';
+import { markPrepared } from '../../db/preparedStatements';
 import { queryRows } from '../../db/scope';
 import { sql } from '../../db/sql';
 import type { AuthenticatedSession } from '../../http/context';
@@ -19,7 +20,7 @@ export async function findSessionByToken(
 ): Promise<AuthenticatedSession | null> {
   const [row] = await queryRows<SessionRow>(
     runtime.sequelize,
-    sql`
+    markPrepared(sql`
       SELECT s.id AS session_id, u.id, u.email, u.name, u.role, u.commission_rate,
         to_json(b) AS business,
         (SELECT json_agg(json_build_object(
@@ -34,7 +35,7 @@ export async function findSessionByToken(
       FROM sessions s
       JOIN users u ON u.id = s.user_id
       LEFT JOIN businesses b ON b.id = u.business_id
-      WHERE s.token_hash = ${hashToken(token)} AND s.expires_at > now() AND u.is_active`,
+      WHERE s.token_hash = ${hashToken(token)} AND s.expires_at > now() AND u.is_active`),
   );
   if (!row) return null;
   const { sessionId, business, branches, ...user } = row;

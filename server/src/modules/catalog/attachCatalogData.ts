@@ -2,6 +2,7 @@ import type { CatalogEntry } from '@persiana/contracts/sync';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { buildAnyId, markPrepared } from '../../db/preparedStatements';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { CATALOG_ENTRY_COLUMNS } from './catalogEntryColumns';
@@ -19,10 +20,12 @@ export async function attachCatalogData<Line extends { variantId: string }>(
   lines: readonly Line[],
 ): Promise<CatalogLine<Line>[]> {
   // The business is checked below: in the query, stale statistics would favour its index over the ids.
-  const variants = await scope.query<VariantRow>(sql`
+  const variants = await scope.queryInBatch<VariantRow>(
+    markPrepared(sql`
     SELECT ${CATALOG_ENTRY_COLUMNS}, p.cost AS unit_cost, v.business_id
     FROM variants v JOIN products p ON p.id = v.product_id
-    WHERE v.id = ANY (${lines.map((line) => line.variantId)}::uuid[])`);
+    WHERE v.id = ${buildAnyId(lines.map((line) => line.variantId))}`),
+  );
   const variantsById = new Map(variants.map((variant) => [variant.variantId, variant]));
 
   return lines.map((line, index) => {

@@ -1,6 +1,7 @@
 import type { Promotion } from '@persiana/domain/pricing/promotions';
 import type { Coupon } from '@persiana/domain/promotions/coupons';
 import { generateId } from '../../db/model';
+import { markPrepared } from '../../db/preparedStatements';
 import type { Scope, TransactionScope } from '../../db/scope';
 import { sql, type Sql } from '../../db/sql';
 import { toPromotion, type PromotionRow } from './models';
@@ -34,9 +35,11 @@ function buildRevisionFilter({ businessId }: Scope, at: Date): Sql {
 
 /** The automatic promotions as they were defined at `at`. `priceCart` checks their dates. */
 export async function listActivePromotions(scope: Scope, at = new Date()): Promise<Promotion[]> {
-  const rows = await scope.query<{ definition: Promotion }>(sql`
+  const rows = await scope.queryInBatch<{ definition: Promotion }>(
+    markPrepared(sql`
     SELECT definition FROM promotion_revisions r
-    WHERE ${buildRevisionFilter(scope, at)} AND code IS NULL ORDER BY promotion_id`);
+    WHERE ${buildRevisionFilter(scope, at)} AND code IS NULL ORDER BY promotion_id`),
+  );
   return rows.map((row) => row.definition);
 }
 

@@ -1,3 +1,4 @@
+import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { createNotFoundError } from '../../http/errors';
@@ -10,9 +11,11 @@ type LockedRegister = Pick<
 
 /** An open or closed register. Its status cannot change until the transaction ends. */
 export async function lockRegister(scope: TransactionScope, registerId: string) {
-  const [register] = await scope.query<LockedRegister>(sql`
+  const [register] = await scope.query<LockedRegister>(
+    markPrepared(sql`
     SELECT id, branch_id, user_id, status, opened_at, closed_at FROM registers
-    WHERE business_id = ${scope.businessId} AND id = ${registerId} FOR NO KEY UPDATE`);
+    WHERE business_id = ${scope.businessId} AND id = ${registerId} FOR NO KEY UPDATE`),
+  );
   if (!register) throw createNotFoundError('No encontramos esa caja.');
   return register;
 }

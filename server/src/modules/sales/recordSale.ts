@@ -21,7 +21,8 @@ import { recordAudit } from '../audit';
 import { postAccountEntry } from '../customers';
 import { issueInvoice } from '../documents';
 import { moveMoney } from '../registers';
-import { deductStock, type SoldGoods } from './deductStock';
+import { moveStock } from '../stock';
+import { planStockDeduction, type SoldGoods } from './planStockDeduction';
 
 interface NewSaleLine extends CartLine, SoldGoods {
   unit: Unit;
@@ -80,7 +81,7 @@ export async function recordSale(scope: TransactionScope, sale: NewSale) {
   const branchId = sale.branch.id;
   assertPaymentsCoverTotal(payments, total - exchangeCredit);
 
-  const lines = await deductStock(
+  const { lines, deductions } = await planStockDeduction(
     scope,
     sale,
     settleLines(sale.cart.lines, business.vatCondition, seller?.commissionRate ?? 0),
@@ -91,6 +92,7 @@ export async function recordSale(scope: TransactionScope, sale: NewSale) {
   const parties = { customerId, userId: scope.userId, sellerId: seller?.id };
   const needsInvoice = sale.issuesInvoice && !isHeld && total > 0;
   await Promise.all([
+    moveStock(scope, { reason: 'sale', referenceId: id }, deductions),
     scope.insert('sales', [
       { id, branchId, registerId, soldAt, exchangeCredit, isHeld, ...parties, ...state },
     ]),

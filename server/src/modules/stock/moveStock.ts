@@ -4,6 +4,7 @@ import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { LotKey } from '@persiana/domain/stock/lots';
 import type { StockMovementReason } from '@persiana/domain/stock/movementReasons';
 import { generateId } from '../../db/model';
+import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
 import { buildInsert, sql } from '../../db/sql';
 import { recordAudit, type AuditEvent } from '../audit';
@@ -66,7 +67,8 @@ async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
     const { lotId, branchId, variantId, batchCode, expiry, quantity, reserved } = change;
     return { id: lotId, branchId, variantId, batchCode, expiry, quantity, reserved };
   });
-  const totals = await scope.query<LotTotals>(sql`
+  const totals = await scope.queryInBatch<LotTotals>(
+    markPrepared(sql`
     ${buildInsert('stock_lots', scope.businessId, rows)}
     ON CONFLICT (id) DO UPDATE SET
       quantity = stock_lots.quantity + excluded.quantity,
@@ -75,7 +77,8 @@ async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
       SELECT m.id FROM stock_minimums m
       WHERE m.branch_id = stock_lots.branch_id AND m.variant_id = stock_lots.variant_id
       FOR NO KEY UPDATE
-    ) AS minimum_id`);
+    ) AS minimum_id`),
+  );
   return new Map(totals.map((lot) => [lot.id, lot]));
 }
 
@@ -102,8 +105,6 @@ export async function moveStock(
 ): Promise<void> {
   const changes = mergeByLot(lotChanges);
   if (changes.length === 0) return;
-  const totalsByLot = await upsertLots(scope, changes);
-
   const movements = changes.map(({ lotId, quantity, reserved }) => ({
     id: generateId(),
     lotId,
@@ -114,11 +115,15 @@ export async function moveStock(
     note: cause.note,
     userId: scope.userId,
   }));
+  const [totalsByLot] = await Promise.all([
+    upsertLots(scope, changes),
+    scope.insert('stock_movements', movements),
+  ]);
   const auditEvents = changes.flatMap((change) => {
     const lot = totalsByLot.get(change.lotId);
     return lot ? [describeChange(change, lot, cause)] : [];
   });
-  await Promise.all([scope.insert('stock_movements', movements), recordAudit(scope, auditEvents)]);
+  await recordAudit(scope, auditEvents);
   const minimumIds = compact([...totalsByLot.values()].map((lot) => lot.minimumId));
   await refreshLowStockAlerts(scope, minimumIds);
 

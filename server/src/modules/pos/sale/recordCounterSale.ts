@@ -16,7 +16,7 @@ import { recordSale, type NewSale } from '../../sales';
 import { getStaffMember } from '../listStaff';
 import { checkSurcharges } from './checkSurcharges';
 import { checkUnitPrices } from './checkUnitPrices';
-import { repriceSale } from './repriceSale';
+import { listSalePromotions, repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
 
 async function convertSaleQuote(scope: SaleScope, { quoteId, commandId }: SaleCommand) {
@@ -44,7 +44,10 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   const { business, branch, soldAt } = scope;
   const customer = customerId ? await getCustomer(scope, customerId) : null;
   const priceLists = priceListId ? await listPriceListRules(scope) : [];
-  const lines = await attachCatalogData(scope, command.lines);
+  const [lines, promotions] = await Promise.all([
+    attachCatalogData(scope, command.lines),
+    listSalePromotions(scope, command),
+  ]);
   for (const line of lines) {
     await reportRefusal(scope, 'unsellable_line', () => assertLineIsSellable(line));
   }
@@ -54,7 +57,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   );
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
-  const cart = await repriceSale(scope, command, lines);
+  const cart = await repriceSale(scope, command, lines, promotions);
 
   const actions = listSaleOverrides({
     role: branch.role,

@@ -3,6 +3,7 @@ import type { SaleCommand } from '@persiana/contracts/pos';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
 import { priceCart } from '@persiana/domain/pricing/priceCart';
+import type { Promotion } from '@persiana/domain/pricing/promotions';
 import { assertCouponIsUsable } from '@persiana/domain/promotions/coupons';
 import { findCoupon, listActivePromotions, redeemCoupon } from '../../promotions';
 import type { CommandLine } from './checkUnitPrices';
@@ -30,13 +31,22 @@ async function redeemSaleCoupon(scope: SaleScope, command: SaleCommand, lines: C
   return coupon;
 }
 
+export function listSalePromotions(scope: SaleScope, command: SaleCommand): Promise<Promotion[]> {
+  return listActivePromotions(scope, getPromotionsTime(scope, command));
+}
+
 /** Prices the sale again and counts its coupon. A handed-over sale keeps the total it was paid at. */
-export async function repriceSale(scope: SaleScope, command: SaleCommand, lines: CommandLine[]) {
+export async function repriceSale(
+  scope: SaleScope,
+  command: SaleCommand,
+  lines: CommandLine[],
+  promotions: Promotion[],
+) {
   const { payments, manualDiscount, exchange } = command;
   const cart = priceCart({
     lines,
     soldAt: scope.soldAt,
-    promotions: await listActivePromotions(scope, getPromotionsTime(scope, command)),
+    promotions,
     manualDiscount,
     coupon: await redeemSaleCoupon(scope, command, lines),
     paymentMethods: payments.map((payment) => payment.method),

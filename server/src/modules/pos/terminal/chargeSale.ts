@@ -1,7 +1,6 @@
 import { terminalApi, type ChargeCommand } from '@persiana/contracts/terminal';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { runTransaction } from '../../../db/runTransaction';
-import { sql } from '../../../db/sql';
 import type { CommandContext, RequestContext } from '../../../http/context';
 import { runIdempotently } from '../../../http/runIdempotently';
 import type { ChargeRequest } from '../../../integrations/cardTerminal';
@@ -35,9 +34,7 @@ async function saveDraft(context: CommandContext, command: ChargeCommand): Promi
 
   const draft = { cashier: toCashier(context, branchId), command };
   // A trial run applies exactly the rules that the real sale will meet.
-  await context.query(sql`SAVEPOINT trial`);
-  await recordDraft(context, draft, null);
-  await context.query(sql`ROLLBACK TO SAVEPOINT trial`);
+  await context.runAndRollBack(() => recordDraft(context, draft, null));
 
   // A cancellation that arrived first has taken this id, and must stand.
   await TerminalCharge.bulkCreate(

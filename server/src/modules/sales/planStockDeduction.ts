@@ -1,7 +1,7 @@
 import type { StockDemand } from '@persiana/domain/stock/allocateLines';
 import { getBusinessDate } from '@persiana/domain/time';
 import type { TransactionScope } from '../../db/scope';
-import { allocateStock, moveStock } from '../stock';
+import { allocateStock } from '../stock';
 
 export interface SoldGoods extends StockDemand {
   /** False for goods that another business ships. */
@@ -9,16 +9,15 @@ export interface SoldGoods extends StockDemand {
 }
 
 interface SaleReference {
-  id: string;
   branch: { id: string };
   soldAt: Date;
   allowsShortage: boolean;
 }
 
-/** Takes a sale's goods out of stock, and returns each line with its lots and its shortage. */
-export async function deductStock<Line extends SoldGoods>(
+/** Locks a sale's lots. Returns each line with its lots and shortage, and the changes for `moveStock`. */
+export async function planStockDeduction<Line extends SoldGoods>(
   scope: TransactionScope,
-  { id, branch, soldAt, allowsShortage }: SaleReference,
+  { branch, soldAt, allowsShortage }: SaleReference,
   lines: readonly Line[],
 ) {
   const branchId = branch.id;
@@ -35,6 +34,8 @@ export async function deductStock<Line extends SoldGoods>(
       ? []
       : lots.map((lot) => ({ ...lot, branchId, variantId, name, quantity: -lot.quantity })),
   );
-  await moveStock(scope, { reason: 'sale', referenceId: id }, deductions);
-  return allocations.map(({ line, lots, shortage }) => ({ ...line, lots, shortage }));
+  return {
+    lines: allocations.map(({ line, lots, shortage }) => ({ ...line, lots, shortage })),
+    deductions,
+  };
 }

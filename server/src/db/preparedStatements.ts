@@ -1,0 +1,37 @@
+/** Sequelize has no option for pg's named statements, so a comment in the SQL asks the driver for one. */
+import { hash } from 'node:crypto';
+import { memoize } from 'es-toolkit';
+import pg from 'pg';
+import { raw, sql, type Sql } from './sql';
+
+const PREPARED_PREFIX = '/* prepared */';
+
+/**
+ * Has each connection parse and plan `statement` once. Use it for a frequent statement whose text is
+ * fixed and whose best plan does not depend on its values, such as an insert or a look-up by key.
+ */
+export function markPrepared(statement: Sql): Sql {
+  return sql`${raw(PREPARED_PREFIX)}${statement}`;
+}
+
+export function isPrepared({ strings: [start = ''] }: Sql): boolean {
+  return start.startsWith(PREPARED_PREFIX);
+}
+
+/** `ANY (ids)` for a prepared statement. PostgreSQL would plan again for each array that it can count. */
+export function buildAnyId(ids: readonly string[]): Sql {
+  return sql`ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+}
+
+const getStatementName = memoize((text: string) => hash('sha256', text, 'base64url'));
+
+class PreparingClient extends pg.Client {
+  override query(text: unknown, ...otherArguments: unknown[]) {
+    const isNamed = typeof text === 'string' && text.startsWith(PREPARED_PREFIX);
+    const config = isNamed ? { name: getStatementName(text), text } : text;
+    return Reflect.apply(super.query, this, [config, ...otherArguments]);
+  }
+}
+
+/** For Sequelize's `dialectModule` option. */
+export const preparingDriver = { ...pg, Client: PreparingClient };
