@@ -72,6 +72,10 @@ export const orderSchema = orderSummarySchema.extend({
     postalCode: z.string().nullable(),
     cost: centavosSchema,
     service: z.object({ id: z.string(), name: z.string() }).nullable(),
+    recipient: z
+      .object({ name: z.string(), phone: z.string().nullable() })
+      .optional()
+      .describe("The reseller's customer, on a dropship order"),
   }),
   trackingCode: z.string().nullable(),
   carrierStatus: z.string().nullable(),

@@ -5,7 +5,7 @@ import { repricingsApi } from '@persiana/contracts/repricings';
 import type { ApiClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
 
-async function applyRepricing(
+export async function applyRepricing(
   user: ApiClient,
   request: InputOf<typeof repricingsApi.previewRepricing>,
 ) {

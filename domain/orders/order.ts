@@ -43,6 +43,8 @@ export interface OrderDelivery {
   cost: Centavos;
   /** The carrier's service that was quoted. */
   service: { id: string; name: string } | null;
+  /** The reseller's customer, on a dropship order. */
+  recipient?: { name: string; phone: string | null };
 }
 
 export const PICKUP: OrderDelivery = {

@@ -36,6 +36,7 @@ export const ORDER_EVENT_KINDS = [
   'paid',
   'refunded',
   'shipmentCreated',
+  'dropship',
   'withdrawal',
 ] as const;
 export type OrderEventKind = (typeof ORDER_EVENT_KINDS)[number];
@@ -48,5 +49,6 @@ export const ORDER_EVENT_LABELS: Record<OrderEventKind, string> = {
   paid: 'Pago recibido',
   refunded: 'Pago devuelto',
   shipmentCreated: 'Envío registrado en el correo',
+  dropship: 'Envío directo',
   withdrawal: 'Arrepentimiento',
 };

@@ -6,6 +6,7 @@ import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
 import type { VatRate } from '@persiana/domain/tax/vat';
 import { buildFilter, buildSearchFilter, sql, type Sql } from '../db/sql';
 import { buildAvailableSql } from '../modules/stock';
+import { buildDropshipStockSql } from '../modules/wholesale';
 import type { Storefront } from './storefront';
 
 export const MAX_LINE_QUANTITY: Quantity = 9999 * ONE_UNIT;
@@ -18,7 +19,11 @@ export interface StoreVariant {
   id: string;
   attrs: VariantAttributes;
   price: Centavos;
+  /** The most that one line may ask for. */
   available: Quantity;
+  ownStock: Quantity;
+  /** What a wholesale supplier can ship straight to the shopper. */
+  supplierStock: Quantity;
 }
 
 export interface StoreProduct {
@@ -49,17 +54,24 @@ function buildVisibilityFilter({ scope }: Storefront): Sql {
 
 /** `clause` continues the WHERE of `products`, and may order and limit it. */
 function queryProducts(storefront: Storefront, clause: Sql): Promise<StoreProduct[]> {
-  const { scope, business, branch } = storefront;
+  const { scope, business, branch, config } = storefront;
+  const offersShipping = config.ownShipping.isEnabled || config.offersCarrier;
   const available = business.allowsNegativeStock
     ? sql`${MAX_LINE_QUANTITY}::bigint`
-    : buildAvailableSql(sql`${branch.id}::uuid`, sql`v.id`);
+    : sql`greatest(own_stock, supplier_stock)`;
   return scope.query<StoreProduct>(sql`
     SELECT id, name, description, sku, category_id, unit, vat_rate,
       (SELECT name FROM brands WHERE id = p.brand_id) AS brand,
       ARRAY(SELECT image_id::text FROM product_photos WHERE product_id = p.id ORDER BY position) AS image_ids,
       (SELECT coalesce(json_agg(json_build_object(
-          'id', v.id, 'attrs', v.attrs, 'price', v.price, 'available', ${available}) ORDER BY v.id), '[]')
-        FROM variants v WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
+          'id', v.id, 'attrs', v.attrs, 'price', v.price, 'available', ${available},
+          'ownStock', own_stock, 'supplierStock', supplier_stock) ORDER BY v.id), '[]')
+        FROM variants v, LATERAL (
+          SELECT ${buildAvailableSql(sql`${branch.id}::uuid`, sql`v.id`)} AS own_stock,
+            ${offersShipping ? buildDropshipStockSql(sql`v.id`) : sql`0`} AS supplier_stock
+          OFFSET 0 -- Computes each figure once instead of once per use.
+        ) stock
+        WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
     FROM products p WHERE ${buildVisibilityFilter(storefront)} ${clause}`);
 }
 

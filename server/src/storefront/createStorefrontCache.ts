@@ -21,7 +21,10 @@ interface StoreState {
   config: StoreConfig;
   isOpen: boolean;
   verifiedDomain: string | null;
-  /** Changes with the store, its business, its branch, the promotions in force and the date. */
+  /**
+   * Changes with the store, its business, its branch, the promotions in force and the date. For a store
+   * that sells a supplier's stock, whose changes are not watched, it also changes every minute.
+   */
   revision: string;
   snapshot: string;
   hasCatalogChanges: boolean;
@@ -55,6 +58,8 @@ async function readStoreState(
       concat_ws(' ', ${getBusinessDate(now)}::text, s.xmin,
         (SELECT xmin FROM businesses WHERE id = s.business_id),
         (SELECT xmin FROM branches WHERE id = s.branch_id),
+        (SELECT date_trunc('minute', now()) FROM variant_links
+          WHERE business_id = s.business_id AND is_dropship LIMIT 1),
         ARRAY(
           SELECT xmin FROM promotions
           WHERE business_id = s.business_id AND code IS NULL AND NOT is_archived

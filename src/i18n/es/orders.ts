@@ -43,6 +43,7 @@ export const orders = {
     shortage: 'Hay {{quantity}}',
     outOfStock: 'Sin stock',
     dropship: 'Lo envía el proveedor',
+    recipient: 'Envío directo a {{name}}',
     discount: 'Descuentos incluidos',
     couponDiscount: 'Descuentos incluidos (cupón {{code}})',
     deliveryCost: 'Envío',

@@ -28,6 +28,9 @@ CREATE TABLE orders (
   checkout_started_at instant,
   tracking_code text,
   carrier_status text,
+  -- The unit cost of each variant that a supplier ships, and the tracking codes of those parcels.
+  dropship_costs jsonb NOT NULL DEFAULT '{}',
+  dropship_tracking_code text,
   is_unread boolean NOT NULL DEFAULT true,
   has_withdrawal boolean NOT NULL DEFAULT false,
   search_text text COLLATE "C" NOT NULL,

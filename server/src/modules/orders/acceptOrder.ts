@@ -6,7 +6,7 @@ import { assertOrderTransition, changeOrderStatus } from './changeOrderStatus';
 import type { Order } from './models';
 import { describeShortages } from './orderStock';
 
-async function reserveLines(scope: TransactionScope, order: Order): Promise<void> {
+export async function reserveLines(scope: TransactionScope, order: Order): Promise<void> {
   const { allowsNegativeStock } = await getBusinessProfile(scope);
   try {
     await reserveStock(

@@ -28,10 +28,17 @@ import { syncShipmentJob } from './syncShipment';
 export { acceptOrder, cancelOrder, fulfilOrder, lockOrder, startOnlinePayment, syncOnlinePayment };
 export { attemptServiceCall } from './attemptServiceCall';
 export { getCallbackUrl } from './callbackUrl';
+export { changeOrderStatus } from './changeOrderStatus';
 export { createOrder, lockOrderCreation } from './createOrder';
+export { defineOrderJob } from './defineOrderJob';
 export { Order } from './models';
+export { notifyShopper } from './notifyShopper';
 export { observeOrders } from './observers';
+export { getPermittedOrder, withLockedOrder } from './orderAccess';
+export { getAvailableStock } from './orderStock';
 export { findReceivedPayment } from './payments/findReceivedPayment';
+export { reassignOrderLines } from './reassignOrderLines';
+export { markOrderUnread, recordOrderEvent } from './recordOrderEvent';
 export { requestWithdrawal } from './requestWithdrawal';
 
 export const ordersModule: ServerModule = {

@@ -35,6 +35,8 @@ export class Order extends BusinessOwnedModel<Order> {
   declare checkoutStartedAt: Date | null;
   declare trackingCode: string | null;
   declare carrierStatus: string | null;
+  declare dropshipCosts: CreationOptional<Record<string, Centavos | null>>;
+  declare dropshipTrackingCode: string | null;
   declare isUnread: CreationOptional<boolean>;
   declare hasWithdrawal: CreationOptional<boolean>;
   declare searchText: string;
@@ -65,6 +67,8 @@ defineBusinessOwnedModel(Order, 'orders', {
   checkoutStartedAt: DataTypes.DATE,
   trackingCode: DataTypes.TEXT,
   carrierStatus: DataTypes.TEXT,
+  dropshipCosts: DataTypes.JSONB,
+  dropshipTrackingCode: DataTypes.TEXT,
   isUnread: DataTypes.BOOLEAN,
   hasWithdrawal: DataTypes.BOOLEAN,
   searchText: DataTypes.TEXT,

@@ -32,11 +32,19 @@ const SHIPPING_LINE = {
 } as const;
 
 /** The agreed prices with today's costs, and shipping as a line of its own. */
-async function buildSaleCart(scope: Scope, { lines, delivery }: Order, soldAt: Date) {
+async function buildSaleCart(
+  scope: Scope,
+  { lines, delivery, dropshipCosts }: Order,
+  soldAt: Date,
+) {
   const goods = await attachCatalogData(scope, lines);
   const shipping = delivery.cost > 0 ? [{ ...SHIPPING_LINE, unitPrice: delivery.cost }] : [];
   const saleLines = [
-    ...goods.map((line) => ({ ...line, movesStock: !line.isDropship })),
+    ...goods.map((line) => ({
+      ...line,
+      movesStock: !line.isDropship,
+      unitCost: dropshipCosts[line.variantId] ?? line.unitCost,
+    })),
     ...priceCart({ lines: shipping, soldAt }).lines,
   ];
   const sumLines = (field: keyof PricedAmounts) => sumBy(saleLines, (line) => line[field]);
@@ -92,16 +100,20 @@ export async function recordOrderSale(
     allowsShortage: business.allowsNegativeStock,
   });
 
-  const deliveryNoteId = issuesDeliveryNote
-    ? await issueDeliveryNote(scope, {
-        source: { kind: 'order', id: order.id },
-        branchId: order.branchId,
-        saleId,
-        customerId,
-        buyer: { ...buyer, address: formatDeliveryAddress(order.delivery) ?? buyer.address },
-        lines: order.lines,
-        showsPrices: false,
-      })
-    : null;
+  // A dropship parcel travels with a delivery note in its recipient's name, never with the invoice.
+  const { recipient } = order.delivery;
+  const addressee = recipient ? { ...FINAL_CONSUMER, name: recipient.name } : buyer;
+  const deliveryNoteId =
+    issuesDeliveryNote || recipient
+      ? await issueDeliveryNote(scope, {
+          source: { kind: 'order', id: order.id },
+          branchId: order.branchId,
+          saleId,
+          customerId,
+          buyer: { ...addressee, address: formatDeliveryAddress(order.delivery) ?? buyer.address },
+          lines: order.lines,
+          showsPrices: false,
+        })
+      : null;
   await order.update({ saleId, deliveryNoteId }, { transaction: scope.transaction });
 }

@@ -17,9 +17,10 @@ async function createShipment(
   { id: orderId, branchId, contact, delivery, lines }: Order,
 ) {
   const branch = await getOwnedRow(outer, Branch, branchId);
+  const ownLines = lines.filter((line) => !line.isDropship);
   const shipment = await attemptServiceCall(outer, 'shipping', (carrier) =>
     carrier.createShipment({
-      ...describeParcel(branch.address, delivery.postalCode ?? '', lines),
+      ...describeParcel(branch.address, delivery.postalCode ?? '', ownLines),
       orderId,
       serviceId: delivery.service?.id ?? '',
       recipient: { ...contact, address: delivery.address ?? '' },
@@ -56,7 +57,8 @@ async function trackShipment(outer: Scope, orderId: string, trackingCode: string
 
 /** Creates the carrier's shipment if it is missing, and otherwise follows it until it is delivered. */
 export const syncShipmentJob = defineOrderJob('syncShipment', async (scope, order) => {
-  if (order.status !== 'shipped') return;
+  // A parcel that only suppliers send is not with this business's carrier.
+  if (order.status !== 'shipped' || order.lines.every((line) => line.isDropship)) return;
   if (order.trackingCode) await trackShipment(scope, order.id, order.trackingCode);
   else await createShipment(scope, order);
 });

@@ -32,7 +32,12 @@ export async function listDeliveries(
   cart: ShopperCart,
   details: CheckoutDetails,
 ): Promise<[OrderDelivery, ...OrderDelivery[]]> {
-  if (details.deliveryKind === 'pickup') return [PICKUP];
+  if (details.deliveryKind === 'pickup') {
+    const dropshipLine = cart.lines.find((line) => line.isDropship);
+    if (!dropshipLine) return [PICKUP];
+    const message = `${dropshipLine.name} no está en el local. Elegí envío a domicilio.`;
+    throw new RuleViolation('no_pickup', message, 'deliveryKind');
+  }
   const { ownShipping } = storefront.config;
   const { postalCode } = details;
   const destination = { address: `${details.street}, ${details.city}`, postalCode };

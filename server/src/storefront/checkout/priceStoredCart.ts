@@ -66,6 +66,7 @@ export async function priceStoredCart(
     name: formatVariantName(product.name, variant.attrs),
     unitPrice: variant.price,
     quantity,
+    isDropship: quantity > variant.ownStock && quantity <= variant.supplierStock,
   }));
 
   const found = stored.coupon && (await findCoupon(storefront.scope, stored.coupon.code));

@@ -60,7 +60,8 @@ function renderPaymentStatus(
 }
 
 function renderDetails(storefront: Storefront, tracking: Tracking) {
-  const { delivery, trackingCode, carrierStatus } = tracking.order;
+  const { delivery, trackingCode, carrierStatus, dropshipTrackingCode } = tracking.order;
+  const separateParcelCode = dropshipTrackingCode === trackingCode ? null : dropshipTrackingCode;
   return html`<section class="panel">
       <h2>Pago</h2>
       ${renderPaymentStatus(storefront, tracking)}
@@ -72,6 +73,7 @@ function renderDetails(storefront: Storefront, tracking: Tracking) {
         <small>${formatDeliveryAddress(delivery) ?? tracking.branch.address}</small>
       </p>
       ${trackingCode && html`<p><b>Seguimiento ${trackingCode}</b> <small>${carrierStatus}</small></p>`}
+      ${separateParcelCode && html`<p><b>Seguimiento ${separateParcelCode}</b> <small>Una parte viaja por separado.</small></p>`}
     </section>`;
 }
 

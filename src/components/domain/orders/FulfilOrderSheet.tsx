@@ -56,7 +56,12 @@ export function FulfilOrderSheet({ order, status, onClose }: FulfilOrderSheetPro
         />
       )}
       <SwitchField form={form} name="issuesInvoice" label={t('fulfil.issuesInvoice')} />
-      <SwitchField form={form} name="issuesDeliveryNote" label={t('fulfil.issuesDeliveryNote')} />
+      <SwitchField
+        form={form}
+        name="issuesDeliveryNote"
+        label={t('fulfil.issuesDeliveryNote')}
+        disabled={order.delivery.recipient !== undefined}
+      />
     </FormSheet>
   );
 }

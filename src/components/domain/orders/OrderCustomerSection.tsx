@@ -60,6 +60,13 @@ export function OrderCustomerSection({ order }: { order: OrderDetail }) {
             subtitle={formatDeliveryAddress(delivery)}
           />
         )}
+        {delivery.recipient && (
+          <ListRow
+            icon="paper-plane-outline"
+            title={t('detail.recipient', { name: delivery.recipient.name })}
+            subtitle={delivery.recipient.phone}
+          />
+        )}
         {trackingCode ? (
           <ListRow
             icon="barcode-outline"

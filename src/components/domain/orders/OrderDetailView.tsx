@@ -7,6 +7,7 @@ import { ORDER_EVENT_LABELS } from '@persiana/domain/orders/orderStatus';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
 import { formatDateTime } from '@persiana/domain/time';
 import { DocumentPanel } from '@/components/domain/documents/DocumentPanel';
+import { DropshipSection } from '@/components/domain/wholesale/dropship/DropshipSection';
 import {
   AppText,
   ListRow,
@@ -92,6 +93,7 @@ export function OrderDetailView({ order }: { order: OrderDetail }) {
           status={<OrderStatusTag status={order.status} />}
         />
       </RowPanel>
+      <DropshipSection order={order} />
       <OrderMessages title={t('detail.messages')} events={order.events} />
       {order.lines.length > 0 && (
         <>

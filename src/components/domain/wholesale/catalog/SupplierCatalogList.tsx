@@ -1,0 +1,100 @@
+/** A supplier's variants, each with a control: one line on a computer, and two on a phone. */
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import {
+  AppText,
+  LoadingView,
+  MessageView,
+  QueryView,
+  Row,
+  SearchBox,
+  Stack,
+} from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { SupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
+import { palette, radius, space } from '@/theme';
+import { Thumbnail } from '../../images/Thumbnail';
+import { joinDetails } from '../../stock/stockText';
+import { describeAvailability } from '../wholesaleText';
+
+const PHONE_PHOTO_SIZE = 54;
+
+interface SupplierCatalogListProps {
+  catalog: SupplierCatalog;
+  renderControl(item: SupplierItem): ReactNode;
+}
+
+function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode }) {
+  const { t } = useTranslation('wholesale');
+  const isWide = useIsWide();
+  return (
+    <Row gap="md" style={styles.card}>
+      <Thumbnail imageId={item.imageId} size={isWide ? undefined : PHONE_PHOTO_SIZE} />
+      <Stack fill gap="none" style={isWide && styles.wideContent}>
+        <AppText variant="strong" style={isWide && styles.column}>
+          {item.name}
+        </AppText>
+        <Row wrap justify="space-between" style={isWide && styles.column}>
+          <Stack gap="none">
+            <AppText variant="amount">{formatMoney(item.unitPrice)}</AppText>
+            <AppText variant="caption" color={item.available > 0 ? 'muted' : 'caution'}>
+              {joinDetails([describeAvailability(item), item.isLinked && t('link.linked')])}
+            </AppText>
+          </Stack>
+          {control}
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogListProps) {
+  const { t } = useTranslation(['wholesale', 'common']);
+  const { query, searchText, setSearchText } = catalog;
+  const emptyText = searchText ? 'common:noResults' : 'catalog.empty';
+  return (
+    <>
+      <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
+      <Stack fill>
+        <QueryView query={query}>
+          {(items) => (
+            <FlashList
+              data={items}
+              keyExtractor={(item) => item.id}
+              renderItem={({ item }) => <CatalogRow item={item} control={renderControl(item)} />}
+              onEndReached={query.loadMore}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListEmptyComponent={
+                <MessageView
+                  icon="pricetags-outline"
+                  title={t(`${emptyText}.title`)}
+                  body={t(`${emptyText}.body`)}
+                />
+              }
+              ListFooterComponent={query.hasMore && !query.error ? <LoadingView /> : null}
+            />
+          )}
+        </QueryView>
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: palette.card,
+    borderColor: palette.line,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  wideContent: { alignItems: 'center', flexDirection: 'row' },
+  column: { flex: 1 },
+});

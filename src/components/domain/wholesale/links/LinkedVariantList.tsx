@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { wholesaleApi } from '@persiana/contracts/wholesale';
+import type { LinkedVariant } from '@persiana/contracts/wholesaleSchemas';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatRate } from '@persiana/domain/numbers/rate';
+import { DataList, MessageView, PillButton, SearchBox, StatusTag } from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { Thumbnail } from '../../images/Thumbnail';
+import { LinkedVariantSheet } from './LinkedVariantSheet';
+
+export function LinkedVariantList() {
+  const { t } = useTranslation(['wholesale', 'common']);
+  const [searchText, setSearchText] = useState('');
+  const [openLink, setOpenLink] = useState<LinkedVariant>();
+  const search = useDebouncedValue(searchText);
+  const query = usePagedQuery(wholesaleApi.listLinkedVariants, { search });
+  const dropshipTag = <StatusTag tone="info" icon="paper-plane" label={t('links.dropship')} />;
+  const emptyText = search ? 'common:noResults' : 'links.empty';
+  return (
+    <>
+      <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
+      <DataList
+        query={query}
+        onPressItem={(link) => setOpenLink(link)}
+        empty={
+          <MessageView icon="link" title={t(`${emptyText}.title`)} body={t(`${emptyText}.body`)}>
+            <PillButton
+              label={t('orders.empty.action')}
+              onPress={() => router.setParams({ tab: 'suppliers' })}
+            />
+          </MessageView>
+        }
+        columns={[
+          { title: t('product'), flex: 2, render: (link) => link.name },
+          { title: t('supplier'), flex: 1.5, render: (link) => link.supplierName },
+          {
+            title: t('links.stock'),
+            flex: 1.2,
+            render: (link) => (link.isDropship ? dropshipTag : t('links.ownStock')),
+          },
+          {
+            title: t('links.supplierPrice'),
+            isNumeric: true,
+            render: (link) => formatMoney(link.supplierPrice),
+          },
+          {
+            title: t('links.markup'),
+            flex: 0.7,
+            isNumeric: true,
+            render: (link) => formatRate(link.markupRate),
+          },
+          { title: t('links.price'), isNumeric: true, render: (link) => formatMoney(link.price) },
+        ]}
+        describeItem={(link) => ({
+          leading: <Thumbnail imageId={link.imageId} />,
+          title: link.name,
+          subtitle: link.supplierName,
+          value: formatMoney(link.price),
+          status: link.isDropship && dropshipTag,
+        })}
+      />
+      {openLink && <LinkedVariantSheet link={openLink} onClose={() => setOpenLink(undefined)} />}
+    </>
+  );
+}

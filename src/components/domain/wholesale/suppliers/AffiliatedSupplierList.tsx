@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { wholesaleApi } from '@persiana/contracts/wholesale';
+import type { AffiliatedSupplier } from '@persiana/contracts/wholesaleSchemas';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { DataList, MessageView, PillButton, type MenuAction } from '@/components/ui';
+import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
+import { AffiliationTag } from '../statusTags';
+import { describeTerms } from '../wholesaleText';
+import { RequestSheet } from './RequestSheet';
+
+const AMOUNT_COLUMNS = ['minimumOrder', 'creditLimit', 'balance'] as const;
+
+export function AffiliatedSupplierList({ findAction }: { findAction: MenuAction }) {
+  const { t } = useTranslation('wholesale');
+  const query = usePagedQuery(wholesaleApi.listAffiliatedSuppliers, {});
+  const [closedSupplier, setClosedSupplier] = useState<AffiliatedSupplier>();
+  const withdraw = useEndAffiliation('withdraw');
+
+  function openSupplier(supplier: AffiliatedSupplier) {
+    if (supplier.status === 'active') return router.push(`/wholesale/suppliers/${supplier.id}`);
+    return supplier.status === 'pending' ? withdraw.run(supplier) : setClosedSupplier(supplier);
+  }
+
+  return (
+    <>
+      <DataList
+        query={query}
+        onPressItem={openSupplier}
+        empty={
+          <MessageView
+            icon="git-network-outline"
+            title={t('suppliers.empty.title')}
+            body={t('suppliers.empty.body')}
+          >
+            <PillButton {...findAction} />
+          </MessageView>
+        }
+        columns={[
+          { title: t('supplier'), flex: 1.6, render: (supplier) => supplier.name },
+          { title: t('status'), render: ({ status }) => <AffiliationTag status={status} /> },
+          ...AMOUNT_COLUMNS.map((field) => ({
+            title: t(field),
+            isNumeric: true,
+            render: ({ terms }: AffiliatedSupplier) => terms && formatMoney(terms[field]),
+          })),
+        ]}
+        describeItem={(supplier) => ({
+          title: supplier.name,
+          subtitle: describeTerms(supplier),
+          status: <AffiliationTag status={supplier.status} />,
+        })}
+      />
+      {closedSupplier && (
+        <RequestSheet supplier={closedSupplier} onClose={() => setClosedSupplier(undefined)} />
+      )}
+    </>
+  );
+}
