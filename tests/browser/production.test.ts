@@ -88,7 +88,10 @@ test('a missing setting is named at start, with no stack trace', () => {
 
 test('the build holds no development code', () => {
   const { sources } = JSON.parse(readFileSync(`${BUILT_SERVER_PATH}.map`, 'utf8'));
-  assert.deepEqual(sources.filter((source) => /^\.\.\/\.\.\/(dev|tests|bench)\//.test(source)), []);
+  assert.deepEqual(
+    sources.filter((source) => /^\.\.\/\.\.\/(dev|tests|bench)\//.test(source)),
+    [],
+  );
 });
 
 test('a test login is a new account like any other', async () => {
@@ -101,6 +104,11 @@ test('the web app signs in with a code sent by SMTP', async () => {
   await page.goto(server.url);
   await signInThroughScreens(server, page, generateEmail());
   await getField(page, 'CUIT').waitFor();
+});
+
+test('a person who opens an unknown address reads a sentence instead of JSON', async () => {
+  const reply = await fetch(`${server.url}/unknown`, { headers: { Accept: 'text/html' } });
+  assert.equal(await reply.text(), 'No encontramos lo que buscás.');
 });
 
 test('a published store is served', async () => {
@@ -163,15 +171,21 @@ test('with no trusted proxy, X-Forwarded-For does not escape a rate limit', asyn
 test('behind a proxy', async (parentContext) => {
   const proxied = await startSecondServer(parentContext, { TRUSTED_PROXY_COUNT: '1' });
 
-  await parentContext.test('a rate limit follows the address that the proxy adds', async (testContext) => {
-    await exhaustRateLimit(testContext, proxied, (index) => `192.0.2.${index}, 198.51.100.1`);
-    assert.ok(await isRateLimited(proxied, '::ffff:198.51.100.1'));
-    assert.ok(!(await isRateLimited(proxied, '198.51.100.2')));
-  });
+  await parentContext.test(
+    'a rate limit follows the address that the proxy adds',
+    async (testContext) => {
+      await exhaustRateLimit(testContext, proxied, (index) => `192.0.2.${index}, 198.51.100.1`);
+      assert.ok(await isRateLimited(proxied, '::ffff:198.51.100.1'));
+      assert.ok(!(await isRateLimited(proxied, '198.51.100.2')));
+    },
+  );
 
-  await parentContext.test('the addresses of one IPv6 /64 share a rate limit', async (testContext) => {
-    await exhaustRateLimit(testContext, proxied, (index) => `2001:db8:0:1::${index}`);
-    assert.ok(await isRateLimited(proxied, '2001:db8:0:1:ffff::1'));
-    assert.ok(!(await isRateLimited(proxied, '2001:db8:0:2::1')));
-  });
+  await parentContext.test(
+    'the addresses of one IPv6 /64 share a rate limit',
+    async (testContext) => {
+      await exhaustRateLimit(testContext, proxied, (index) => `2001:db8:0:1::${index}`);
+      assert.ok(await isRateLimited(proxied, '2001:db8:0:1:ffff::1'));
+      assert.ok(!(await isRateLimited(proxied, '2001:db8:0:2::1')));
+    },
+  );
 });

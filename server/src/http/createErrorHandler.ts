@@ -53,6 +53,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) return void response.destroy();
     const { status, code, message, fields } =
       known ?? new HttpError(500, 'internal', 'Algo falló en el servidor. Probá de nuevo.');
-    response.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
+    // A person who opened a page, such as a store while the database is down, gets only the message.
+    const isNavigation = request.accepts('json', 'html') === 'html';
+    if (isNavigation) response.status(status).type('text').send(message);
+    else response.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
   };
 }

@@ -7,11 +7,17 @@ test('production start-up names every missing setting', () => {
 });
 
 test('a blank setting takes its default', () => {
-  assert.equal(parseSettings({ DATABASE_URL: 'postgres://localhost/persiana', PORT: '' }).PORT, 3000);
+  assert.equal(
+    parseSettings({ DATABASE_URL: 'postgres://localhost/persiana', PORT: '' }).PORT,
+    3000,
+  );
 });
 
 test('a public address with no scheme is refused', () => {
-  const environment = { DATABASE_URL: 'postgres://localhost/persiana', PUBLIC_URL: 'localhost:3000' };
+  const environment = {
+    DATABASE_URL: 'postgres://localhost/persiana',
+    PUBLIC_URL: 'localhost:3000',
+  };
   assert.throws(() => parseSettings(environment), /PUBLIC_URL/);
 });
 
