@@ -28,12 +28,15 @@ interface CustomerPickerSheetProps {
   searchOffline?(search: string): CustomerSummary[];
 }
 
-export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
-  const { onPick, onClose, onPickFinalConsumer, searchOffline } = props;
+interface CustomerSearchProps extends Omit<CustomerPickerSheetProps, 'onClose'> {
+  onCreate(name: string): void;
+}
+
+function CustomerSearch(props: CustomerSearchProps) {
+  const { onPick, onCreate, onPickFinalConsumer, searchOffline } = props;
   const { t } = useTranslation(['customers', 'common']);
   const isWide = useIsWide();
   const isOnline = useConnectionStore((state) => state.isOnline);
-  const [isCreating, setIsCreating] = useState(false);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
   const offlineMatches = isOnline ? undefined : searchOffline?.(search);
@@ -58,30 +61,13 @@ export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
     if (firstMatch && isSettled) onPick(firstMatch);
   }
 
-  if (isCreating) {
-    const initialName = /\d/.test(searchText) ? '' : searchText;
-    return (
-      <CustomerFormSheet
-        initialName={initialName}
-        onSaved={onPick}
-        onClose={() => setIsCreating(false)}
-      />
-    );
+  function startCreation(): void {
+    if (isOnline) onCreate(/\d/.test(searchText) ? '' : searchText);
+    else showToast(t('common:offline.needed'));
   }
+
   return (
-    <Sheet
-      title={t('picker.title')}
-      scrolls={false}
-      onClose={onClose}
-      footer={
-        <PillButton
-          variant="secondary"
-          icon="person-add-outline"
-          label={t('picker.create')}
-          onPress={() => (isOnline ? setIsCreating(true) : showToast(t('common:offline.needed')))}
-        />
-      }
-    >
+    <>
       <SearchBox
         autoFocus={isWide}
         label={t('search')}
@@ -108,6 +94,22 @@ export function CustomerPickerSheet(props: CustomerPickerSheetProps) {
         describeItem={describeCustomer}
         onPressItem={onPick}
       />
+      <PillButton variant="secondary" icon="person-add-outline" label={t('picker.create')} onPress={startCreation} />
+    </>
+  );
+}
+
+export function CustomerPickerSheet({ onClose, ...search }: CustomerPickerSheetProps) {
+  const { t } = useTranslation('customers');
+  const [newCustomerName, setNewCustomerName] = useState<string | null>(null);
+  if (newCustomerName !== null) {
+    return (
+      <CustomerFormSheet initialName={newCustomerName} onSaved={search.onPick} onClose={() => setNewCustomerName(null)} />
+    );
+  }
+  return (
+    <Sheet title={t('picker.title')} scrolls={false} onClose={onClose}>
+      <CustomerSearch {...search} onCreate={setNewCustomerName} />
     </Sheet>
   );
 }
