@@ -3,12 +3,14 @@ import type { LayoutChangeEvent } from 'react-native';
 import { metrics } from '@/theme';
 import { useIsWide } from './useIsWide';
 
-/** Whether the view that is given `onLayout` is wide enough for table columns. */
-export function useFitsTable() {
-  const [fitsTable, setFitsTable] = useState(useIsWide());
+/** Whether the view that is given `onLayout` is wide enough for a table of `columnCount` columns. */
+export function useFitsTable(columnCount = 0) {
+  const isWide = useIsWide();
+  const [width, setWidth] = useState<number>();
+  const minWidth = Math.max(metrics.tableBreakpoint, columnCount * metrics.minColumnWidth);
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen behind another one measures zero.
-    if (layout.width > 0) setFitsTable(layout.width >= metrics.tableBreakpoint);
+    if (layout.width > 0) setWidth(layout.width);
   }
-  return { fitsTable, onLayout };
+  return { fitsTable: width === undefined ? isWide : width >= minWidth, onLayout };
 }

@@ -7,8 +7,12 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 
+/** With less room than this for the text, the figure moves below it. */
+const MIN_TEXT_WIDTH = 100;
+
 export interface RowContent {
   title: string;
+  /** May have several lines. */
   subtitle?: string | null;
   /** An amount or a quantity. */
   value?: string;
@@ -24,8 +28,37 @@ interface ListRowProps extends RowContent {
   isSelected?: boolean;
 }
 
-export function ListRow(props: ListRowProps) {
-  const { title, subtitle, value, status, icon, leading, trailing, onPress, isSelected } = props;
+/** The value and the status each narrow only the line that they share. */
+function RowText({ title, subtitle, value, status }: RowContent) {
+  const detailLines = subtitle ? subtitle.split('\n') : [];
+  const lowerStatus = value ? status : null;
+  const fullWidthLines = lowerStatus ? detailLines.slice(0, -1) : detailLines;
+  return (
+    <Stack fill style={styles.lines}>
+      <Row wrap style={styles.line}>
+        <AppText variant="strong" numberOfLines={3} style={styles.text}>
+          {title}
+        </AppText>
+        {value ? <AppText variant="amount">{value}</AppText> : status}
+      </Row>
+      {fullWidthLines.length > 0 && (
+        <AppText variant="caption">{fullWidthLines.join('\n')}</AppText>
+      )}
+      {lowerStatus ? (
+        <Row wrap style={styles.line}>
+          <AppText variant="caption" style={styles.text}>
+            {detailLines.at(-1)}
+          </AppText>
+          {lowerStatus}
+        </Row>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function ListRow({ onPress, isSelected, ...row }: ListRowProps) {
+  const { value, status, icon, leading, trailing } = row;
+  const showsIndicator = onPress && !value && !status && !trailing;
   const content = (
     <Row gap="md" style={styles.content}>
       {leading}
@@ -34,21 +67,8 @@ export function ListRow(props: ListRowProps) {
           <Icon name={icon} />
         </View>
       )}
-      <Stack fill gap="none">
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-      </Stack>
-      {value || status ? (
-        <Stack gap="xs" align="flex-end" style={styles.figures}>
-          {value ? <AppText variant="amount">{value}</AppText> : null}
-          {status}
-        </Stack>
-      ) : (
-        onPress &&
-        !trailing && <Icon name={isSelected ? 'checkmark' : 'chevron-forward'} color="muted" />
-      )}
+      <RowText {...row} />
+      {showsIndicator && <Icon name={isSelected ? 'checkmark' : 'chevron-forward'} color="muted" />}
     </Row>
   );
   return (
@@ -73,7 +93,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   iconFrame: { backgroundColor: palette.tint, borderRadius: radius.control, padding: 9 },
-  figures: { maxWidth: '55%' },
+  lines: { gap: 2 },
+  line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 2 },
+  text: { alignSelf: 'center', flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1, minWidth: 0 },
   trailing: { paddingRight: space.md, paddingVertical: space.sm },
   selected: { backgroundColor: palette.tint },
 });
