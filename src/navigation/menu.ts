@@ -123,6 +123,12 @@ export function listMenuGroups(role: Role): MenuGroup[] {
   })).filter((group) => group.items.length > 0);
 }
 
+/** The path of the menu entry that `pathname` belongs to. Quotes are listed among the documents. */
+export function getModulePath(pathname: string): string {
+  const [, firstSegment] = pathname.split('/');
+  return firstSegment === 'quotes' ? '/documents' : `/${firstSegment}`;
+}
+
 /** Opens a module in place of the screens that are open, so that they do not pile up. */
 export function openMenuItem({ path, isTab }: MenuItem, isOnTab: boolean): void {
   if (isOnTab) return router.navigate(path);

@@ -34,6 +34,8 @@ export type Tone = keyof typeof tones;
 
 export const brandGradient = [palette.deep, palette.brand] as const;
 
+export const cardFade = [`${palette.card}00`, palette.card] as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { control: 14, tile: 18, card: 22, sheet: 24, pill: 999 } as const;
@@ -43,8 +45,10 @@ export const metrics = {
   controlHeight: 50,
   wideBreakpoint: 1000,
   tableBreakpoint: 680,
+  minColumnWidth: 110,
   sideMenuWidth: 236,
   formWidth: 720,
+  footerActionsWidth: 340,
   pageWidth: 1400,
   maxFontScale: 1.5,
 } as const;

@@ -4,7 +4,7 @@ import { authApi } from '@persiana/contracts/auth';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { seedDemo } from '../../dev/demo/seedDemo';
 import { createAppNavigator } from '../support/appNavigator';
-import { DESKTOP, setUpBrowser, signInThroughScreens } from '../support/browser';
+import { DESKTOP, getText, setUpBrowser, signInThroughScreens } from '../support/browser';
 import { listRoutes, resolveRoutePath } from '../support/routes';
 import {
   findAccessibilityViolations,
@@ -47,9 +47,9 @@ async function findDefects(page) {
   return [...defects, ...(await findAccessibilityViolations(page))];
 }
 
-async function assertScreenHasNoDefects(page) {
+async function assertScreenHasNoDefects(page, expectedText) {
+  await getText(page, expectedText).waitFor();
   await injectAxe(page);
-  await createAppNavigator(page).waitForScreen();
   assert.deepEqual(await findDefects(page), []);
 }
 
@@ -73,22 +73,23 @@ for (const [role, viewport] of Object.entries(ROLE_VIEWPORTS)) {
 }
 
 test('sign-in has no defects', async () => {
-  await assertScreenHasNoDefects(await browser.openApp(null, { viewport: SMALL_PHONE }));
+  const page = await browser.openApp(null, { viewport: SMALL_PHONE });
+  await assertScreenHasNoDefects(page, 'Enviar código');
 });
 
 test('business setup has no defects', async () => {
   const page = await browser.openApp(null, { viewport: SMALL_PHONE });
   await signInThroughScreens(server, page, generateEmail());
-  await assertScreenHasNoDefects(page);
+  await assertScreenHasNoDefects(page, 'Contanos de tu comercio');
 });
 
 test('branch selection has no defects', async () => {
   const page = await browser.openApp(null, { viewport: SMALL_PHONE });
   await signInThroughScreens(server, page, DEMO_LOGINS.manager.email);
-  await assertScreenHasNoDefects(page);
+  await assertScreenHasNoDefects(page, '¿En qué sucursal estás?');
 });
 
 test('the screen of an unknown address has no defects', async () => {
   const page = await browser.openApp(null, { route: '/unknown', viewport: SMALL_PHONE });
-  await assertScreenHasNoDefects(page);
+  await assertScreenHasNoDefects(page, 'Esta página no existe');
 });

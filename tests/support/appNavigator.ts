@@ -9,6 +9,17 @@ function waitForPaint(page) {
   );
 }
 
+/** A cached read looks in IndexedDB before it calls the API. A write queues behind those reads. */
+function waitForStorageReads(page) {
+  return page.evaluate(async () => {
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const transaction = request.result.transaction('keyval', 'readwrite');
+    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+    request.result.close();
+  });
+}
+
 export function createAppNavigator(page) {
   // API calls are XMLHttpRequests. The event stream, which never ends, is a fetch.
   const pendingRequests = new Set();
@@ -18,6 +29,7 @@ export function createAppNavigator(page) {
 
   async function isScreenLoaded() {
     if (pendingRequests.size > 0) return false;
+    await waitForStorageReads(page);
     await waitForPaint(page);
     const hasTitle = await page.getByRole('heading', { level: 1 }).first().isVisible();
     // The spinner at the end of a long list stays until the list is scrolled to it.

@@ -31,7 +31,11 @@ const ROUTE_RECORDS = {
   '/wholesale/orders/[supplierOrderId]': ['supplierOrderId', 'supplier_orders'],
   '/wholesale/orders/[supplierOrderId]/repeat': ['supplierOrderId', 'supplier_orders'],
   '/wholesale/suppliers/[affiliationId]': ['affiliationId', 'affiliations', "status = 'active'"],
-  '/wholesale/suppliers/[affiliationId]/link': ['affiliationId', 'affiliations', "status = 'active'"],
+  '/wholesale/suppliers/[affiliationId]/link': [
+    'affiliationId',
+    'affiliations',
+    "status = 'active'",
+  ],
 };
 
 /** Route patterns, such as "/products/[productId]/edit". */

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccountPanel } from '@/components/shell/AccountPanel';
-import { ListRow, Page, RowPanel, Section } from '@/components/ui';
+import { ModuleGrid } from '@/components/shell/ModuleGrid';
+import { Page, Section } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { listMenuGroups } from '@/navigation/menu';
 
@@ -15,16 +15,7 @@ export default function MoreScreen() {
     <Page isNarrow title={t('items.more')} subtitle={`${business.name} · ${branch.name}`}>
       {groups.map((group) => (
         <Section key={group.key} title={t(`groups.${group.key}`)}>
-          <RowPanel>
-            {group.items.map(({ key, icon, path }) => (
-              <ListRow
-                key={key}
-                icon={icon}
-                title={t(`items.${key}`)}
-                onPress={() => router.push(path)}
-              />
-            ))}
-          </RowPanel>
+          <ModuleGrid items={group.items} />
         </Section>
       ))}
       <AccountPanel />

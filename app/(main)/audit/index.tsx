@@ -8,7 +8,7 @@ import { formatDateTime } from '@persiana/domain/time';
 import { AuditEntryView } from '@/components/domain/audit/AuditEntryView';
 import { AuditFilterSheet, type AuditFilters } from '@/components/domain/audit/AuditFilterSheet';
 import { PeriodFilter } from '@/components/domain/filters/PeriodFilter';
-import { DataList, MessageView, Page, Sheet, SplitView } from '@/components/ui';
+import { DataList, IconAction, MessageView, Page, Sheet, SplitView } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useIsWide } from '@/hooks/useIsWide';
 
@@ -31,9 +31,13 @@ export default function AuditScreen() {
       parent="/more"
       permission="audit.view"
       scrolls={false}
-      actions={[
-        { label: t('filters'), icon: 'options-outline', onPress: () => setIsFiltering(true) },
-      ]}
+      accessory={
+        <IconAction
+          icon="options-outline"
+          label={t('filters')}
+          onPress={() => setIsFiltering(true)}
+        />
+      }
     >
       <PeriodFilter value={period} onChange={setPeriod} />
       <SplitView detail={detail} detailTitle={t('detail')} onCloseDetail={closeDetail}>
@@ -56,7 +60,6 @@ export default function AuditScreen() {
             {
               title: t('time'),
               flex: 1.2,
-              isNumeric: true,
               render: (entry) => formatDateTime(entry.occurredAt),
             },
           ]}

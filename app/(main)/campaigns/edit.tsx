@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { CampaignEditor } from '@/components/domain/campaigns/CampaignEditor';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function EditCampaignScreen() {

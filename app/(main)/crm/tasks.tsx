@@ -8,6 +8,7 @@ import { AssigneeFilter } from '@/components/domain/crm/AssigneeFilter';
 import { TaskRows } from '@/components/domain/crm/TaskRows';
 import { TaskSheet } from '@/components/domain/crm/TaskSheet';
 import {
+  LoadMoreButton,
   MessageView,
   Page,
   PillButton,
@@ -16,7 +17,6 @@ import {
   Section,
   ToggleChip,
 } from '@/components/ui';
-import { LoadMoreButton } from '@/components/ui/PagedTable';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 
 export default function TasksScreen() {

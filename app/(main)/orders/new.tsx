@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ordersApi } from '@persiana/contracts/orders';
-import { FormPage, TextField } from '@/components/forms';
+import { EmailField, FormPage, TextField } from '@/components/forms';
 import { Columns, Panel } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -43,14 +43,7 @@ export default function PasteMessageScreen() {
             inputMode="tel"
             isOptional
           />
-          <TextField
-            form={form}
-            name="contact.email"
-            label={t('paste.email')}
-            inputMode="email"
-            autoCapitalize="none"
-            isOptional
-          />
+          <EmailField form={form} name="contact.email" label={t('paste.email')} isOptional />
         </Columns>
       </Panel>
     </FormPage>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { promotionsApi } from '@persiana/contracts/promotions';
 import { PromotionFormPage } from '@/components/domain/promotions/PromotionFormPage';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
 

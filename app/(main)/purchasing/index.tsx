@@ -5,7 +5,7 @@ import { ReceiptList } from '@/components/domain/purchasing/ReceiptList';
 import { RestockView } from '@/components/domain/purchasing/RestockView';
 import { SupplierList } from '@/components/domain/purchasing/SupplierList';
 import { SupplierSheet } from '@/components/domain/purchasing/SupplierSheet';
-import { ChoiceChips, Page, type MenuAction } from '@/components/ui';
+import { Page, TabStrip, type MenuAction } from '@/components/ui';
 
 const TABS = ['restock', 'receipts', 'suppliers'] as const;
 
@@ -31,7 +31,7 @@ export default function PurchasingScreen() {
       scrolls={tab === 'restock'}
       actions={[tab === 'suppliers' ? addSupplierAction : receiveAction]}
     >
-      <ChoiceChips
+      <TabStrip
         label={t('title')}
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}

@@ -10,8 +10,7 @@ import { ReceiptLineFields } from '@/components/domain/purchasing/ReceiptLineFie
 import { SupplierSheet } from '@/components/domain/purchasing/SupplierSheet';
 import { AddVariantButton } from '@/components/domain/stock/AddVariantButton';
 import { FormPage, SelectField, TextField } from '@/components/forms';
-import { Columns, Panel, PillButton, Section } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { Columns, MoneyRow, Panel, PillButton, Section } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';

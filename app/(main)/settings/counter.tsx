@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { posApi } from '@persiana/contracts/pos';
 import { CounterSettingsForm } from '@/components/domain/pos/settings/CounterSettingsForm';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function CounterSettingsScreen() {

@@ -4,7 +4,7 @@ import { BranchFilter } from '@/components/domain/filters/BranchFilter';
 import { NotificationOffer } from '@/components/domain/notifications/NotificationOffer';
 import { ExpiryList, LowStockList } from '@/components/domain/stock/AlertLists';
 import { StockSplitView } from '@/components/domain/stock/StockSplitView';
-import { ChoiceChips, Page } from '@/components/ui';
+import { Page, TabStrip } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 
 const ALERT_KINDS = ['lowStock', 'expiry'] as const;
@@ -35,7 +35,7 @@ export default function StockAlertsScreen() {
         {(selection) => (
           <>
             {canManage && <NotificationOffer message={t('notifications.offer')} />}
-            <ChoiceChips
+            <TabStrip
               label={t('alerts.kind')}
               options={ALERT_KINDS.map((value) => ({ value, label: t(`alerts.${value}`) }))}
               value={kind}

@@ -70,7 +70,12 @@ export default function StockScreen() {
           <>
             <Row>
               <Stack fill>
-                <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
+                <SearchBox
+                  label={t('search')}
+                  placeholder={t('shortSearch')}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
               </Stack>
               <ScanButton onScan={setSearchText} />
             </Row>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { transfersApi, type TransferDraft } from '@persiana/contracts/transfers';
 import { formatTransferName } from '@persiana/domain/transfers/transferStatus';
 import { TransferForm } from '@/components/domain/transfers/TransferForm';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
 import { goBack } from '@/navigation/goBack';

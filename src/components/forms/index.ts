@@ -1,8 +1,10 @@
 export { ChoiceField, MultiChoiceField, SelectField, SwitchField } from './choiceFields';
+export { EmailField } from './EmailField';
 export { FormFooter } from './FormFooter';
+export { FormLoader } from './FormLoader';
 export { FormPage } from './FormPage';
 export { FormSheet } from './FormSheet';
 export { DateField, IntegerField, MoneyField, QuantityField, RateField } from './parsedFields';
-export { TextField } from './TextField';
-export { useDiscardGuard } from './useDiscardGuard';
+export { TextField, type TextFieldProps } from './TextField';
+export { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
 export { useFormField, type FieldBinding } from './useFormField';

@@ -14,13 +14,16 @@ export function AppProviders({ children }: { children: ReactNode }) {
   return (
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
-        <PaperProvider theme={paperTheme}>
-          {/* Android draws edge to edge, so it does not resize for the keyboard either. */}
-          <KeyboardAvoidingView behavior="padding" style={styles.root}>
+        {/*
+          Android draws edge to edge, so it does not resize for the keyboard either. This view also
+          contains Paper's portal host, because a sheet may open while the keyboard is already up.
+        */}
+        <KeyboardAvoidingView behavior="padding" style={styles.root}>
+          <PaperProvider theme={paperTheme}>
             {children}
-          </KeyboardAvoidingView>
-          <ConfirmationHost />
-        </PaperProvider>
+            <ConfirmationHost />
+          </PaperProvider>
+        </KeyboardAvoidingView>
         <ToastHost />
       </QueryClientProvider>
     </I18nextProvider>

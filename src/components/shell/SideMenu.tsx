@@ -1,20 +1,25 @@
 import { usePathname, useSegments } from 'expo-router';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Divider, TouchableRipple } from 'react-native-paper';
 import { AppText, BrandMark, Icon, ListRow, Row, Sheet } from '@/components/ui';
 import { useUnreadOrderCount } from '@/hooks/orders/useUnreadOrderCount';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { listMenuGroups, openMenuItem, type MenuItem } from '@/navigation/menu';
+import { getModulePath, listMenuGroups, openMenuItem, type MenuItem } from '@/navigation/menu';
 import { metrics, palette, radius, space } from '@/theme';
 import { AccountPanel } from './AccountPanel';
+import { MenuScroller } from './MenuScroller';
 
-function MenuLink({ item, badgeCount }: { item: MenuItem; badgeCount: number }) {
+interface MenuLinkProps {
+  item: MenuItem;
+  isCurrent: boolean;
+  badgeCount: number;
+}
+
+function MenuLink({ item, isCurrent, badgeCount }: MenuLinkProps) {
   const { t } = useTranslation('navigation');
-  const pathname = usePathname();
   const segments: string[] = useSegments();
-  const isCurrent = pathname === item.path || pathname.startsWith(`${item.path}/`);
   return (
     <TouchableRipple
       role="button"
@@ -40,6 +45,13 @@ export function SideMenu() {
   const { user, business, branch } = useWorkspace();
   const unreadOrderCount = useUnreadOrderCount();
   const [showsAccount, setShowsAccount] = useState(false);
+  const [entryOffsets, setEntryOffsets] = useState<Record<string, number>>({});
+  const currentPath = getModulePath(usePathname());
+
+  function recordOffset(path: string, offset: number): void {
+    setEntryOffsets((offsets) => ({ ...offsets, [path]: offset }));
+  }
+
   return (
     <View role="navigation" aria-label={t('menu')} style={styles.menu}>
       <Row gap="md" style={styles.brand}>
@@ -48,22 +60,27 @@ export function SideMenu() {
           {t('common:appName')}
         </AppText>
       </Row>
-      <ScrollView contentContainerStyle={styles.links}>
+      <MenuScroller currentEntryOffset={entryOffsets[currentPath]}>
         {listMenuGroups(branch.role).map((group) => (
-          <View key={group.key}>
+          <Fragment key={group.key}>
             <AppText variant="overline" style={styles.groupTitle}>
               {t(`groups.${group.key}`)}
             </AppText>
             {group.items.map((item) => (
-              <MenuLink
+              <View
                 key={item.key}
-                item={item}
-                badgeCount={item.key === 'orders' ? unreadOrderCount : 0}
-              />
+                onLayout={({ nativeEvent }) => recordOffset(item.path, nativeEvent.layout.y)}
+              >
+                <MenuLink
+                  item={item}
+                  isCurrent={item.path === currentPath}
+                  badgeCount={item.key === 'orders' ? unreadOrderCount : 0}
+                />
+              </View>
             ))}
-          </View>
+          </Fragment>
         ))}
-      </ScrollView>
+      </MenuScroller>
       <Divider />
       <ListRow title={branch.name} subtitle={user.name} onPress={() => setShowsAccount(true)} />
       {showsAccount && (
@@ -82,9 +99,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     width: metrics.sideMenuWidth,
   },
-  brand: { paddingBottom: space.xs, paddingHorizontal: 20, paddingTop: 20 },
-  links: { paddingBottom: space.md, paddingHorizontal: space.md },
-  groupTitle: { paddingBottom: space.xs, paddingHorizontal: space.md, paddingTop: space.lg },
+  brand: { paddingBottom: space.md, paddingHorizontal: 20, paddingTop: 20 },
+  groupTitle: { paddingBottom: space.xs, paddingHorizontal: space.md, paddingTop: space.md },
   link: {
     borderRadius: radius.control,
     justifyContent: 'center',

@@ -1,9 +1,10 @@
 /** Pills for picking among a few options: filters, segments and short enumerations. */
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useIsWide } from '@/hooks/useIsWide';
-import { metrics, palette, radius, space } from '@/theme';
+import { metrics, palette, radius } from '@/theme';
 import { AppText } from './AppText';
+import { HorizontalScroller } from './HorizontalScroller';
 import { Row } from './layout';
 
 export interface Option<Value> {
@@ -28,7 +29,7 @@ export function ToggleChip({ label, isSelected, onPress, role = 'checkbox' }: To
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <AppText variant="label" color={isSelected ? 'onBrand' : 'deep'}>
+      <AppText variant="label" color={isSelected ? 'onBrand' : 'deep'} numberOfLines={2}>
         {label}
       </AppText>
     </TouchableRipple>
@@ -53,30 +54,24 @@ export function ChoiceChips<Value>({
   scrolls,
 }: ChoiceChipsProps<Value>) {
   const isWide = useIsWide();
-  const isSingleLine = scrolls && !isWide;
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!isSingleLine}>
-      {options.map((option) => (
-        <ToggleChip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
-  );
-  if (!isSingleLine) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
+  const chips = options.map((option) => (
+    <ToggleChip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  return scrolls && !isWide ? (
+    <HorizontalScroller role="radiogroup" aria-label={label} gap="sm" selectedIndex={selectedIndex}>
       {chips}
-    </ScrollView>
+    </HorizontalScroller>
+  ) : (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {chips}
+    </Row>
   );
 }
 
@@ -88,11 +83,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
     justifyContent: 'center',
-    maxWidth: 320,
+    maxWidth: 280,
     minHeight: metrics.touchTarget,
     minWidth: metrics.touchTarget,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
   },
   selected: { backgroundColor: palette.deep, borderColor: palette.deep },
-  scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -24,7 +24,7 @@ interface DataListProps<Item> {
 
 export function DataList<Item extends { id: string }>(props: DataListProps<Item>) {
   const { query, columns, describeItem, empty, header, onPressItem, selectedId } = props;
-  const { fitsTable, onLayout } = useFitsTable();
+  const { fitsTable, onLayout } = useFitsTable(columns.length);
 
   function renderItem(item: Item, isLast: boolean) {
     const interaction = {

@@ -19,7 +19,13 @@ export function DetailRow({ label, value, variant = 'strong', color }: DetailRow
         {label}
       </AppText>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <AppText variant={variant} color={color} align="right" selectable style={styles.value}>
+        <AppText
+          variant={variant}
+          color={color}
+          align="right"
+          selectable
+          style={variant !== 'figure' && styles.value}
+        >
           {value}
         </AppText>
       ) : (

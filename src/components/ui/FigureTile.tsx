@@ -1,13 +1,14 @@
 /** One figure with its label. Put several in `Columns`. */
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { elevation, palette, radius, textStyles, type ColorName } from '@/theme';
+import { elevation, palette, radius, type ColorName } from '@/theme';
 import { AppText } from './AppText';
+import { FittedAmount } from './FittedAmount';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 
-/** Longer values take the smaller font, so that they fit half of a phone's width. */
-const MAX_LARGE_VALUE_LENGTH = 10;
+/** Amounts of up to "$ 9.999.999,99" share one font size. */
+const COMMON_AMOUNT_LENGTH = 14;
 
 interface FigureTileProps {
   label: string;
@@ -19,7 +20,7 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ label, value, caption, icon, color, onPress }: FigureTileProps) {
-  const isLong = value.length > MAX_LARGE_VALUE_LENGTH || value.includes('$');
+  const minLength = value.includes('$') ? COMMON_AMOUNT_LENGTH : undefined;
   const content = (
     <Stack gap="xs">
       <Row gap="xs" align="flex-start">
@@ -28,13 +29,7 @@ export function FigureTile({ label, value, caption, icon, color, onPress }: Figu
         </AppText>
         {icon && <Icon name={icon} size={16} color={color} />}
       </Row>
-      <AppText
-        variant={isLong ? 'amount' : 'figure'}
-        color={color}
-        style={isLong && styles.longValue}
-      >
-        {value}
-      </AppText>
+      <FittedAmount variant="figure" value={value} color={color} minLength={minLength} />
       {caption ? <AppText variant="caption">{caption}</AppText> : null}
     </Stack>
   );
@@ -60,5 +55,4 @@ const styles = StyleSheet.create({
     padding: 12,
   },
   label: { flex: 1, letterSpacing: 0.3 },
-  longValue: { fontSize: 16, letterSpacing: -1.2, lineHeight: textStyles.figure.lineHeight },
 });

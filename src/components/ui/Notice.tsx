@@ -31,6 +31,6 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.tile, padding: space.md },
-  message: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+  message: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -80,9 +80,11 @@ export function Page({
       )}
       {footer ? (
         <View style={[styles.footer, bottomInset]}>
-          <Stack gap="sm" style={[column, styles.header]}>
-            {footer}
-          </Stack>
+          <View style={[column, styles.header]}>
+            <Stack gap="sm" style={isWide && styles.wideActions}>
+              {footer}
+            </Stack>
+          </View>
         </View>
       ) : null}
     </View>
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
   header: { paddingVertical: space.md },
   wideHeader: { paddingBottom: space.lg, paddingTop: 20 },
   content: { gap: space.lg, paddingBottom: space.xl },
+  wideActions: { alignSelf: 'flex-end', maxWidth: '100%', minWidth: metrics.footerActionsWidth },
   footer: { ...elevation.floating, backgroundColor: palette.card },
 });

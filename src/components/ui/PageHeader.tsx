@@ -9,6 +9,7 @@ import { goBack } from '@/navigation/goBack';
 import { metrics } from '@/theme';
 import { ActionMenu, type MenuAction } from './ActionMenu';
 import { AppText } from './AppText';
+import { DocumentTitle } from './DocumentTitle';
 import { IconAction } from './IconAction';
 import { Row, Stack } from './layout';
 import { PillButton } from './PillButton';
@@ -46,6 +47,7 @@ export function PageHeader({ title, subtitle, parent, actions = [], accessory }:
     );
   return (
     <Row gap="md" style={styles.header}>
+      <DocumentTitle title={title} />
       {parent && !(isWide && parent === '/more') ? (
         <IconAction icon="arrow-back" label={t('back')} onPress={() => goBack(parent)} />
       ) : null}

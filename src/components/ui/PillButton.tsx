@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: metrics.touchTarget + 2,
-    paddingHorizontal: 18,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },

@@ -1,7 +1,11 @@
-/** A modal: a bottom sheet on a phone, a centred dialog on a computer. Render it only while open. */
+/**
+ * A modal: a bottom sheet on a phone, a centred dialog on a computer. Render it only while open.
+ * The portal delivers new children one commit late, which resets a native text input on each key, so
+ * keep an input's state in a component inside the sheet. Form fields already do.
+ */
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused } from 'expo-router';
@@ -29,8 +33,7 @@ function SheetOverlay({ title, onClose, children, footer, scrolls = true }: Shee
   const insets = useSafeAreaInsets();
   const dialogRef = useModalDismissal(onClose);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[styles.overlay, isWide && styles.centered, { paddingTop: insets.top + space.lg }]}
     >
       <Pressable
@@ -74,7 +77,7 @@ function SheetOverlay({ title, onClose, children, footer, scrolls = true }: Shee
         )}
         {footer ? <Stack style={styles.content}>{footer}</Stack> : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -18,7 +18,7 @@ export function ShortTable<Item>({
   describeItem,
   onPressItem,
 }: ShortTableProps<Item>) {
-  const { fitsTable, onLayout } = useFitsTable();
+  const { fitsTable, onLayout } = useFitsTable(columns.length);
   return (
     <View onLayout={onLayout}>
       <RowPanel>

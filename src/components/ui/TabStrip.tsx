@@ -1,10 +1,10 @@
-/** Switches between the views of one screen, where chips are already used for its filters. */
-import { ScrollView, StyleSheet } from 'react-native';
+/** Switches between the views of one screen. Chips are for filters and for form values. */
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { metrics, palette, space } from '@/theme';
+import { metrics, palette } from '@/theme';
 import { AppText } from './AppText';
 import type { Option } from './ChoiceChips';
-import { Row } from './layout';
+import { HorizontalScroller } from './HorizontalScroller';
 
 interface TabStripProps<Value> {
   /** Names the group for a screen reader. */
@@ -15,27 +15,32 @@ interface TabStripProps<Value> {
 }
 
 export function TabStrip<Value>({ label, options, value, onChange }: TabStripProps<Value>) {
+  const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      <Row role="tablist" aria-label={label} gap="none">
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <TouchableRipple
-              key={option.label}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, isSelected && styles.selected]}
-            >
-              <AppText variant="strong" color={isSelected ? 'brand' : 'muted'}>
-                {option.label}
-              </AppText>
-            </TouchableRipple>
-          );
-        })}
-      </Row>
-    </ScrollView>
+    <HorizontalScroller
+      role="tablist"
+      aria-label={label}
+      gap="none"
+      selectedIndex={selectedIndex}
+      style={styles.strip}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <TouchableRipple
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <AppText variant="strong" color={isSelected ? 'brand' : 'muted'}>
+              {option.label}
+            </AppText>
+          </TouchableRipple>
+        );
+      })}
+    </HorizontalScroller>
   );
 }
 
@@ -46,7 +51,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     justifyContent: 'center',
     minHeight: metrics.touchTarget,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 9,
   },
   selected: { borderBottomColor: palette.brand },
 });

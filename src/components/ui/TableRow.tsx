@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { metrics, palette, space, type TextVariant } from '@/theme';
 import { AppText } from './AppText';
+import { FittedAmount } from './FittedAmount';
 import { Row } from './layout';
 
 export interface Column<Item> {
@@ -22,6 +23,13 @@ interface CellProps {
 }
 
 function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps) {
+  if (variant === 'number' && typeof children === 'string') {
+    return (
+      <View style={{ flex }}>
+        <FittedAmount variant="number" align="right" value={children} />
+      </View>
+    );
+  }
   return (
     <View style={[{ flex }, isNumeric && styles.numericCell]}>
       {typeof children === 'string' || typeof children === 'number' ? (

@@ -5,7 +5,7 @@ export const crm = {
   pipeline: {
     title: 'Oportunidades',
     stage: 'Etapa',
-    stageWithCount: '{{stage}} · {{total, number}}',
+    stageWithCount: '{{stage}} ({{total, number}})',
     stageTotal: 'Total en {{stage}}',
     emptyStage: 'No hay oportunidades en esta etapa.',
     empty: 'Anotá tu primera oportunidad',

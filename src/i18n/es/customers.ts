@@ -183,7 +183,7 @@ export const customers = {
     pickTitle: 'Elegí tu planilla de clientes',
     pickBody:
       'Alcanza con una columna de nombres. También leemos CUIT, DNI, teléfono, correo, límite de crédito y saldo.',
-    template: 'Bajar una plantilla',
+    template: 'Bajar planilla modelo',
     rules:
       'Un saldo positivo es deuda del cliente, y uno negativo queda a su favor. Si el cliente ya existe se actualizan sus datos, y el saldo se carga solo si su cuenta no tiene movimientos.',
     count: '{{total, number}}',

@@ -1,10 +1,11 @@
 export const navigation = {
   menu: 'Menú',
+  moreModules: 'Más secciones',
   changeBranch: 'Cambiar de sucursal',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',
   signOutBody:
-    'Para volver a entrar vas a necesitar conexión y un código nuevo. Las ventas sin sincronizar quedan guardadas en este equipo.',
+    'Para volver a entrar vas a necesitar conexión y un código nuevo. Las ventas sin sincronizar quedan guardadas en este dispositivo.',
   groups: {
     counter: 'Mostrador',
     goods: 'Mercadería',

@@ -1,7 +1,7 @@
 export const orders = {
   title: 'Pedidos',
   detailTitle: 'Pedido',
-  search: 'Buscar por nombre, número o teléfono',
+  search: 'Nombre, número o teléfono',
   empty: {
     title: 'Todavía no hay pedidos',
     body: 'Acá llegan los pedidos de tu tienda online y de tus mensajes.',
@@ -33,7 +33,7 @@ export const orders = {
       'El cliente se arrepintió de la compra (trámite {{code}}). Coordiná la devolución y cancelá el pedido para reintegrarle el dinero.',
   },
   notification: {
-    offer: 'Activá los avisos para enterarte cuando entra un pedido.',
+    offer: 'Enterate cuando entra un pedido.',
     created: 'Nuevo pedido #{{number}}',
     updated: 'Novedades en el pedido #{{number}}',
   },

@@ -10,7 +10,7 @@ export const settings = {
     counter: { title: 'Mostrador', hint: 'Cuotas, terminales y balanza' },
     connections: { title: 'Conexiones', hint: 'ARCA, cobros, envíos y mensajes' },
     pin: { title: 'PIN de autorización', hint: 'Para autorizar descuentos y devoluciones' },
-    sessions: { title: 'Sesiones abiertas', hint: 'Los equipos donde ingresaste' },
+    sessions: { title: 'Sesiones abiertas', hint: 'Los dispositivos donde ingresaste' },
   },
   dataExport: {
     title: 'Descargar todos los datos',
@@ -35,10 +35,10 @@ export const settings = {
   },
   sessions: {
     signedInAt: 'Ingresaste el {{time}}',
-    current: 'Este equipo',
+    current: 'En uso',
     end: 'Cerrar sesión en {{device}}',
     endTitle: '¿Cerrar esa sesión?',
-    endBody: 'En ese equipo va a hacer falta un código nuevo para volver a entrar.',
+    endBody: 'En ese dispositivo va a hacer falta un código nuevo para volver a entrar.',
     endConfirm: 'Cerrar sesión',
   },
 } as const;

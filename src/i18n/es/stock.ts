@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Stock',
   search: 'Buscá por nombre o código',
+  shortSearch: 'Nombre o código',
   product: 'Producto',
   status: 'Estado',
   quantity: 'Cantidad',

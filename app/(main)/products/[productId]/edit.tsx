@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { productsApi } from '@persiana/contracts/products';
 import { ProductFormPage } from '@/components/domain/products/form/ProductFormPage';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
 

@@ -3,7 +3,7 @@ import type { CustomerProfile } from '@persiana/contracts/customers';
 import { getAvailableCredit } from '@persiana/domain/accounts/creditLimit';
 import { describeBalance } from '@persiana/domain/accounts/entries';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { AppText, GradientPanel, Row, Stack, StatusTag } from '@/components/ui';
+import { AppText, FittedAmount, GradientPanel, Row, Stack, StatusTag } from '@/components/ui';
 
 export function BalancePanel({ customer }: { customer: CustomerProfile }) {
   const { t } = useTranslation('customers');
@@ -20,9 +20,7 @@ export function BalancePanel({ customer }: { customer: CustomerProfile }) {
         <AppText variant="overline" color="onBrandMuted">
           {balance === 0 ? t('balance.settled') : label}
         </AppText>
-        <AppText variant="hero" color="onBrand">
-          {value}
-        </AppText>
+        <FittedAmount variant="hero" color="onBrand" value={value} />
         <AppText variant="caption" color="onBrandMuted">
           {creditLimit > 0 || balance < 0 ? t('balance.available', credit) : t('balance.noCredit')}
         </AppText>

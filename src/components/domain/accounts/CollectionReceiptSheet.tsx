@@ -7,8 +7,8 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { formatDateTime } from '@persiana/domain/time';
 import {
-  AppText,
   DetailRow,
+  FittedAmount,
   Panel,
   PillButton,
   QueryView,
@@ -68,7 +68,7 @@ function ReceiptView({ collection }: ReceiptProps) {
         ) : (
           <StatusTag tone="good" label={t('receipt.recorded')} />
         )}
-        <AppText variant="hero">{formatMoney(collection.amount)}</AppText>
+        <FittedAmount variant="hero" align="center" value={formatMoney(collection.amount)} />
       </Stack>
       <Panel gap="sm">
         <DetailRow label={t('customer')} value={collection.customer.name} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DEBT_AGES } from '@persiana/domain/accounts/debtAges';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { AppText, Columns, GradientPanel, Stack } from '@/components/ui';
+import { AppText, Columns, FittedAmount, GradientPanel, Stack } from '@/components/ui';
 import { useDebtSummary } from '@/hooks/accounts/useDebtSummary';
 
 export function DebtAgingPanel() {
@@ -14,9 +14,7 @@ export function DebtAgingPanel() {
         <AppText variant="overline" color="onBrandMuted">
           {t('debtors.total')}
         </AppText>
-        <AppText variant="hero" color="onBrand">
-          {formatMoney(summary.total)}
-        </AppText>
+        <FittedAmount variant="hero" color="onBrand" value={formatMoney(summary.total)} />
       </Stack>
       <Columns minWidth={130} gap="sm">
         {DEBT_AGES.map((age) => (

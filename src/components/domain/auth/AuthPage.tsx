@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, BrandMark, Panel, Row, Stack } from '@/components/ui';
+import { AppText, BrandMark, DocumentTitle, Panel, Row, Stack } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { brandGradient, palette, space } from '@/theme';
 
@@ -40,6 +40,7 @@ export function AuthPage({ title, body, children }: AuthPageProps) {
   const insets = useSafeAreaInsets();
   return (
     <Row fill gap="none" align="stretch" style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <DocumentTitle title={title} />
       {isWide && <BrandPanel />}
       <ScrollView
         role="main"

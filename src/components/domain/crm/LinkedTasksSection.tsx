@@ -2,8 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { crmApi } from '@persiana/contracts/crm';
-import { AppText, IconAction, Panel, QueryView, Section } from '@/components/ui';
-import { LoadMoreButton } from '@/components/ui/PagedTable';
+import { AppText, IconAction, LoadMoreButton, Panel, QueryView, Section } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { TaskRows } from './TaskRows';
 import { TaskSheet, type TaskLink } from './TaskSheet';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { StageTotal } from '@persiana/contracts/crm';
 import { STAGE_LABELS, type OpportunityStage } from '@persiana/domain/crm/stages';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { AppText, ChoiceChips, DetailRow, Icon, Row, Stack } from '@/components/ui';
+import { AppText, DetailRow, Icon, Row, Stack, TabStrip } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { palette, radius, space, tones } from '@/theme';
 import { StageList } from './StageList';
@@ -27,7 +27,7 @@ export function PipelineView({ totals, ownerId }: PipelineViewProps) {
     const value = totals.find(({ stage }) => stage === selectedStage)?.value ?? 0;
     return (
       <>
-        <ChoiceChips
+        <TabStrip
           label={t('pipeline.stage')}
           options={totals.map((total) => ({ value: total.stage, label: formatHeading(total) }))}
           value={selectedStage}

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormField, type FieldBinding } from '@/components/forms';
-import { IconAction, ListRow, RowPanel } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { FieldFrame, IconAction, ListRow, RowPanel } from '@/components/ui';
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 
 interface CustomerFieldProps<Values extends FieldValues> extends FieldBinding<Values> {

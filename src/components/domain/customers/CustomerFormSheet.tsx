@@ -11,8 +11,7 @@ import {
 } from '@persiana/contracts/customers';
 import type { Taxpayer } from '@persiana/contracts/taxSettings';
 import { BUYER_VAT_CONDITIONS, VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
-import { FormSheet, SelectField, SwitchField, TextField } from '@/components/forms';
-import { EmailField } from '@/components/forms/EmailField';
+import { EmailField, FormSheet, SelectField, SwitchField, TextField } from '@/components/forms';
 import { Columns, Section } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';

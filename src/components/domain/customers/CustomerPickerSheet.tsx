@@ -94,7 +94,12 @@ function CustomerSearch(props: CustomerSearchProps) {
         describeItem={describeCustomer}
         onPressItem={onPick}
       />
-      <PillButton variant="secondary" icon="person-add-outline" label={t('picker.create')} onPress={startCreation} />
+      <PillButton
+        variant="secondary"
+        icon="person-add-outline"
+        label={t('picker.create')}
+        onPress={startCreation}
+      />
     </>
   );
 }
@@ -104,7 +109,11 @@ export function CustomerPickerSheet({ onClose, ...search }: CustomerPickerSheetP
   const [newCustomerName, setNewCustomerName] = useState<string | null>(null);
   if (newCustomerName !== null) {
     return (
-      <CustomerFormSheet initialName={newCustomerName} onSaved={search.onPick} onClose={() => setNewCustomerName(null)} />
+      <CustomerFormSheet
+        initialName={newCustomerName}
+        onSaved={search.onPick}
+        onClose={() => setNewCustomerName(null)}
+      />
     );
   }
   return (

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CustomerProfile } from '@persiana/contracts/customers';
-import { ChoiceChips, Notice } from '@/components/ui';
+import { Notice, TabStrip } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 import { AccountActions } from '../accounts/AccountActions';
 import { AccountLedger } from '../accounts/AccountLedger';
@@ -39,8 +39,7 @@ export function CustomerProfileView({ customer }: { customer: CustomerProfile })
       )}
       <BalancePanel customer={customer} />
       <AccountActions customer={customer} {...editing} />
-      <ChoiceChips
-        scrolls
+      <TabStrip
         label={t('profile.sections.label')}
         options={options}
         value={section}

@@ -8,8 +8,7 @@ import {
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
 import { formatDate, getBusinessDate } from '@persiana/domain/time';
-import { Columns, FigureTile, MessageView, StatusTag } from '@/components/ui';
-import { PagedTable } from '@/components/ui/PagedTable';
+import { Columns, FigureTile, MessageView, PagedTable, StatusTag } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 
 const formatSaleDate = ({ soldAt }: CustomerPurchase) => formatDate(getBusinessDate(soldAt));

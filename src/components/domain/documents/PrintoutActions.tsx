@@ -2,9 +2,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentsApi, PRINT_FORMATS, type PrintFormat } from '@persiana/contracts/documents';
-import { FormSheet } from '@/components/forms';
-import { EmailField } from '@/components/forms/EmailField';
-import { Columns, ListRow, PillButton, RowPanel, Sheet } from '@/components/ui';
+import { EmailField, FormSheet } from '@/components/forms';
+import { ListRow, PillButton, Row, RowPanel, Sheet } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiForm } from '@/hooks/useApiForm';
 import { callApi } from '@/services/api/callApi';
@@ -59,8 +58,9 @@ export function PrintoutActions({ documentId, email }: PrintoutActionsProps) {
 
   return (
     <>
-      <Columns minWidth={160} gap="sm">
+      <Row wrap>
         <PillButton
+          fill
           variant="secondary"
           icon="print-outline"
           label={t('printout.print')}
@@ -68,6 +68,7 @@ export function PrintoutActions({ documentId, email }: PrintoutActionsProps) {
           onPress={() => setSheet('formats')}
         />
         <PillButton
+          fill
           variant="secondary"
           icon="share-outline"
           label={t('printout.share')}
@@ -75,12 +76,13 @@ export function PrintoutActions({ documentId, email }: PrintoutActionsProps) {
           onPress={share.run}
         />
         <PillButton
+          fill
           variant="secondary"
           icon="mail-outline"
           label={t('printout.email')}
           onPress={() => setSheet('email')}
         />
-      </Columns>
+      </Row>
       {sheet === 'formats' && (
         <Sheet title={t('printout.print')} onClose={closeSheet}>
           <RowPanel>

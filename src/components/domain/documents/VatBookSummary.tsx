@@ -33,7 +33,7 @@ export function VatBookSummary({ month }: { month: string }) {
               }}
             />
           )}
-          <Columns minWidth={160}>
+          <Columns minWidth={150}>
             <FigureTile label={t('vatBook.net')} value={formatMoney(net)} />
             <FigureTile label={t('vatBook.vat')} value={formatMoney(vat)} />
             <FigureTile label={t('vatBook.exempt')} value={formatMoney(exempt)} />

@@ -2,8 +2,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormField, type FieldBinding } from '@/components/forms';
-import { IconAction, PillButton, Row } from '@/components/ui';
-import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
+import { FieldFrame, IconAction, PillButton, Row, type FieldFrameProps } from '@/components/ui';
 import { useImageUpload } from '@/hooks/images/useImageUpload';
 import { Thumbnail } from './Thumbnail';
 

@@ -9,6 +9,7 @@ import { multiplyByQuantity, ONE_UNIT } from '@persiana/domain/numbers/quantity'
 import { VariantSearchSheet } from '@/components/domain/products/VariantSearchSheet';
 import {
   AppText,
+  FittedAmount,
   IconAction,
   Panel,
   PillButton,
@@ -56,7 +57,7 @@ function DraftLineCard({ line: { variant, proposal }, onChange }: DraftLineCardP
   const stock = formatQuantityWithUnit(available, unit);
   return (
     <Panel gap="sm">
-      <Row align="flex-end">
+      <Row align={candidates.length > 1 ? 'flex-end' : 'center'}>
         <Stack fill gap="xs">
           {proposal && candidates.length > 1 ? (
             <SelectBox
@@ -86,7 +87,10 @@ function DraftLineCard({ line: { variant, proposal }, onChange }: DraftLineCardP
       </Row>
       <Row justify="space-between">
         <Stack fill gap="none">
-          <AppText variant="amount">{formatMoney(multiplyByQuantity(unitPrice, quantity))}</AppText>
+          <FittedAmount
+            variant="amount"
+            value={formatMoney(multiplyByQuantity(unitPrice, quantity))}
+          />
           <AppText variant="caption" color={quantity > available ? 'bad' : 'muted'}>
             {available > 0 ? t('detail.shortage', { quantity: stock }) : t('detail.outOfStock')}
           </AppText>

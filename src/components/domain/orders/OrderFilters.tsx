@@ -8,8 +8,9 @@ import {
   type OrderStatus,
 } from '@persiana/domain/orders/orderStatus';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
-import { ChoiceChips, Columns, SelectBox } from '@/components/ui';
+import { ChoiceChips, Row, SelectBox, Stack } from '@/components/ui';
 import { useUnreadOrders } from '@/hooks/orders/useUnreadOrders';
+import { useIsWide } from '@/hooks/useIsWide';
 
 export interface OrderFilter {
   status?: OrderStatus;
@@ -19,12 +20,13 @@ export interface OrderFilter {
 interface OrderFiltersProps {
   value: OrderFilter;
   onChange(filter: OrderFilter): void;
-  /** Select boxes in place of chips, for a list that shares the width with an order. */
+  /** Select boxes in place of chips, as on a phone, for a list that shares the width with an order. */
   isCompact: boolean;
 }
 
 export function OrderFilters({ value, onChange, isCompact }: OrderFiltersProps) {
   const { t } = useTranslation('orders');
+  const isWide = useIsWide();
   const counts = useUnreadOrders()?.counts ?? [];
 
   function buildOptions<Key extends OrderStatus | OrderChannel>(
@@ -53,11 +55,13 @@ export function OrderFilters({ value, onChange, isCompact }: OrderFiltersProps) 
     value: value.channel,
     onChange: (channel?: OrderChannel) => onChange({ ...value, channel }),
   };
-  return isCompact ? (
-    <Columns minWidth={140}>
-      <SelectBox hidesLabel {...statusFilter} />
+  return isCompact || !isWide ? (
+    <Row>
+      <Stack fill>
+        <SelectBox hidesLabel {...statusFilter} />
+      </Stack>
       <SelectBox hidesLabel {...channelFilter} />
-    </Columns>
+    </Row>
   ) : (
     <>
       <ChoiceChips scrolls {...statusFilter} />

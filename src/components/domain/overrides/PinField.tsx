@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { PIN_LENGTH } from '@persiana/contracts/overrides';
-import { TextField, type TextFieldProps } from '@/components/forms/TextField';
+import { TextField, type TextFieldProps } from '@/components/forms';
 
 export function PinField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   return (

@@ -1,8 +1,7 @@
 /** A form field whose value is a price list's id, or null for the retail list. */
 import type { FieldValues } from 'react-hook-form';
 import { useFormField, type FieldBinding } from '@/components/forms';
-import { SelectBox } from '@/components/ui';
-import type { FieldFrameProps } from '@/components/ui/FieldFrame';
+import { SelectBox, type FieldFrameProps } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 
 export function PriceListField<Values extends FieldValues>({

@@ -3,8 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PROMOTION_KINDS, type PromotionKind } from '@persiana/contracts/promotions';
 import { IntegerField, TextField } from '@/components/forms';
-import { ChoiceChips, Columns } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { ChoiceChips, Columns, FieldFrame } from '@/components/ui';
 import type { PromotionForm } from './promotionDraft';
 
 export function usePromotionKind({ control }: PromotionForm): PromotionKind {

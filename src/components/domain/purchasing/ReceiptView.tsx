@@ -5,8 +5,16 @@ import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatLot } from '@persiana/domain/stock/formatLot';
 import { formatDateTime } from '@persiana/domain/time';
-import { DetailRow, ListRow, Notice, Panel, QueryView, RowPanel, Section } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import {
+  DetailRow,
+  ListRow,
+  MoneyRow,
+  Notice,
+  Panel,
+  QueryView,
+  RowPanel,
+  Section,
+} from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { joinDetails } from '../stock/stockText';
 import { RepriceSheet } from './RepriceSheet';

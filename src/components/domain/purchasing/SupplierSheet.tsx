@@ -4,7 +4,7 @@ import {
   supplierFieldsSchema,
   type SupplierRecord,
 } from '@persiana/contracts/purchasing';
-import { FormSheet, SwitchField, TextField } from '@/components/forms';
+import { EmailField, FormSheet, SwitchField, TextField } from '@/components/forms';
 import { Columns } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -50,14 +50,7 @@ export function SupplierSheet({ supplier, onSaved, onClose }: SupplierSheetProps
           isOptional
         />
       </Columns>
-      <TextField
-        form={form}
-        name="email"
-        label={t('suppliers.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        isOptional
-      />
+      <EmailField form={form} name="email" label={t('suppliers.email')} isOptional />
       <TextField form={form} name="note" label={t('stock:note')} isOptional />
       {supplier && (
         <SwitchField

@@ -11,9 +11,7 @@ import {
 } from '@persiana/domain/refunds/refundLines';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { FormPage, TextField } from '@/components/forms';
-import { AppText, ChoiceChips, Panel } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
-import type { PageHeaderProps } from '@/components/ui/PageHeader';
+import { AppText, ChoiceChips, MoneyRow, Panel, type PageHeaderProps } from '@/components/ui';
 import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';

@@ -7,8 +7,7 @@ import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments'
 import { REFUND_METHODS } from '@persiana/domain/refunds/refund';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, type FieldBinding } from '@/components/forms';
-import { Notice } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { MoneyRow, Notice } from '@/components/ui';
 
 interface RefundMethodFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
   sale: SaleDetail;

@@ -7,8 +7,7 @@ import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import { REFUND_KIND_LABELS } from '@persiana/domain/refunds/refund';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { formatDateTime } from '@persiana/domain/time';
-import { AppText, Panel, PillButton, Stack } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { AppText, MoneyRow, Panel, PillButton, Stack } from '@/components/ui';
 
 export function RefundPanel({ refund }: { refund: SaleRefund }) {
   const { t } = useTranslation('sales');

@@ -13,8 +13,7 @@ import {
   sumCashCount,
 } from '@persiana/domain/registers/banknotes';
 import { FormFooter, IntegerField, MoneyField } from '@/components/forms';
-import { AppText, PillButton, Row, Sheet } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { AppText, MoneyRow, PillButton, Row, Sheet } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const MAX_COUNT_DIGITS = 5;

@@ -8,7 +8,7 @@ import {
   type CashMovementKind,
 } from '@persiana/domain/registers/moneyMovements';
 import { formatDateTime } from '@persiana/domain/time';
-import { AppText, GradientPanel, PillButton, Row, Stack } from '@/components/ui';
+import { AppText, FittedAmount, GradientPanel, PillButton, Row, Stack } from '@/components/ui';
 import { CashMovementSheet } from './CashMovementSheet';
 
 export function ExpectedCashPanel({ register }: { register: OpenRegister }) {
@@ -21,9 +21,11 @@ export function ExpectedCashPanel({ register }: { register: OpenRegister }) {
           <AppText variant="overline" color="onBrandMuted">
             {t('expectedCash')}
           </AppText>
-          <AppText variant="hero" color="onBrand">
-            {formatMoney(register.expected.cash ?? 0)}
-          </AppText>
+          <FittedAmount
+            variant="hero"
+            color="onBrand"
+            value={formatMoney(register.expected.cash ?? 0)}
+          />
           <AppText variant="caption" color="onBrandMuted">
             {t('openSince', { time: formatDateTime(register.openedAt) })}
           </AppText>

@@ -11,13 +11,13 @@ import {
   Columns,
   IconAction,
   ListRow,
+  MoneyRow,
   Panel,
   PillButton,
   Row,
   RowPanel,
   Section,
 } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useAction } from '@/hooks/useAction';
 import { printPrintout, sharePrintout } from '@/services/files/printouts';
 import { listMethodSummaries } from '@/services/registers/listMethodSummaries';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { salesApi } from '@persiana/contracts/sales';
-import { FormSheet } from '@/components/forms';
-import { EmailField } from '@/components/forms/EmailField';
+import { EmailField, FormSheet } from '@/components/forms';
 import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/stores/useFeedbackStore';
 

@@ -9,13 +9,13 @@ import {
   AppText,
   DetailRow,
   ListRow,
+  MoneyRow,
   Panel,
   QueryView,
   Row,
   RowPanel,
   Section,
 } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { SaleDocumentsPanel } from '../documents/SaleDocumentsPanel';
 import { RefundActions } from '../refunds/RefundActions';

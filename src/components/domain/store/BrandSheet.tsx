@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ImagePickerField } from '@/components/domain/images/ImagePickerField';
-import { FormSheet, TextField } from '@/components/forms';
+import { EmailField, FormSheet, TextField } from '@/components/forms';
 import { AppText, Columns } from '@/components/ui';
 import { useDraftForm, type StoreSheetProps } from '@/hooks/store/useDraftForm';
 
@@ -36,14 +36,7 @@ export function BrandSheet(props: StoreSheetProps) {
         isOptional
       />
       <TextField form={form} name="phone" label={t('phone')} inputMode="tel" isOptional />
-      <TextField
-        form={form}
-        name="email"
-        label={t('email')}
-        inputMode="email"
-        autoCapitalize="none"
-        isOptional
-      />
+      <EmailField form={form} name="email" label={t('email')} isOptional />
     </FormSheet>
   );
 }

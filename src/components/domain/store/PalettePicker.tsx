@@ -14,7 +14,13 @@ export function PalettePicker({ store: { draft, saveDraft } }: { store: Editable
   return (
     <Section title={t('colors.title')}>
       <Panel>
-        <Row wrap gap="xs" justify="space-between" role="radiogroup" aria-label={t('colors.title')}>
+        <Row
+          wrap
+          gap="none"
+          justify="space-between"
+          role="radiogroup"
+          aria-label={t('colors.title')}
+        >
           {STORE_PALETTES.map(({ name, brandColor, backgroundColor }) => {
             const isSelected =
               brandColor === draft.brandColor && backgroundColor === draft.backgroundColor;
@@ -45,9 +51,9 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.pill,
     borderWidth: 2,
-    height: metrics.controlHeight,
+    height: metrics.touchTarget,
     padding: space.xs,
-    width: metrics.controlHeight,
+    width: metrics.touchTarget,
   },
   selectedRing: { borderColor: palette.ink },
   swatch: {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { StoreDetail } from '@persiana/contracts/store';
-import { ChoiceChips, Page, Row, Stack } from '@/components/ui';
+import { Page, Row, Stack, TabStrip } from '@/components/ui';
 import { useStoreDraft } from '@/hooks/store/useStoreDraft';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
@@ -31,7 +31,7 @@ export function StoreEditor({ savedStore }: { savedStore: StoreDetail }) {
       footer={!isWide && publishButton}
     >
       {!isWide && (
-        <ChoiceChips
+        <TabStrip
           label={t('views.label')}
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}

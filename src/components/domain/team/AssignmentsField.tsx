@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BRANCH_ROLES, type Assignment } from '@persiana/contracts/team';
 import { ROLE_LABELS } from '@persiana/domain/access/permissions';
 import { useFormField, type FieldBinding } from '@/components/forms';
-import { Columns, Row, SelectBox, ToggleChip } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Columns, FieldFrame, Row, SelectBox, ToggleChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
 export function AssignmentsField<Values extends FieldValues>(binding: FieldBinding<Values>) {

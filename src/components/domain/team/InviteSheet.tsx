@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { teamApi } from '@persiana/contracts/team';
-import { FormSheet } from '@/components/forms';
-import { EmailField } from '@/components/forms/EmailField';
+import { EmailField, FormSheet } from '@/components/forms';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/useFeedbackStore';

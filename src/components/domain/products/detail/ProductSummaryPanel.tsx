@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProductDetail } from '@persiana/contracts/products';
 import { UNIT_LABELS } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { AppText, Panel, PillButton, Row, Stack, StatusTag } from '@/components/ui';
+import { AppText, FittedAmount, Panel, PillButton, Row, Stack, StatusTag } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 import { Thumbnail } from '../../images/Thumbnail';
 
@@ -24,17 +24,15 @@ export function ProductSummaryPanel({ product }: { product: ProductDetail }) {
         <Stack fill gap="xs">
           <AppText variant="heading">{product.name}</AppText>
           {groupNames ? <AppText variant="caption">{groupNames}</AppText> : null}
-          <Row wrap gap="xs" align="baseline">
+          <Stack gap="none">
             {prices.length > 1 && <AppText variant="caption">{t('detail.fromPrice')}</AppText>}
-            <AppText variant="figure" color="deep">
-              {formatMoney(Math.min(...prices))}
-            </AppText>
+            <FittedAmount variant="figure" color="deep" value={formatMoney(Math.min(...prices))} />
             {unit !== 'unit' && (
               <AppText variant="caption">
                 {t('detail.perUnit', { unit: UNIT_LABELS[unit].toLowerCase() })}
               </AppText>
             )}
-          </Row>
+          </Stack>
         </Stack>
       </Row>
       {otherImageIds.length > 0 && (

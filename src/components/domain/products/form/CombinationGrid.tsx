@@ -8,8 +8,7 @@ import {
   getAttributesKey,
   type VariantAttributes,
 } from '@persiana/domain/catalog/variantName';
-import { AppText, Icon, Row, Stack } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { AppText, FieldFrame, Icon, Row, Stack } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { metrics, palette, radius } from '@/theme';
 import type { VariantGridEditor } from './useVariantGrid';

@@ -2,8 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_OPTION_COUNT, type VariantOption } from '@persiana/domain/catalog/variantGrid';
-import { AppText, IconAction, Panel, PillButton, Row } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { AppText, FieldFrame, IconAction, Panel, PillButton, Row } from '@/components/ui';
 import { CombinationGrid } from './CombinationGrid';
 import { AddValuesSheet, EditValueSheet } from './optionSheets';
 import type { VariantGridEditor } from './useVariantGrid';

@@ -6,6 +6,7 @@ import type { ProductFilter } from '@persiana/contracts/products';
 import { PRODUCT_VIEWS } from '@persiana/contracts/productSchemas';
 import {
   ChoiceChips,
+  FieldFrame,
   IconAction,
   PillButton,
   Row,
@@ -14,7 +15,6 @@ import {
   Stack,
   StatusTag,
 } from '@/components/ui';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { GROUP_KINDS, useProductGroups } from '@/hooks/products/useProductGroups';
 import { ScanButton } from '../../scanner/ScanButton';
 import { GroupSelectors } from '../GroupSelectors';
