@@ -3,6 +3,8 @@
  * anything that they show has changed, so a commit by any server process shows on the next request.
  */
 import { setImmediate } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { StoreConfig } from '@persiana/contracts/storeConfig';
 import { getBusinessDate } from '@persiana/domain/time';
@@ -14,6 +16,8 @@ import { loadStorefront, type StoreAddress, type Storefront, type Visit } from '
 
 const MAX_STORE_COUNT = 1000;
 const MAX_PAGE_BYTES = 64 * 1024 * 1024;
+
+const compress = promisify(gzip);
 
 interface StoreState {
   businessId: string;
@@ -108,9 +112,17 @@ export function createStorefrontCache(runtime: Runtime) {
       return check;
     },
 
-    async getPage({ storefront, cartItemCount, path }: Visit, render: () => Promise<string>) {
-      const key = `${storefront.loadId} ${cartItemCount} ${path}`;
-      const page = pages.get(key) ?? Buffer.from(await render());
+    async getPage(
+      { storefront, cartItemCount, path }: Visit,
+      isGzipped: boolean,
+      render: () => Promise<string>,
+    ) {
+      const key = `${storefront.loadId} ${isGzipped} ${cartItemCount} ${path}`;
+      const cachedPage = pages.get(key);
+      if (cachedPage) return cachedPage;
+      const text = await render();
+      // The copy keeps the cache from holding zlib's whole output buffer.
+      const page = isGzipped ? Buffer.from(await compress(text)) : Buffer.from(text);
       pages.set(key, page);
       return page;
     },

@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { productsApi, ProductSummary } from '@persiana/contracts/products';
 import { buildPage } from '../../db/paging';
@@ -28,5 +27,5 @@ export async function listProducts(
     ) totals
     ORDER BY p.sort_key, p.id`);
   const { items, nextCursor } = buildPage(rows, (row) => row.sortKey);
-  return { items: items.map((row) => omit(row, ['sortKey'])), nextCursor };
+  return { items: items.map(({ sortKey: _sortKey, ...product }) => product), nextCursor };
 }

@@ -27,7 +27,11 @@ export function createCatalogRouter(cache: StorefrontCache): Router {
     render: (visit: Visit, request: Request) => Promise<string>,
   ) {
     router.get(path, async (request: Request, response: PageResponse) => {
-      const page = await cache.getPage(response.locals, () => render(response.locals, request));
+      const isGzipped = request.acceptsEncodings('gzip') === 'gzip';
+      const page = await cache.getPage(response.locals, isGzipped, () =>
+        render(response.locals, request),
+      );
+      if (isGzipped) response.set('Content-Encoding', 'gzip');
       response.type(type).send(page);
     });
   }
