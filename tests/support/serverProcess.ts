@@ -1,10 +1,12 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
+export const SERVER_PROCESS_ENTRY = 'tests/support/serverProcessMain.ts';
+
 /** Starts the server with stand-ins in a process of its own. See `serverProcessMain.ts` for flags. */
-export async function startServerProcess(environment, flags = []) {
-  const child = fork('tests/support/serverProcessMain.ts', flags, {
-    execArgv: ['--max-old-space-size=512', '--import', 'tsx'],
+export async function startServerProcess(environment, flags = [], bundlePath?) {
+  const child = fork(bundlePath ?? SERVER_PROCESS_ENTRY, flags, {
+    execArgv: ['--max-old-space-size=512', bundlePath ? '--enable-source-maps' : '--import=tsx'],
     env: {
       ...process.env,
       PORT: '0',
@@ -19,6 +21,11 @@ export async function startServerProcess(environment, flags = []) {
   return {
     ...addresses,
     pid: child.pid,
+    async getPeakMegabytes() {
+      child.send('getPeakResidentBytes');
+      const [peakResidentBytes] = await once(child, 'message');
+      return peakResidentBytes / 2 ** 20;
+    },
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;
