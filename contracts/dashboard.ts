@@ -54,7 +54,7 @@ const dashboardSchema = z.object({
     }),
   ),
   attention: z.array(z.object({ kind: z.enum(ATTENTION_KINDS), count: z.int() })),
-  pendingSteps: z.array(z.enum(FIRST_STEPS)).describe('Empty for all but an administrator'),
+  pendingSteps: z.array(z.enum(FIRST_STEPS)).describe('For an administrator, until the first sale'),
 });
 
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -15,17 +15,17 @@ type RecurringExpense = [
 ];
 
 const MAIN_BRANCH_EXPENSES: RecurringExpense[] = [
-  ['suppliers', 'Distribuidora Litoral', 335_000, 3, 7],
-  ['rent', 'Local de San Martín', 260_000, 6, 30],
-  ['wages', 'Carla Benítez', 380_000, 8, 30],
+  ['suppliers', 'Distribuidora Litoral', 485_000, 3, 7],
+  ['rent', 'Local de San Martín', 380_000, 6, 30],
+  ['wages', 'Carla Benítez', 690_000, 8, 30],
   ['utilities', 'Luz e internet', 74_300, 15, 30],
   ['taxes', 'IVA e Ingresos Brutos', 296_500, 20, 30],
 ];
 
 const SECOND_BRANCH_EXPENSES: RecurringExpense[] = [
-  ['suppliers', 'Bebidas del Paraná', 410_000, 1, 10],
-  ['rent', 'Local de Jujuy', 190_000, 5, 30],
-  ['wages', 'Nico Acuña', 320_000, 9, 30],
+  ['suppliers', 'Bebidas del Paraná', 590_000, 1, 10],
+  ['rent', 'Local de Jujuy', 290_000, 5, 30],
+  ['wages', 'Nico Acuña', 610_000, 9, 30],
 ];
 
 async function seedExpenses({ admin }: DemoShop, branchId: string, expenses: RecurringExpense[]) {

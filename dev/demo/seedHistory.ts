@@ -10,7 +10,7 @@ import { insertShifts } from './history/insertShifts';
 import { planShifts, type Goods } from './history/planShifts';
 
 /** Dearer goods sell less often, and those above this price never, so that some stock is idle. */
-const MAX_SELLING_PRICE = 1_500_000;
+const MAX_SELLING_PRICE = 1_400_000;
 
 function repeatByPopularity(goods: Goods): Goods[] {
   return range(Math.floor(Math.sqrt(MAX_SELLING_PRICE / goods.price))).map(() => goods);

@@ -12,7 +12,7 @@ import { createRandom, type Random } from '../../createRandom';
 export const HISTORY_DAY_COUNT = 90;
 
 /** Per till, from Sunday. */
-const SALE_COUNTS_BY_WEEKDAY = [3, 5, 5, 6, 6, 8, 10];
+const SALE_COUNTS_BY_WEEKDAY = [7, 11, 12, 12, 13, 15, 17];
 const SELLING_HOURS = [
   9, 10, 10, 11, 11, 11, 12, 12, 12, 13, 14, 15, 16, 17, 17, 18, 18, 18, 19, 19, 19, 20,
 ];

@@ -5,7 +5,7 @@ export const dashboard = {
   sales_other: '{{count}} ventas',
   branches_one: '{{count}} sucursal',
   branches_other: '{{count}} sucursales',
-  lastWeek: 'El {{weekday}} pasado: {{amount}}',
+  lastWeek: 'Contra el {{weekday}} pasado: {{amount}}',
   noSalesLastWeek: 'El {{weekday}} pasado no hubo ventas.',
   profit: 'Ganancia de hoy',
   profitBasis: 'De productos con costo',

@@ -33,6 +33,7 @@ export const reports = {
     unchanged: 'Igual',
     versusPrevious: '{{change}} vs. anterior',
     noComparison: 'Nada para comparar',
+    noDetail: 'Estas ventas no tienen una lista aparte. Tocá Total para ver todas.',
     basis: 'Con IVA. Una devolución resta el día en que se hace. Período anterior: {{period}}.',
   },
   profit: {

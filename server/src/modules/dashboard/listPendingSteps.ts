@@ -13,5 +13,5 @@ export async function listPendingSteps(context: RequestContext): Promise<FirstSt
         SELECT FROM branches b WHERE business_id = ${context.businessId}
           AND (SELECT max(sold_at) FROM sales WHERE branch_id = b.id) IS NOT NULL) AS sale
     FROM businesses WHERE id = ${context.businessId}`);
-  return FIRST_STEPS.filter((step) => !isDone?.[step]);
+  return isDone?.sale ? [] : FIRST_STEPS.filter((step) => !isDone?.[step]);
 }

@@ -5,6 +5,7 @@ import type { Dashboard } from '@persiana/contracts/dashboard';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { sumFields } from '@persiana/domain/reports/figures';
 import { Columns, FigureTile } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/hooks/useWorkspace';
 
 export function DashboardTiles({
@@ -13,6 +14,7 @@ export function DashboardTiles({
   dashboard: Dashboard;
 }) {
   const { t } = useTranslation('dashboard');
+  const isWide = useIsWide();
   const canViewReports = usePermission('reports.view');
   const canManageOrders = usePermission('orders.manage');
   const supervisesRegisters = usePermission('registers.approve');
@@ -22,7 +24,7 @@ export function DashboardTiles({
   ]);
   const drawerCash = sumBy(openRegisters, (register) => register.expectedCash);
   return (
-    <Columns minWidth={150}>
+    <Columns minWidth={isWide ? 190 : 150}>
       {canViewReports && (
         <FigureTile
           icon="trending-up"

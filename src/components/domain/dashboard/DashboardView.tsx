@@ -7,20 +7,24 @@ import { BranchesSection, RecentDaysSection, RegistersSection } from './figureSe
 import { FirstStepsSection } from './FirstStepsSection';
 import { TodayPanel } from './TodayPanel';
 
+const MIN_COLUMN_WIDTH = 400;
+
 export function DashboardView({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
-      <TodayPanel dashboard={dashboard} />
       <FirstStepsSection pendingSteps={dashboard.pendingSteps} />
-      <DashboardTiles dashboard={dashboard} />
-      <Columns minWidth={340} gap="lg">
+      <Columns minWidth={MIN_COLUMN_WIDTH} gap="lg">
+        <TodayPanel dashboard={dashboard} />
+        <DashboardTiles dashboard={dashboard} />
+      </Columns>
+      <Columns minWidth={MIN_COLUMN_WIDTH} gap="lg">
         <Stack gap="lg">
           <BranchesSection dashboard={dashboard} />
-          <RecentDaysSection dashboard={dashboard} />
-        </Stack>
-        <Stack gap="lg">
           <AttentionSection items={dashboard.attention} />
           <DueTasksSection />
+        </Stack>
+        <Stack gap="lg">
+          <RecentDaysSection dashboard={dashboard} />
           <RegistersSection dashboard={dashboard} />
         </Stack>
       </Columns>

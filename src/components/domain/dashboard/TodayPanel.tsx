@@ -11,15 +11,16 @@ import { computeShare, sumFields } from '@persiana/domain/reports/figures';
 import { AppText, GradientPanel, Icon, Row, Stack } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 import { palette, radius, space } from '@/theme';
+import { NO_VALUE } from '../reports/reportParts';
 
-function ShareBar({ share }: { share: Rate }) {
+function ShareBar({ share }: { share: Rate | null }) {
   return (
     <Row gap="md">
       <Row fill style={styles.track}>
-        <View style={[styles.progress, { flex: clamp(share, 0, FULL_RATE) / FULL_RATE }]} />
+        <View style={[styles.progress, { flex: clamp(share ?? 0, 0, FULL_RATE) / FULL_RATE }]} />
       </Row>
       <AppText variant="amount" color="onBrand">
-        {formatRate(share)}
+        {share === null ? NO_VALUE : formatRate(share)}
       </AppText>
     </Row>
   );
@@ -39,7 +40,7 @@ export function TodayPanel({
   return (
     <TouchableOpacity role="button" activeOpacity={0.85} onPress={() => router.push('/sales')}>
       <GradientPanel>
-        <Row justify="space-between">
+        <Row justify="space-between" style={styles.header}>
           <AppText variant="overline" color="onBrandMuted">
             {t(seesAllSales ? 'salesToday' : 'ownSalesToday')}
           </AppText>
@@ -52,7 +53,7 @@ export function TodayPanel({
           {`${t('sales', { count: ticketCount })} · ${t('branches', { count: branches.length })}`}
         </AppText>
         <Stack gap="xs" style={styles.comparison}>
-          {share !== null && <ShareBar share={share} />}
+          <ShareBar share={share} />
           <AppText variant="caption" color="onBrandMuted">
             {t(share === null ? 'noSalesLastWeek' : 'lastWeek', lastWeek)}
           </AppText>
@@ -63,7 +64,8 @@ export function TodayPanel({
 }
 
 const styles = StyleSheet.create({
-  comparison: { paddingTop: space.md },
+  header: { paddingBottom: space.sm },
+  comparison: { paddingTop: space.lg },
   track: { backgroundColor: palette.backdrop, borderRadius: radius.pill },
   progress: { backgroundColor: palette.onBrand, borderRadius: radius.pill, height: space.sm },
 });

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { reportsApi, type ReportFilters, type SalesRow } from '@persiana/contracts/reports';
+import {
+  reportsApi,
+  type ReportFilters,
+  type SalesFilters,
+  type SalesRow,
+} from '@persiana/contracts/reports';
 import { formatAxisLabel } from '@persiana/domain/reports/dateLabels';
 import {
   isInterval,
@@ -41,36 +46,42 @@ function SalesChart({ rows, groupBy }: { rows: SalesRow[]; groupBy: SaleGrouping
   );
 }
 
+function SalesBreakdown({ filters }: { filters: SalesFilters }) {
+  const { t } = useTranslation('reports');
+  const query = useApiQuery(reportsApi.getSalesReport, filters);
+  return (
+    <QueryView query={query}>
+      {({ rows, previousPeriod }) => (
+        <>
+          <SalesChart rows={rows} groupBy={filters.groupBy} />
+          <AppText variant="caption">
+            {t('sales.basis', { period: formatRange(previousPeriod) })}
+          </AppText>
+          <SalesTable rows={rows} filters={filters} />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
 export function SalesReportView({ filters, groupBy, onChangeGrouping }: SalesReportViewProps) {
   const { t } = useTranslation('reports');
-  const input = { ...filters, groupBy };
-  const query = useApiQuery(reportsApi.getSalesReport, input);
+  // A read of their own keeps the tiles and the chips in place while another grouping loads.
+  const query = useApiQuery(reportsApi.getSalesReport, { ...filters, groupBy: 'month' });
+  if (query.data?.totals.sold === 0 && query.data.totals.refunded === 0) return <NoSalesView />;
   return (
     <QueryView query={query}>
       {(report) => (
         <>
           <SalesTiles report={report} filters={filters} />
-          {report.totals.sold === 0 && report.totals.refunded === 0 ? (
-            <NoSalesView />
-          ) : (
-            <>
-              <ChoiceChips
-                scrolls
-                label={t('sales.groupBy')}
-                options={SALE_GROUPINGS.map((value) => ({
-                  value,
-                  label: SALE_GROUPING_LABELS[value],
-                }))}
-                value={groupBy}
-                onChange={onChangeGrouping}
-              />
-              <SalesChart rows={report.rows} groupBy={groupBy} />
-              <AppText variant="caption">
-                {t('sales.basis', { period: formatRange(report.previousPeriod) })}
-              </AppText>
-              <SalesTable rows={report.rows} filters={input} />
-            </>
-          )}
+          <ChoiceChips
+            scrolls
+            label={t('sales.groupBy')}
+            options={SALE_GROUPINGS.map((value) => ({ value, label: SALE_GROUPING_LABELS[value] }))}
+            value={groupBy}
+            onChange={onChangeGrouping}
+          />
+          <SalesBreakdown filters={{ ...filters, groupBy }} />
         </>
       )}
     </QueryView>

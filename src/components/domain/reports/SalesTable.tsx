@@ -9,6 +9,7 @@ import {
   type SaleDimension,
 } from '@persiana/domain/reports/groupings';
 import { ShortTable } from '@/components/ui';
+import { showToast } from '@/stores/useFeedbackStore';
 import { buildMoneyColumn, openSales } from './reportParts';
 import { ChangeTag } from './salesChange';
 
@@ -31,8 +32,9 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
   const hasCounts = rows.some(({ saleCount }) => saleCount !== null);
 
   function openRowSales({ key, from, to }: SalesRow): void {
-    const rowFilter = isInterval(groupBy) || key === null ? {} : { [FILTER_NAMES[groupBy]]: key };
-    openSales({ from, to, branchId, ...rowFilter });
+    if (isInterval(groupBy)) openSales({ from, to, branchId });
+    else if (key === null || key === 'exchange') showToast(t('sales.noDetail'));
+    else openSales({ from, to, branchId, [FILTER_NAMES[groupBy]]: key });
   }
 
   return (
