@@ -38,12 +38,20 @@ const VARIANT_FIELDS = [...OPTION_FIELDS, 'name', 'price', 'barcode', 'sku'] as 
 const TOTALS_LABEL =
   /^((sub ?)?total(es)?|suma|grand total)( general| (de )?(productos|articulos|stock|items))?:?$/;
 
+const SECTION_LABELS = [/^[^\da-z]+$/, /:$/, /^(rubro|categor[ií]a|familia|secci[oó]n)\b/i];
+
 function isTotalsRow({ cells }: WorksheetRow, record: ProductRecord): boolean {
   const label = record.getText('name') || String(cells.find((cell) => cell !== ''));
   const codes = [record.getText('sku'), record.getText('barcode'), record.getText('handle')];
   return (
     codes.every((code) => code === '' || code === label) && TOTALS_LABEL.test(normalizeText(label))
   );
+}
+
+/** A lone label such as "BULONERÍA", "Pinturas:" or "Rubro 12". */
+function isSectionHeading({ cells }: WorksheetRow): boolean {
+  const [label, ...otherCells] = cells.filter((cell) => cell !== '');
+  return otherCells.length === 0 && SECTION_LABELS.some((pattern) => pattern.test(String(label)));
 }
 
 /** Shopify adds a row for each further image of a product. */
@@ -137,6 +145,7 @@ export function readProducts(table: ProductTable): ProductReading {
     const createIssue = (reason: string) => ({ row: row.rowNumber, name, reason });
     try {
       if (isTotalsRow(row, record)) warnings.push('Es una fila de totales, no un producto.');
+      else if (isSectionHeading(row)) warnings.push('Parece un título de sección. No se importa.');
       else addRow(record, group, name);
       reading.warnings.push(...warnings.map(createIssue));
     } catch (error) {

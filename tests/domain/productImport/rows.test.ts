@@ -14,9 +14,18 @@ function readRow(header, cell) {
   return { ...products[0], ...products[0].variants[0], warning: warnings[0]?.reason };
 }
 
+for (const heading of ['BULONERÍA;;', ';;** PINTURAS **', 'Pinturas:;;', 'Rubro 12;;']) {
+  test(`the section heading "${heading}" is a warning and not an error`, () => {
+    const { errors, warnings } = readFileProducts(['Nombre;Precio;Código', heading, 'Mate;100;A1']);
+    assert.deepEqual(errors, []);
+    assert.match(warnings[0].reason, /título de sección/);
+  });
+}
+
 const INVALID_ROWS = {
   ';100;': /Falta el nombre/,
-  'BEBIDAS;;': /Falta el precio/,
+  'Mate;;': /Falta el precio/,
+  'MATE;;7790336060931': /Falta el precio/,
   'Mate;consultar;': /«consultar» no es un importe/,
   'Mate;U$S 20;': /no es un importe en pesos/,
   'Mate;0;': /mayor que cero/,
