@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineEndpoint } from './core/endpoint';
 import { idSchema } from './core/fields';
-import { printoutSchema } from './documents';
+import { printoutSchema } from './documentSchemas';
 import { productSelectionSchema } from './productSchemas';
 
 export const MAX_LABEL_COUNT = 1000;

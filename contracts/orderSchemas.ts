@@ -17,7 +17,7 @@ import {
   timestampSchema,
   versionSchema,
 } from './core/fields';
-import { documentSummarySchema } from './documents';
+import { documentSummarySchema } from './documentSchemas';
 
 export const orderSummarySchema = z.object({
   id: idSchema,

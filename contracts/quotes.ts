@@ -7,7 +7,7 @@ import {
   positiveQuantitySchema,
   rateSchema,
 } from './core/fields';
-import { documentReferenceSchema } from './documents';
+import { documentReferenceSchema } from './documentSchemas';
 import { MAX_SALE_LINES } from './pos';
 import { catalogEntrySchema } from './sync';
 

@@ -16,7 +16,7 @@ import {
   timestampSchema,
 } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
-import { buyerSchema, documentSummarySchema } from './documents';
+import { buyerSchema, documentSummarySchema } from './documentSchemas';
 
 export const methodAmountSchema = z.object({
   method: z.enum(PAYMENT_METHODS),

@@ -9,7 +9,7 @@ import {
   timestampSchema,
   versionSchema,
 } from './core/fields';
-import { documentSummarySchema } from './documents';
+import { documentSummarySchema } from './documentSchemas';
 import { stockItemShape } from './stock';
 
 export const listedSupplierSchema = z.object({

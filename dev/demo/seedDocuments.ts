@@ -1,5 +1,6 @@
 import { retry, sumBy } from 'es-toolkit';
 import { customersApi } from '@persiana/contracts/customers';
+import { documentNotesApi } from '@persiana/contracts/documentNotes';
 import { documentsApi } from '@persiana/contracts/documents';
 import { posApi } from '@persiana/contracts/pos';
 import { quotesApi } from '@persiana/contracts/quotes';
@@ -56,12 +57,12 @@ async function seedNotes(shop: DemoShop, customerId: string, lines: Line[]): Pro
     saleId,
     note: 'Entregar por la mañana, en recepción.',
   });
-  await manager.call(documentsApi.createCreditNote, {
+  await manager.call(documentNotesApi.createCreditNote, {
     invoiceId,
     amount: 80_000,
     reason: 'Bonificación por demora',
   });
-  await manager.call(documentsApi.createDebitNote, {
+  await manager.call(documentNotesApi.createDebitNote, {
     invoiceId,
     amount: 250_000,
     vatRate: '21',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { documentsApi } from '@persiana/contracts/documents';
+import { vatBookApi } from '@persiana/contracts/vatBook';
 import { formatDocumentNumber, formatDocumentTitle } from '@persiana/domain/documents/document';
 import { formatAmount, formatMoney } from '@persiana/domain/numbers/money';
 import { formatDate } from '@persiana/domain/time';
@@ -18,9 +18,9 @@ export default function VatBookScreen() {
   const { t } = useTranslation(['documents', 'common']);
   const seesAllBranches = usePermission('business.manage');
   const [month, setMonth] = useState(getCurrentMonth);
-  const query = usePagedQuery(documentsApi.listVatBookEntries, { month });
+  const query = usePagedQuery(vatBookApi.listVatBookEntries, { month });
   const exportBook = useAction(async () =>
-    saveTextFile(await callApi(documentsApi.exportVatBook, { month })),
+    saveTextFile(await callApi(vatBookApi.exportVatBook, { month })),
   );
   return (
     <Page

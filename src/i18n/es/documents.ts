@@ -86,9 +86,16 @@ export const documents = {
     debitNote: 'Nota de débito',
     refund: 'Devolución de productos',
     hints: {
-      creditNote: 'Anula la factura o bonifica una parte',
+      creditNote: 'Bonifica un importe o anula la factura. La venta sigue',
       debitNote: 'Suma intereses u otro cargo',
       refund: 'Repone stock, devuelve la plata y emite la nota',
+    },
+    keepsSale:
+      'La venta sigue contando entera en reportes y comisiones. Si se deshizo, usá «Devolución de productos».',
+    report: {
+      excluded: 'Estas cifras no incluyen las notas cargadas en cuentas corrientes.',
+      credited: 'Bonificaste {{amount}} con notas de crédito.',
+      debited: 'Cargaste {{amount}} con notas de débito.',
     },
     movesNothing: 'La nota no mueve stock ni caja. Una vez autorizada, no se puede cambiar.',
     amount: 'Importe',

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { pick, sumBy } from 'es-toolkit';
+import { documentNotesApi } from '@persiana/contracts/documentNotes';
 import { documentsApi } from '@persiana/contracts/documents';
+import { vatBookApi } from '@persiana/contracts/vatBook';
+import { getDateFromToday } from '../../support/accounts';
 import { createCustomer, getBalance } from '../../support/customers';
 import {
   createAuthorizedInvoice,
@@ -74,7 +77,7 @@ describe('rounding', () => {
       };
       const invoice = await createAuthorizedInvoice(issuer, { price, quantity, ...terms });
       const sale = await getSale(issuer, invoice.saleId);
-      const book = await issuer.admin.call(documentsApi.getVatBookTotals, {
+      const book = await issuer.admin.call(vatBookApi.getVatBookTotals, {
         month: invoice.issueDate.slice(0, 7),
       });
       const records = [sale.lines[0], sale, invoice, await getAuthorityCopy(invoice), book];
@@ -91,7 +94,7 @@ describe('notes', () => {
     const invoice = await getDocument(shop, (await createMixedRateInvoice(shop)).id);
     const note = await issueAndWait(
       shop,
-      documentsApi.createCreditNote,
+      documentNotesApi.createCreditNote,
       buildNote(invoice, invoice.total),
     );
     assert.deepEqual(
@@ -103,7 +106,7 @@ describe('notes', () => {
   test('a partial credit note takes a share of each VAT rate', async () => {
     const note = await issueAndWait(
       shop,
-      documentsApi.createCreditNote,
+      documentNotesApi.createCreditNote,
       buildNote(await createMixedRateInvoice(shop), 4000),
     );
     assert.deepEqual(
@@ -118,14 +121,14 @@ describe('notes', () => {
   test('concurrent credit notes never add up to more than the invoice', async () => {
     const note = buildNote(await createAuthorizedInvoice(shop, { price: 1000 }), 400);
     const replies = await Promise.all(
-      [1, 2, 3].map(() => shop.admin.request(documentsApi.createCreditNote, note)),
+      [1, 2, 3].map(() => shop.admin.request(documentNotesApi.createCreditNote, note)),
     );
     assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 200, 422]);
   });
 
   test('a cancellation credits only what an earlier note left', async () => {
     const invoice = await createAuthorizedInvoice(shop, { price: 1000 });
-    await shop.admin.call(documentsApi.createCreditNote, buildNote(invoice, 400));
+    await shop.admin.call(documentNotesApi.createCreditNote, buildNote(invoice, 400));
     await cancelSale(shop, invoice.saleId);
     assert.deepEqual(
       (await getDocument(shop, invoice.id)).relatedDocuments.map(({ total }) => total),
@@ -136,7 +139,7 @@ describe('notes', () => {
   test('a debit note names its invoice to the authority', async () => {
     const invoice = await createAuthorizedInvoice(shop);
     const { typeCode, relatedInvoice } = await getAuthorityCopy(
-      await issueAndWait(shop, documentsApi.createDebitNote, buildNote(invoice, 500)),
+      await issueAndWait(shop, documentNotesApi.createDebitNote, buildNote(invoice, 500)),
     );
     assert.deepEqual([typeCode, relatedInvoice.number], [7, invoice.number]);
   });
@@ -146,12 +149,12 @@ describe('notes', () => {
     const invoice = await createAuthorizedInvoice(shop, { customerId: customer.id });
     await issueAndWait(
       shop,
-      documentsApi.createDebitNote,
+      documentNotesApi.createDebitNote,
       buildNote(invoice, 500, { postsToAccount: true }),
     );
     await issueAndWait(
       shop,
-      documentsApi.createCreditNote,
+      documentNotesApi.createCreditNote,
       buildNote(invoice, 200, { postsToAccount: true }),
     );
     assert.equal(await getBalance(shop, customer), 300);
@@ -163,7 +166,7 @@ describe('notes', () => {
     server.standIns.tax.rejection = { code: 10015, message: 'Receptor no válido.' };
     context.after(() => (server.standIns.tax.rejection = null));
     const { documentId } = await shop.admin.call(
-      documentsApi.createDebitNote,
+      documentNotesApi.createDebitNote,
       buildNote(invoice, 500, { postsToAccount: true }),
     );
     await waitForDocument(shop, documentId, 'rejected');
@@ -174,7 +177,7 @@ describe('notes', () => {
   test('a note needs an authorized invoice', async () => {
     const note = buildNote(await createRejectedInvoice(shop), 100);
     assert.equal(
-      (await shop.admin.expectRefusal(documentsApi.createCreditNote, note)).code,
+      (await shop.admin.expectRefusal(documentNotesApi.createCreditNote, note)).code,
       'invoice_not_authorized',
     );
   });
@@ -185,6 +188,68 @@ describe('notes', () => {
       (await shop.admin.expectRefusal(documentsApi.discardDocument, { documentId: id })).status,
       409,
     );
+  });
+});
+
+describe('notes on a sale on account', () => {
+  /** Two units at 500 centavos on account, and a credit note of `amount` posted to that account. */
+  async function createCreditedSale(issuer, amount) {
+    const customer = await createCustomer(issuer, { creditLimit: 1000 });
+    const invoice = await createAuthorizedInvoice(issuer, {
+      price: 500,
+      quantity: 2000,
+      customerId: customer.id,
+      payments: [{ method: 'account', amount: 1000 }],
+    });
+    const note = buildNote(invoice, amount, { postsToAccount: true });
+    await issuer.admin.call(documentNotesApi.createCreditNote, note);
+    return { customer, invoice };
+  }
+
+  function getNoteTotals(issuer) {
+    const period = { from: getDateFromToday(-1), to: getDateFromToday(1) };
+    return issuer.admin.call(documentNotesApi.getAccountNoteTotals, period);
+  }
+
+  test('a cancellation after a credit note leaves the account at zero', async () => {
+    const { customer, invoice } = await createCreditedSale(shop, 400);
+    await cancelSale(shop, invoice.saleId);
+    assert.equal(await getBalance(shop, customer), 0);
+  });
+
+  test('a return within what is left of the invoice keeps the earlier credit', async () => {
+    const { customer, invoice } = await createCreditedSale(shop, 400);
+    await returnGoods(shop, invoice.saleId);
+    assert.equal(await getBalance(shop, customer), 100);
+  });
+
+  test('two returns charge an earlier credit back only once', async () => {
+    const { customer, invoice } = await createCreditedSale(shop, 700);
+    await returnGoods(shop, invoice.saleId);
+    await returnGoods(shop, invoice.saleId);
+    assert.equal(await getBalance(shop, customer), 0);
+  });
+
+  test('invoicing a wholly credited sale again restores the debt', async () => {
+    const { customer, invoice } = await createCreditedSale(shop, 1000);
+    await shop.admin.call(documentsApi.invoiceSale, { saleId: invoice.saleId });
+    assert.equal(await getBalance(shop, customer), 1000);
+  });
+
+  test('the totals for reports count only the notes posted to an account', async () => {
+    const issuer = await createShop(server);
+    const { invoice } = await createCreditedSale(issuer, 400);
+    const { createDebitNote } = documentNotesApi;
+    await issuer.admin.call(createDebitNote, buildNote(invoice, 50, { postsToAccount: true }));
+    await issuer.admin.call(createDebitNote, buildNote(invoice, 7));
+    assert.deepEqual(await getNoteTotals(issuer), { credited: 400, debited: 50 });
+  });
+
+  test('the totals for reports leave out a credit that was charged back', async () => {
+    const issuer = await createShop(server);
+    const { invoice } = await createCreditedSale(issuer, 400);
+    await cancelSale(issuer, invoice.saleId);
+    assert.deepEqual(await getNoteTotals(issuer), { credited: 0, debited: 0 });
   });
 });
 
@@ -205,7 +270,7 @@ describe('invoicing a sale later', () => {
 
   test('replaces a wholly credited B with an A', async () => {
     const invoice = await createAuthorizedInvoice(shop);
-    await shop.admin.call(documentsApi.createCreditNote, buildNote(invoice, invoice.total));
+    await shop.admin.call(documentNotesApi.createCreditNote, buildNote(invoice, invoice.total));
     const { id: customerId } = await createCustomer(shop, {
       cuit: generateCuit(),
       vatCondition: 'RI',
@@ -277,8 +342,8 @@ describe('the VAT book', () => {
       issuer,
       await confirmSale(issuer, [await createProduct(issuer, { price: 777, vatRate: 'exempt' })]),
     );
-    await issueAndWait(issuer, documentsApi.createCreditNote, buildNote(invoice, 3333));
-    await issueAndWait(issuer, documentsApi.createDebitNote, buildNote(invoice, 1001));
+    await issueAndWait(issuer, documentNotesApi.createCreditNote, buildNote(invoice, 3333));
+    await issueAndWait(issuer, documentNotesApi.createDebitNote, buildNote(invoice, 1001));
     await createRejectedInvoice(issuer);
     month = invoice.issueDate.slice(0, 7);
   });
@@ -287,8 +352,8 @@ describe('the VAT book', () => {
     const documents = (await listAuthorityRecords(issuer))
       .map(({ document }) => document)
       .filter(({ date }) => date.startsWith(month));
-    const totals = await issuer.admin.call(documentsApi.getVatBookTotals, { month });
-    const { items } = await issuer.admin.call(documentsApi.listVatBookEntries, { month });
+    const totals = await issuer.admin.call(vatBookApi.getVatBookTotals, { month });
+    const { items } = await issuer.admin.call(vatBookApi.listVatBookEntries, { month });
     for (const field of ['net', 'vat', 'exempt', 'total']) {
       const expected = sumBy(documents, (document) =>
         document.typeCode === 3 ? -document[field] : document[field],
@@ -303,13 +368,13 @@ describe('the VAT book', () => {
 
   test('counts the documents that are left out', async () => {
     assert.equal(
-      (await issuer.admin.call(documentsApi.getVatBookTotals, { month })).unsettledCount,
+      (await issuer.admin.call(vatBookApi.getVatBookTotals, { month })).unsettledCount,
       1,
     );
   });
 
   test('exports the same totals as CSV', async () => {
-    const { content } = await issuer.admin.call(documentsApi.exportVatBook, { month });
+    const { content } = await issuer.admin.call(vatBookApi.exportVatBook, { month });
     assert.match(content, /\r\nTotal;+318,50;58,18;7,77;384,45;235,54;49,47;82,96;8,71;/);
   });
 });

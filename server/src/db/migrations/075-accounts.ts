@@ -26,6 +26,8 @@ CREATE TABLE account_entries (
   FOREIGN KEY (business_id, sale_id) REFERENCES sales (business_id, id) DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX ON account_entries (customer_id, sequence);
+CREATE INDEX ON account_entries (business_id, occurred_at)
+  WHERE reason IN ('creditNote', 'debitNote', 'adjustment');
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON account_entries
   EXECUTE FUNCTION reject_change();
 

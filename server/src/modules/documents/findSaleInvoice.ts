@@ -1,4 +1,4 @@
-import type { DocumentSummary } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import type { Reply } from '../../http/route';

@@ -1,4 +1,4 @@
-import type { DocumentDetail, DocumentSummary } from '@persiana/contracts/documents';
+import type { DocumentDetail, DocumentSummary } from '@persiana/contracts/documentSchemas';
 import { sumCreditNotes } from '@persiana/domain/documents/noteLines';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';

@@ -1,4 +1,6 @@
+import { documentNotesApi } from '@persiana/contracts/documentNotes';
 import { documentsApi } from '@persiana/contracts/documents';
+import { vatBookApi } from '@persiana/contracts/vatBook';
 import { taxSettingsApi } from '@persiana/contracts/taxSettings';
 import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
@@ -9,6 +11,7 @@ import { discardDocument } from './discardDocument';
 import { getDocument } from './getDocument';
 import { listDocuments } from './listDocuments';
 import { createCreditNote, createDebitNote } from './notes/createNote';
+import { getAccountNoteTotals } from './notes/getAccountNoteTotals';
 import { emailDocument, emailDocumentJob } from './printouts/emailDocument';
 import { getDocumentPdf, getDocumentPrintout } from './printouts/printDocument';
 import { retryDocument } from './retryDocument';
@@ -44,12 +47,13 @@ export const documentsModule: ServerModule = {
     defineCommand(documentsApi.retryDocument, retryDocument),
     defineCommand(documentsApi.discardDocument, discardDocument),
     defineCommand(documentsApi.invoiceSale, invoiceSale),
-    defineCommand(documentsApi.createCreditNote, createCreditNote),
-    defineCommand(documentsApi.createDebitNote, createDebitNote),
+    defineCommand(documentNotesApi.createCreditNote, createCreditNote),
+    defineCommand(documentNotesApi.createDebitNote, createDebitNote),
+    defineRoute(documentNotesApi.getAccountNoteTotals, getAccountNoteTotals),
     defineCommand(documentsApi.createSaleDeliveryNote, createSaleDeliveryNote),
-    defineRoute(documentsApi.getVatBookTotals, getVatBookTotals),
-    defineRoute(documentsApi.listVatBookEntries, listVatBookEntries),
-    defineRoute(documentsApi.exportVatBook, exportVatBook),
+    defineRoute(vatBookApi.getVatBookTotals, getVatBookTotals),
+    defineRoute(vatBookApi.listVatBookEntries, listVatBookEntries),
+    defineRoute(vatBookApi.exportVatBook, exportVatBook),
     defineCommand(taxSettingsApi.updateTaxSettings, updateTaxSettings),
     defineRoute(taxSettingsApi.testTaxConnection, testTaxConnection),
     defineRoute(taxSettingsApi.lookupTaxId, lookupTaxId),

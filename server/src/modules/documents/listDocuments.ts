@@ -1,5 +1,6 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
-import type { documentsApi, DocumentSummary, StatusFilter } from '@persiana/contracts/documents';
+import type { documentsApi, StatusFilter } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
 import { normalizeCustomerSearch } from '@persiana/domain/customers/identifiers';
 import { parseDocumentNumber } from '@persiana/domain/documents/document';
 import { getDateInterval } from '@persiana/domain/time';

@@ -1,4 +1,4 @@
-import type { VatBookEntry, VatTotals } from '@persiana/contracts/documents';
+import type { VatBookEntry, VatTotals } from '@persiana/contracts/vatBook';
 import { buildVatBookRows, signAmounts } from '@persiana/domain/documents/vatBook';
 import type { VatBreakdown } from '@persiana/domain/tax/vat';
 import { buildCsvFile } from '@persiana/domain/text/csv';

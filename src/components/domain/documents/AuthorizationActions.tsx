@@ -2,7 +2,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { documentsApi, type DocumentDetail } from '@persiana/contracts/documents';
+import { documentsApi } from '@persiana/contracts/documents';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { suggestInvoiceLetter } from '@persiana/domain/documents/invoiceRules';
 import { AppText, Notice, PillButton, Stack } from '@/components/ui';
 import { useDocumentRetry } from '@/hooks/documents/useDocumentRetry';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { DocumentDetail } from '@persiana/contracts/documents';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { describeLines, formatLinePricing } from '@persiana/domain/printouts/describeAmounts';
 import { AppText, DetailRow, ListRow, Panel, RowPanel, Section } from '@/components/ui';

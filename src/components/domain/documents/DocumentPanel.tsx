@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DocumentSummary } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
 import { formatDocumentNumber, formatDocumentTitle } from '@persiana/domain/documents/document';
 import { formatDate } from '@persiana/domain/time';
 import { AppText, DetailRow, Notice, Panel, Row, StatusTag } from '@/components/ui';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { documentsApi, type DocumentDetail } from '@persiana/contracts/documents';
+import { documentsApi } from '@persiana/contracts/documents';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { ListRow, QueryView, RowPanel, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DocumentDetail } from '@persiana/contracts/documents';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { ListRow, RowPanel, Section } from '@/components/ui';
 import { showToast } from '@/stores/useFeedbackStore';
 import { CreditNoteSheet, DebitNoteSheet } from './NoteSheets';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { documentsApi, type DocumentDetail } from '@persiana/contracts/documents';
+import { documentNotesApi } from '@persiana/contracts/documentNotes';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { DEFAULT_VAT_RATE, formatVatRate, VAT_RATES } from '@persiana/domain/tax/vat';
 import { ChoiceField, FormSheet, MoneyField, SwitchField, TextField } from '@/components/forms';
@@ -17,8 +18,13 @@ interface NoteSheetProps {
 export function CreditNoteSheet({ invoice, onIssued, onClose }: NoteSheetProps) {
   const { t } = useTranslation('documents');
   const amount = invoice.total - invoice.creditedAmount;
-  const form = useApiForm(documentsApi.createCreditNote, {
-    defaultValues: { invoiceId: invoice.id, amount, reason: '', postsToAccount: false },
+  const form = useApiForm(documentNotesApi.createCreditNote, {
+    defaultValues: {
+      invoiceId: invoice.id,
+      amount,
+      reason: '',
+      postsToAccount: invoice.customerId !== null,
+    },
     onSuccess: onIssued,
   });
   return (
@@ -42,14 +48,14 @@ export function CreditNoteSheet({ invoice, onIssued, onClose }: NoteSheetProps) 
           label={t('note.postsToAccount.creditNote')}
         />
       )}
-      <Notice message={t('note.movesNothing')} />
+      <Notice tone="caution" message={`${t('note.keepsSale')} ${t('note.movesNothing')}`} />
     </FormSheet>
   );
 }
 
 export function DebitNoteSheet({ invoice, onIssued, onClose }: NoteSheetProps) {
   const { t } = useTranslation('documents');
-  const form = useApiForm(documentsApi.createDebitNote, {
+  const form = useApiForm(documentNotesApi.createDebitNote, {
     defaultValues: {
       invoiceId: invoice.id,
       reason: '',

@@ -1,7 +1,8 @@
 /** The documents of a sale, and the buttons that issue those it lacks. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { documentsApi, type DocumentSummary } from '@persiana/contracts/documents';
+import { documentsApi } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
 import type { SaleDetail } from '@persiana/contracts/sales';
 import { sumCreditNotes } from '@persiana/domain/documents/noteLines';
 import { AppText, Columns, PillButton, RowPanel, Section } from '@/components/ui';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { documentsApi } from '@persiana/contracts/documents';
+import { vatBookApi } from '@persiana/contracts/vatBook';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatVatRate } from '@persiana/domain/tax/vat';
 import {
@@ -17,7 +17,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 
 export function VatBookSummary({ month }: { month: string }) {
   const { t } = useTranslation('documents');
-  const query = useApiQuery(documentsApi.getVatBookTotals, { month });
+  const query = useApiQuery(vatBookApi.getVatBookTotals, { month });
   return (
     // The list around this summary already marks stale data.
     <QueryView query={{ ...query, staleSince: null }}>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { DocumentSummary } from '@persiana/contracts/documents';
+import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
 import {
   DOCUMENT_STATUS_LABELS,
   formatDocumentNumber,

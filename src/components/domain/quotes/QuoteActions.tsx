@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { DocumentDetail } from '@persiana/contracts/documents';
+import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { quotesApi } from '@persiana/contracts/quotes';
 import { formatDocumentName } from '@persiana/domain/documents/document';
 import { getQuoteStatus, toManualDiscount } from '@persiana/domain/documents/quote';

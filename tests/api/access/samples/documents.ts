@@ -1,11 +1,10 @@
-import { getBusinessDate } from '@persiana/domain/time';
 import { createCustomer } from '../../../support/customers';
 import {
   createAuthorizedInvoice,
   createRejectedInvoice,
   sellProduct,
 } from '../../../support/documents';
-import { defineBranchSample, defineBusinessSample } from '../sample';
+import { defineBranchSample } from '../sample';
 
 function defineDocumentSample(input = {}) {
   return defineBranchSample(async ({ shop }) => ({
@@ -14,17 +13,7 @@ function defineDocumentSample(input = {}) {
   }));
 }
 
-function defineNoteSample(input = {}) {
-  return defineBranchSample(async ({ shop }) => ({
-    invoiceId: (await createAuthorizedInvoice(shop)).id,
-    amount: 100,
-    reason: 'Diferencia de precio',
-    ...input,
-  }));
-}
-
 const saleSample = defineBranchSample(async ({ shop }) => ({ saleId: await sellProduct(shop) }));
-const monthSample = defineBusinessSample(() => ({ month: getBusinessDate().slice(0, 7) }));
 
 export const listDocuments = defineBranchSample(({ shop }) => ({
   branchId: shop.branchId,
@@ -35,12 +24,7 @@ export const getDocument = defineDocumentSample();
 export const getDocumentPrintout = defineDocumentSample({ format: 'a4' });
 export const getDocumentPdf = defineDocumentSample();
 export const emailDocument = defineDocumentSample({ email: 'cliente@example.test' });
-export const createCreditNote = defineNoteSample();
-export const createDebitNote = defineNoteSample({ vatRate: '21' });
 export const createSaleDeliveryNote = saleSample;
-export const getVatBookTotals = monthSample;
-export const listVatBookEntries = monthSample;
-export const exportVatBook = monthSample;
 
 export const retryDocument = defineBranchSample(async ({ shop }) => ({
   documentId: (await createRejectedInvoice(shop)).id,

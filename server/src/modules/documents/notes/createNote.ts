@@ -1,6 +1,6 @@
 /** Notes that a manager issues by hand. They move no stock and no cash. */
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
-import type { documentsApi } from '@persiana/contracts/documents';
+import type { documentNotesApi } from '@persiana/contracts/documentNotes';
 import { buildAmountLine, buildCreditLines } from '@persiana/domain/documents/noteLines';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { CommandContext } from '../../../http/context';
@@ -9,7 +9,7 @@ import { loadCreditedInvoice, lockDocument } from '../lockInvoice';
 import type { Document } from '../models';
 import { issueNote, type NewNote } from './issueNote';
 
-type NoteInput = ParsedInputOf<typeof documentsApi.createCreditNote>;
+type NoteInput = ParsedInputOf<typeof documentNotesApi.createCreditNote>;
 
 async function lockAuthorizedInvoice(
   context: CommandContext,
@@ -62,7 +62,7 @@ export async function createCreditNote(context: CommandContext, input: NoteInput
 
 export async function createDebitNote(
   context: CommandContext,
-  input: ParsedInputOf<typeof documentsApi.createDebitNote>,
+  input: ParsedInputOf<typeof documentNotesApi.createDebitNote>,
 ) {
   const invoice = await lockAuthorizedInvoice(context, input.invoiceId);
   const lines = [buildAmountLine(input.reason, { total: input.amount, vatRate: input.vatRate })];

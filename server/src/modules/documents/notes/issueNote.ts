@@ -9,6 +9,7 @@ import { getSeries } from '../authorization/series';
 import { getIssuer } from '../getIssuer';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
 import type { Document } from '../models';
+import { reverseAccountCredit } from './reverseNoteEntries';
 
 export interface NewNote {
   kind: 'creditNote' | 'debitNote';
@@ -48,6 +49,12 @@ export async function issueCreditNote(
   const invoice = await lockSaleInvoice(scope, refund.saleId);
   if (!invoice) return null;
   const lines = capCreditLines(await loadCreditedInvoice(scope, invoice), refund.lines);
+  // The refund pays the whole price, which includes what a manual note has already credited.
+  await reverseAccountCredit(scope, {
+    invoiceId: invoice.id,
+    maxAmount: sumBy(refund.lines, (line) => line.total) - sumBy(lines, (line) => line.total),
+    note: 'Nota de crédito incluida en la devolución',
+  });
   if (lines.every((line) => line.total === 0)) return null;
   return issueNote(scope, invoice, { kind: 'creditNote', lines, reason: refund.reason });
 }

@@ -10,6 +10,7 @@ import { createConflictError } from '../../../http/errors';
 import { getBuyer } from '../getBuyer';
 import { issueInvoice } from '../issueInvoice';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
+import { reverseAccountCredit } from '../notes/reverseNoteEntries';
 import { lockSoldGoods } from './lockSoldGoods';
 
 export async function invoiceSale(
@@ -37,6 +38,13 @@ export async function invoiceSale(
     buyer,
     total,
   });
+  if (earlierInvoice) {
+    await reverseAccountCredit(context, {
+      invoiceId: earlierInvoice.id,
+      maxAmount: total,
+      note: 'Compra facturada de nuevo',
+    });
+  }
   return {
     documentId: await issueInvoice(context, { ...sale, business, saleId, customerId, buyer }),
   };

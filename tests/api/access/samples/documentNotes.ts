@@ -1,0 +1,20 @@
+import { getBusinessDate } from '@persiana/domain/time';
+import { createAuthorizedInvoice } from '../../../support/documents';
+import { defineBranchSample } from '../sample';
+
+function defineNoteSample(input = {}) {
+  return defineBranchSample(async ({ shop }) => ({
+    invoiceId: (await createAuthorizedInvoice(shop)).id,
+    amount: 100,
+    reason: 'Diferencia de precio',
+    ...input,
+  }));
+}
+
+export const createCreditNote = defineNoteSample();
+export const createDebitNote = defineNoteSample({ vatRate: '21' });
+export const getAccountNoteTotals = defineBranchSample(({ shop }) => ({
+  branchId: shop.branchId,
+  from: getBusinessDate(),
+  to: getBusinessDate(),
+}));
