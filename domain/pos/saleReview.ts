@@ -20,6 +20,7 @@ const HOLD_LABELS = {
   override_required: 'Sin autorización',
   outside_shift: 'Fuera del turno',
   access_revoked: 'Usuario sin acceso',
+  return_refused: 'Cambio sin devolución',
 };
 
 export const FINDING_LABELS = { ...BREACH_LABELS, ...HOLD_LABELS };

@@ -23,9 +23,12 @@ export function createStatementRunner(sequelize: Sequelize, transaction: Transac
     async runAndRollBack(work: () => Promise<unknown>): Promise<void> {
       const earlierWriteCount = deferredWrites.length;
       await query(sql`SAVEPOINT trial`);
-      await work();
-      await query(sql`ROLLBACK TO SAVEPOINT trial`);
-      deferredWrites.splice(earlierWriteCount);
+      try {
+        await work();
+      } finally {
+        await query(sql`ROLLBACK TO SAVEPOINT trial`);
+        deferredWrites.splice(earlierWriteCount);
+      }
     },
 
     async executeDeferredWrites(): Promise<void> {

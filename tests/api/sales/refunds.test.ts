@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { offlineSalesApi } from '@persiana/contracts/offlineSales';
 import { posApi } from '@persiana/contracts/pos';
 import { refundsApi } from '@persiana/contracts/refunds';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import { createCustomer, getBalance } from '../../support/customers';
+import { listOpenReviews } from '../../support/offlineSales';
 import { changePrice } from '../../support/prices';
 import { createProduct, getAvailableStock, getLots } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
@@ -204,6 +206,49 @@ test('an exchange for cheaper goods refunds the difference', async () => {
   const sale = await createSale();
   await requestExchange(sale, { price: 70_000 });
   assert.equal(await getExpectedCash(sale.shop.admin, sale.shop.branchId), 270_000);
+});
+
+/** Sends, as a device's queue would, an exchange of $1000 in goods for a product at `price`. */
+async function sendQueuedExchange(shop, exchange, { price = 150_000, user = shop.admin } = {}) {
+  const replacement = await createProduct(shop, { name: 'Termo', price });
+  const payments = price > 100_000 ? [{ method: 'cash', amount: price - 100_000 }] : [];
+  return confirmSale(shop, [replacement], { exchange, payments, user, isHandedOver: true });
+}
+
+/** A queued exchange whose original sale was cancelled before it arrived. */
+async function createRefusedExchange(options = {}) {
+  const { shop, saleId } = await createSale();
+  const exchange = await buildReturn(shop, saleId, { credit: 100_000 });
+  await cancelSale(shop, saleId);
+  return { shop, saleId: await sendQueuedExchange(shop, exchange, options) };
+}
+
+test('a queued exchange restocks the returned goods once', async () => {
+  const { shop, product, saleId } = await createSale();
+  await sendQueuedExchange(shop, await buildReturn(shop, saleId, { credit: 100_000 }));
+  assert.equal(await getAvailableStock(shop, product), 8000);
+});
+
+test('a queued exchange whose return is refused is held at the amount paid', async () => {
+  const { shop } = await createRefusedExchange();
+  const [{ status, findings }] = await listOpenReviews(shop);
+  assert.deepEqual([status, findings[0].kind], ['held', 'return_refused']);
+  assert.equal(await getExpectedCash(shop.admin, shop.branchId), 50_000);
+});
+
+for (const status of ['accepted', 'reversed']) {
+  test(`a held exchange with nothing paid can be ${status}`, async () => {
+    const { shop, saleId } = await createRefusedExchange({ price: 100_000 });
+    await shop.admin.call(offlineSalesApi.resolveSaleReview, { saleId, status });
+    assert.deepEqual(await listOpenReviews(shop), []);
+  });
+}
+
+test("a queued exchange without a manager's authorization returns nothing", async () => {
+  const { shop, product, saleId } = await createSale();
+  const exchange = await buildReturn(shop, saleId, { credit: 100_000 });
+  await sendQueuedExchange(shop, exchange, { user: await addMember(shop, 'cashier') });
+  assert.equal(await getAvailableStock(shop, product), 7000);
 });
 
 test('an exchange whose new sale is refused returns nothing', async () => {

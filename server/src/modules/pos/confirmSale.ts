@@ -41,7 +41,7 @@ async function createOwnerScope(
       label: `Venta sin conexión enviada en nombre de ${user.name}`,
     },
   ]);
-  return { ...scope, isSentByManager: true };
+  return scope;
 }
 
 export async function confirmSale(context: CommandContext, command: SaleCommand) {

@@ -7,8 +7,7 @@ import { lockSale, recordSale, type NewSale } from '../sales';
 import { assertCashWasAvailable } from './assertCashWasAvailable';
 import { refundSale } from './refundSale';
 
-/** Takes goods back and records `newSale`, which they pay for as far as they go. */
-export async function exchangeSale(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
+async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
   const { branchId } = await lockSale(scope, exchange.saleId);
   if (branchId !== newSale.branch.id) {
     throw new RuleViolation('other_branch', 'El cambio se hace en la sucursal de la venta.');
@@ -26,5 +25,26 @@ export async function exchangeSale(scope: TransactionScope, exchange: Exchange, 
     throw new RuleViolation('credit_changed', message);
   }
   await assertCashWasAvailable(scope, newSale.registerId, payments);
-  return recordSale(scope, { ...newSale, exchangeCredit: Math.min(total, newSale.cart.total) });
+}
+
+/** Why `exchangeSale` would refuse the return, or null if it would accept it. Writes nothing. */
+export async function findExchangeRefusal(
+  scope: TransactionScope,
+  exchange: Exchange,
+  newSale: NewSale,
+): Promise<string | null> {
+  try {
+    await scope.runAndRollBack(() => refundReturnedGoods(scope, exchange, newSale));
+    return null;
+  } catch (error) {
+    if (error instanceof RuleViolation) return error.message;
+    throw error;
+  }
+}
+
+/** Takes goods back and records `newSale`, which they pay for as far as they go. */
+export async function exchangeSale(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
+  await refundReturnedGoods(scope, exchange, newSale);
+  const exchangeCredit = Math.min(exchange.credit, newSale.cart.total);
+  return recordSale(scope, { ...newSale, exchangeCredit });
 }

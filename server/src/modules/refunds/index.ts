@@ -4,7 +4,7 @@ import type { ServerModule } from '../../serverModule';
 import { REFUND_CHECKS } from './checks';
 import { refundAtCounter } from './refundAtCounter';
 
-export { exchangeSale } from './exchangeSale';
+export { exchangeSale, findExchangeRefusal } from './exchangeSale';
 export { refundSale } from './refundSale';
 
 export const refundsModule: ServerModule = {

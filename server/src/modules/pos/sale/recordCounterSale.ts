@@ -16,6 +16,7 @@ import { recordSale, type NewSale } from '../../sales';
 import { getStaffMember } from '../listStaff';
 import { checkSurcharges } from './checkSurcharges';
 import { checkUnitPrices } from './checkUnitPrices';
+import { recordHandedOverExchange } from './recordHandedOverExchange';
 import { listSalePromotions, repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
 
@@ -93,13 +94,8 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
 export async function recordCounterSale(scope: SaleScope, command: SaleCommand): Promise<void> {
   const { exchange } = command;
   const sale = await buildSale(scope, command);
-  // A hold could not undo the refund, so an exchange is never recorded without its authorization.
-  const missingOverride = scope.findings.find(({ kind }) => kind === 'override_required');
-  if (exchange && missingOverride && !scope.isSentByManager) {
-    throw new RuleViolation(missingOverride.kind, missingOverride.message);
-  }
-
-  const result = await (exchange ? exchangeSale(scope, exchange, sale) : recordSale(scope, sale));
+  const recordExchange = command.isHandedOver ? recordHandedOverExchange : exchangeSale;
+  const result = await (exchange ? recordExchange(scope, exchange, sale) : recordSale(scope, sale));
   for (const { name, shortage } of scope.business.allowsNegativeStock ? [] : result.shortages) {
     const message = `Se vendió ${name} sin stock suficiente. Faltante: ${formatQuantity(shortage)}.`;
     scope.reportFinding('insufficient_stock', message);

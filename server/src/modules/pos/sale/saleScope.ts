@@ -24,8 +24,6 @@ export interface Cashier {
 
 /** A context that acts as the cashier, at the sale's branch only. */
 export interface SaleScope extends CommandContext, Cashier {
-  /** A manager is sending the sale for its cashier. */
-  isSentByManager?: boolean;
   soldAt: Date;
   /** A till syncs when its register opens, so older prices cannot be what it had cached. */
   oldestCacheAt: Date;

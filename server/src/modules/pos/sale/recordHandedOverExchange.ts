@@ -1,0 +1,33 @@
+import { sumBy } from 'es-toolkit';
+import type { Exchange } from '@persiana/contracts/refunds';
+import { formatMoney } from '@persiana/domain/numbers/money';
+import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import { exchangeSale, findExchangeRefusal } from '../../refunds';
+import { recordSale, type NewSale } from '../../sales';
+import type { SaleScope } from './saleScope';
+
+/**
+ * The customer has left with the new goods, so their sale is recorded even if the return is refused
+ * or lacks its override. It is then held at the amount paid, and nothing is refunded.
+ */
+export async function recordHandedOverExchange(
+  scope: SaleScope,
+  exchange: Exchange,
+  sale: NewSale,
+) {
+  const isUnauthorized = scope.findings.some(({ kind }) => kind === 'override_required');
+  const refusal = isUnauthorized
+    ? 'No estaba autorizada.'
+    : await findExchangeRefusal(scope, exchange, sale);
+  if (refusal === null) return exchangeSale(scope, exchange, sale);
+
+  const paidAmount = sumBy(sale.payments, (payment) => payment.amount);
+  scope.reportFinding(
+    'return_refused',
+    `No se registró la devolución de ${formatMoney(exchange.credit)} de la venta ${formatSaleCode(exchange.saleId)}. ${refusal} ` +
+      `El cliente se llevó productos por ${formatMoney(sale.cart.total)} y pagó ${formatMoney(paidAmount)}.`,
+  );
+  const cart = adjustToChargedTotal(sale.cart, paidAmount);
+  return recordSale(scope, { ...sale, cart, isHeld: true });
+}
