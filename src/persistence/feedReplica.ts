@@ -83,7 +83,10 @@ export function createFeedReplica<Value>(options: FeedReplicaOptions<Value>) {
     const hasChanged = cursor === undefined || unsavedPageIds.size > 0;
     cursor = page.cursor;
 
-    const records = [...unsavedPageIds].map((pageId): [string, string] => [
+    // Another tab may have erased the copy. A cursor stored with only some pages would hide the rest.
+    const isStored = (await storage.getItem(cursorKey)) !== null;
+    const pageIds = isStored ? [...unsavedPageIds] : Object.keys(pages);
+    const records = pageIds.map((pageId): [string, string] => [
       pagePrefix + pageId,
       JSON.stringify(pages[pageId]),
     ]);

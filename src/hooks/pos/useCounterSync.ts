@@ -1,11 +1,12 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
+import { purgeOtherReplicas } from '@/persistence/storedReplicas';
 import { subscribeToTopics } from '@/services/live/changeListeners';
 import { startCartStorage } from '@/services/pos/cartStorage';
 import { enableOfflineStart } from '@/services/pos/enableOfflineStart';
 import { startSendingQueuedSales } from '@/services/pos/sendQueuedSales';
 import { syncClock } from '@/services/pos/serverClock';
-import { purgeOtherReplicas, startCatalogSync } from '@/services/pos/startCatalogSync';
+import { startCatalogSync } from '@/services/pos/startCatalogSync';
 import { useWorkspace } from '../useWorkspace';
 import { useCounterQueries } from './useCounterQueries';
 

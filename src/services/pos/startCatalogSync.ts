@@ -6,15 +6,12 @@ import type { LotBalance } from '@persiana/domain/stock/lots';
 import { runExclusive } from '@/persistence/deviceLock';
 import { deviceStorage } from '@/persistence/deviceStorage';
 import { createFeedReplica, type FeedPage, type ReplicaView } from '@/persistence/feedReplica';
+import { getReplicaKey } from '@/persistence/storedReplicas';
 import { useCatalogStore, type CatalogState, type LocalCustomer } from '@/stores/useCatalogStore';
 import { callApi } from '../api/callApi';
 import { createCoalescingRunner } from '../createCoalescingRunner';
 import { subscribeToTopics } from '../live/changeListeners';
 import { createCatalogIndex, toLocalVariant, type LocalVariant } from './catalogIndex';
-
-const KEY_PREFIX = 'replica.';
-/** Raise it when a stored record changes shape, so that devices download everything again. */
-const FORMAT_VERSION = 1;
 
 interface Feed<Value> {
   topic: Topic;
@@ -24,15 +21,13 @@ interface Feed<Value> {
   toState(view: ReplicaView<Value>): Partial<CatalogState>;
 }
 
-const getOwnerPrefix = (ownerId: string) => `${KEY_PREFIX}${FORMAT_VERSION}.${ownerId}.`;
-
 function startFeed<Value>({ topic, ownerId, fetchPage, toState }: Feed<Value>): () => void {
   let isStopped = false;
   const setState = (state: Partial<CatalogState>) => isStopped || useCatalogStore.setState(state);
   const replica = createFeedReplica({
     storage: deviceStorage,
     runExclusive,
-    storageKey: getOwnerPrefix(ownerId) + topic,
+    storageKey: getReplicaKey(ownerId, topic),
     fetchPage,
     onChange: (view) => setState(toState(view)),
   });
@@ -98,13 +93,4 @@ export function startCatalogSync(businessId: string, branchId: string): () => vo
     for (const stop of stopFunctions) stop();
     useCatalogStore.setState(useCatalogStore.getInitialState());
   };
-}
-
-/** Erases the copies of every business and branch that is not in `ownerIds`. */
-export async function purgeOtherReplicas(ownerIds: string[]): Promise<void> {
-  const keptPrefixes = ownerIds.map(getOwnerPrefix);
-  const keys = await deviceStorage.listKeys(KEY_PREFIX);
-  await deviceStorage.removeItems(
-    keys.filter((key) => !keptPrefixes.some((prefix) => key.startsWith(prefix))),
-  );
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { noop } from 'es-toolkit';
 import { createProcessLock } from '../../../src/persistence/exclusiveLock';
 import { createFeedReplica } from '../../../src/persistence/feedReplica';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -66,6 +67,21 @@ test('half of a first download is never shown as the catalog', async () => {
   const storage = createMemoryStorage();
   await startReplica(storage, [buildPage('1', { aa: 'yerba' }, true)]);
   assert.equal((await startReplica(storage)).values, null);
+});
+
+test('a copy that another tab erased is stored whole again', async () => {
+  const storage = await createSyncedStorage();
+  const replica = createFeedReplica({
+    storage,
+    runExclusive: createProcessLock(),
+    storageKey: 'feed',
+    fetchPage: async () => buildPage('3', { bb: 'azúcar' }),
+    onChange: noop,
+  });
+  await replica.restore();
+  storage.records.clear();
+  await replica.pull();
+  assert.deepEqual((await startReplica(storage)).values, ['azúcar', 'yerba']);
 });
 
 test('a damaged page causes a full download', async () => {
