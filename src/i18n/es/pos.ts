@@ -5,6 +5,7 @@ export const pos = {
   notFound: 'No hay ningún producto con «{{text}}».',
   noResults: 'Probá con menos palabras o con el código.',
   dismiss: 'Entendido',
+  createProduct: 'Cargarlo',
   categories: 'Categorías',
   bestSellers: 'Más vendidos',
   allProducts: 'Todos',

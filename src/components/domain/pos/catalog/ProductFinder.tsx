@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { parseProductQuery } from '@persiana/domain/pos/parseProductQuery';
-import { MessageView, Notice, Row, SearchBox, Stack } from '@/components/ui';
+import { MessageView, Row, SearchBox, Stack } from '@/components/ui';
 import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -14,6 +14,7 @@ import type { ScanResult } from '@/services/pos/catalogIndex';
 import { setCartQuantity, useCartStore } from '@/stores/useCartStore';
 import { ScanButton } from '../../scanner/ScanButton';
 import { ProductList, type CatalogProps } from './ProductList';
+import { UnknownCodeNotice } from './UnknownCodeNotice';
 
 /** Longer than the gap between a scanner's keystrokes, so that a scan never runs a search. */
 const NUMBER_SEARCH_DELAY_MS = 250;
@@ -100,11 +101,7 @@ export function ProductFinder({
         <ScanButton onScan={(code) => finishSearch(catalog.findByCode(code, scaleFormat), code)} />
       </Row>
       {unknownCode !== null && !results && (
-        <Notice
-          tone="bad"
-          message={t('notFound', { text: unknownCode })}
-          action={{ label: t('dismiss'), onPress: () => setUnknownCode(null) }}
-        />
+        <UnknownCodeNotice code={unknownCode} onDismiss={() => setUnknownCode(null)} />
       )}
       <Stack fill>
         {results && (
