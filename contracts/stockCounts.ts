@@ -95,7 +95,10 @@ export const stockCountsApi = {
     summary:
       'Count one unit by its barcode. Goods that are weighed or measured are only identified',
     access: 'stock.count',
-    input: countCommandSchema.extend({ barcode: createTextSchema(200) }),
+    input: countCommandSchema.extend({
+      barcode: createTextSchema(200),
+      scannedAt: timestampSchema.optional().describe('For a scan that waited on the device'),
+    }),
     output: z.object({ item: z.object(stockItemShape), isCounted: z.boolean() }),
   }),
 

@@ -60,7 +60,7 @@ function isUnreachable({ status }: SendFailure): boolean {
   return status === null || status === 401;
 }
 
-function isRefusal({ status }: SendFailure): boolean {
+export function isRefusal({ status }: SendFailure): boolean {
   return status !== null && status < 500 && status !== 401 && status !== 429;
 }
 

@@ -121,8 +121,11 @@ export const stock = {
     matches: 'Coincide',
     shortfall: 'Faltante {{quantity}}',
     surplus: 'Sobrante {{quantity}}',
-    unsentScans_one: 'Falta enviar {{count}} lectura. No salgas de esta pantalla.',
-    unsentScans_other: 'Faltan enviar {{count}} lecturas. No salgas de esta pantalla.',
+    unsentScans_one: 'Falta enviar {{count}} lectura. Se envía sola cuando vuelva la conexión.',
+    unsentScans_other:
+      'Faltan enviar {{count}} lecturas. Se envían solas cuando vuelva la conexión.',
+    refusedScans_one: 'No se contó {{count}} lectura. {{reasons}}',
+    refusedScans_other: 'No se contaron {{count}} lecturas. {{reasons}}',
     dismiss: 'Entendido',
     entry: {
       soFar: 'Contado hasta ahora: {{quantity}}',

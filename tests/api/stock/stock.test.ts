@@ -189,6 +189,19 @@ describe('counts', () => {
     assert.equal(await getOnHand(product), 9000);
   });
 
+  test('a sale made while a scan waited on the device is not a difference', async () => {
+    const barcode = '7790895000997';
+    const product = await createProduct(shop, { barcode, stock: 1000 });
+    const { id: countId } = await shop.admin.call(stockCountsApi.startStockCount, {
+      branchId: shop.branchId,
+    });
+    const scannedAt = new Date().toISOString();
+    await confirmSale(shop, [product]);
+    await shop.admin.call(stockCountsApi.recordCountScan, { countId, barcode, scannedAt });
+    await submitAndApprove(shop, countId);
+    assert.equal(await getOnHand(product), 0);
+  });
+
   test('concurrent scans all count, with or without leading zeros', async () => {
     const countId = await countProduct(
       shop,

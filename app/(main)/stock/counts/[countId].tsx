@@ -1,24 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { CountFooter } from '@/components/domain/stockCounts/CountFooter';
 import { CountLineList } from '@/components/domain/stockCounts/CountLineList';
 import { CountScanner } from '@/components/domain/stockCounts/CountScanner';
 import { CountStatusTag } from '@/components/domain/stockCounts/CountStatusTag';
+import { QueuedScanNotices } from '@/components/domain/stockCounts/QueuedScanNotices';
 import { ActionMenu, Page, QueryView } from '@/components/ui';
 import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { useCountReview } from '@/hooks/stockCounts/useCountReview';
+import { useQueuedScans } from '@/hooks/stockCounts/useQueuedScans';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { createScanQueue } from '@/services/stockCounts/createScanQueue';
 
 export default function StockCountScreen() {
   const { t } = useTranslation('stock');
   const { countId } = useLocalSearchParams<{ countId: string }>();
   const query = useApiQuery(stockCountsApi.getStockCount, { countId });
-  const [scanQueue] = useState(() => createScanQueue(countId));
-  const hasUnsentScans = useStore(scanQueue.store, (state) => state.unsentScans.length > 0);
+  const hasUnsentScans = useQueuedScans(countId).some((scan) => scan.status === 'unsent');
   const managedBranchIds = useManagedBranchIds();
   const { cancel } = useCountReview(countId);
 
@@ -50,7 +48,8 @@ export default function StockCountScreen() {
       <QueryView query={query}>
         {(count) => (
           <>
-            {count.status === 'counting' && <CountScanner count={count} queue={scanQueue} />}
+            {count.status === 'counting' && <CountScanner count={count} />}
+            <QueuedScanNotices countId={countId} />
             <CountLineList count={count} />
           </>
         )}

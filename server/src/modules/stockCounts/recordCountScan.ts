@@ -12,7 +12,7 @@ import { recordCountedQuantity } from './recordCountedQuantity';
 
 export async function recordCountScan(
   context: CommandContext,
-  { barcode, ...command }: ParsedInputOf<typeof stockCountsApi.recordCountScan>,
+  { barcode, scannedAt, ...command }: ParsedInputOf<typeof stockCountsApi.recordCountScan>,
 ) {
   await lockOpenCount(context, command.countId);
   const [item] = await queryVariantRows<StockItem>(
@@ -33,12 +33,11 @@ export async function recordCountScan(
 
   const isCounted = item.unit === 'unit';
   if (isCounted) {
-    await recordCountedQuantity(context, {
-      ...command,
-      variantId: item.variantId,
-      mode: 'add',
-      quantity: ONE_UNIT,
-    });
+    await recordCountedQuantity(
+      context,
+      { ...command, variantId: item.variantId, mode: 'add', quantity: ONE_UNIT },
+      scannedAt,
+    );
   }
   return { item, isCounted };
 }

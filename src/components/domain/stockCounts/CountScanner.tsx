@@ -1,34 +1,27 @@
 /** Takes a count's scans from a hand scanner or the camera, or a product picked by name. */
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { StockItem } from '@persiana/contracts/stock';
 import type { CountDetail } from '@persiana/contracts/stockCounts';
-import { useDiscardGuard } from '@/components/forms';
-import { IconAction, Notice, Row, SearchBox, Stack } from '@/components/ui';
+import { IconAction, Row, SearchBox, Stack } from '@/components/ui';
+import { useQueuedScans } from '@/hooks/stockCounts/useQueuedScans';
 import { useIsWide } from '@/hooks/useIsWide';
-import type { createScanQueue } from '@/services/stockCounts/createScanQueue';
-import { useConnectionStore } from '@/stores/useConnectionStore';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { queueScan, scanQueue } from '@/services/stockCounts/deviceScanQueue';
 import { VariantSearchSheet } from '../products/VariantSearchSheet';
 import { ScanButton } from '../scanner/ScanButton';
 import { CountEntrySheet } from './CountEntrySheet';
 
-interface CountScannerProps {
-  count: CountDetail;
-  queue: ReturnType<typeof createScanQueue>;
-}
-
-export function CountScanner({ count, queue: { store, addScan, sendScans } }: CountScannerProps) {
+export function CountScanner({ count }: { count: CountDetail }) {
   const { t } = useTranslation('stock');
   const isWide = useIsWide();
-  const isOnline = useConnectionStore((state) => state.isOnline);
-  const { unsentScans, refusal, itemToMeasure } = useStore(store);
+  const { user } = useWorkspace();
+  const scanToMeasure = useQueuedScans(count.id).find((scan) => scan.status === 'needsQuantity');
   const [typedCode, setTypedCode] = useState('');
   const [isSearching, setIsSearching] = useState(false);
-  useDiscardGuard(() => unsentScans.length > 0);
-  useEffect(() => {
-    if (isOnline) void sendScans();
-  }, [isOnline, sendScans]);
+  const [pickedItem, setPickedItem] = useState<StockItem | null>(null);
+  const itemToMeasure = pickedItem ?? scanToMeasure?.item;
+  const addScan = (barcode: string) => void queueScan(user.id, count.id, barcode);
 
   function submitCode(code: string): void {
     setTypedCode('');
@@ -37,7 +30,12 @@ export function CountScanner({ count, queue: { store, addScan, sendScans } }: Co
 
   function pickItem(item: StockItem): void {
     setIsSearching(false);
-    store.setState({ itemToMeasure: item });
+    setPickedItem(item);
+  }
+
+  function closeEntrySheet(): void {
+    if (pickedItem) setPickedItem(null);
+    else if (scanToMeasure) void scanQueue.removeScans([scanToMeasure]);
   }
 
   return (
@@ -62,16 +60,6 @@ export function CountScanner({ count, queue: { store, addScan, sendScans } }: Co
           onPress={() => setIsSearching(true)}
         />
       </Row>
-      {refusal ? (
-        <Notice
-          tone="bad"
-          message={refusal}
-          action={{ label: t('counts.dismiss'), onPress: () => store.setState({ refusal: null }) }}
-        />
-      ) : null}
-      {!isOnline && unsentScans.length > 0 && (
-        <Notice tone="caution" message={t('counts.unsentScans', { count: unsentScans.length })} />
-      )}
       {isSearching && (
         <VariantSearchSheet
           branchId={count.branchId}
@@ -81,10 +69,10 @@ export function CountScanner({ count, queue: { store, addScan, sendScans } }: Co
       )}
       {itemToMeasure && (
         <CountEntrySheet
-          key={itemToMeasure.variantId}
+          key={pickedItem?.variantId ?? scanToMeasure?.command.commandId}
           countId={count.id}
           item={itemToMeasure}
-          onClose={() => store.setState({ itemToMeasure: null })}
+          onClose={closeEntrySheet}
         />
       )}
     </>
