@@ -1,4 +1,5 @@
 import { config as loadDotenv } from 'dotenv';
+import { once } from 'es-toolkit';
 import { ConfigurationError } from './settings';
 
 /** Runs a command-line entry point with `.env` loaded, and exits non-zero if it fails. */
@@ -10,8 +11,8 @@ export function runEntryPoint(main: () => Promise<void>): void {
   });
 }
 
+/** Later signals are ignored, because Ctrl+C arrives twice: from the terminal and from npm. */
 export function stopOnSignal(stop: () => Promise<void>): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void stop().then(() => process.exit(0)));
-  }
+  const shutDown = once(() => void stop().then(() => process.exit(0)));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, shutDown);
 }
