@@ -5,7 +5,7 @@ export const dashboard = {
   sales_other: '{{count}} ventas',
   branches_one: '{{count}} sucursal',
   branches_other: '{{count}} sucursales',
-  lastWeek: 'Contra el {{weekday}} pasado: {{amount}}',
+  lastWeek: 'De los {{amount}} del {{weekday}} pasado',
   noSalesLastWeek: 'El {{weekday}} pasado no hubo ventas.',
   profit: 'Ganancia de hoy',
   profitBasis: 'De productos con costo',
@@ -42,7 +42,6 @@ export const dashboard = {
   },
   steps: {
     title: 'Primeros pasos · {{doneCount}} de {{stepCount}}',
-    done: 'Listo',
     products: { title: 'Cargá tus productos', detail: 'De a uno, o todos desde una planilla.' },
     fiscalData: { title: 'Completá tus datos fiscales', detail: 'Salen en tus facturas.' },
     register: { title: 'Abrí tu caja', detail: 'Con el cambio que tengas en el cajón.' },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FIRST_STEPS, type FirstStep } from '@persiana/contracts/dashboard';
-import { ListRow, RowPanel, Section, StatusTag, type IconName } from '@/components/ui';
+import { ListRow, RowPanel, Section, type IconName } from '@/components/ui';
 
 const LINKS: Record<FirstStep, { icon: IconName; path: string }> = {
   products: { icon: 'pricetags-outline', path: '/products' },
@@ -17,13 +17,15 @@ export function FirstStepsSection({ pendingSteps }: { pendingSteps: FirstStep[] 
   return (
     <Section title={t('steps.title', { doneCount: stepCount - pendingSteps.length, stepCount })}>
       <RowPanel>
-        {FIRST_STEPS.map((step) => {
-          const { icon, path } = LINKS[step];
-          const state = pendingSteps.includes(step)
-            ? { subtitle: t(`steps.${step}.detail`), onPress: () => router.navigate(path) }
-            : { status: <StatusTag tone="good" label={t('steps.done')} /> };
-          return <ListRow key={step} icon={icon} title={t(`steps.${step}.title`)} {...state} />;
-        })}
+        {pendingSteps.map((step) => (
+          <ListRow
+            key={step}
+            icon={LINKS[step].icon}
+            title={t(`steps.${step}.title`)}
+            subtitle={t(`steps.${step}.detail`)}
+            onPress={() => router.navigate(LINKS[step].path)}
+          />
+        ))}
       </RowPanel>
     </Section>
   );

@@ -8,7 +8,7 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatRate, FULL_RATE, type Rate } from '@persiana/domain/numbers/rate';
 import { formatWeekday } from '@persiana/domain/reports/dateLabels';
 import { computeShare, sumFields } from '@persiana/domain/reports/figures';
-import { AppText, GradientPanel, Icon, Row, Stack } from '@/components/ui';
+import { AppText, FittedAmount, GradientPanel, Icon, Row, Stack } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 import { palette, radius, space } from '@/theme';
 import { NO_VALUE } from '../reports/reportParts';
@@ -46,9 +46,7 @@ export function TodayPanel({
           </AppText>
           <Icon name="chevron-forward" color="onBrandMuted" />
         </Row>
-        <AppText variant="hero" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(salesTotal)}
-        </AppText>
+        <FittedAmount variant="hero" color="onBrand" value={formatMoney(salesTotal)} />
         <AppText color="onBrand">
           {`${t('sales', { count: ticketCount })} · ${t('branches', { count: branches.length })}`}
         </AppText>
@@ -64,7 +62,7 @@ export function TodayPanel({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.sm },
+  header: { paddingBottom: space.md },
   comparison: { paddingTop: space.lg },
   track: { backgroundColor: palette.backdrop, borderRadius: radius.pill },
   progress: { backgroundColor: palette.onBrand, borderRadius: radius.pill, height: space.sm },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { reportsApi, type Commission, type ReportFilters } from '@persiana/contracts/reports';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { sumFields } from '@persiana/domain/reports/figures';
-import { AppText, GradientPanel, QueryView, ShortTable } from '@/components/ui';
+import { AppText, FittedAmount, GradientPanel, QueryView, ShortTable } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
 import { NoSalesView } from './NoSalesView';
@@ -18,9 +18,7 @@ function CommissionTotalPanel({ items }: { items: Commission[] }) {
       <AppText variant="overline" color="onBrandMuted">
         {t(seesAllSellers ? 'commissions.total' : 'commissions.ownTotal')}
       </AppText>
-      <AppText variant="hero" color="onBrand">
-        {formatMoney(commission)}
-      </AppText>
+      <FittedAmount variant="hero" color="onBrand" value={formatMoney(commission)} />
       <AppText color="onBrandMuted">
         {t('commissions.summary', { amount: formatMoney(net) })}
       </AppText>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ReportFilters, SalesReport } from '@persiana/contracts/reports';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatQuantity, ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { computeAverage } from '@persiana/domain/reports/figures';
 import { Columns, FigureTile } from '@/components/ui';
 import { openSales } from './reportParts';
@@ -10,7 +11,11 @@ type Totals = SalesReport['totals'];
 
 const FIGURES = [
   { name: 'total', format: formatMoney, getValue: ({ total }: Totals) => total },
-  { name: 'count', format: String, getValue: ({ saleCount }: Totals) => saleCount },
+  {
+    name: 'count',
+    format: (count: number) => formatQuantity(count * ONE_UNIT),
+    getValue: ({ saleCount }: Totals) => saleCount,
+  },
   {
     name: 'average',
     format: formatMoney,
