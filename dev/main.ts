@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { runEntryPoint, stopOnSignal } from '@persiana/server/runEntryPoint';
 import { startConsole } from './console/startConsole';
 import { getDatabaseUrl } from './database';
-import { DEMO_LOGINS } from './demo/logins';
+import { listTestLogins } from './demo/listTestLogins';
 import { seedDemo } from './demo/seedDemo';
 import { startDevServer } from './startDevServer';
 
@@ -25,14 +25,15 @@ runEntryPoint(async () => {
 
   const expoPort = process.env.EXPO_PORT ?? '8081';
   const expo = process.argv.includes('--with-expo') ? startExpo(expoPort, server.port) : null;
-  const logins = Object.entries(DEMO_LOGINS).map(([role, { email }]) => `${email} (${role})`);
+
   console.log(`
 Persiana is running with stand-ins for every outside service.
 
   App          ${expo ? `http://localhost:${expoPort}` : `${server.url}/app (after npm run build:web)`}
   API          ${server.url}
+  Demo store   ${server.url}/tienda/el-ceibo
   Dev console  http://127.0.0.1:${server.port + 1} (sign-in codes arrive here)
-  Test logins  ${logins.join('\n               ')}
+  Test logins  ${listTestLogins().join('\n               ')}
 `);
 
   stopOnSignal(async () => {

@@ -1,5 +1,5 @@
 import { html } from '@persiana/domain/text/html';
-import { DEMO_LOGINS } from '../demo/logins';
+import { listTestLogins } from '../demo/listTestLogins';
 import type { StandIns } from '../standIns/createStandIns';
 import { STAND_IN_MODES, type StandInSwitch } from '../standIns/standIn';
 import { renderConsoleLayout } from './renderConsoleLayout';
@@ -19,9 +19,7 @@ function renderSwitch({ role, mode }: StandInSwitch) {
 }
 
 export function renderConsolePage({ switches, mailbox }: StandIns): string {
-  const logins = Object.entries(DEMO_LOGINS).map(
-    ([role, { email }]) => html`<li><code>${email}</code> (${role})</li>`,
-  );
+  const logins = listTestLogins().map((login) => html`<li>${login}</li>`);
   const messages = mailbox
     .listMessages()
     .slice(0, MAX_LISTED_MESSAGES)

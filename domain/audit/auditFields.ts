@@ -17,6 +17,7 @@ import { formatVatRate } from '../tax/vat';
 import { VAT_CONDITION_LABELS } from '../tax/vatCondition';
 import { formatDateTime } from '../time';
 import { TRANSFER_STATUS_LABELS } from '../transfers/transferStatus';
+import { AFFILIATION_STATUS_LABELS } from '../wholesale/affiliationStatus';
 import type { AuditEntity } from './auditEvents';
 import {
   defineDateField,
@@ -35,6 +36,7 @@ import {
 const defineStatusField = (labels: Record<string, string>) => defineEnumField('Estado', labels);
 
 const STATUS_FIELDS = {
+  'affiliation.status': defineStatusField(AFFILIATION_STATUS_LABELS),
   'campaign.status': defineStatusField(CAMPAIGN_STATUS_LABELS),
   'document.status': defineStatusField({ ...DOCUMENT_STATUS_LABELS, converted: 'Vendido' }),
   'order.status': defineStatusField(ORDER_STATUS_LABELS),
@@ -89,6 +91,9 @@ const SETTINGS_FIELDS = {
   identificationThreshold: defineMoneyField('Identificar al comprador desde'),
   allowsNegativeStock: defineFlagField('Permite stock negativo'),
   maxDiscountRate: defineRateField('Descuento máximo'),
+  minimumOrder: defineMoneyField('Pedido mínimo'),
+  isListed: defineFlagField('Aparece en el buscador'),
+  acceptsDropship: defineFlagField('Hace envíos directos'),
   installmentPlans: defineListField(
     'Cuotas',
     (plan: { count: number; surchargeRate: number }) =>

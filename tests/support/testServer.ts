@@ -4,6 +4,7 @@ import { after, afterEach, before } from 'node:test';
 import { findIntegrityFaults } from '@persiana/server/findIntegrityFaults';
 import { dropDatabase, getDatabaseUrl } from '../../dev/database';
 import { startDevServer, type DevServer } from '../../dev/startDevServer';
+import { listUntranslatedAuditFields } from './auditCoverage';
 
 const PINO_ERROR_LEVEL = 50;
 
@@ -38,6 +39,7 @@ export function setUpTestServer(environment = {}) {
   after(async () => {
     try {
       assert.deepEqual(await findIntegrityFaults(server.runtime.sequelize), []);
+      assert.deepEqual(await listUntranslatedAuditFields(server.pool), []);
       assert.deepEqual(
         server.logLines.filter((line) => JSON.parse(line).level >= PINO_ERROR_LEVEL),
         [],

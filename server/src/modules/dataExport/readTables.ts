@@ -19,6 +19,12 @@ const INTERNAL_TABLES = [
 ];
 const INTERNAL_COLUMNS = 'hash|secret|token|credential|^business_id$|^sync_xid$|^search_text$';
 
+/** The tables whose rows are not tied to their business by `business_id`. */
+const OWNER_COLUMNS: Record<string, string> = {
+  businesses: 'id',
+  affiliations: 'supplier_id, reseller_id',
+};
+
 export interface ExportedTable {
   name: string;
   columns: string[];
@@ -32,7 +38,7 @@ export function listExportedTables(scope: TransactionScope): Promise<ExportedTab
     FROM information_schema.columns
     WHERE table_schema = current_schema() AND table_name <> ALL (${INTERNAL_TABLES}::text[])
     GROUP BY table_name
-    HAVING bool_or(column_name = 'business_id') OR table_name = 'businesses'
+    HAVING bool_or(column_name = 'business_id') OR table_name = ANY (${Object.keys(OWNER_COLUMNS)}::text[])
     ORDER BY table_name`);
 }
 
@@ -48,7 +54,7 @@ export async function* readTableCsv(scope: TransactionScope, { name, columns }: 
     DECLARE ${cursor} CURSOR FOR
     SELECT json_build_array(${raw(columns.map(escapeIdentifier).join(', '))}) AS cells
     FROM ${raw(escapeIdentifier(name))}
-    WHERE ${raw(name === 'businesses' ? 'id' : 'business_id')} = ${scope.businessId}`);
+    WHERE ${scope.businessId}::uuid IN (${raw(OWNER_COLUMNS[name] ?? 'business_id')})`);
 
   yield buildCsvFile(name, [columns]).content;
   for (;;) {
