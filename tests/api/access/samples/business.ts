@@ -19,7 +19,7 @@ export const listBranches = defineBusinessSample();
 
 export const updateBranch = defineBranchSample(async ({ shop }) => ({
   branchId: await addBranch(shop, randomUUID()),
-  name: randomUUID(),
+  name: `Sucursal ${randomUUID()}`,
   address: 'Calle 9',
   version: 0,
 }));
