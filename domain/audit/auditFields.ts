@@ -38,7 +38,11 @@ const defineStatusField = (labels: Record<string, string>) => defineEnumField('E
 const STATUS_FIELDS = {
   'affiliation.status': defineStatusField(AFFILIATION_STATUS_LABELS),
   'campaign.status': defineStatusField(CAMPAIGN_STATUS_LABELS),
-  'document.status': defineStatusField({ ...DOCUMENT_STATUS_LABELS, converted: 'Vendido' }),
+  'document.status': defineStatusField({
+    ...DOCUMENT_STATUS_LABELS,
+    open: 'Vigente',
+    converted: 'Vendido',
+  }),
   'order.status': defineStatusField(ORDER_STATUS_LABELS),
   'register.status': defineStatusField(SHIFT_STATUS_LABELS),
   'sale.status': defineStatusField({

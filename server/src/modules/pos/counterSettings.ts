@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { omit, sortBy } from 'es-toolkit';
 import type { CounterSettings } from '@persiana/contracts/pos';
 import { DEFAULT_SCALE_FORMAT } from '@persiana/domain/pos/scaleLabel';
 import type { Scope } from '../../db/scope';
@@ -37,7 +37,7 @@ export async function saveCounterSettings(context: CommandContext, input: Counte
   const row = await loadSettingsRow(context, { lock: true });
   assertVersion(row.version, input.version);
 
-  const before = toSettings(row);
+  const before = omit(toSettings(row), ['version']);
   row.set({
     ...toSettings(input),
     installmentPlans: sortBy(input.installmentPlans, ['count']),
@@ -52,7 +52,7 @@ export async function saveCounterSettings(context: CommandContext, input: Counte
       entityId: context.businessId,
       label: 'Ajustes del mostrador',
       before,
-      after: toSettings(row),
+      after: omit(toSettings(row), ['version']),
     },
   ]);
   context.publish('counterSettings');
