@@ -79,6 +79,7 @@ export const orderSchema = orderSummarySchema.extend({
   }),
   trackingCode: z.string().nullable(),
   carrierStatus: z.string().nullable(),
+  isAwaitingSupplier: z.boolean().describe('A dropship line has not been shipped by a supplier'),
   paymentOption: z.enum(PAYMENT_OPTIONS),
   isPaid: z.boolean(),
   payments: z.array(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_MARKUP_RATE } from '@persiana/domain/wholesale/resalePricing';
 import { affiliationKeySchema } from './affiliations';
 import { defineEndpoint } from './core/endpoint';
 import {
@@ -6,6 +7,7 @@ import {
   amountSchema,
   createOptionalTextSchema,
   createTextSchema,
+  emailSchema,
   emptySchema,
   idSchema,
   positiveQuantitySchema,
@@ -18,6 +20,7 @@ import { postalCodeSchema } from './storeConfig';
 import { markupRateSchema } from './supplierCatalog';
 import {
   dropshipPlanSchema,
+  placedSupplierOrderSchema,
   supplierOrderSchema,
   supplierOrderSummarySchema,
 } from './wholesaleSchemas';
@@ -32,6 +35,12 @@ const destinationSchema = z.discriminatedUnion('kind', [
     phone: allowBlank(phoneSchema),
     address: createTextSchema(200),
     postalCode: allowBlank(postalCodeSchema),
+    recordsSale: z
+      .boolean()
+      .default(false)
+      .describe("Also creates the customer's order in the own inbox"),
+    email: allowBlank(emailSchema).describe('Never sent to the supplier'),
+    markupRate: markupRateSchema.default(DEFAULT_MARKUP_RATE),
   }),
 ]);
 
@@ -57,7 +66,7 @@ export const supplierOrderEndpoints = {
       destination: destinationSchema,
       note: createOptionalTextSchema(500),
     }),
-    output: supplierOrderKeySchema,
+    output: placedSupplierOrderSchema,
   }),
 
   listSupplierOrders: defineEndpoint({
@@ -125,7 +134,7 @@ export const supplierOrderEndpoints = {
       "Accept a paid inbox order and have a supplier ship these of its variants to the order's address",
     access: 'wholesale.manage',
     input: placementSchema.extend({ orderId: idSchema, variantIds: createLinesSchema(idSchema) }),
-    output: supplierOrderKeySchema,
+    output: placedSupplierOrderSchema,
   }),
 
   reserveUnsentLines: defineEndpoint({

@@ -1,4 +1,4 @@
-/** Every field that one business may learn about another is in one of these schemas. */
+/** What the wholesale endpoints tell one business about another. */
 import { z } from 'zod';
 import { ORDER_STATUSES } from '@persiana/domain/orders/orderStatus';
 import { AFFILIATION_STATUSES } from '@persiana/domain/wholesale/affiliationStatus';
@@ -102,6 +102,11 @@ export const supplierOrderSchema = supplierOrderSummarySchema.extend({
     .nullable(),
 });
 
+export const placedSupplierOrderSchema = z.object({
+  supplierOrderId: idSchema,
+  sourceOrderId: idSchema.nullable(),
+});
+
 export const linkedVariantSchema = z.object({
   id: idSchema,
   productId: idSchema,
@@ -145,6 +150,7 @@ export type AffiliatedSupplier = z.infer<typeof affiliatedSupplierSchema>;
 export type SupplierItem = z.infer<typeof supplierItemSchema>;
 export type SupplierOrderSummary = z.infer<typeof supplierOrderSummarySchema>;
 export type SupplierOrderDetail = z.infer<typeof supplierOrderSchema>;
+export type PlacedSupplierOrder = z.infer<typeof placedSupplierOrderSchema>;
 export type LinkedVariant = z.infer<typeof linkedVariantSchema>;
 export type DropshipPlan = z.infer<typeof dropshipPlanSchema>;
 export type DropshipOffer = DropshipPlan['offers'][number];

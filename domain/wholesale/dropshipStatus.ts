@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import type { OrderStatus } from '../orders/orderStatus';
 
 /** An order at a supplier, with the variants of the reseller's order that it covers. */
-interface Shipment {
+export interface Shipment {
   status: OrderStatus;
   sourceVariantIds: readonly string[];
 }

@@ -99,7 +99,7 @@ async function assertSupplierBooks(supplier, reseller) {
     buyer: { name: SHOPPER.name },
   });
   assert.equal(customer.balance, WHOLESALE_PRICE);
-  assert.deepEqual(await getSoldFigures(supplier, supplier.product), {
+  assert.deepEqual(await getSoldFigures(supplier), {
     net: 100_000,
     cost: SUPPLIER_COST,
   });
@@ -115,7 +115,7 @@ async function assertResellerBooks(reseller) {
     total: 181_500 + delivery.cost,
     buyer: { name: SHOPPER.name },
   });
-  assert.deepEqual(await getSoldFigures(reseller, variant), { net: 150_000, cost: 100_000 });
+  assert.deepEqual(await getSoldFigures(reseller), { net: 150_000, cost: 100_000 });
 }
 
 test("two businesses go from a request to a delivered dropship order from the reseller's store", async () => {
@@ -130,6 +130,7 @@ test("two businesses go from a request to a delivered dropship order from the re
   await getButton(resellerPage, 'Enviar solicitud').click();
   await getButton(supplierPage, 'Revisar').click();
   await getText(supplierPage, 'Bazar Norte').click();
+  await getField(supplierPage, 'Límite de crédito').fill('50.000');
   await getButton(supplierPage, 'Aceptar revendedor').click();
   await linkCatalog(resellerPage);
 
@@ -163,14 +164,14 @@ test('a reseller orders, receives, applies a new price and repeats the order', a
 
   await changePrice(supplier, supplier.product, 400_000);
   await openRoute(page, '/wholesale');
-  await getButton(page, 'Ver cambios').click();
+  await getButton(page, 'Ver').click();
   await getButton(page, 'Aplicar el precio nuevo').click();
   await expect(getText(page, 'Precios actualizados')).toBeVisible();
   expect(await findVariants(reseller, 'termo')).toMatchObject([
     { price: 280_000, available: 3000 },
   ]);
 
-  await page.getByRole('radio', { name: 'Mis pedidos' }).click();
+  await openRoute(page, '/wholesale?tab=orders');
   await getText(page, 'Ingresado').click();
   await getButton(page, 'Repetir pedido').click();
   await expect(getText(page, '$ 6.000,00')).toBeVisible();

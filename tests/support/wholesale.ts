@@ -1,6 +1,9 @@
+import { pick } from 'es-toolkit';
 import { ordersApi } from '@persiana/contracts/orders';
 import { productsApi } from '@persiana/contracts/products';
+import { reportsApi } from '@persiana/contracts/reports';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
+import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import { createOrder, getOrder } from './orders';
 import { createPriceList } from './prices';
 import { createProduct } from './products';
@@ -138,11 +141,10 @@ export function waitForOrder(shop, orderId, predicate) {
   });
 }
 
-/** The net revenue and the cost that profitability reports add up, for a variant's sales. */
-export async function getSoldFigures({ server }, { variantId }) {
-  const { rows } = await server.pool.query(
-    'SELECT sum(net)::int AS net, sum(cost)::int AS cost FROM sale_lines WHERE variant_id = $1',
-    [variantId],
-  );
-  return rows[0];
+/** The net revenue and the cost of the shop's one sold product, from the profitability report. */
+export async function getSoldFigures({ admin }) {
+  const today = getBusinessDate();
+  const period = { from: shiftDate(today, -1), to: today };
+  const { items } = await admin.call(reportsApi.listProductProfits, period);
+  return pick(items[0], ['net', 'cost']);
 }

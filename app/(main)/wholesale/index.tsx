@@ -67,7 +67,7 @@ export default function WholesaleScreen() {
         value={tab}
         onChange={(value) => router.setParams({ tab: value })}
       />
-      {pendingCount > 0 && tab !== 'resellers' && (
+      {pendingCount > 0 && tab === 'suppliers' && (
         <Notice
           tone="info"
           message={t('pendingRequests', { count: pendingCount })}

@@ -70,8 +70,6 @@ export const wholesale = {
   },
   catalog: {
     title: 'Catálogo del proveedor',
-    availability: 'Disponible',
-    quantity: 'Cantidad',
     available: 'Hay {{quantity}}',
     shortage: 'Solo hay {{quantity}}',
     outOfStock: 'Sin stock',
@@ -97,6 +95,9 @@ export const wholesale = {
     phone: 'Teléfono',
     address: 'Dirección y localidad',
     postalCode: 'Código postal',
+    recordsSale: 'Registrar mi venta',
+    recordsSaleHint: 'Crea el pedido de tu cliente con tus precios, para cobrarlo y facturarlo.',
+    email: 'Correo para el seguimiento',
     note: 'Nota para el proveedor',
     submit: 'Enviar pedido',
     done: 'Pedido enviado al proveedor',
@@ -173,7 +174,7 @@ export const wholesale = {
   priceChanges: {
     notice_one: 'Tu proveedor cambió un precio.',
     notice_other: 'Tus proveedores cambiaron {{count}} precios.',
-    open: 'Ver cambios',
+    open: 'Ver',
     title: 'Cambios de precio',
     explanation: 'Tus precios nuevos mantienen el margen de cada producto.',
     supplierPrice: 'Pagabas {{before}}, ahora {{after}}',
@@ -234,6 +235,8 @@ export const wholesale = {
     refused:
       'El pedido al proveedor se canceló. Pedilo de nuevo, usá tu stock o cancelá este pedido.',
     unpaid: 'Registrá el pago de tu cliente para pedirle el envío al proveedor.',
+    unpaidShipment: 'Registrá el pago de tu cliente para que el pedido se facture cuando salga.',
+    askManager: 'Este pedido espera un envío del proveedor. Lo gestiona un encargado.',
     automatic:
       'Cuando el proveedor despache, el pedido se factura y tu cliente recibe el seguimiento.',
     mixed: 'Cuando el proveedor despache su parte, despachá la tuya para facturar todo junto.',

@@ -15,6 +15,7 @@ import { setUpTestServer } from '../../support/testServer';
 import { generateEmail } from '../../support/users';
 import {
   buildForwarding,
+  buildSupplierOrder,
   createNetwork,
   createPaidOrder,
   getRemoteOrder,
@@ -78,7 +79,7 @@ describe('forwarding', () => {
     ]);
     await shipRemoteOrder(dropship);
     await waitForStatus(dropship, 'shipped');
-    assert.deepEqual(await getSoldFigures(reseller, variant), { net: 150_000, cost: 100_000 });
+    assert.deepEqual(await getSoldFigures(reseller), { net: 150_000, cost: 100_000 });
   });
 
   test('a line cannot be forwarded twice', async () => {
@@ -107,6 +108,49 @@ describe('forwarding', () => {
     await shopper.addToCart(variant);
     const { body } = await shopper.request('/comprar/revisar', buildShopperDetails());
     assert.match(body, /Termo 1 l no está en el local/);
+  });
+});
+
+describe('a sale from the order form', () => {
+  async function createFormOrder() {
+    const network = await createNetwork(server);
+    const destination = {
+      kind: 'customer',
+      ...SHOPPER,
+      address: 'Mitre 120',
+      recordsSale: true,
+      markupRate: 5000,
+    };
+    const { sourceOrderId } = await network.reseller.admin.call(
+      wholesaleApi.placeSupplierOrder,
+      buildSupplierOrder(network, { destination }),
+    );
+    return { ...network, orderId: sourceOrderId };
+  }
+
+  test("is invoiced at the reseller's price when the supplier ships", async () => {
+    const dropship = await createFormOrder();
+    const { reseller, orderId } = dropship;
+    await reseller.admin.call(ordersApi.recordOrderPayment, {
+      orderId,
+      payment: { method: 'transfer' },
+    });
+    await shipRemoteOrder(dropship);
+    expect(await waitForStatus(dropship, 'shipped')).toMatchObject({
+      trackingCode: 'TRK-1',
+      invoice: { total: 2 * RESALE_PRICE },
+    });
+  });
+
+  test('is flagged when it ships unpaid', async () => {
+    const dropship = await createFormOrder();
+    await shipRemoteOrder(dropship);
+    const order = await waitForOrder(
+      dropship.reseller,
+      dropship.orderId,
+      ({ isUnread }) => isUnread,
+    );
+    assert.match(order.events.at(-1).note, /Registrá el pago/);
   });
 });
 

@@ -2,6 +2,7 @@ import { groupBy, pick, sumBy } from 'es-toolkit';
 import type { OrderDetail } from '@persiana/contracts/orders';
 import { describeOrderStatus } from '@persiana/domain/orders/describeOrderStatus';
 import { sumDiscounts } from '@persiana/domain/pricing/cart';
+import { coversLines, hasShipped, type Shipment } from '@persiana/domain/wholesale/dropshipStatus';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
@@ -47,6 +48,14 @@ async function sumSaleRefunds(scope: Scope, { saleId }: Order) {
   return sumBy(refunds, (refund) => refund.total);
 }
 
+async function isAwaitingSupplier(scope: Scope, { id, status, lines }: Order): Promise<boolean> {
+  const dropshipLines = lines.filter((line) => line.isDropship);
+  if (dropshipLines.length === 0 || status === 'cancelled') return false;
+  const shipments = await scope.query<Shipment>(sql`
+    SELECT reported_status AS status, source_variant_ids FROM supplier_orders WHERE source_order_id = ${id}`);
+  return !coversLines(shipments.filter(hasShipped), dropshipLines);
+}
+
 export async function getOrder(
   context: RequestContext,
   { orderId }: { orderId: string },
@@ -60,6 +69,7 @@ export async function getOrder(
     customerName: customerId && (await getCustomer(context, customerId)).name,
     invoice: saleId ? await findSaleInvoice(context, saleId) : null,
     lines: await listLines(context, order),
+    isAwaitingSupplier: await isAwaitingSupplier(context, order),
     discount: sumBy(lines, sumDiscounts),
     returnedAmount: await sumSaleRefunds(context, order),
     isPaid:

@@ -14,6 +14,7 @@ import {
   listResellers,
   searchListedSuppliers,
 } from './crossing/readAffiliations';
+import { listLinkedVariants } from './crossing/readLinks';
 import {
   getSupplierInvoicePdf,
   getSupplierOrder,
@@ -24,7 +25,6 @@ import { forwardOrder, reserveUnsentLines } from './dropship/forwardOrder';
 import { getDropshipPlan } from './dropship/getDropshipPlan';
 import { handleOrderChange } from './dropship/handleOrderChange';
 import { linkProducts, unlinkVariant } from './links/linkProducts';
-import { listLinkedVariants } from './links/listLinkedVariants';
 import { applySupplierPriceChanges, listSupplierPriceChanges } from './links/supplierPriceChanges';
 import { listSupplierCatalog, previewWholesaleList, quoteSupplierItems } from './readCatalog';
 import { cancelSupplierOrder } from './supplierOrders/cancelSupplierOrder';

@@ -10,7 +10,8 @@ import { showToast } from '@/stores/useFeedbackStore';
 import { FulfilOrderSheet } from './FulfilOrderSheet';
 import { PickingSheet } from './PickingSheet';
 
-export function hasNextStep({ status }: OrderDetail): boolean {
+export function hasNextStep({ status, lines, isAwaitingSupplier }: OrderDetail): boolean {
+  if (isAwaitingSupplier && lines.every((line) => line.isDropship)) return false;
   return status !== 'delivered' && status !== 'cancelled';
 }
 
@@ -52,6 +53,7 @@ function ReservedOrderActions({ order }: { order: OrderDetail }) {
         fill
         variant={needsPicking ? 'secondary' : 'primary'}
         label={t(isPickup ? 'actions.deliver' : 'actions.ship')}
+        disabled={order.isAwaitingSupplier}
         onPress={() => setSheet('fulfilment')}
       />
       {needsPicking && (

@@ -4,20 +4,24 @@ import type {
   SupplierOrderSummary,
 } from '@persiana/contracts/wholesaleSchemas';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import { i18n } from '@/i18n';
 import { joinDetails } from '../stock/stockText';
 
 const t = i18n.getFixedT(null, 'wholesale');
 
+export function describeMinimumOrder({ minimumOrder }: { minimumOrder: Centavos }): string {
+  return minimumOrder > 0
+    ? t('suppliers.minimum', { amount: formatMoney(minimumOrder) })
+    : t('suppliers.noMinimum');
+}
+
 export function describeTerms({ status, terms }: AffiliatedSupplier): string {
   if (!terms) return t(status === 'pending' ? 'suppliers.awaiting' : 'suppliers.askAgain');
-  const { minimumOrder, balance } = terms;
+  const { balance } = terms;
   return joinDetails([
-    minimumOrder > 0
-      ? t('suppliers.minimum', { amount: formatMoney(minimumOrder) })
-      : t('suppliers.noMinimum'),
+    describeMinimumOrder(terms),
     balance > 0 && t('suppliers.debt', { amount: formatMoney(balance) }),
     balance < 0 && t('suppliers.credit', { amount: formatMoney(-balance) }),
   ]);

@@ -44,7 +44,10 @@ async function reportProgress(scope: TransactionScope, order: Order): Promise<vo
   const trackingCodes = compact(
     shipments.filter(hasShipped).map(({ trackingCode }) => trackingCode),
   );
-  await order.update({ dropshipTrackingCode: trackingCodes.join(', ') || null }, { transaction });
+  const dropshipTrackingCode = trackingCodes.join(', ') || null;
+  const hasOwnParcel = order.lines.some((line) => !line.isDropship);
+  const trackingCode = hasOwnParcel ? order.trackingCode : dropshipTrackingCode;
+  await order.update({ dropshipTrackingCode, trackingCode }, { transaction });
 
   for (const shipment of shipments) {
     const { id, status, reportedStatus, supplierName } = shipment;
@@ -76,7 +79,7 @@ async function advanceOrder(scope: TransactionScope, order: Order): Promise<void
   if (status === 'cancelled')
     await cancelOrder(scope, order, { reason: 'No pudimos completar el envío.' });
   if (status === 'shipped' || status === 'delivered') {
-    const trackingCode = order.dropshipTrackingCode;
+    const { trackingCode } = order;
     await fulfilOrder(scope, order, {
       status,
       trackingCode,

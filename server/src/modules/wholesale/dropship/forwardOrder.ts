@@ -1,10 +1,8 @@
-import { pick, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { wholesaleApi } from '@persiana/contracts/wholesale';
 import { assertWithinCreditLimit } from '@persiana/domain/accounts/creditLimit';
-import { PICKUP } from '@persiana/domain/orders/order';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { computeResaleCost } from '@persiana/domain/wholesale/resalePricing';
 import type { TransactionScope } from '../../../db/scope';
 import { assertBranchAccess, type CommandContext } from '../../../http/context';
 import { getCustomer } from '../../customers';
@@ -16,8 +14,8 @@ import {
   type Order,
 } from '../../orders';
 import { getSupplierAccess } from '../crossing/supplierAccess';
-import { createSupplierOrder } from '../supplierOrders/placeSupplierOrder';
 import { attachSupplierVariants, listUnsentLines } from './getDropshipPlan';
+import { sendLinesToSupplier } from './sendLinesToSupplier';
 
 /** The supplier collects nothing from the shopper, and its shipment makes the reseller's sale. */
 async function assertIsForwardable(scope: TransactionScope, order: Order): Promise<void> {
@@ -61,36 +59,7 @@ export async function forwardOrder(
   }
   await assertIsForwardable(context, order);
 
-  await reassignOrderLines(
-    context,
-    order,
-    lines.map(({ variantId, supplierVariant }) => ({
-      variantId,
-      dropshipCost: computeResaleCost(supplierVariant, access.vatConditions),
-    })),
-  );
-  await recordOrderEvent(context, order, {
-    kind: 'dropship',
-    note: `Pedido a ${access.supplierName}`,
-  });
-
-  // All that the supplier learns about the shopper.
-  const {
-    address,
-    postalCode,
-    recipient = pick(order.contact, ['name', 'phone']),
-  } = order.delivery;
-  return createSupplierOrder(context, access, {
-    branchId: order.branchId,
-    lines: lines.map(({ supplierVariant, quantity }) => ({
-      variantId: supplierVariant.id,
-      quantity,
-    })),
-    delivery: { ...PICKUP, method: 'own', address, postalCode, recipient },
-    note: null,
-    expectedTotal,
-    source: { orderId, variantIds },
-  });
+  return sendLinesToSupplier(context, access, order, { lines, expectedTotal, note: null });
 }
 
 export async function reserveUnsentLines(scope: TransactionScope, order: Order): Promise<void> {

@@ -6,9 +6,9 @@ import type { Scope, TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import { createConflictError } from '../../../http/errors';
 import { setPrices } from '../../catalog';
+import { selectFollowingLinks } from '../crossing/readLinks';
 import { listActiveSupplierAccess, type SupplierAccess } from '../crossing/supplierAccess';
 import { listOfferedVariants } from '../crossing/supplierCatalog';
-import { selectFollowingLinks } from './listLinkedVariants';
 
 const PREVIEW_ROW_COUNT = 100;
 

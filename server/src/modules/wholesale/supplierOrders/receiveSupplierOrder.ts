@@ -1,4 +1,3 @@
-import { keyBy } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { wholesaleApi } from '@persiana/contracts/wholesale';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
@@ -8,9 +7,7 @@ import { resolveNames } from '../../catalog';
 import { receiveGoods } from '../../purchasing';
 import { confirmRemoteDelivery } from '../crossing/remoteOrders';
 import { getPastSupplierAccess } from '../crossing/supplierAccess';
-import { listPurchasedProductVariants } from '../crossing/supplierCatalog';
-import { importVariants } from '../links/importVariants';
-import { saveLinks } from '../links/saveLinks';
+import { importPurchasedVariants } from '../links/importPurchasedVariants';
 import { lockSupplierOrder } from './lockSupplierOrder';
 
 export async function receiveSupplierOrder(
@@ -24,32 +21,7 @@ export async function receiveSupplierOrder(
   const access = await getPastSupplierAccess(context, supplierOrder.affiliationId);
   const { reference, lots } = await confirmRemoteDelivery(context, supplierOrder);
 
-  const lotsByVariant = keyBy(lots, (lot) => lot.variantId);
-  const siblings = await listPurchasedProductVariants(context, access, Object.keys(lotsByVariant));
-  const variants = siblings.flatMap((variant) => {
-    const lot = lotsByVariant[variant.id];
-    return lot ? { ...variant, unitPrice: lot.unitPrice } : [];
-  });
-  const imported = await importVariants(context, access, {
-    variants,
-    siblings,
-    markupRate,
-    isStoreVisible: false,
-  });
-  // A variant that the reseller already sold keeps its own price, so its link follows none.
-  await saveLinks(
-    context,
-    access,
-    imported.filter(({ origin }) => origin === 'created'),
-    { markupRate, isDropship: false },
-  );
-  await saveLinks(
-    context,
-    access,
-    imported.filter(({ origin }) => origin === 'barcode'),
-    null,
-  );
-
+  const imported = await importPurchasedVariants(context, access, lots, markupRate);
   const getSupplierId = await resolveNames(context, 'suppliers', [access.supplierName]);
   const lines = imported.flatMap(({ id, ownVariantId }) =>
     lots

@@ -1,10 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
-import type { AffiliatedSupplier } from '@persiana/contracts/wholesaleSchemas';
+import type { AffiliatedSupplier, PlacedSupplierOrder } from '@persiana/contracts/wholesaleSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { DEFAULT_MARKUP_RATE } from '@persiana/domain/wholesale/resalePricing';
 import { ChoiceField, FormSheet, TextField } from '@/components/forms';
-import { Columns, ListRow, Notice, RowPanel, StatusTag } from '@/components/ui';
+import { ListRow, Notice, RowPanel, StatusTag } from '@/components/ui';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -13,17 +14,19 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/useFeedbackStore';
 import { describeAvailability, describePricedQuantity } from '../wholesaleText';
 import { repriceDraft, sumLines, type DraftLine } from './orderDraft';
+import { ShopperFields } from './ShopperFields';
 
 const checkoutSchema = wholesaleApi.placeSupplierOrder.input.pick({
   destination: true,
   note: true,
 });
+const SHOPPER_DEFAULTS = { recordsSale: true, markupRate: DEFAULT_MARKUP_RATE };
 const DESTINATION_KINDS = ['branch', 'pickup', 'customer'] as const;
 
 interface CheckoutSheetProps {
   supplier: AffiliatedSupplier;
   draft: DraftLine[];
-  onPlaced(supplierOrderId: string): void;
+  onPlaced(placement: PlacedSupplierOrder): void;
   onClose(): void;
 }
 
@@ -39,14 +42,14 @@ export function CheckoutSheet({ supplier, draft, onPlaced, onClose }: CheckoutSh
   const total = sumLines(lines);
   const placeOrder = useSendCommand(wholesaleApi.placeSupplierOrder);
   const form = useSchemaForm(checkoutSchema, {
-    defaultValues: { destination: { kind: 'branch' } },
+    defaultValues: { destination: { ...SHOPPER_DEFAULTS, kind: 'branch' } },
     async onSubmit(values) {
       const order = { ...values, affiliationId, branchId: branch.id, lines, expectedTotal: total };
       // After a refusal for changed prices, the sheet shows the new ones.
-      const { supplierOrderId } = await placeOrder(order).finally(quote.refetch);
+      const placement = await placeOrder(order).finally(quote.refetch);
       showToast(t('checkout.done'));
       onClose();
-      onPlaced(supplierOrderId);
+      onPlaced(placement);
     },
   });
   const kind = useWatch({ control: form.control, name: 'destination.kind' });
@@ -72,33 +75,7 @@ export function CheckoutSheet({ supplier, draft, onPlaced, onClose }: CheckoutSh
         hint={hints[kind]}
         options={kinds.map((value) => ({ value, label: t(`checkout.destinations.${value}`) }))}
       />
-      {kind === 'customer' && (
-        <>
-          <TextField
-            form={form}
-            name="destination.name"
-            label={t('checkout.name')}
-            autoCapitalize="words"
-          />
-          <TextField form={form} name="destination.address" label={t('checkout.address')} />
-          <Columns minWidth={200}>
-            <TextField
-              form={form}
-              name="destination.postalCode"
-              label={t('checkout.postalCode')}
-              autoCapitalize="characters"
-              isOptional
-            />
-            <TextField
-              form={form}
-              name="destination.phone"
-              label={t('checkout.phone')}
-              inputMode="tel"
-              isOptional
-            />
-          </Columns>
-        </>
-      )}
+      {kind === 'customer' && <ShopperFields form={form} />}
       {missingAmount > 0 && (
         <Notice
           tone="caution"

@@ -2,14 +2,14 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
+import type { PlacedSupplierOrder, SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import { useDiscardGuard } from '@/components/forms';
 import { Notice, Page, PillButton, QuantityControl } from '@/components/ui';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
 import { useSupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
-import { describeTerms } from '../wholesaleText';
+import { describeMinimumOrder } from '../wholesaleText';
 import { CheckoutSheet } from './CheckoutSheet';
 import { sumLines, type DraftLine } from './orderDraft';
 import { SupplierCatalogList } from './SupplierCatalogList';
@@ -45,15 +45,17 @@ export function OrderFormPage({
     });
   }
 
-  function openPlacedOrder(supplierOrderId: string): void {
+  function openPlacedOrder({ supplierOrderId, sourceOrderId }: PlacedSupplierOrder): void {
     isFinished.current = true;
-    router.replace(`/wholesale/orders/${supplierOrderId}`);
+    router.replace(
+      sourceOrderId ? `/orders/${sourceOrderId}` : `/wholesale/orders/${supplierOrderId}`,
+    );
   }
 
   return (
     <Page
       title={supplier?.name ?? t('catalog.title')}
-      subtitle={supplier && describeTerms(supplier)}
+      subtitle={supplier?.terms ? describeMinimumOrder(supplier.terms) : undefined}
       parent="/wholesale"
       permission="wholesale.manage"
       scrolls={false}

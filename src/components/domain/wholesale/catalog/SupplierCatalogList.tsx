@@ -18,10 +18,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import type { SupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
 import { palette, radius, space } from '@/theme';
 import { Thumbnail } from '../../images/Thumbnail';
-import { joinDetails } from '../../stock/stockText';
 import { describeAvailability } from '../wholesaleText';
-
-const PHONE_PHOTO_SIZE = 54;
 
 interface SupplierCatalogListProps {
   catalog: SupplierCatalog;
@@ -33,16 +30,19 @@ function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode 
   const isWide = useIsWide();
   return (
     <Row gap="md" style={styles.card}>
-      <Thumbnail imageId={item.imageId} size={isWide ? undefined : PHONE_PHOTO_SIZE} />
+      <Thumbnail imageId={item.imageId} />
       <Stack fill gap="none" style={isWide && styles.wideContent}>
         <AppText variant="strong" style={isWide && styles.column}>
           {item.name}
+          {item.isLinked && (
+            <AppText variant="caption" color="brand">{` · ${t('link.linked')}`}</AppText>
+          )}
         </AppText>
-        <Row wrap justify="space-between" style={isWide && styles.column}>
-          <Stack gap="none">
+        <Row gap="xs" style={isWide && styles.column}>
+          <Stack fill gap="none">
             <AppText variant="amount">{formatMoney(item.unitPrice)}</AppText>
             <AppText variant="caption" color={item.available > 0 ? 'muted' : 'caution'}>
-              {joinDetails([describeAvailability(item), item.isLinked && t('link.linked')])}
+              {describeAvailability(item)}
             </AppText>
           </Stack>
           {control}

@@ -36,6 +36,8 @@ function NextStepNotice({ order, plan }: { order: OrderDetail; plan: DropshipPla
   const isWaiting = plan.supplierOrders.some(
     (sent) => sent.status !== 'cancelled' && !hasShipped(sent),
   );
+  if (isWaiting && isPaymentDue(order))
+    return <Notice tone="caution" message={t('dropship.unpaidShipment')} />;
   const isMixed = order.lines.some((line) => !line.isDropship);
   return (
     isWaiting && (
@@ -59,6 +61,8 @@ export function DropshipSection({ order }: { order: OrderDetail }) {
     await sendReservation({ orderId });
     showToast(t('dropship.ownStockDone'));
   });
+  if (!canManage)
+    return order.isAwaitingSupplier && <Notice tone="info" message={t('dropship.askManager')} />;
   const plan = query.data;
   if (!plan || (plan.offers.length + plan.supplierOrders.length === 0 && !plan.hasUnsentLines))
     return null;

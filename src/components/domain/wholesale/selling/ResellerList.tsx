@@ -11,6 +11,7 @@ import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { joinDetails } from '../../stock/stockText';
 import { AffiliationTag } from '../statusTags';
+import { describeMinimumOrder } from '../wholesaleText';
 import { ResellerSheet } from './ResellerSheet';
 
 function CodePanel({
@@ -24,13 +25,13 @@ function CodePanel({
       <AppText variant="overline" color="muted">
         {t('profile.code')}
       </AppText>
-      <AppText selectable variant="figure" color="deep">
+      <AppText selectable variant="display" color="deep">
         {formatSupplierCode(code)}
       </AppText>
       <AppText variant="caption">
         {joinDetails([
           t(isListed ? 'profile.listed' : 'profile.unlisted'),
-          minimumOrder > 0 && t('suppliers.minimum', { amount: formatMoney(minimumOrder) }),
+          describeMinimumOrder({ minimumOrder }),
         ])}
       </AppText>
     </Panel>
