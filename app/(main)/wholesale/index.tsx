@@ -10,12 +10,12 @@ import { ResellerList } from '@/components/domain/wholesale/selling/ResellerList
 import { WholesaleList } from '@/components/domain/wholesale/selling/WholesaleList';
 import { AffiliatedSupplierList } from '@/components/domain/wholesale/suppliers/AffiliatedSupplierList';
 import {
-  ChoiceChips,
   MessageView,
   Notice,
   Page,
   PillButton,
   QueryView,
+  TabStrip,
   type MenuAction,
 } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -61,7 +61,7 @@ export default function WholesaleScreen() {
       scrolls={false}
       actions={[isSelling ? profile !== null && profileAction : findAction]}
     >
-      <ChoiceChips
+      <TabStrip
         label={t('title')}
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}
