@@ -64,16 +64,23 @@ const AMOUNT_COLUMNS: BookColumn<Centavos>[] = [
 ];
 
 /** A header, a row per document, and a row of totals. The columns are the same every month. */
-export function buildVatBookRows(entries: readonly BookEntry[]): CsvCell[][] {
-  return [
-    [...TEXT_COLUMNS, ...AMOUNT_COLUMNS].map(([title]) => title),
-    ...entries.map((entry) => [
-      ...TEXT_COLUMNS.map(([, getText]) => getText(entry)),
-      ...AMOUNT_COLUMNS.map(([, getAmount]) => ({ money: getAmount(entry) })),
-    ]),
-    [
+export function createVatBookBuilder() {
+  const totals = AMOUNT_COLUMNS.map(([, getAmount]) => ({ getAmount, money: 0 }));
+  return {
+    header: [...TEXT_COLUMNS, ...AMOUNT_COLUMNS].map(([title]) => title),
+
+    /** Also adds `entries` to the totals. */
+    buildEntryRows(entries: readonly BookEntry[]): CsvCell[][] {
+      for (const total of totals) total.money += sumBy(entries, total.getAmount);
+      return entries.map((entry) => [
+        ...TEXT_COLUMNS.map(([, getText]) => getText(entry)),
+        ...AMOUNT_COLUMNS.map(([, getAmount]) => ({ money: getAmount(entry) })),
+      ]);
+    },
+
+    buildTotalsRow: (): CsvCell[] => [
       ...TEXT_COLUMNS.map((_column, index) => (index === 0 ? 'Total' : null)),
-      ...AMOUNT_COLUMNS.map(([, getAmount]) => ({ money: sumBy(entries, getAmount) })),
+      ...totals.map(({ money }) => ({ money })),
     ],
-  ];
+  };
 }

@@ -36,6 +36,7 @@ CREATE TABLE stock_movements (
   FOREIGN KEY (business_id, user_id) REFERENCES users (business_id, id)
 );
 CREATE INDEX ON stock_movements (lot_id, occurred_at);
+CREATE INDEX ON stock_movements USING brin (occurred_at) WITH (autosummarize);
 CREATE INDEX ON stock_movements (reference_id) WHERE reserved <> 0;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON stock_movements
   EXECUTE FUNCTION reject_change();

@@ -30,7 +30,9 @@ CREATE INDEX ON sales (branch_id, sold_at, id) WHERE status = 'cancelled' OR is_
 CREATE INDEX ON sales (register_id) WHERE register_id IS NOT NULL;
 -- The code on a receipt.
 CREATE INDEX ON sales (right(id::text, 8));
-CREATE INDEX ON sales (customer_id, sold_at) WHERE customer_id IS NOT NULL;
+-- The included columns let a segment add up purchases without reading the table.
+CREATE INDEX ON sales (customer_id, sold_at) INCLUDE (id, branch_id, status, total)
+  WHERE customer_id IS NOT NULL;
 
 CREATE TABLE sale_lines (
   id uuid PRIMARY KEY,
@@ -59,7 +61,7 @@ CREATE TABLE sale_lines (
   FOREIGN KEY (business_id, variant_id) REFERENCES variants (business_id, id)
 );
 CREATE INDEX ON sale_lines (sale_id);
-CREATE INDEX ON sale_lines (variant_id);
+CREATE INDEX ON sale_lines (variant_id) INCLUDE (sale_id);
 
 -- A return, an exchange or a cancellation. Its amounts are positive and are subtracted from sales.
 CREATE TABLE refunds (

@@ -1,8 +1,8 @@
 import type { VatBookEntry, VatTotals } from '@persiana/contracts/vatBook';
-import { buildVatBookRows, signAmounts } from '@persiana/domain/documents/vatBook';
+import { createVatBookBuilder, signAmounts } from '@persiana/domain/documents/vatBook';
 import type { VatBreakdown } from '@persiana/domain/tax/vat';
-import { buildCsvFile } from '@persiana/domain/text/csv';
-import { BUSINESS_TIME_ZONE } from '@persiana/domain/time';
+import { buildCsvFile, formatCsvRows } from '@persiana/domain/text/csv';
+import { BUSINESS_TIME_ZONE, shiftDate } from '@persiana/domain/time';
 import { buildPage, buildPageClause } from '../../db/paging';
 import { sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
@@ -51,12 +51,19 @@ export async function listVatBookEntries(
 }
 
 export async function exportVatBook(context: RequestContext, { month }: { month: string }) {
-  const entries = await selectEntries(
-    context,
-    month,
-    sql`ORDER BY issue_date, kind DESC, letter, pos_number, number`,
-  );
-  return buildCsvFile(`libro-iva-ventas-${month}`, buildVatBookRows(entries));
+  const book = createVatBookBuilder();
+  const file = buildCsvFile(`libro-iva-ventas-${month}`, [book.header]);
+  // A day at a time, so that a busy month neither fills the heap nor blocks the event loop.
+  for (let date = `${month}-01`; date.startsWith(month); date = shiftDate(date, 1)) {
+    const entries = await selectEntries(
+      context,
+      month,
+      sql`AND issue_date = ${date} ORDER BY kind DESC, letter, pos_number, number`,
+    );
+    file.content += formatCsvRows(book.buildEntryRows(entries));
+  }
+  file.content += formatCsvRows([book.buildTotalsRow()]);
+  return file;
 }
 
 export async function getVatBookTotals(context: RequestContext, { month }: { month: string }) {

@@ -15,18 +15,22 @@ import { buildAnyBranchSql, buildAvailableSql, queryVariantRows } from '../stock
 
 type Candidate = StockPosition & Omit<RestockItem, 'transfers' | 'purchase'>;
 
+/** The lots `l` with their movements `m` that count as recent sales. */
+function buildRecentSalesSource(): Sql {
+  const { start } = getDateInterval(shiftDate(getBusinessDate(), 1 - SALES_WINDOW_DAYS));
+  return sql`stock_lots l JOIN stock_movements m
+    ON m.lot_id = l.id AND m.reason IN ('sale', 'return') AND m.occurred_at >= ${start}`;
+}
+
 /** A lateral join that gives the `StockPosition` of `variants v` at `branches b`, named `pos`. */
 function buildPositionJoin(): Sql {
-  const { start } = getDateInterval(shiftDate(getBusinessDate(), 1 - SALES_WINDOW_DAYS));
   // OFFSET 0 keeps PostgreSQL from repeating these subqueries for each use of their columns.
   return sql`CROSS JOIN LATERAL (
     SELECT b.id AS branch_id, v.id AS variant_id, pending.incoming,
       ${buildAvailableSql(sql`b.id`, sql`v.id`)} - pending.outgoing AS available,
       (SELECT minimum FROM stock_minimums WHERE branch_id = b.id AND variant_id = v.id) AS minimum,
       (SELECT greatest(-sum(m.quantity), 0)
-        FROM stock_lots l JOIN stock_movements m ON m.lot_id = l.id
-        WHERE l.variant_id = v.id AND l.branch_id = b.id AND m.reason IN ('sale', 'return')
-          AND m.occurred_at >= ${start}) AS sold
+        FROM ${buildRecentSalesSource()} WHERE l.variant_id = v.id AND l.branch_id = b.id) AS sold
     FROM (
       SELECT
         coalesce(sum(l.quantity - l.received - l.resolved) FILTER (WHERE t.to_branch_id = b.id), 0)
@@ -40,7 +44,20 @@ function buildPositionJoin(): Sql {
   ) pos`;
 }
 
-/** The variants at or under their reorder point, and one more than fits the list if there is one. */
+/** The ids of the variants at or under their reorder point, in one pass over the branch. */
+function buildReorderQuery(branchId: string): Sql {
+  return sql`
+    SELECT variant_id FROM (
+      SELECT variant_id, minimum AS reorder_point FROM stock_minimums WHERE branch_id = ${branchId}
+      UNION ALL
+      SELECT l.variant_id, round(-sum(m.quantity) * ${REORDER_DAYS} / ${SALES_WINDOW_DAYS})::bigint
+      FROM ${buildRecentSalesSource()} WHERE l.branch_id = ${branchId}
+      GROUP BY l.variant_id HAVING sum(m.quantity) < 0
+    ) demand GROUP BY variant_id
+    HAVING ${buildAvailableSql(sql`${branchId}`, sql`demand.variant_id`)} <= max(reorder_point)`;
+}
+
+/** The most urgent variants, and one more than fits the list if there is one. */
 function listCandidates(context: RequestContext, branchId: string) {
   return queryVariantRows<Candidate>(
     context,
@@ -52,8 +69,7 @@ function listCandidates(context: RequestContext, branchId: string) {
     LEFT JOIN suppliers s ON s.id = p.supplier_id AND NOT s.is_archived
     ${buildPositionJoin()}
     WHERE p.business_id = ${context.businessId} AND NOT p.is_archived AND NOT v.is_archived
-      AND (pos.minimum IS NOT NULL OR pos.sold > 0)
-      AND pos.available <= greatest(pos.minimum, round(pos.sold * ${REORDER_DAYS} / ${SALES_WINDOW_DAYS}))
+      AND v.id = ANY (ARRAY(${buildReorderQuery(branchId)}))
     ORDER BY pos.available + pos.incoming, pos.sold DESC, v.id
     LIMIT ${MAX_LINE_COUNT + 1}`,
   );

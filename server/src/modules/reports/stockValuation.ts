@@ -14,11 +14,10 @@ const NO_STOCK: StockValue = { productCount: 0, uncostedCount: 0, costValue: 0, 
 /** A row per variant and branch. Goods in transit count at their destination. */
 function selectVariantValues(context: RequestContext, filters: StockFilters): Sql {
   const branchIds = listReportBranchIds(context, filters);
-  const isUnsold = sql`AND NOT EXISTS (
-    SELECT FROM (
-      SELECT product_id FROM ${selectProductTotals(branchIds, filters)} t
-      GROUP BY product_id HAVING sum(quantity) > 0
-    ) sold WHERE sold.product_id = p.id)`;
+  // NOT IN is hashed once. NOT EXISTS is a join, which a low row estimate makes quadratic.
+  const isUnsold = sql`AND p.id NOT IN (
+    SELECT product_id FROM ${selectProductTotals(branchIds, filters)} t
+    WHERE product_id IS NOT NULL GROUP BY product_id HAVING sum(quantity) > 0)`;
   return sql`(
     SELECT s.branch_id, v.product_id, s.quantity,
       round(s.quantity * p.cost / ${ONE_UNIT}) AS cost_value,
