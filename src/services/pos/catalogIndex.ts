@@ -49,6 +49,18 @@ function isVariantGroup(variants: LocalVariant[] | undefined): variants is Varia
   return variants !== undefined && variants.length > 0;
 }
 
+function indexByCode(groups: VariantGroup[]): Map<string, VariantGroup> {
+  const groupsByCode = new Map<string, VariantGroup>();
+  for (const group of groups) {
+    if (group[0].sku) groupsByCode.set(getBarcodeKey(group[0].sku), group);
+  }
+  // Last, so that a barcode wins over an equal SKU.
+  for (const variant of groups.flat()) {
+    if (variant.barcode) groupsByCode.set(getBarcodeKey(variant.barcode), [variant]);
+  }
+  return groupsByCode;
+}
+
 export function createCatalogIndex(variants: LocalVariant[]) {
   const variantsByProduct = groupBy(variants, (variant) => variant.productId);
   // Variant ids are time-ordered, which keeps sizes in the order in which they were entered.
@@ -58,14 +70,9 @@ export function createCatalogIndex(variants: LocalVariant[]) {
   const groupsByProductId = new Map(groups.map((group) => [group[0].productId, group]));
   const getSortedGroups = once(() => sortBy(groups, [([first]) => first.searchText]));
 
-  const groupsByCode = new Map<string, VariantGroup>();
-  for (const group of groups) {
-    if (group[0].sku) groupsByCode.set(getBarcodeKey(group[0].sku), group);
-  }
-  // Last, so that a barcode wins over an equal SKU.
-  for (const variant of variants) {
-    if (variant.barcode) groupsByCode.set(getBarcodeKey(variant.barcode), [variant]);
-  }
+  const groupsByCode = indexByCode(groups);
+  // SKUs can repeat, and a product sold by the unit must not hide the one on a scale label.
+  const measuredGroupsByCode = indexByCode(groups.filter(([first]) => first.unit !== 'unit'));
 
   /** Resolves a barcode, an SKU or a scale label. */
   function findByCode(code: string, scaleFormat: ScaleFormat): ScanResult | null {
@@ -75,8 +82,10 @@ export function createCatalogIndex(variants: LocalVariant[]) {
     const label = parseScaleLabel(code.trim(), scaleFormat);
     if (!label) return null;
     const [variant] =
-      groupsByCode.get(label.itemCode) ?? groupsByCode.get(String(Number(label.itemCode))) ?? [];
-    if (!variant || variant.unit === 'unit') return null;
+      measuredGroupsByCode.get(label.itemCode) ??
+      measuredGroupsByCode.get(String(Number(label.itemCode))) ??
+      [];
+    if (!variant) return null;
     return { variants: [variant], quantity: computeLabelQuantity(label, variant.price) };
   }
 

@@ -12,6 +12,8 @@ const ENTRIES = [
   { productName: 'Queso', barcode: '00123', unit: 'kg', price: 250_000 },
   { productName: 'Remera', sku: 'REM-1', attrs: { Color: 'Azul' } },
   { productName: 'Remera', sku: 'REM-1', attrs: { Color: 'Verde' } },
+  { productName: 'Gomitas', sku: '45', unit: 'kg' },
+  { productName: 'Sidra', sku: '45' },
 ];
 
 const catalog = createCatalogIndex(
@@ -55,6 +57,10 @@ test('an SKU offers all the variants of its product', () => {
 test('a scale label gives its item and weight', () => {
   const { variants, quantity } = scanCode('2000123012001');
   assert.deepEqual([listNames(variants), quantity], [['Queso'], 1200]);
+});
+
+test('a scale label ignores a product sold by the unit that has the same SKU', () => {
+  assert.deepEqual(listNames(scanCode('2000045002500').variants), ['Gomitas']);
 });
 
 test('a scale label in pesos gives the weight that costs that much', () => {
