@@ -35,13 +35,21 @@ export interface ListQuery<Item> extends ApiQuery<Item[]> {
 
 interface QueryOptions {
   enabled?: boolean;
+  /** Whether the result is stored on the device. By default, see `isPersistedByDefault`. */
+  isPersisted?: boolean;
 }
 
-function useCommonOptions(endpoint: Endpoint, input: Record<string, unknown>, enabled = true) {
+/** Searches and single records are unbounded in number, so they are cached in memory only. */
+function isPersistedByDefault(endpoint: Endpoint, input: Record<string, unknown>): boolean {
+  return endpoint.method === 'GET' && !input.search && listPathParameters(endpoint).length === 0;
+}
+
+function useCommonOptions(
+  endpoint: Endpoint,
+  input: Record<string, unknown>,
+  { enabled = true, isPersisted = isPersistedByDefault(endpoint, input) }: QueryOptions,
+) {
   const userId = useSessionStore((state) => state.session?.user.id);
-  // Searches and single records are unbounded in number, so they are cached in memory only.
-  const isPersisted =
-    endpoint.method === 'GET' && !input.search && listPathParameters(endpoint).length === 0;
   return {
     queryKey: [userId, endpoint.path, input],
     meta: { topics: endpoint.topics ?? [], isPersisted },
@@ -70,10 +78,10 @@ function useQueryState<Data>(
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled }: QueryOptions = {},
+  queryOptions: QueryOptions = {},
 ): ApiQuery<OutputOf<E>> {
   const query = useQuery<OutputOf<E>>({
-    ...useCommonOptions(endpoint, input, enabled),
+    ...useCommonOptions(endpoint, input, queryOptions),
     queryFn: () => callApi(endpoint, input),
   });
   return useQueryState<OutputOf<E>>(query, query.data);
@@ -85,9 +93,9 @@ type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : 
 export function usePagedQuery<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled }: QueryOptions = {},
+  queryOptions: QueryOptions = {},
 ): ListQuery<ItemOf<E>> {
-  const options = useCommonOptions(endpoint, input, enabled);
+  const options = useCommonOptions(endpoint, input, queryOptions);
   const query = useInfiniteQuery({
     ...options,
     queryKey: [...options.queryKey, 'pages'],

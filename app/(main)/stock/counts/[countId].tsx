@@ -15,7 +15,8 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 export default function StockCountScreen() {
   const { t } = useTranslation('stock');
   const { countId } = useLocalSearchParams<{ countId: string }>();
-  const query = useApiQuery(stockCountsApi.getStockCount, { countId });
+  // Persisted, so that scanning can go on after a restart with no connection.
+  const query = useApiQuery(stockCountsApi.getStockCount, { countId }, { isPersisted: true });
   const hasUnsentScans = useQueuedScans(countId).some((scan) => scan.status === 'unsent');
   const managedBranchIds = useManagedBranchIds();
   const { cancel } = useCountReview(countId);
