@@ -69,7 +69,9 @@ export function Counter({ data, staleSince }: CounterProps) {
     accessory: <CounterActions onOpenParked={() => openSheet('parked')} />,
   };
   const Layout = useIsWide() ? WideCounter : PhoneCounter;
-  const OpenSheet = sheetName && COUNTER_SHEETS[sheetName];
+  // A confirmed sale empties the cart one render before its payment sheet calls `onClose`.
+  const isPaymentDone = sheetName === 'payment' && cart.lines.length === 0;
+  const OpenSheet = sheetName && !isPaymentDone ? COUNTER_SHEETS[sheetName] : null;
   return (
     <>
       <Layout header={header} data={data} sale={sale} onOpenSheet={openSheet} />
