@@ -5,7 +5,7 @@ export const pos = {
   notFound: 'No hay ningún producto con «{{text}}».',
   noResults: 'Probá con menos palabras o con el código.',
   dismiss: 'Entendido',
-  createProduct: 'Cargarlo',
+  newProduct: { create: 'Cargarlo', created: '«{{name}}» ya está cargado.', add: 'Agregar' },
   categories: 'Categorías',
   bestSellers: 'Más vendidos',
   allProducts: 'Todos',

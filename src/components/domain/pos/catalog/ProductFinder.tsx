@@ -101,7 +101,12 @@ export function ProductFinder({
         <ScanButton onScan={(code) => finishSearch(catalog.findByCode(code, scaleFormat), code)} />
       </Row>
       {unknownCode !== null && !results && (
-        <UnknownCodeNotice code={unknownCode} onDismiss={() => setUnknownCode(null)} />
+        <UnknownCodeNotice
+          code={unknownCode}
+          match={catalog.findByCode(unknownCode, scaleFormat)}
+          onPick={(match) => finishSearch(match, unknownCode)}
+          onDismiss={() => setUnknownCode(null)}
+        />
       )}
       <Stack fill>
         {results && (
