@@ -13,6 +13,8 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, variant = 'strong', color }: DetailRowProps) {
+  // A large amount takes the width that it needs, because a number must not wrap.
+  const isLargeAmount = variant === 'figure' || variant === 'hero';
   return (
     <Row role="group" aria-label={label} gap="md" justify="space-between">
       <AppText color="muted" style={styles.label}>
@@ -24,7 +26,7 @@ export function DetailRow({ label, value, variant = 'strong', color }: DetailRow
           color={color}
           align="right"
           selectable
-          style={variant !== 'figure' && styles.value}
+          style={!isLargeAmount && styles.value}
         >
           {value}
         </AppText>

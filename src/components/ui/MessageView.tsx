@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   iconFrame: { borderRadius: radius.sheet, padding: 18 },
-  actions: { alignSelf: 'stretch' },
+  actions: { alignSelf: 'stretch', paddingTop: space.xs },
 });

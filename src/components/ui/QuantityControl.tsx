@@ -20,6 +20,8 @@ interface QuantityControlProps {
   value: Quantity;
   onChange(quantity: Quantity): void;
   max?: Quantity;
+  /** Applies a typed zero at once. For a line that stays on screen at zero. */
+  allowsZero?: boolean;
 }
 
 export function QuantityControl({
@@ -27,6 +29,7 @@ export function QuantityControl({
   value,
   onChange,
   max = MAX_QUANTITY,
+  allowsZero,
 }: QuantityControlProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
@@ -36,11 +39,11 @@ export function QuantityControl({
     onChange(clamp(quantity, 0, max));
   }
 
-  // Zero is applied only on blur: it may be the start of "0,5", and it often removes the line.
+  // A zero that removes the line is applied only on blur, because it may be the start of "0,5".
   function editDraft(text: string): void {
     setDraft(text);
     const quantity = parseQuantity(text);
-    if (quantity !== null && quantity > 0) onChange(Math.min(quantity, max));
+    if (quantity !== null && (quantity > 0 || allowsZero)) onChange(clamp(quantity, 0, max));
   }
 
   function finishEditing(): void {

@@ -35,7 +35,7 @@ export function WideCounter({ header, ...cartProps }: CounterLayoutProps) {
         </Stack>
         {receipt ? (
           <Stack style={styles.receipt}>
-            <ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled">
               <SaleReceipt receipt={receipt} />
             </ScrollView>
             <NewSaleButton />

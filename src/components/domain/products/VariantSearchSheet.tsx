@@ -27,10 +27,10 @@ interface VariantSearchSheetProps {
   priceListId?: string | null;
 }
 
-export function VariantSearchSheet(props: VariantSearchSheetProps) {
+function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>) {
   const { t } = useTranslation(['products', 'common']);
   const { branch } = useWorkspace();
-  const { onPick, onClose, title = t('pick'), branchId = branch.id, priceListId = null } = props;
+  const { onPick, branchId = branch.id, priceListId = null } = props;
   const priceLists = usePriceLists();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(productsApi.searchVariants, {
@@ -51,7 +51,7 @@ export function VariantSearchSheet(props: VariantSearchSheetProps) {
   const formatStock = ({ available, unit }: VariantMatch) =>
     formatQuantityWithUnit(available, unit);
   return (
-    <Sheet title={title} onClose={onClose} scrolls={false}>
+    <>
       <Row>
         <Stack fill>
           <SearchBox
@@ -88,6 +88,15 @@ export function VariantSearchSheet(props: VariantSearchSheetProps) {
           value: formatPrice(variant),
         })}
       />
+    </>
+  );
+}
+
+export function VariantSearchSheet({ title, onClose, ...search }: VariantSearchSheetProps) {
+  const { t } = useTranslation('products');
+  return (
+    <Sheet title={title ?? t('pick')} onClose={onClose} scrolls={false}>
+      <VariantSearch {...search} />
     </Sheet>
   );
 }

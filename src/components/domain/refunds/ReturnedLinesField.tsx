@@ -44,6 +44,7 @@ export function ReturnedLinesField({ remainingParts, value, onChange }: Returned
             })}
             trailing={
               <QuantityControl
+                allowsZero
                 name={line.name}
                 max={quantity}
                 value={value.find(({ saleLineId }) => saleLineId === line.id)?.quantity ?? 0}

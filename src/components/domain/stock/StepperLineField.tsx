@@ -22,6 +22,7 @@ export function StepperLineField<Values extends FieldValues>(props: StepperLineF
         subtitle={subtitle}
         trailing={
           <QuantityControl
+            allowsZero={!onRemove}
             name={title}
             value={value}
             onChange={(quantity) => (quantity === 0 && onRemove ? onRemove() : onChange(quantity))}
