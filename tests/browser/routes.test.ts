@@ -6,6 +6,7 @@ import { seedDemo } from '../../dev/demo/seedDemo';
 import { createAppNavigator } from '../support/appNavigator';
 import { DESKTOP, getText, setUpBrowser, signInThroughScreens } from '../support/browser';
 import { listRoutes, resolveRoutePath } from '../support/routes';
+import { ensureRegister } from '../support/sales';
 import {
   findAccessibilityViolations,
   findHorizontalOverflow,
@@ -58,6 +59,8 @@ for (const [role, viewport] of Object.entries(ROLE_VIEWPORTS)) {
     const user = await signIn(server, DEMO_LOGINS[role].email);
     const { business, branches } = await user.call(authApi.getSession);
     const viewer = { businessId: business.id, branchId: branches[0].id, userId: user.id };
+    // Without an open register, the counter shows only the form that opens one.
+    await ensureRegister(user, viewer.branchId);
     const page = await browser.openApp(user, { viewport });
     const appNavigator = createAppNavigator(page);
     await injectAxe(page);

@@ -1,21 +1,25 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { Client } from 'pg';
 import { clearStoredSession } from '@/persistence/storedSession';
 import { queryClient } from '@/services/api/queryCache';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
-import { listRoutes } from '../support/routes';
-import { setUpDemoServer } from './support/devServer';
+import { listRoutes, resolveRoutePath } from '../support/routes';
 
 const FAILURE_TEXT = /Algo salió mal|No pudimos cargar esto|Esta página no existe/;
 
-const server = setUpDemoServer();
+const database = new Client(process.env.DEMO_DATABASE_URL);
 configure({ asyncUtilTimeout: 30_000 });
 // A finite gcTime would leave timers running after the tests.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
 const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+beforeAll(() => database.connect());
+afterAll(() => database.end());
 
 afterEach(async () => {
   await clearStoredSession();
@@ -34,6 +38,13 @@ async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+async function readSignInCode(email) {
+  const { data } = await axios.get(`${process.env.DEMO_CONSOLE_URL}/mail`, {
+    params: { to: email },
+  });
+  return data[0].text.match(/\d{6}/)[0];
+}
+
 async function signIn({ email }) {
   renderRouter('./app');
   // renderRouter installs fake timers, and the server is real.
@@ -41,14 +52,14 @@ async function signIn({ email }) {
   await typeText('Correo electrónico', email);
   await pressButton('Enviar código');
   await screen.findByLabelText('Código');
-  await typeText('Código', await server.readSignInCode(email));
+  await typeText('Código', await readSignInCode(email));
   await pressButton('Ingresar');
 }
 
 async function openRoute(route) {
   const { session, branchId } = useSessionStore.getState();
   const viewer = { businessId: session.business.id, branchId, userId: session.user.id };
-  const path = await server.resolveRoutePath(viewer, route);
+  const path = await resolveRoutePath(database, viewer, route);
   await act(async () => router.replace(path));
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), { interval: 10 });
 }

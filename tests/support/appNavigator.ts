@@ -3,21 +3,24 @@ import { expect } from './browser';
 
 const POLL_INTERVALS_MS = [20];
 
-function waitForPaint(page) {
-  return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
-}
+/** Runs in the page. */
+async function isScreenPainted() {
+  // A cached read looks in IndexedDB before it calls the API. A write queues behind those reads.
+  const request = indexedDB.open('keyval-store');
+  await new Promise((resolve) => request.addEventListener('success', resolve));
+  const transaction = request.result.transaction('keyval', 'readwrite');
+  await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+  request.result.close();
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** A cached read looks in IndexedDB before it calls the API. A write queues behind those reads. */
-function waitForStorageReads(page) {
-  return page.evaluate(async () => {
-    const request = indexedDB.open('keyval-store');
-    await new Promise((resolve) => request.addEventListener('success', resolve));
-    const transaction = request.result.transaction('keyval', 'readwrite');
-    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
-    request.result.close();
-  });
+  const hasTitle = Array.from(document.querySelectorAll('h1')).some((title) =>
+    title.checkVisibility(),
+  );
+  // The spinner at the end of a long list stays until the list is scrolled to it.
+  const showsSpinner = Array.from(document.querySelectorAll('[aria-label="Cargando"]')).some(
+    (spinner) => spinner.checkVisibility() && spinner.getBoundingClientRect().top < innerHeight,
+  );
+  return hasTitle && !showsSpinner;
 }
 
 export function createAppNavigator(page) {
@@ -29,30 +32,20 @@ export function createAppNavigator(page) {
 
   async function isScreenLoaded() {
     if (pendingRequests.size > 0) return false;
-    await waitForStorageReads(page);
-    await waitForPaint(page);
-    const hasTitle = await page.getByRole('heading', { level: 1 }).first().isVisible();
-    // The spinner at the end of a long list stays until the list is scrolled to it.
-    const showsSpinner = await page
-      .locator('[role="progressbar"][aria-label="Cargando"]')
-      .evaluateAll((spinners) =>
-        spinners.some(
-          (spinner) =>
-            spinner.checkVisibility() && spinner.getBoundingClientRect().top < window.innerHeight,
-        ),
-      );
-    return hasTitle && !showsSpinner && pendingRequests.size === 0;
+    return (await page.evaluate(isScreenPainted)) && pendingRequests.size === 0;
   }
 
   function waitForScreen() {
-    return expect.poll(isScreenLoaded, { intervals: POLL_INTERVALS_MS }).toBe(true);
+    const options = { intervals: POLL_INTERVALS_MS, message: `${page.url()} did not load` };
+    return expect.poll(isScreenLoaded, options).toBe(true);
   }
 
   /** Navigates as the browser's history buttons do. */
   async function openPath(path) {
-    await page.evaluate((url) => {
+    await page.evaluate(async (url) => {
       history.pushState(null, '', url);
       window.dispatchEvent(new PopStateEvent('popstate'));
+      await new Promise((resolve) => requestAnimationFrame(resolve));
     }, `/app${path}`);
     await waitForScreen();
   }

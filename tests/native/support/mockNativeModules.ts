@@ -32,3 +32,5 @@ jest.mock('expo/fetch', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
