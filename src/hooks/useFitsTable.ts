@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { metrics } from '@/theme';
@@ -7,7 +8,8 @@ import { useIsWide } from './useIsWide';
 export function useFitsTable(columnCount = 0) {
   const isWide = useIsWide();
   const [width, setWidth] = useState<number>();
-  const minWidth = Math.max(metrics.tableBreakpoint, columnCount * metrics.minColumnWidth);
+  const { min, perColumn, max } = metrics.tableBreakpoint;
+  const minWidth = clamp(columnCount * perColumn, min, max);
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen behind another one measures zero.
     if (layout.width > 0) setWidth(layout.width);

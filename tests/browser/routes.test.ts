@@ -39,6 +39,7 @@ async function findDefects(page) {
   const lines = await readScreenText(page);
   const defects = [...findRawText(lines), ...(await findHorizontalOverflow(page))];
   if (lines.includes('No pudimos cargar esto')) defects.push('a read failed');
+  if (lines.includes('¿Descartar los cambios?')) defects.push('an untouched form blocks leaving');
 
   // The no-permission screens differ only in their titles.
   const content = lines.includes('No tenés permiso') ? 'forbidden' : lines.join('\n');

@@ -10,7 +10,8 @@ import { useSessionStore } from '@/stores/useSessionStore';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { listRoutes, resolveRoutePath } from '../support/routes';
 
-const FAILURE_TEXT = /Algo salió mal|No pudimos cargar esto|Esta página no existe/;
+const FAILURE_TEXT =
+  /Algo salió mal|No pudimos cargar esto|Esta página no existe|Descartar los cambios/;
 
 const database = new Client(process.env.DEMO_DATABASE_URL);
 configure({ asyncUtilTimeout: 30_000 });

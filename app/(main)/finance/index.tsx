@@ -8,8 +8,7 @@ import { CashFlowView } from '@/components/domain/finance/CashFlowView';
 import { EntryList } from '@/components/domain/finance/EntryList';
 import { NewEntrySheet } from '@/components/domain/finance/NewEntrySheet';
 import { ReportFilterBar } from '@/components/domain/reports/ReportFilterBar';
-import { Page, type MenuAction } from '@/components/ui';
-import { TabStrip } from '@/components/ui/TabStrip';
+import { Page, TabStrip, type MenuAction } from '@/components/ui';
 import { useExportAction } from '@/hooks/reports/useExportAction';
 import { callApi } from '@/services/api/callApi';
 

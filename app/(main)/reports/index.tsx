@@ -10,8 +10,7 @@ import { ProfitabilityView } from '@/components/domain/reports/ProfitabilityView
 import { ReportFilterBar } from '@/components/domain/reports/ReportFilterBar';
 import { SalesReportView } from '@/components/domain/reports/SalesReportView';
 import { StockValuationView } from '@/components/domain/reports/StockValuationView';
-import { Page } from '@/components/ui';
-import { TabStrip } from '@/components/ui/TabStrip';
+import { Page, TabStrip } from '@/components/ui';
 import { useExportAction } from '@/hooks/reports/useExportAction';
 import { callApi } from '@/services/api/callApi';
 

@@ -9,7 +9,7 @@ export const common = {
   loadMore: 'Ver más',
   search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
-  choose: 'Elegí una opción',
+  choose: 'Elegir',
   moreActions: 'Más acciones',
   optional: '{{label}} (opcional)',
   datePlaceholder: 'dd/mm/aaaa',

@@ -1,5 +1,5 @@
 export const wholesale = {
-  title: 'Mayorista',
+  title: 'Red mayorista',
   tabs: {
     suppliers: 'Proveedores',
     orders: 'Mis pedidos',

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { financeApi, type FinanceEntry } from '@persiana/contracts/finance';
 import type { ReportFilters } from '@persiana/contracts/reports';
 import { ENTRY_CATEGORY_LABELS, getSignedAmount } from '@persiana/domain/finance/entries';
-import { MessageView, PillButton, type MenuAction } from '@/components/ui';
-import { PagedTable } from '@/components/ui/PagedTable';
+import { MessageView, PagedTable, PillButton, type MenuAction } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { buildMoneyColumn } from '../reports/reportParts';
 import {

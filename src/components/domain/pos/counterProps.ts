@@ -1,4 +1,4 @@
-import type { PageHeaderProps } from '@/components/ui/PageHeader';
+import { type PageHeaderProps } from '@/components/ui';
 import type { CounterData } from '@/hooks/pos/useCounterData';
 import type { CounterSale } from '@/services/pos/priceCounterCart';
 

@@ -20,12 +20,12 @@ import {
   ListRow,
   MessageView,
   Notice,
+  PagedTable,
   QueryView,
   RowPanel,
   Section,
   StatusTag,
 } from '@/components/ui';
-import { PagedTable } from '@/components/ui/PagedTable';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { NoSalesView } from './NoSalesView';
 import { buildMoneyColumn, formatOptionalMoney, NO_VALUE, openSales } from './reportParts';

@@ -10,12 +10,12 @@ import {
   ListRow,
   MessageView,
   Notice,
+  PagedTable,
   QueryView,
   RowPanel,
   Section,
   StatusTag,
 } from '@/components/ui';
-import { PagedTable } from '@/components/ui/PagedTable';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { buildMoneyColumn } from './reportParts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import { OrderFormPage } from '@/components/domain/wholesale/catalog/OrderFormPage';
 import { repriceDraft } from '@/components/domain/wholesale/catalog/orderDraft';
-import { FormLoader } from '@/components/forms/FormLoader';
+import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function RepeatSupplierOrderScreen() {

@@ -5,8 +5,7 @@ import type { AffiliatedSupplier, PlacedSupplierOrder } from '@persiana/contract
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { DEFAULT_MARKUP_RATE } from '@persiana/domain/wholesale/resalePricing';
 import { ChoiceField, FormSheet, TextField } from '@/components/forms';
-import { ListRow, Notice, RowPanel, StatusTag } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { ListRow, MoneyRow, Notice, RowPanel, StatusTag } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';

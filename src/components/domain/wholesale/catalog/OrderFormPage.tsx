@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlacedSupplierOrder, SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import { useDiscardGuard } from '@/components/forms';
-import { Notice, Page, PillButton, QuantityControl } from '@/components/ui';
-import { MoneyRow } from '@/components/ui/MoneyRow';
+import { MoneyRow, Notice, Page, PillButton, QuantityControl } from '@/components/ui';
 import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
 import { useSupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
 import { describeMinimumOrder } from '../wholesaleText';
@@ -31,14 +30,16 @@ export function OrderFormPage({
   const { supplier } = catalog;
   const [draft, setDraft] = useState(initialDraft);
   const [isReviewing, setIsReviewing] = useState(false);
+  const [isEdited, setIsEdited] = useState(false);
   const isFinished = useRef(false);
-  useDiscardGuard(() => !isFinished.current && draft !== initialDraft && draft.length > 0);
+  useDiscardGuard(() => !isFinished.current && isEdited && draft.length > 0);
   const end = useEndAffiliation('end', () => {
     isFinished.current = true;
     router.dismissTo('/wholesale');
   });
 
   function setQuantity(item: SupplierItem, quantity: Quantity): void {
+    setIsEdited(true);
     setDraft((lines) => {
       const otherLines = lines.filter((line) => line.id !== item.id);
       return quantity > 0 ? [...otherLines, { ...item, quantity }] : otherLines;
