@@ -56,6 +56,13 @@ describe('an opportunity', () => {
     assert.deepEqual(await getStageAndValue(opportunity), ['won', 100_000]);
   });
 
+  test('is won at the total of the sale when that differs from the quote', async () => {
+    const opportunity = await createOpportunity(shop);
+    const quote = await quoteOpportunity(opportunity, 3000);
+    await confirmSale(shop, [product], { quoteId: quote.id, customerId: opportunity.customerId });
+    assert.deepEqual(await getStageAndValue(opportunity), ['won', 100_000]);
+  });
+
   test('cannot go from won to lost', async () => {
     const { id: opportunityId } = await createOpportunity(shop);
     await shop.admin.call(crmApi.moveOpportunity, { opportunityId, stage: 'won' });

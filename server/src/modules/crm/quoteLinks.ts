@@ -25,11 +25,12 @@ export async function linkQuote(
 export async function winQuotedOpportunity(
   scope: TransactionScope,
   quoteId: string,
+  saleTotal: Centavos,
 ): Promise<void> {
-  const [link] = await scope.query<{ opportunityId: string; total: Centavos }>(sql`
-    SELECT q.opportunity_id, d.total FROM opportunity_quotes q JOIN documents d USING (id)
-    WHERE q.business_id = ${scope.businessId} AND q.id = ${quoteId}`);
+  const [link] = await scope.query<{ opportunityId: string }>(sql`
+    SELECT opportunity_id FROM opportunity_quotes
+    WHERE business_id = ${scope.businessId} AND id = ${quoteId}`);
   if (!link) return;
   const opportunity = await lockOwnedRow(scope, Opportunity, link.opportunityId);
-  await saveOpportunityChanges(scope, opportunity, { stage: 'won', quoteId, value: link.total });
+  await saveOpportunityChanges(scope, opportunity, { stage: 'won', quoteId, value: saleTotal });
 }

@@ -3,7 +3,6 @@ import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { getBusinessDate } from '@persiana/domain/time';
 import { getOwnedRow } from '../../db/model';
 import type { CommandContext } from '../../http/context';
-import { winQuotedOpportunity } from '../crm';
 import { linkDocumentToSale, lockDocument } from '../documents';
 import { Quote } from './models';
 
@@ -29,9 +28,9 @@ export async function convertQuote(
   if (status !== 'open') throw new RuleViolation('quote_unavailable', REFUSALS[status]);
 
   await linkDocumentToSale(context, document, saleId);
-  await winQuotedOpportunity(context, quoteId);
   const { customerId, lines } = document;
   return {
+    id: quoteId,
     customerId,
     sellerId,
     priceListId,

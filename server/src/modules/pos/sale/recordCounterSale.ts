@@ -7,6 +7,7 @@ import { requiresHold } from '@persiana/domain/pos/saleReview';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
 import { attachCatalogData, listPriceListRules } from '../../catalog';
+import { winQuotedOpportunity } from '../../crm';
 import { getCustomer, toBuyer } from '../../customers';
 import { verifyOverride } from '../../overrides';
 import { convertQuote } from '../../quotes';
@@ -59,6 +60,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
   const cart = await repriceSale(scope, command, lines, promotions);
+  if (quote) await winQuotedOpportunity(scope, quote.id, cart.total);
 
   const actions = listSaleOverrides({
     role: branch.role,
