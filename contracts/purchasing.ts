@@ -77,6 +77,7 @@ const receiptDetailSchema = receiptSummarySchema.extend({
 
 const restockItemSchema = z.object({
   ...stockItemShape,
+  sku: z.string().nullable(),
   barcode: z.string().nullable(),
   supplierId: idSchema.nullable(),
   supplierName: z.string().nullable(),

@@ -42,6 +42,7 @@ const previewSchema = z.object({
   loweredCount: z.int(),
   belowCostCount: z.int(),
   missingCostCount: z.int(),
+  excessiveRoundingCount: z.int(),
   firstChanges: z.array(
     z.object({
       name: z.string(),

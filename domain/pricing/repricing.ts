@@ -7,6 +7,7 @@ import type { SellerVatCondition } from '../tax/vatCondition';
 export const REPRICING_METHODS = ['raise', 'lower', 'markup'] as const;
 export const ROUNDING_STEPS = [1, 100, 1000, 5000, 10_000, 50_000, 100_000] as const;
 export const ROUNDING_MODES = ['up', 'nearest'] as const;
+export const ROUNDING_WARNING_RATE: Rate = 500;
 
 export interface RepricingRule {
   method: (typeof REPRICING_METHODS)[number];
@@ -44,6 +45,18 @@ export function computeNewPrice(
     divideRounded([cost, FULL_RATE + rule.rate, FULL_RATE + addedVat], FULL_RATE * FULL_RATE),
     rule,
   );
+}
+
+/** Whether the rounding step is too coarse for the item, as $10 is for a $7 wall plug. */
+export function hasExcessiveRounding(
+  item: PricedItem,
+  rule: RepricingRule,
+  seller: SellerVatCondition,
+): boolean {
+  const exactPrice = computeNewPrice(item, { ...rule, roundingStep: 1 }, seller);
+  if (exactPrice === null) return false;
+  const difference = Math.abs(roundPrice(exactPrice, rule) - exactPrice);
+  return difference > applyRate(exactPrice, ROUNDING_WARNING_RATE);
 }
 
 /** The net price less the cost, or null for a product with no cost. */

@@ -99,6 +99,9 @@ export const prices = {
     missingCost_one: '1 precio queda igual porque su producto no tiene costo.',
     missingCost_other:
       '{{count, number}} precios quedan igual porque sus productos no tienen costo.',
+    excessiveRounding_one: 'El redondeo cambia 1 precio más de un {{rate}}. Elegí uno más chico.',
+    excessiveRounding_other:
+      'El redondeo cambia {{count, number}} precios más de un {{rate}}. Elegí uno más chico.',
     lowered_one: '1 precio baja.',
     lowered_other: '{{count, number}} precios bajan.',
     belowCost_one: '1 precio queda por debajo del costo.',

@@ -55,7 +55,13 @@ export const purchasing = {
     buy: 'Comprar',
     suggested: 'Sugerido',
     figures: { available: 'Hay', incoming: 'Por llegar', minimum: 'Mínimo', sold: 'Vendido' },
-    order: { save: 'Armar pedido', fileName: 'pedido-{{date}}', barcode: 'Código', unit: 'Unidad' },
+    order: {
+      save: 'Armar pedido',
+      fileName: 'pedido-{{date}}',
+      sku: 'Código',
+      barcode: 'Código de barras',
+      unit: 'Unidad',
+    },
     empty: {
       title: 'No hay nada que reponer en {{branch}}',
       body: 'Definí el stock mínimo de tus productos. Acá aparece lo que llega al mínimo o se está por agotar.',

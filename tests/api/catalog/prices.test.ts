@@ -156,6 +156,16 @@ test('the preview warns of prices whose net is below cost', async () => {
   assert.equal(preview.belowCostCount, 1);
 });
 
+test('the preview warns of prices that rounding moves by more than 5%', async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { price: 1068 });
+  await createProduct(shop, { price: 121_000 });
+  const preview = await shop.admin.call(repricingsApi.previewRepricing, {
+    rule: { method: 'raise', rate: 1000, roundingStep: 1000 },
+  });
+  assert.equal(preview.excessiveRoundingCount, 1);
+});
+
 test('one preview confirmed twice at once raises prices once', async () => {
   const shop = await createShop(server);
   const product = await createProduct(shop);

@@ -122,6 +122,12 @@ test("restocking does not reveal the stock of a branch that is not the user's", 
   assert.deepEqual(item.transfers, []);
 });
 
+test('a restock item has the SKU to order it by', async () => {
+  const product = await createProduct(shop, { stock: 1000, sku: '608906' });
+  await confirmSale(shop, [product]);
+  assert.equal((await findRestockItem(product, shop.branchId)).sku, '608906');
+});
+
 test('a product with no minimum is listed by its rate of sales', async () => {
   const product = await createProduct(shop, { stock: 30_000 });
   await confirmSale(shop, [{ ...product, quantity: 28_000 }]);

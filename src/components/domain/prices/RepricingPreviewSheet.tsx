@@ -6,6 +6,8 @@ import {
   type RepricingRequest,
 } from '@persiana/contracts/repricings';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatRate } from '@persiana/domain/numbers/rate';
+import { ROUNDING_WARNING_RATE } from '@persiana/domain/pricing/repricing';
 import { FormFooter } from '@/components/forms';
 import { AppText, ListRow, MessageView, Notice, RowPanel, Sheet } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -46,6 +48,15 @@ export function RepricingPreviewSheet({
       )}
       {loweredCount > 0 && request.rule.method !== 'lower' && (
         <Notice tone="caution" message={t('preview.lowered', { count: loweredCount })} />
+      )}
+      {preview.excessiveRoundingCount > 0 && (
+        <Notice
+          tone="caution"
+          message={t('preview.excessiveRounding', {
+            count: preview.excessiveRoundingCount,
+            rate: formatRate(ROUNDING_WARNING_RATE),
+          })}
+        />
       )}
       {missingCostCount > 0 && (
         <Notice message={t('preview.missingCost', { count: missingCostCount })} />

@@ -54,12 +54,14 @@ function PurchaseGroups({ items }: { items: RestockItem[] }) {
 
   function saveOrder(lines: RestockLine[]): Promise<void> {
     const header = [
+      t('restock.order.sku'),
       t('restock.order.barcode'),
       t('stock:product'),
       t('stock:quantity'),
       t('restock.order.unit'),
     ];
-    const rows = lines.map(({ barcode, name, quantity, unit }) => [
+    const rows = lines.map(({ sku, barcode, name, quantity, unit }) => [
+      sku,
       barcode,
       name,
       { quantity },

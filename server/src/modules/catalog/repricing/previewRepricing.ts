@@ -1,6 +1,6 @@
 import type { RepricingPreview, RepricingRequest } from '@persiana/contracts/repricings';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
-import { computeUnitProfit } from '@persiana/domain/pricing/repricing';
+import { computeUnitProfit, hasExcessiveRounding } from '@persiana/domain/pricing/repricing';
 import type { RequestContext } from '../../../http/context';
 import { planRepricing } from './planRepricing';
 
@@ -19,6 +19,13 @@ export async function previewRepricing(
     loweredCount: changes.filter(({ price, previousPrice }) => price < previousPrice).length,
     belowCostCount: profits.filter((profit) => profit !== null && profit < 0).length,
     missingCostCount,
+    excessiveRoundingCount: changes.filter(({ variant, previousPrice }) =>
+      hasExcessiveRounding(
+        { ...variant, price: previousPrice },
+        request.rule,
+        context.business.vatCondition,
+      ),
+    ).length,
     firstChanges: changes
       .slice(0, LISTED_CHANGE_COUNT)
       .map(({ variant, priceList, ...prices }) => ({
