@@ -19,6 +19,7 @@ import {
 import { createPageSchema, cursorSchema } from './core/paging';
 import { periodSchema } from './core/period';
 import { accountTermsSchema, customerSummarySchema } from './customers';
+import { documentSummarySchema } from './documentSchemas';
 
 const accountEntrySchema = z.object({
   id: idSchema,
@@ -28,6 +29,10 @@ const accountEntrySchema = z.object({
   dueDate: dateSchema.nullable(),
   unpaidAmount: centavosSchema.describe('What is still owed of a charge'),
   note: z.string().nullable(),
+  document: documentSummarySchema
+    .pick({ kind: true, letter: true, posNumber: true, number: true })
+    .nullable()
+    .describe('The authorized invoice or note behind the entry'),
   occurredAt: timestampSchema,
   referenceId: idSchema.nullable().describe("Null, as is saleId, outside the user's branches"),
   saleId: idSchema.nullable(),
@@ -59,6 +64,7 @@ const statementSchema = z.object({
       balance: true,
       dueDate: true,
       note: true,
+      document: true,
       occurredAt: true,
     }),
   ),

@@ -6,6 +6,7 @@ import {
   allowBlank,
   amountSchema,
   centavosSchema,
+  createOptionalTextSchema,
   dateSchema,
   emptySchema,
   idSchema,
@@ -33,6 +34,7 @@ export const importedCustomerSchema = z
     hasOptedIn: z.boolean().nullable().default(null),
     creditLimit: amountSchema.nullable().default(null),
     paymentTermDays: paymentTermSchema.nullable().default(null),
+    priceListName: createOptionalTextSchema(120),
     balance: centavosSchema.min(-MAX_AMOUNT).max(MAX_AMOUNT).nullable().default(null),
     dueDate: allowBlank(dateSchema),
   })

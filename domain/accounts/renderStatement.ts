@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { formatTaxIdentity } from '../customers/identifiers';
-import type { Buyer } from '../documents/document';
+import { formatDocumentName, type Buyer, type DocumentIdentity } from '../documents/document';
 import type { Seller } from '../documents/seller';
 import { formatMoney, type Centavos } from '../numbers/money';
 import { describeSeller } from '../printouts/describePrintout';
@@ -17,6 +17,8 @@ export interface StatementEntry {
   balance: Centavos;
   dueDate: IsoDate | null;
   note: string | null;
+  /** The authorized invoice or note behind the entry. */
+  document: DocumentIdentity | null;
   occurredAt: Date | string;
 }
 
@@ -37,10 +39,10 @@ function formatPeriod({ from, to }: Statement): string {
   return `Del ${formatDate(from)} al ${formatDate(to)}`;
 }
 
-function describeEntry({ occurredAt, reason, note }: StatementEntry): string {
+function describeEntry({ occurredAt, reason, document, note }: StatementEntry): string {
   return compact([
     formatDate(getBusinessDate(occurredAt)),
-    ACCOUNT_ENTRY_LABELS[reason],
+    document ? formatDocumentName(document) : ACCOUNT_ENTRY_LABELS[reason],
     note,
   ]).join(' · ');
 }

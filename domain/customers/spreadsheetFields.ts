@@ -48,6 +48,11 @@ export const CUSTOMER_FIELDS = [
   },
   { field: 'paymentTermDays', label: 'Plazo en días', headers: [/^(plazo|dias (pago|credito))/] },
   {
+    field: 'priceListName',
+    label: 'Lista de precios',
+    headers: [/^(lista( precios?)?|price list)$/],
+  },
+  {
     field: 'balance',
     label: 'Saldo',
     numberKind: 'money',

@@ -136,6 +136,7 @@ function readCustomer(
       shape.paymentTermDays,
       Number(record.getText('paymentTermDays').replace(/d[ií]as?/i, '')),
     ),
+    priceListName: readCell('priceListName', shape.priceListName),
     dueDate: readCell('dueDate', shape.dueDate, parseDateCell(record.getText('dueDate'))),
   };
 }

@@ -14,7 +14,7 @@ import {
 import { createCustomer, getBalance, getProfile, postEntry } from '../../support/customers';
 import { grantOverride } from '../../support/overrides';
 import { cancelSale } from '../../support/refunds';
-import { ensureRegister, getExpectedCash } from '../../support/sales';
+import { ensureRegister, getExpectedCash, waitForInvoice } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 import { generateEmail } from '../../support/users';
@@ -244,6 +244,18 @@ describe('a statement', () => {
       });
     }
     input = { customerId: customer.id, from: '2026-02-01', to: '2026-02-28' };
+  });
+
+  test('names the invoice of a sale', async () => {
+    const customer = await createCustomer(shop, { creditLimit: 100_000 });
+    const saleId = await sellOnAccount(shop, customer, 50_000, { issuesInvoice: true });
+    const { posNumber, number } = await waitForInvoice(shop, saleId);
+    const { entries } = await shop.admin.call(accountsApi.getStatement, {
+      customerId: customer.id,
+      from: getDateFromToday(-1),
+      to: getDateFromToday(1),
+    });
+    assert.deepEqual(entries[0].document, { kind: 'invoice', letter: 'B', posNumber, number });
   });
 
   test('opens and closes with the balances of its period', async () => {

@@ -10,6 +10,7 @@ import { getDateFromToday } from '../../support/accounts';
 import { createCustomer, getBalance, getProfile, postEntry } from '../../support/customers';
 import { readCustomerRows } from '../../support/customerSpreadsheets';
 import { createAcceptedOrder, deliverOrder } from '../../support/orders';
+import { createPriceList } from '../../support/prices';
 import { createProduct } from '../../support/products';
 import { confirmSale } from '../../support/sales';
 import { addBranch, addMember, createShop } from '../../support/shop';
@@ -197,6 +198,21 @@ describe('an import', () => {
     });
   });
 
+  test('assigns a price list by its name', async () => {
+    const shop = await createShop(server);
+    const priceList = await createPriceList(shop, { name: 'Corralón' });
+    const { customers } = readCustomerRows('Nombre;Lista de precios\nAna Paz;CORRALON');
+    await importCustomers(shop, customers);
+    const { items } = await shop.admin.call(customersApi.listCustomers);
+    assert.equal(items[0].priceListId, priceList.id);
+  });
+
+  test('warns of a price list that the business does not have', async () => {
+    const shop = await createShop(server);
+    const { warnings } = await importCustomers(shop, [{ ...DEBTOR, priceListName: 'Gremio' }]);
+    assert.match(warnings[0].reason, /No tenés la lista «Gremio»/);
+  });
+
   test('sent twice at once posts each balance once', async () => {
     const shop = await createShop(server);
     await Promise.all([importCustomers(shop, [DEBTOR]), importCustomers(shop, [DEBTOR])]);
@@ -225,7 +241,9 @@ describe('an import', () => {
 
   test('of an export reproduces it in another business', async () => {
     const [source, target] = await Promise.all([createShop(server), createShop(server)]);
+    await createPriceList(target, { name: 'Gremio' });
     await createCustomer(source, {
+      priceListId: (await createPriceList(source, { name: 'Gremio' })).id,
       ...IDENTIFIERS,
       ...DEBTOR,
       vatCondition: 'RI',

@@ -12,7 +12,7 @@ export async function getCustomerProfile(
 ) {
   const [profile] = await context.query<Reply<CustomerProfile>>(sql`
     SELECT ${SUMMARY_COLUMNS}, has_opted_in, unsubscribed_at, tags, notes, payment_term_days, version,
-      (SELECT name FROM price_lists WHERE id = c.price_list_id) AS price_list_name,
+      (SELECT name FROM price_lists WHERE id = c.price_list_id AND NOT is_archived) AS price_list_name,
       (SELECT coalesce(sum(amount), 0) FROM open_charges
         WHERE customer_id = c.id AND due_date < ${getBusinessDate()}) AS overdue_amount,
       purchases.*

@@ -2,6 +2,7 @@
 import { compact } from 'es-toolkit';
 import { ACCOUNT_ENTRY_LABELS } from '@persiana/domain/accounts/entries';
 import type { StatementEntry } from '@persiana/domain/accounts/renderStatement';
+import { formatDocumentName } from '@persiana/domain/documents/document';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatDate, getBusinessDate } from '@persiana/domain/time';
 import { AppText, type Column, type RowContent } from '@/components/ui';
@@ -13,10 +14,11 @@ const t = i18n.getFixedT(null, 'customers');
 
 const formatEntryDate = ({ occurredAt }: Entry) => formatDate(getBusinessDate(occurredAt));
 
-function listDetails({ note, dueDate, unpaidAmount }: Entry): string[] {
-  if (!dueDate || !unpaidAmount) return compact([note]);
+function listDetails({ document, note, dueDate, unpaidAmount }: Entry): string[] {
+  const details = compact([document && formatDocumentName(document), note]);
+  if (!dueDate || !unpaidAmount) return details;
   const key = dueDate < getBusinessDate() ? 'ledger.overdueSince' : 'ledger.dueOn';
-  return compact([note, t(key, { date: formatDate(dueDate) })]);
+  return [...details, t(key, { date: formatDate(dueDate) })];
 }
 
 export const ENTRY_COLUMNS: Column<Entry>[] = [

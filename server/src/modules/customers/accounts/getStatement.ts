@@ -7,6 +7,7 @@ import { getDateInterval } from '@persiana/domain/time';
 import type { Scope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import { getCustomer } from '../getCustomer';
+import { ENTRY_DOCUMENT } from './entrySql';
 
 const MAX_STATEMENT_ENTRIES = 2000;
 
@@ -23,9 +24,9 @@ export async function getStatement(
 
   // In date order, where an offline sale can precede entries that were posted before it.
   const entries = await scope.query<StatementEntry>(sql`
-    SELECT id, reason, amount, due_date, note, occurred_at,
+    SELECT id, reason, amount, due_date, note, occurred_at, ${ENTRY_DOCUMENT} AS document,
       ${openingBalance}::bigint + sum(amount) OVER (ORDER BY occurred_at, sequence) AS balance
-    FROM account_entries
+    FROM account_entries e
     WHERE customer_id = ${customer.id} AND occurred_at >= ${start} AND occurred_at < ${end}
     ORDER BY occurred_at, sequence LIMIT ${MAX_STATEMENT_ENTRIES + 1}`);
   if (entries.length > MAX_STATEMENT_ENTRIES) {

@@ -10,7 +10,7 @@ import type { CustomerRow } from './planCustomerImport';
 
 const CUSTOMERS_PER_QUERY = 2000;
 
-type ExportedCustomer = CustomerRow & { dueDate: IsoDate | null };
+type ExportedCustomer = CustomerRow & { priceListName: string | null; dueDate: IsoDate | null };
 
 function toCells(customer: ExportedCustomer): CsvCell[] {
   return [
@@ -26,6 +26,7 @@ function toCells(customer: ExportedCustomer): CsvCell[] {
     customer.hasOptedIn ? 'Sí' : 'No',
     { money: customer.creditLimit },
     customer.paymentTermDays,
+    customer.priceListName,
     { money: customer.balance },
     customer.dueDate && formatDate(customer.dueDate),
   ];
@@ -38,7 +39,8 @@ export async function exportCustomers(context: RequestContext) {
     ORDER BY name_key, id`);
   for (const batch of chunk(rows, CUSTOMERS_PER_QUERY)) {
     const customers = await context.query<ExportedCustomer>(sql`
-      SELECT c.*, (SELECT min(due_date) FROM open_charges WHERE customer_id = c.id) AS due_date
+      SELECT c.*, (SELECT min(due_date) FROM open_charges WHERE customer_id = c.id) AS due_date,
+        (SELECT name FROM price_lists WHERE id = c.price_list_id AND NOT is_archived) AS price_list_name
       FROM customers c WHERE id = ANY (${batch.map(({ id }) => id)}) ORDER BY name_key, id`);
     file.content += formatCsvRows(customers.map(toCells));
   }

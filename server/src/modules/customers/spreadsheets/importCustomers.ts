@@ -21,6 +21,7 @@ const IMPORTED_COLUMNS = [
   'notes',
   'credit_limit',
   'payment_term_days',
+  'price_list_id',
   'balance',
 ];
 const ASSIGNMENTS = [...IMPORTED_COLUMNS, 'name_key', 'dni_key', 'phone_key', 'search_text']
@@ -58,11 +59,10 @@ export async function importCustomers(
   await lockBusinessResource(context, 'customerMatching');
   const candidates = await lockCandidates(context, customers);
   const emails = customers.map(({ email }) => email);
-  const plan = planCustomerImport(
-    customers,
-    candidates,
-    await listUnsubscribedEmails(context, emails),
-  );
+  const unsubscribedEmails = await listUnsubscribedEmails(context, emails);
+  const priceLists = await context.query<{ id: string; name: string }>(sql`
+    SELECT id, name FROM price_lists WHERE business_id = ${context.businessId} AND NOT is_archived`);
+  const plan = planCustomerImport(customers, { candidates, unsubscribedEmails, priceLists });
   const { created, updated, openings, warnings } = plan;
   const cause = { reason: 'opening', userId: context.userId, occurredAt: new Date() };
 

@@ -5,6 +5,7 @@ import { DEFAULT_PAYMENT_TERM_DAYS } from '@persiana/domain/accounts/entries';
 import { createCustomerIndex } from '@persiana/domain/customers/customerIndex';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import type { RowIssue } from '@persiana/domain/spreadsheets/rowIssues';
+import { normalizeText } from '@persiana/domain/text/search';
 import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time';
 import { generateId } from '../../../db/model';
 import type { AuditEvent } from '../../audit';
@@ -13,12 +14,19 @@ export interface CustomerRow extends CustomerDetails {
   id: string;
   creditLimit: Centavos;
   paymentTermDays: number;
+  priceListId: string | null;
   balance: Centavos;
 }
 
 export interface StoredCustomer extends CustomerRow {
   hasEntries: boolean;
   hasUnsubscribed: boolean;
+}
+
+interface StoredData {
+  candidates: StoredCustomer[];
+  unsubscribedEmails: ReadonlySet<string | null>;
+  priceLists: { id: string; name: string }[];
 }
 
 export interface ImportPlan {
@@ -44,6 +52,7 @@ function createBlankCustomer(): StoredCustomer {
     notes: null,
     creditLimit: 0,
     paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+    priceListId: null,
     balance: 0,
     hasEntries: false,
     hasUnsubscribed: false,
@@ -51,14 +60,26 @@ function createBlankCustomer(): StoredCustomer {
 }
 
 /** A filled cell replaces the stored value, except for a ledger in use and an unsubscription. */
-function mergeRow(stored: StoredCustomer, imported: ImportedCustomer) {
+function mergeRow(
+  stored: StoredCustomer,
+  imported: ImportedCustomer,
+  priceListIdByName: ReadonlyMap<string, string>,
+) {
   const { hasEntries, hasUnsubscribed, ...current } = stored;
   const merged: CustomerRow = Object.assign(
     {},
     current,
-    omitBy(omit(imported, ['row', 'dueDate']), isNull),
+    omitBy(omit(imported, ['row', 'dueDate', 'priceListName']), isNull),
   );
   const reasons: string[] = [];
+  if (imported.priceListName !== null) {
+    const priceListId = priceListIdByName.get(normalizeText(imported.priceListName));
+    if (priceListId) merged.priceListId = priceListId;
+    else
+      reasons.push(
+        `No tenés la lista «${imported.priceListName}». Creala en Precios y volvé a importar.`,
+      );
+  }
   if (hasEntries && merged.balance !== current.balance) {
     merged.balance = current.balance;
     reasons.push(
@@ -81,9 +102,9 @@ function planOpening(customer: CustomerRow, dueDate: IsoDate | null) {
 
 export function planCustomerImport(
   rows: ImportedCustomer[],
-  candidates: StoredCustomer[],
-  unsubscribedEmails: ReadonlySet<string | null>,
+  { candidates, unsubscribedEmails, priceLists }: StoredData,
 ): ImportPlan {
+  const priceListIdByName = new Map(priceLists.map(({ id, name }) => [normalizeText(name), id]));
   const plan: ImportPlan = {
     created: [],
     updated: [],
@@ -107,7 +128,11 @@ export function planCustomerImport(
     rowNumberById.set(stored.id, imported.row);
 
     const hasUnsubscribed = stored.hasUnsubscribed || unsubscribedEmails.has(imported.email);
-    const { current, merged, reasons } = mergeRow({ ...stored, hasUnsubscribed }, imported);
+    const { current, merged, reasons } = mergeRow(
+      { ...stored, hasUnsubscribed },
+      imported,
+      priceListIdByName,
+    );
     reasons.forEach(addWarning);
     if (!match) index.add({ ...stored, ...merged });
     const after = pickBy(merged, (value, field) => !isEqual(value, current[field]));
