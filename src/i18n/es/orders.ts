@@ -55,6 +55,7 @@ export const orders = {
     note: 'Nota del cliente',
     trackingCode: 'Seguimiento {{code}}',
     payment: 'Pago',
+    onAccount: 'Va a su cuenta',
     paymentStatus: { received: 'Cobrado', refunding: 'Devolución en curso', refunded: 'Devuelto' },
     documents: 'Venta y comprobantes',
     openSale: 'Ver venta',

@@ -43,7 +43,7 @@ export const products = {
     confirmHide_other: '¿Ocultar {{count, number}} productos?',
     effect: {
       store: 'El cambio se ve enseguida en tu tienda online.',
-      wholesale: 'Tus revendedores ven el cambio enseguida.',
+      wholesale: 'Tus revendedores ven el cambio al abrir tu catálogo.',
     },
     done_one: 'Listo: cambió 1 producto.',
     done_other: 'Listo: cambiaron {{count, number}} productos.',

@@ -140,6 +140,7 @@ export const wholesale = {
   },
   link: {
     selectAll: 'Elegir todos',
+    selectFirst: 'Elegir los primeros {{total}}',
     selectNone: 'Quitar todos',
     select: 'Elegir {{name}}',
     deselect: 'Quitar {{name}}',

@@ -58,7 +58,14 @@ export function OrderPaymentSection({ order }: { order: OrderDetail }) {
             subtitle={reference}
             value={formatMoney(amount)}
             status={
-              <StatusTag tone={STATUS_TONES[status]} label={t(`detail.paymentStatus.${status}`)} />
+              method === 'account' && status === 'received' ? (
+                <StatusTag tone="neutral" label={t('detail.onAccount')} />
+              ) : (
+                <StatusTag
+                  tone={STATUS_TONES[status]}
+                  label={t(`detail.paymentStatus.${status}`)}
+                />
+              )
             }
           />
         ))}

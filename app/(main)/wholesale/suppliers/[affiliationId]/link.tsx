@@ -16,6 +16,11 @@ export default function LinkProductsScreen() {
   const [productIds, setProductIds] = useState<string[]>([]);
   const [isLinking, setIsLinking] = useState(false);
   const listedIds = uniq(catalog.query.data?.map((item) => item.productId) ?? []);
+  const selectableIds = listedIds.slice(0, MAX_LINE_COUNT);
+  const isPartial = catalog.query.hasMore || selectableIds.length < listedIds.length;
+  const selectLabel = isPartial
+    ? t('link.selectFirst', { total: selectableIds.length })
+    : t('link.selectAll');
   const hasSelection = productIds.length > 0;
 
   function renderToggle({ productId, name }: SupplierItem) {
@@ -39,9 +44,9 @@ export default function LinkProductsScreen() {
       scrolls={false}
       actions={[
         {
-          label: t(hasSelection ? 'link.selectNone' : 'link.selectAll'),
+          label: hasSelection ? t('link.selectNone') : selectLabel,
           icon: hasSelection ? 'close' : 'checkmark-done',
-          onPress: () => setProductIds(hasSelection ? [] : listedIds.slice(0, MAX_LINE_COUNT)),
+          onPress: () => setProductIds(hasSelection ? [] : selectableIds),
         },
       ]}
       footer={
