@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { defineEndpoint } from './core/endpoint';
-import { emptySchema, idSchema, searchTextSchema, versionSchema } from './core/fields';
+import {
+  createTextSchema,
+  emptySchema,
+  idSchema,
+  searchTextSchema,
+  versionSchema,
+} from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
 import {
   priceChangeSchema,
@@ -79,6 +85,19 @@ export const productsApi = {
       suppliers: productGroupsSchema,
     }),
     topics: ['catalog', 'purchasing'],
+  }),
+
+  renameProductGroup: defineEndpoint({
+    method: 'PUT',
+    path: '/product-groups/:groupId',
+    summary: 'Rename a category or a brand',
+    access: 'products.edit',
+    input: z.object({
+      kind: z.enum(['category', 'brand']),
+      groupId: idSchema,
+      name: createTextSchema(120),
+    }),
+    output: emptySchema,
   }),
 
   getProduct: defineEndpoint({

@@ -57,6 +57,11 @@ export default function ProductsScreen() {
           icon: 'eye-outline',
           onPress: () => setIsVisibilityOpen(true),
         },
+        canEdit && {
+          label: t('groupNames.title'),
+          icon: 'pricetags-outline',
+          onPress: () => router.push('/products/groups'),
+        },
         canExport && exportAction,
       ]}
     >

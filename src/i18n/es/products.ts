@@ -18,6 +18,15 @@ export const products = {
   variantCount_other: '{{count}} variantes',
   groups: { category: 'Categoría', brand: 'Marca', supplier: 'Proveedor' },
   anyGroup: { category: 'Todas', brand: 'Todas', supplier: 'Todos' },
+  groupNames: {
+    title: 'Categorías y marcas',
+    hint: 'Tocá una para cambiarle el nombre',
+    lists: { category: 'Categorías', brand: 'Marcas' },
+    rename: 'Cambiar el nombre',
+    renameHint: 'Cambia en todos sus productos, en los reportes y en la tienda.',
+    emptyTitle: 'Todavía no hay ninguna',
+    emptyBody: 'Se crean solas cuando las escribís en un producto.',
+  },
   filters: { title: 'Filtros', view: 'Mostrar', apply: 'Ver productos', clear: 'Quitar filtros' },
   views: {
     all: 'Todos',

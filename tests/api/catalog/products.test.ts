@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { productsApi } from '@persiana/contracts/products';
+import { stockApi } from '@persiana/contracts/stock';
 import { syncApi } from '@persiana/contracts/sync';
 import { uploadPicture } from '../../support/images';
 import { createProduct, createSizedProduct, getProduct } from '../../support/products';
@@ -194,4 +195,70 @@ test('a cost never reaches a salesperson', async () => {
   const detail = await salesperson.call(productsApi.getProduct, { productId: id });
   const { items } = await salesperson.call(productsApi.searchVariants, { branchId: shop.branchId });
   assert.deepEqual([detail.cost, items[0].cost], [null, null]);
+});
+
+test("an archived product's stock is listed when asked for by product", async () => {
+  const shop = await createShop(server);
+  const product = await createSizedProduct(shop);
+  await setArchived(shop, product, true);
+  const { items } = await shop.admin.call(stockApi.listStock, { productId: product.id });
+  assert.deepEqual(
+    items.map(({ onHand }) => onHand),
+    [2000, 0],
+  );
+});
+
+async function listCategories(shop) {
+  return (await shop.admin.call(productsApi.listCategories)).items;
+}
+
+async function renameCategory(shop, currentName, name) {
+  const { id } = (await listCategories(shop)).find((category) => category.name === currentName);
+  return shop.admin.request(productsApi.renameProductGroup, {
+    kind: 'category',
+    groupId: id,
+    name,
+  });
+}
+
+test('a renamed category keeps its id', async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { category: 'Remras' });
+  const [{ id }] = await listCategories(shop);
+  await renameCategory(shop, 'Remras', 'Remeras');
+  assert.deepEqual(await listCategories(shop), [{ id, name: 'Remeras' }]);
+});
+
+test("a brand's capitalization can be corrected", async () => {
+  const shop = await createShop(server);
+  const product = await createProduct(shop, { brand: 'nandu' });
+  const { brands } = await shop.admin.call(productsApi.listProductGroups);
+  await shop.admin.call(productsApi.renameProductGroup, {
+    kind: 'brand',
+    groupId: brands[0].id,
+    name: 'Nandú',
+  });
+  assert.equal((await getProduct(shop, product)).brand, 'Nandú');
+});
+
+test('a category cannot take the name of another that has products', async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { category: 'Remeras' });
+  await createProduct(shop, { category: 'Buzos' });
+  assert.equal((await renameCategory(shop, 'Buzos', 'remeras')).status, 422);
+});
+
+test('a category can take the name of another that has no products', async () => {
+  const shop = await createShop(server);
+  const product = await createProduct(shop, { category: 'Remeras' });
+  await editProduct(shop, await getProduct(shop, product), { category: 'Buzos' });
+  await renameCategory(shop, 'Buzos', 'Remeras');
+  assert.equal((await getProduct(shop, product)).category, 'Remeras');
+});
+
+test('a product edit that predates the renaming of its category is refused', async () => {
+  const shop = await createShop(server);
+  const product = await getProduct(shop, await createProduct(shop, { category: 'Remras' }));
+  await renameCategory(shop, 'Remras', 'Remeras');
+  assert.equal((await editProduct(shop, product, {})).status, 409);
 });

@@ -17,6 +17,7 @@ import { listPriceChanges } from './prices/listPriceChanges';
 import { listPriceListRules } from './prices/listPriceListRules';
 import { archivePriceList, createPriceList, updatePriceList } from './prices/savePriceList';
 import { countProducts, setProductVisibility } from './productVisibility';
+import { renameProductGroup } from './renameProductGroup';
 import { applyRepricing } from './repricing/applyRepricing';
 import { listRepricings } from './repricing/listRepricings';
 import { previewRepricing } from './repricing/previewRepricing';
@@ -36,6 +37,7 @@ export const CATALOG_ROUTES = [
   defineCommand(productsApi.editProduct, editProduct),
   defineCommand(productsApi.setProductArchived, setProductArchived),
   defineCommand(productsApi.setProductVisibility, setProductVisibility),
+  defineCommand(productsApi.renameProductGroup, renameProductGroup),
 
   defineRoute(priceListsApi.listPriceLists, async (context) => ({
     items: await listPriceListRules(context),

@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { stockApi, StockSummary } from '@persiana/contracts/stock';
 import { buildPage, buildPageClause } from '../../db/paging';
-import { buildFilter, buildSearchFilter, sql } from '../../db/sql';
+import { buildSearchFilter, sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import { buildLotFiguresSql, FIGURE_SUMS } from './buildLotFiguresSql';
 import { queryVariantRows } from './queryVariantRows';
@@ -25,8 +25,8 @@ export async function listStock(
     FROM (
       SELECT v.id, p.name, v.attrs, p.unit, ${SORT_KEY} AS sort_key
       FROM products p JOIN variants v ON v.product_id = p.id
-      WHERE p.business_id = ${context.businessId} AND NOT p.is_archived AND NOT v.is_archived
-        ${buildFilter(productId, sql`p.id = ${productId}`)}
+      WHERE p.business_id = ${context.businessId} AND NOT v.is_archived
+        AND ${productId ? sql`p.id = ${productId}` : sql`NOT p.is_archived`}
         ${buildSearchFilter(sql`p.search_text`, search)}
         ${buildPageClause(cursor, { columns: [SORT_KEY, sql`v.id`], type: 'text', direction: 'ASC' })}
     ) item, LATERAL (

@@ -1,37 +1,47 @@
 /** A product's stock: by branch if it has one variant, and otherwise a row for each variant. */
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stockApi, type StockSummary } from '@persiana/contracts/stock';
+import type { ProductDetail } from '@persiana/contracts/products';
+import { stockApi } from '@persiana/contracts/stock';
 import { ListRow, PillButton, QueryView, RowPanel, Section } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { BranchFilter } from '../filters/BranchFilter';
 import { describeStockSummary } from './describeStockSummary';
 import { VariantStockView } from './VariantStockView';
 
-export function ProductStockPanel({ productId }: { productId: string }) {
+function VariantListSection({ productId }: { productId: string }) {
   const { t } = useTranslation('stock');
-  const query = usePagedQuery(stockApi.listStock, { productId });
-
-  function renderVariants(variants: StockSummary[]) {
-    const [firstVariant] = variants;
-    if (!firstVariant) return null;
-    if (variants.length === 1) return <VariantStockView variantId={firstVariant.id} />;
-    return (
-      <Section title={t('byVariant')}>
-        <RowPanel>
-          {variants.map((variant) => (
-            <ListRow
-              key={variant.id}
-              {...describeStockSummary(variant)}
-              onPress={() => router.push(`/stock/${variant.id}`)}
-            />
-          ))}
-        </RowPanel>
-        {query.hasMore && (
-          <PillButton variant="text" label={t('showMore')} onPress={() => query.loadMore?.()} />
+  const [branchId, setBranchId] = useState<string | undefined>(useWorkspace().branch.id);
+  const query = usePagedQuery(stockApi.listStock, { productId, branchId });
+  return (
+    <Section title={t('byVariant')}>
+      <BranchFilter permission="stock.view" value={branchId} onChange={setBranchId} />
+      <QueryView query={query}>
+        {(variants) => (
+          <RowPanel>
+            {variants.map((variant) => (
+              <ListRow
+                key={variant.id}
+                {...describeStockSummary(variant)}
+                onPress={() => router.push(`/stock/${variant.id}`)}
+              />
+            ))}
+          </RowPanel>
         )}
-      </Section>
-    );
-  }
+      </QueryView>
+      {query.hasMore && (
+        <PillButton variant="text" label={t('showMore')} onPress={() => query.loadMore?.()} />
+      )}
+    </Section>
+  );
+}
 
-  return <QueryView query={query}>{renderVariants}</QueryView>;
+export function ProductStockPanel({ product }: { product: ProductDetail }) {
+  const [firstVariant] = product.variants;
+  if (firstVariant && product.variants.length === 1) {
+    return <VariantStockView variantId={firstVariant.variantId} />;
+  }
+  return <VariantListSection productId={product.id} />;
 }

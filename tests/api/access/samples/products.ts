@@ -1,3 +1,4 @@
+import { productsApi } from '@persiana/contracts/products';
 import { uploadPicture } from '../../../support/images';
 import { createProduct as addProduct } from '../../../support/products';
 import { defineBranchSample, defineBusinessSample } from '../sample';
@@ -37,6 +38,12 @@ export const setProductArchived = defineBusinessSample(async (fixture) => ({
   ...(await buildReference(fixture)),
   isArchived: true,
 }));
+
+export const renameProductGroup = defineBusinessSample(async ({ shop }) => {
+  await addProduct(shop, { category: 'Almacén' });
+  const [category] = (await shop.admin.call(productsApi.listCategories)).items;
+  return { kind: 'category', groupId: category.id, name: category.name.toUpperCase() };
+});
 
 export const setProductVisibility = defineBranchSample(({ shop }) => ({
   branchId: shop.branchId,

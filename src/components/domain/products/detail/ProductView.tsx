@@ -91,7 +91,7 @@ export function ProductView({ productId }: { productId: string }) {
           )}
           <ProductSummaryPanel product={product} />
           <PricesSection product={product} />
-          <ProductStockPanel productId={productId} />
+          <ProductStockPanel product={product} />
           <DataSections product={product} />
           {canEdit && !product.isArchived && (
             <PillButton
