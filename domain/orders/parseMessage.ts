@@ -17,9 +17,12 @@ export interface MessageItem {
 
 const MAX_ITEM_COUNT = 50;
 
-/** A comma before a digit is decimal, and "y medio" continues a quantity unless a unit follows. */
+/**
+ * A comma before a digit is decimal, ", talle" and ", color" continue an item, and "y medio"
+ * continues a quantity unless a unit follows.
+ */
 const ITEM_SEPARATOR =
-  /[\n;+!?]|[,.](?!\d)|\s(?:y(?! medi[oa]\b(?! (?:k|litro|metro|docena)))|también|tambien|además|ademas)\s/i;
+  /[\n;+!?]|[,.](?!\d| *(?:en )?(?:talle|color)\b)|\s(?:y(?! medi[oa]\b(?! (?:k|litro|metro|docena)))|también|tambien|además|ademas)\s/i;
 
 const NUMBER_WORDS = new Map(
   Object.entries({
@@ -53,7 +56,12 @@ const SMALL_WORD = /\b(?:chic|chiquit|pequen)[oa]s?\b/;
 
 /** Drops a plural ending, so that "alfajores" and "alfajor" compare equal. */
 function stemWord(word: string): string {
-  return word.length > 3 ? word.replace(/(?:([lrndz])es|s)$/, '$1') : word;
+  return word.length > 3 ? word.replace(/(?:([lrndz])es|(i)ses|s)$/, '$1$2') : word;
+}
+
+/** A colour agrees with its noun in a message ("remera negra"), but not in the catalog ("Negro"). */
+export function convertToMasculine(term: string): string {
+  return term.replace(/a$/, 'o');
 }
 
 export function extractTerms(normalizedText: string): string[] {

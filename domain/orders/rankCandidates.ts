@@ -3,9 +3,10 @@ import type { Unit } from '../catalog/units';
 import { ONE_UNIT, type Quantity } from '../numbers/quantity';
 import { normalizeText } from '../text/search';
 import { extractMeasure, type Measure } from './measures';
-import { extractTerms, type MessageItem } from './parseMessage';
+import { convertToMasculine, extractTerms, type MessageItem } from './parseMessage';
 
 interface Candidate {
+  productId: string;
   name: string;
   brand: string | null;
   unit: Unit;
@@ -19,10 +20,11 @@ const MIN_IMPLIED_GRAMS = 50 * ONE_UNIT;
 /** A shorter term matches only a whole word. */
 export const MIN_PREFIX_LENGTH = 3;
 
-const SCORES = { wholeWord: 4, prefix: 2, measure: 3 };
+const SCORES = { wholeWord: 4, masculine: 2, prefix: 2, measure: 3 };
 
 function scoreTerm(term: string, nameTerms: string[]): number {
   if (nameTerms.includes(term)) return SCORES.wholeWord;
+  if (nameTerms.includes(convertToMasculine(term))) return SCORES.masculine;
   const isPrefix =
     term.length >= MIN_PREFIX_LENGTH && nameTerms.some((nameTerm) => nameTerm.startsWith(term));
   return isPrefix ? SCORES.prefix : 0;
@@ -51,6 +53,7 @@ function computeQuantity({ count, measure }: MessageItem, unit: Unit, packSize: 
 export function rankCandidates<Variant extends Candidate>(
   item: MessageItem,
   variants: readonly Variant[],
+  previousProductId: string | null,
 ): (Variant & { quantity: Quantity })[] {
   const matches = variants.flatMap((variant) => {
     const description = normalizeText(`${variant.name} ${variant.brand ?? ''}`);
@@ -63,6 +66,8 @@ export function rankCandidates<Variant extends Candidate>(
       score: termScore + scoreMeasure(item, variant.unit, packSize),
       // "leche" means milk before it means "dulce de leche".
       headScore: sumBy(item.terms, (term) => scoreTerm(term, nameTerms.slice(0, 1))),
+      // "y una blanca" names no product, and refers to that of the previous item.
+      contextScore: Number(variant.productId === previousProductId),
       sizeScore: scoreSize(item, packSize),
       stockScore: Number(variant.available > 0),
       brevityScore: -nameTerms.length,
@@ -70,7 +75,7 @@ export function rankCandidates<Variant extends Candidate>(
   });
   return orderBy(
     matches,
-    ['score', 'headScore', 'sizeScore', 'stockScore', 'brevityScore'],
+    ['score', 'headScore', 'sizeScore', 'contextScore', 'stockScore', 'brevityScore'],
     ['desc'],
   )
     .slice(0, MAX_CANDIDATE_COUNT)

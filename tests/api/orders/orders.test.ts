@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { ordersApi } from '@persiana/contracts/orders';
+import { productsApi } from '@persiana/contracts/products';
 import { posApi } from '@persiana/contracts/pos';
 import { salesApi } from '@persiana/contracts/sales';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
@@ -257,6 +258,17 @@ describe('messages', () => {
       proposals.map(({ candidates: [best] }) => `${best.quantity} ${best.name}`),
       ['2000 Yerba Playadito 1 kg', '1000 Coca-Cola 2,25 l'],
     );
+  });
+
+  test('a colour with no noun is looked up in the product of the previous item', async () => {
+    const shop = await createShop(server);
+    await createProduct(shop, { name: 'Buzo blanco' });
+    const variants = ['Negro', 'Blanco'].map((color) => ({ attrs: { Color: color }, price: 100 }));
+    await shop.admin.call(productsApi.createProduct, { name: 'Remera lisa', variants });
+    await sendInboundMessage(shop, { text: '2 remeras negras y una blanca' });
+    const [{ id: orderId }] = await listInbox(shop);
+    const { proposals } = await shop.admin.call(ordersApi.proposeOrderLines, { orderId });
+    assert.equal(proposals[1].candidates[0].name, 'Remera lisa (Blanco)');
   });
 
   test('a wrongly signed message is refused', async () => {

@@ -23,10 +23,26 @@ const CATALOG = [
   { name: 'Alpargatas (38)' },
   { name: 'Alpargatas (40)' },
   { name: 'Queso cremoso', unit: 'kg' },
-].map((variant) => ({ unit: 'unit', brand: null, available: 10_000, ...variant }));
+  { name: 'Buzo (L / Blanco)' },
+  { name: 'Remera lisa (M / Blanco)', productId: 'shirt' },
+  { name: 'Remera lisa (M / Negro)', productId: 'shirt' },
+  { name: 'Remera lisa (L / Negro)', productId: 'shirt' },
+  { name: 'Remera lisa (L / Blanco)', productId: 'shirt' },
+  { name: 'Remera lisa (L / Gris)', productId: 'shirt' },
+].map((variant) => ({
+  productId: variant.name,
+  unit: 'unit',
+  brand: null,
+  available: 10_000,
+  ...variant,
+}));
 
 function proposeLines(message) {
-  return parseMessage(message).flatMap((item) => rankCandidates(item, CATALOG).slice(0, 1));
+  const lines = [];
+  for (const item of parseMessage(message)) {
+    lines.push(...rankCandidates(item, CATALOG, lines.at(-1)?.productId).slice(0, 1));
+  }
+  return lines;
 }
 
 const EXAMPLES = {
@@ -47,6 +63,10 @@ const EXAMPLES = {
   '2 kilos de fideos': ['4 Fideos tirabuzón 500 g'],
   '- 1 harina 0000\n- 2 dulces de leche': ['1 Harina 0000 1 kg', '2 Dulce de leche 400 g'],
   'alpargatas talle 40': ['1 Alpargatas (40)'],
+  'una remera negra M': ['1 Remera lisa (M / Negro)'],
+  '2 remeras grises': ['2 Remera lisa (L / Gris)'],
+  'una remera, talle L, en color blanco': ['1 Remera lisa (L / Blanco)'],
+  '2 remeras negras M y una blanca L': ['2 Remera lisa (M / Negro)', '1 Remera lisa (L / Blanco)'],
   'un kilo de clavos': [],
 };
 

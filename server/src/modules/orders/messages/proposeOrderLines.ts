@@ -2,7 +2,11 @@ import { pick, takeRightWhile, uniq } from 'es-toolkit';
 import type { LineProposal } from '@persiana/contracts/orders';
 import type { Unit } from '@persiana/domain/catalog/units';
 import { formatVariantName, type VariantAttributes } from '@persiana/domain/catalog/variantName';
-import { parseMessage, type MessageItem } from '@persiana/domain/orders/parseMessage';
+import {
+  convertToMasculine,
+  parseMessage,
+  type MessageItem,
+} from '@persiana/domain/orders/parseMessage';
 import { MIN_PREFIX_LENGTH, rankCandidates } from '@persiana/domain/orders/rankCandidates';
 import type { Scope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
@@ -16,6 +20,7 @@ const MAX_PRODUCT_COUNT = 60;
 
 interface VariantRow {
   variantId: string;
+  productId: string;
   name: string;
   brand: string | null;
   attrs: VariantAttributes;
@@ -25,12 +30,20 @@ interface VariantRow {
 }
 
 /** The variants of the products that share the most words with the item. */
-async function findVariants(scope: Scope, branchId: string, { terms }: MessageItem) {
+async function findVariants(
+  scope: Scope,
+  branchId: string,
+  { terms }: MessageItem,
+  previousProductId: string | null,
+) {
   const queries = uniq(terms)
     .slice(0, MAX_TERM_COUNT)
-    .map((term) => (term.length < MIN_PREFIX_LENGTH ? term : `${term}:*`));
+    .map((term) =>
+      term.length < MIN_PREFIX_LENGTH ? term : `${term}:* | ${convertToMasculine(term)}`,
+    );
   const rows = await scope.query<VariantRow>(sql`
-    SELECT v.id AS variant_id, p.name, b.name AS brand, v.attrs, p.unit, v.price AS unit_price,
+    SELECT v.id AS variant_id, v.product_id, p.name, b.name AS brand, v.attrs, p.unit,
+      v.price AS unit_price,
       ${buildAvailableSql(sql`${branchId}::uuid`, sql`v.id`)} AS available
     FROM (
       SELECT id, name, unit, brand_id FROM products
@@ -39,7 +52,7 @@ async function findVariants(scope: Scope, branchId: string, { terms }: MessageIt
       ORDER BY (
         SELECT count(*) FROM unnest(${queries}::text[]) term
         WHERE search_vector(search_text) @@ term::tsquery
-      ) DESC, length(name), id
+      ) DESC, id = ${previousProductId}::uuid DESC, length(name), id
       LIMIT ${MAX_PRODUCT_COUNT}
     ) p
     JOIN variants v ON v.product_id = p.id AND NOT v.is_archived
@@ -55,8 +68,11 @@ export async function proposeOrderLines(context: RequestContext, { orderId }: { 
   const messages = takeRightWhile(events, (event) => event.kind === 'message');
 
   const proposals: LineProposal[] = [];
+  let previousProductId: string | null = null;
   for (const item of parseMessage(messages.map((message) => message.note).join('\n'))) {
-    const candidates = rankCandidates(item, await findVariants(context, branchId, item));
+    const variants = await findVariants(context, branchId, item, previousProductId);
+    const candidates = rankCandidates<VariantRow>(item, variants, previousProductId);
+    previousProductId = candidates[0]?.productId ?? null;
     proposals.push({
       text: item.text,
       candidates: candidates.map((candidate) =>
