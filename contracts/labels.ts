@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineEndpoint } from './core/endpoint';
-import { idSchema } from './core/fields';
+import { idSchema, thousandthsSchema } from './core/fields';
 import { printoutSchema } from './documentSchemas';
 import { productSelectionSchema } from './productSchemas';
 
@@ -14,6 +14,7 @@ const labelVariantSchema = z.object({
   id: idSchema,
   name: z.string(),
   barcode: z.string().nullable(),
+  available: thousandthsSchema,
 });
 
 export type LabelVariant = z.infer<typeof labelVariantSchema>;
@@ -24,7 +25,7 @@ export const labelsApi = {
     path: '/labels/variants',
     summary: 'The first 1,000 variants of a selection of products, or of a bulk price change',
     access: 'products.view',
-    input: productSelectionSchema.extend({ repricingId: idSchema.nullish() }),
+    input: productSelectionSchema.extend({ branchId: idSchema, repricingId: idSchema.nullish() }),
     output: z.object({ items: z.array(labelVariantSchema), isTruncated: z.boolean() }),
   }),
 

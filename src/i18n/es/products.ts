@@ -175,6 +175,7 @@ export const products = {
     addGroup: 'Agregar varios',
     addGroupSubmit: 'Agregar a la lista',
     copies: 'Copias',
+    matchStock: 'Una por unidad en stock',
     emptyTitle: 'Elegí qué etiquetar',
     emptyBody: 'Buscá productos de a uno, o agregá una categoría, una marca o un proveedor.',
     noneFound: 'No hay productos con esos filtros.',

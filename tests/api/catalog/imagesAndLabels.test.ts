@@ -104,9 +104,19 @@ test("a repricing's labels are those of the prices that it changed", async () =>
   await createProduct(shop, { name: 'Con costo', cost: 10_000 });
   await createProduct(shop, { name: 'Sin costo' });
   const { id } = await repriceProducts(shop, { rule: { method: 'markup', rate: 5000 } });
-  const { items } = await shop.admin.call(labelsApi.listLabelVariants, { repricingId: id });
+  const { items } = await shop.admin.call(labelsApi.listLabelVariants, {
+    branchId: shop.branchId,
+    repricingId: id,
+  });
   assert.deepEqual(
     items.map(({ name }) => name),
     ['Con costo'],
   );
+});
+
+test("a variant to label carries the branch's available stock", async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { stock: 7000 });
+  const { items } = await shop.admin.call(labelsApi.listLabelVariants, { branchId: shop.branchId });
+  assert.equal(items[0].available, 7000);
 });

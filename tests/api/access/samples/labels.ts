@@ -1,7 +1,7 @@
 import { createProduct } from '../../../support/products';
-import { defineBusinessSample } from '../sample';
+import { defineBranchSample, defineBusinessSample } from '../sample';
 
-export const listLabelVariants = defineBusinessSample();
+export const listLabelVariants = defineBranchSample();
 
 export const generateBarcodes = defineBusinessSample(async ({ shop }) => ({
   variantIds: [(await createProduct(shop)).variantId],

@@ -31,6 +31,14 @@ export function AddLabelButtons({ list }: { list: LabelList }) {
           onPress={() => setOpenSheet('group')}
         />
       </Columns>
+      {list.items.some(({ available }) => available > 0) && (
+        <PillButton
+          variant="text"
+          icon="copy-outline"
+          label={t('labels.matchStock')}
+          onPress={list.setCopyCountsFromStock}
+        />
+      )}
       {openSheet === 'search' && (
         <VariantSearchSheet
           onClose={closeSheet}
