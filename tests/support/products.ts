@@ -36,9 +36,10 @@ export function getProduct(shop, { id }) {
 }
 
 /** The detail of a new product in sizes S, with 2 units in stock, and M, with none. */
-export async function createSizedProduct(shop) {
+export async function createSizedProduct(shop, fields = {}) {
   const product = await shop.admin.call(productsApi.createProduct, {
     name: 'Buzo',
+    ...fields,
     variants: [
       {
         attrs: { Talle: 'S' },

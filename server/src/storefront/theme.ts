@@ -35,8 +35,12 @@ function ensureContrast(color: string, background: string, minimum = TEXT_CONTRA
   return extreme;
 }
 
+function isDarkColor(color: string): boolean {
+  return selectExtremeColor(color) === WHITE;
+}
+
 export function buildTheme({ brandColor: brand, backgroundColor: page }: StoreColors) {
-  const isDark = selectExtremeColor(page) === WHITE;
+  const isDark = isDarkColor(page);
   // Further from the text than the page is, so what is readable on the page is readable here.
   const surface = isDark ? mixColors(page, BLACK, 0.3) : mixColors(page, WHITE, 0.85);
   const ink = ensureContrast(isDark ? '#f5f5f4' : '#1c1917', page);
@@ -59,7 +63,9 @@ export function buildTheme({ brandColor: brand, backgroundColor: page }: StoreCo
 }
 
 export function buildThemeVariables(colors: StoreColors): string {
-  return Object.entries(buildTheme(colors))
-    .map(([name, color]) => `--${kebabCase(name)}:${color}`)
+  // In the light scheme an unchecked radio button is solid white, and looks checked on a dark page.
+  const colorScheme = isDarkColor(colors.backgroundColor) ? 'dark' : 'light';
+  return Object.entries({ ...buildTheme(colors), colorScheme })
+    .map(([name, value]) => `--${kebabCase(name)}:${value}`)
     .join(';');
 }

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { storeApi } from '@persiana/contracts/store';
 import { createShopper } from '../../../dev/shopper';
 import { changePrice } from '../../support/prices';
-import { createProduct } from '../../support/products';
+import { createProduct, createSizedProduct } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
 import { confirmSale } from '../../support/sales';
 import { createShop } from '../../support/shop';
@@ -34,6 +34,15 @@ describe('catalog', () => {
       assert.ok(page.includes(store.product.id) && !page.includes(hidden.id), path);
     }
     assert.equal((await store.shopper.request(`/productos/${hidden.id}`)).status, 404);
+  });
+
+  test('a product page preselects no size', async () => {
+    const store = await createStore(server);
+    const { id } = await createSizedProduct(store, { isStoreVisible: true });
+    const [radio] = (await readPage(store, `/productos/${id}`)).match(
+      /<input\s+type="radio"[^>]*>/,
+    );
+    assert.deepEqual(radio.match(/required|checked/g), ['required']);
   });
 
   test('a product page carries its structured data', async () => {

@@ -8,6 +8,7 @@ export const BASE_STYLES = css`
   }
   html {
     background: var(--page);
+    color-scheme: var(--color-scheme);
     scroll-padding-top: 30vh;
   }
   body {

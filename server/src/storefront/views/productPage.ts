@@ -54,14 +54,18 @@ function renderGallery(product: StoreProduct) {
 function renderVariantChoice(
   storefront: Storefront,
   product: StoreProduct,
-  selected: StoreVariant,
+  offeredVariant: StoreVariant,
   offer: Offer,
 ) {
   if (product.variants.length === 1) {
-    const description = [formatAttributes(selected.attrs), describeAvailability(product, selected)];
-    return html`${renderHiddenFields({ variantId: selected.id })}
+    const description = [
+      formatAttributes(offeredVariant.attrs),
+      describeAvailability(product, offeredVariant),
+    ];
+    return html`${renderHiddenFields({ variantId: offeredVariant.id })}
       <p class="good">${description.filter(Boolean).join(' · ')}</p>`;
   }
+  // None is preselected, so that nobody buys a size by default.
   const options = product.variants.map(
     (variant) =>
       html`<label class="option">
@@ -69,7 +73,7 @@ function renderVariantChoice(
           type="radio"
           name="variantId"
           value="${variant.id}"
-          ${variant === selected && 'checked'}
+          required
           ${variant.available <= 0 && 'disabled'}
         />
         <span>
@@ -80,16 +84,16 @@ function renderVariantChoice(
       </label>`,
   );
   return html`<fieldset>
-    <legend>${Object.keys(selected.attrs).join(' / ')}</legend>
+    <legend>${Object.keys(offeredVariant.attrs).join(' / ')}</legend>
     <div class="variants">${options}</div>
   </fieldset>`;
 }
 
 function renderPurchaseForm(storefront: Storefront, product: StoreProduct, offer: Offer) {
-  const selected = product.variants.find(
+  const offeredVariant = product.variants.find(
     ({ available, price }) => available > 0 && price === offer.listPrice,
   );
-  if (!selected)
+  if (!offeredVariant)
     return html`<p class="panel muted">
       Por ahora no tenemos este producto. Volvé a fijarte en unos días.
     </p>`;
@@ -100,7 +104,7 @@ function renderPurchaseForm(storefront: Storefront, product: StoreProduct, offer
     method="post"
     action="${storefront.basePath}${PATHS.cartAddition}"
   >
-    ${renderVariantChoice(storefront, product, selected, offer)}
+    ${renderVariantChoice(storefront, product, offeredVariant, offer)}
     <div class="purchase-row">
       <label class="field">
         ${isCounted ? 'Cantidad' : `Cantidad (${UNIT_SYMBOLS[product.unit]})`}

@@ -83,6 +83,7 @@ export function OrderDetailView({ order }: { order: OrderDetail }) {
         <Notice
           tone="bad"
           message={t('withdrawal.notice', { code: formatWithdrawalCode(order) })}
+          action={{ label: t('actions.cancel'), onPress: () => setIsCancelling(true) }}
         />
       )}
       <RowPanel>
@@ -104,7 +105,7 @@ export function OrderDetailView({ order }: { order: OrderDetail }) {
       <OrderCustomerSection order={order} />
       {order.saleId ? <DocumentsSection order={order} /> : null}
       <HistorySection events={order.events} />
-      {!isCancelled && (
+      {!isCancelled && !order.hasWithdrawal && (
         <PillButton
           variant="danger"
           label={t('actions.cancel')}
