@@ -75,6 +75,7 @@ const saleRefundSchema = z.object({
 });
 
 const saleSchema = saleHeaderSchema.extend({
+  sellerId: idSchema.nullable(),
   customerId: idSchema.nullable(),
   customerEmail: z.string().nullable(),
   orderId: idSchema.nullable().describe('The order that became this sale'),

@@ -20,7 +20,7 @@ function listRefunds(context: RequestContext, saleId: string) {
 
 export async function getSale(context: RequestContext, { saleId }: { saleId: string }) {
   const [sale] = await context.query<SaleRow>(sql`
-    SELECT ${SALE_HEADER_COLUMNS}, s.payments, s.exchange_credit, s.customer_id,
+    SELECT ${SALE_HEADER_COLUMNS}, s.payments, s.exchange_credit, s.seller_id, s.customer_id,
       (SELECT email FROM customers WHERE id = s.customer_id) AS customer_email,
       (SELECT id FROM orders WHERE sale_id = s.id) AS order_id
     FROM sales s WHERE s.business_id = ${context.businessId} AND s.id = ${saleId}`);

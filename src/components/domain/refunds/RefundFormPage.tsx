@@ -50,7 +50,7 @@ export function RefundFormPage({ sale, header }: { sale: SaleDetail; header: Pag
     if (sale.branchId !== branch.id) {
       throw new RuleViolation('other_branch', t('refund.otherBranch', { name: sale.branchName }));
     }
-    await startExchange({ exchange: { ...request, credit: total }, customerId: sale.customerId });
+    await startExchange(sale, { ...request, credit: total });
     router.dismissTo('/sell');
   }
 
