@@ -29,14 +29,14 @@ interface VariantRow {
   available: number;
 }
 
-/** The variants of the products that share the most words with the item. */
-async function findVariants(
+/** The variants of the products that share the most words with the item, best first. */
+async function findCandidates(
   scope: Scope,
   branchId: string,
-  { terms }: MessageItem,
+  item: MessageItem,
   previousProductId: string | null,
 ) {
-  const queries = uniq(terms)
+  const queries = uniq(item.terms)
     .slice(0, MAX_TERM_COUNT)
     .map((term) =>
       term.length < MIN_PREFIX_LENGTH ? term : `${term}:* | ${convertToMasculine(term)}`,
@@ -58,7 +58,8 @@ async function findVariants(
     JOIN variants v ON v.product_id = p.id AND NOT v.is_archived
     LEFT JOIN brands b ON b.id = p.brand_id
     ORDER BY v.id`);
-  return rows.map((row) => ({ ...row, name: formatVariantName(row.name, row.attrs) }));
+  const variants = rows.map((row) => ({ ...row, name: formatVariantName(row.name, row.attrs) }));
+  return rankCandidates(item, variants, previousProductId);
 }
 
 export async function proposeOrderLines(context: RequestContext, { orderId }: { orderId: string }) {
@@ -70,8 +71,7 @@ export async function proposeOrderLines(context: RequestContext, { orderId }: { 
   const proposals: LineProposal[] = [];
   let previousProductId: string | null = null;
   for (const item of parseMessage(messages.map((message) => message.note).join('\n'))) {
-    const variants = await findVariants(context, branchId, item, previousProductId);
-    const candidates = rankCandidates<VariantRow>(item, variants, previousProductId);
+    const candidates = await findCandidates(context, branchId, item, previousProductId);
     previousProductId = candidates[0]?.productId ?? null;
     proposals.push({
       text: item.text,
