@@ -13,7 +13,7 @@ import {
 import { payInCash, scanBarcode } from '../support/counter';
 import { TEST_PIN } from '../support/overrides';
 import { createProduct } from '../support/products';
-import { confirmSale, waitForInvoice } from '../support/sales';
+import { confirmSale, ensureRegister, waitForInvoice } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
 import { setUpTestServer } from '../support/testServer';
 
@@ -78,6 +78,7 @@ test('a cashier returns a unit with the PIN that a manager has just set', async 
 test("an exchange charges only the difference, under the original sale's seller", async () => {
   const shop = await createShop(server);
   const saleId = await createSale(shop, await addMember(shop, 'salesperson', { name: 'Luz' }));
+  await ensureRegister(shop.admin, shop.branchId);
   await createProduct(shop, { name: 'Termo', barcode: BARCODE, price: 150_000 });
   const page = await browser.openApp(shop.admin, { route: `/sales/refund?saleId=${saleId}` });
   await page.getByRole('radio', { name: 'Cambio' }).click();
