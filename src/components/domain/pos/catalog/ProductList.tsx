@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui';
@@ -26,6 +27,7 @@ interface ProductListProps extends CatalogProps {
 
 export function ProductList(props: ProductListProps) {
   const { data, priceListId, onPick, groups, empty, isGrid = false, activeIndex } = props;
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<VariantGroup>>(null);
   const [width, setWidth] = useState(2 * MIN_TILE_WIDTH);
   const columnCount = isGrid ? Math.max(1, Math.floor(width / MIN_TILE_WIDTH)) : 1;
@@ -35,6 +37,8 @@ export function ProductList(props: ProductListProps) {
     else if (activeIndex === 0) listRef.current?.scrollToTop();
   }, [activeIndex]);
 
+  // Rows behind another screen measure zero, so FlashList would mount the whole catalog.
+  if (!isFocused) return null;
   return (
     <Stack
       fill
