@@ -43,7 +43,7 @@ export const offline = {
     pending: 'Pendientes',
     resolved: 'Resueltas',
     resolver: 'Resolvió',
-    heldNotice: 'Estar sin conexión no explica esta venta. No se factura hasta que la aceptes.',
+    heldNotice: 'Esta venta quedó retenida. No se factura hasta que la aceptes.',
     viewSale: 'Ver la venta',
     acknowledge: 'Marcar como revisada',
     accept: 'Aceptar la venta',
