@@ -8,7 +8,7 @@ const RAW_TEXT_PATTERNS = {
   'JavaScript value': /\b(undefined|null|NaN|Infinity|true|false|Invalid Date)\b|\[object /,
   identifier: /^[a-z]+([A-Z][a-z]+|_[a-z]+)+$/,
   'English status': /^(new|open|closed|draft|sent|paid|pending|active|cancelled|cash)$/,
-  UUID: /[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-/,
+  'UUID outside a URL': /(?<!\/)\b[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-/,
   'ISO date': /\b\d{4}-\d{2}-\d{2}(T|\b)/,
 };
 

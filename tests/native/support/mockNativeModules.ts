@@ -34,3 +34,10 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+
+// jest-expo has no mock of Android's notification channels.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
