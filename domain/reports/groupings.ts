@@ -1,13 +1,6 @@
 import { INTERVAL_LABELS, INTERVALS, type Interval } from './intervals';
 
-export const SALE_DIMENSIONS = [
-  'hour',
-  'branch',
-  'channel',
-  'method',
-  'seller',
-  'category',
-] as const;
+const SALE_DIMENSIONS = ['hour', 'branch', 'channel', 'method', 'seller', 'category'] as const;
 export type SaleDimension = (typeof SALE_DIMENSIONS)[number];
 
 export const SALE_GROUPINGS = [...INTERVALS, ...SALE_DIMENSIONS] as const;

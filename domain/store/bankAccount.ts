@@ -10,7 +10,7 @@ function hasValidCheckDigit(block: string, weights: number[]): boolean {
 }
 
 /** A CBU or a CVU: two blocks of 8 and 14 digits, each ending in a check digit. */
-export function isValidCbu(text: string): boolean {
+function isValidCbu(text: string): boolean {
   return (
     /^\d{22}$/.test(text) &&
     hasValidCheckDigit(text.slice(0, 8), BANK_WEIGHTS) &&

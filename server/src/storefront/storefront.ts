@@ -87,7 +87,7 @@ export async function loadStorefront(
     loadId: generateId(),
     scope,
     config,
-    isOpen: isOpen && !branch.isArchived,
+    isOpen,
     business: await getBusinessProfile(scope),
     branch,
     categories: await listCategories(scope),

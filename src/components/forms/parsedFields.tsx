@@ -23,7 +23,7 @@ interface Notation<Value> {
   textBox: Partial<TextBoxProps>;
 }
 
-export function createParsedField<Value>(notation: Notation<Value>) {
+function createParsedField<Value>(notation: Notation<Value>) {
   return function ParsedField<Values extends FieldValues>(props: TextFieldProps<Values>) {
     const { form, name, submitsOnEnter, ...textBox } = props;
     const { value = null, onChange, onBlur, registerInput, error } = useFormField({ form, name });

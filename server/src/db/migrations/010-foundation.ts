@@ -43,7 +43,6 @@ CREATE TABLE branches (
   name text NOT NULL,
   address text NOT NULL,
   pos_number integer,
-  is_archived boolean NOT NULL DEFAULT false,
   version integer NOT NULL DEFAULT 0,
   UNIQUE (business_id, id)
 );

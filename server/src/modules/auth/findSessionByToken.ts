@@ -30,7 +30,7 @@ export async function findSessionByToken(
           ) ORDER BY br.id)
           FROM branches br
           LEFT JOIN branch_assignments a ON a.branch_id = br.id AND a.user_id = u.id
-          WHERE br.business_id = b.id AND NOT br.is_archived
+          WHERE br.business_id = b.id
             AND (u.role = 'admin' OR a.id IS NOT NULL)) AS branches
       FROM sessions s
       JOIN users u ON u.id = s.user_id

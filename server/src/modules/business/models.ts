@@ -56,7 +56,6 @@ export class Branch extends BusinessOwnedModel<Branch> {
   declare name: string;
   declare address: string;
   declare posNumber: number | null;
-  declare isArchived: CreationOptional<boolean>;
   declare version: CreationOptional<number>;
 }
 
@@ -64,7 +63,6 @@ defineBusinessOwnedModel(Branch, 'branches', {
   name: DataTypes.TEXT,
   address: DataTypes.TEXT,
   posNumber: DataTypes.INTEGER,
-  isArchived: DataTypes.BOOLEAN,
   version: DataTypes.INTEGER,
 });
 

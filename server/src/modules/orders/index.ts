@@ -25,7 +25,7 @@ import { markOrderRead } from './recordOrderEvent';
 import { sweepOrdersJob } from './sweepOrders';
 import { syncShipmentJob } from './syncShipment';
 
-export { acceptOrder, cancelOrder, fulfilOrder, lockOrder, startOnlinePayment, syncOnlinePayment };
+export { cancelOrder, fulfilOrder, lockOrder, startOnlinePayment, syncOnlinePayment };
 export { attemptServiceCall } from './attemptServiceCall';
 export { getCallbackUrl } from './callbackUrl';
 export { changeOrderStatus } from './changeOrderStatus';

@@ -1,11 +1,9 @@
 import { UniqueConstraintError } from 'sequelize';
 import type { StoreConfig } from '@persiana/contracts/storeConfig';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { getOwnedRow } from '../../db/model';
 import type { CommandContext } from '../../http/context';
 import { assertVersion } from '../../http/errors';
 import { getCheckoutOptions } from '../../storefront/checkout/checkoutForm';
-import { Branch } from '../business';
 import { ensureStore, getPublishedUrl, recordStoreChange } from './storeRow';
 
 /** Why a shopper could not finish a purchase, in the owner's words, or null when they can. */
@@ -14,8 +12,6 @@ async function findCheckoutBlocker(
   draft: StoreConfig,
 ): Promise<string | null> {
   const { paymentOptions, deliveryKinds } = await getCheckoutOptions(context, draft);
-  const branch = await getOwnedRow(context, Branch, draft.branchId);
-  if (branch.isArchived) return 'Elegí la sucursal que prepara los pedidos.';
   if (deliveryKinds.length === 0) return 'Activá al menos una forma de entrega.';
   if (paymentOptions.length === 0) return 'Activá al menos una forma de pago.';
   if (

@@ -3,7 +3,7 @@ import { Branch } from '../business';
 
 export async function listTransferBranches({ businessId, transaction }: Scope) {
   const branches = await Branch.findAll({
-    where: { businessId, isArchived: false },
+    where: { businessId },
     order: ['id'],
     transaction,
   });
