@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { TransferLine, transfersApi } from '@persiana/contracts/transfers';
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
-import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { formatLot } from '@persiana/domain/stock/formatLot';
 import { formatTransferName } from '@persiana/domain/transfers/transferStatus';
 import { getOwnedRow } from '../../db/model';
@@ -51,8 +50,6 @@ export async function sendTransfer(
   const transfer = await lockTransfer(context, transferId, 'draft');
   assertVersion(transfer.version, version);
   const destination = await getOwnedRow(context, Branch, transfer.toBranchId);
-  if (destination.isArchived)
-    throw new RuleViolation('unknown_branch', `La sucursal ${destination.name} ya no está activa.`);
 
   const draftLines = await listTransferLines(context, transferId);
   const lotLines = await withdrawFromOrigin(context, transfer, draftLines);
