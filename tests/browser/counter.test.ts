@@ -224,3 +224,15 @@ test('an administrator adds an installment plan', async () => {
   const { installmentPlans } = await shop.admin.call(posApi.getCounterSettings);
   assert.deepEqual(installmentPlans, [{ count: 3, surchargeRate: 1250 }]);
 });
+
+test('an SKU that two products share asks which one to sell', async () => {
+  const { shop } = await setUpShop({ ...YERBA, sku: 'A45' }, { ...SUGAR, sku: 'A45' });
+  const page = await openCounter(browser, shop);
+  await scanBarcode(page, 'A45');
+  await page.getByRole('button', { name: /^Yerba/ }).click();
+  await payInCash(page);
+  assert.deepEqual(
+    (await listRecordedSales(shop)).map((sale) => sale.total),
+    [YERBA.price],
+  );
+});

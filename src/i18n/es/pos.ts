@@ -4,6 +4,7 @@ export const pos = {
   search: 'Buscá o escaneá un producto',
   notFound: 'No hay ningún producto con «{{text}}».',
   noResults: 'Probá con menos palabras o con el código.',
+  sharedSku: 'Varios productos tienen ese código. Elegí cuál es.',
   dismiss: 'Entendido',
   newProduct: { create: 'Cargarlo', created: '«{{name}}» ya está cargado.', add: 'Agregar' },
   categories: 'Categorías',

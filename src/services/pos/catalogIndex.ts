@@ -49,10 +49,13 @@ function isVariantGroup(variants: LocalVariant[] | undefined): variants is Varia
   return variants !== undefined && variants.length > 0;
 }
 
-function indexByCode(groups: VariantGroup[]): Map<string, VariantGroup> {
-  const groupsByCode = new Map<string, VariantGroup>();
+/** An SKU that several products share maps to null, since it identifies none of them. */
+function indexByCode(groups: VariantGroup[]): Map<string, VariantGroup | null> {
+  const groupsByCode = new Map<string, VariantGroup | null>();
   for (const group of groups) {
-    if (group[0].sku) groupsByCode.set(getBarcodeKey(group[0].sku), group);
+    if (!group[0].sku) continue;
+    const key = getBarcodeKey(group[0].sku);
+    groupsByCode.set(key, groupsByCode.has(key) ? null : group);
   }
   // Last, so that a barcode wins over an equal SKU.
   for (const variant of groups.flat()) {
@@ -110,6 +113,7 @@ export function createCatalogIndex(variants: LocalVariant[]) {
 
   return {
     findByCode,
+    isSharedSku: (code: string) => groupsByCode.get(getBarcodeKey(code)) === null,
     search,
     listAll: getSortedGroups,
     listByCategory: (categoryId: string) =>

@@ -75,3 +75,7 @@ test('a multiplier is split off the search', () => {
   assert.deepEqual(parseProductQuery('1,5 * queso'), { term: 'queso', quantity: 1500 });
   assert.deepEqual(parseProductQuery('tornillo 3*20'), { term: 'tornillo 3*20' });
 });
+
+test('an SKU that two products share selects neither', () => {
+  assert.deepEqual([scanCode('45'), catalog.isSharedSku('45')], [null, true]);
+});

@@ -12,6 +12,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 import { setCartQuantity, useCartStore } from '@/stores/useCartStore';
+import { showToast } from '@/stores/useFeedbackStore';
 import { ScanButton } from '../../scanner/ScanButton';
 import { ProductList, type CatalogProps } from './ProductList';
 import { UnknownCodeNotice } from './UnknownCodeNotice';
@@ -35,6 +36,7 @@ export function ProductFinder({
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [activeIndex, setActiveIndex] = useState(0);
+  const [isChoosing, setIsChoosing] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
 
   const delayedText = useDebouncedValue(text, /^\d+$/.test(text) ? NUMBER_SEARCH_DELAY_MS : 0);
@@ -44,6 +46,13 @@ export function ProductFinder({
   function changeText(nextText: string): void {
     setText(nextText);
     setActiveIndex(0);
+    setIsChoosing(false);
+  }
+
+  function offerChoice(searchedText: string): void {
+    setText(searchedText);
+    setIsChoosing(true);
+    showToast(t('sharedSku'));
   }
 
   function finishSearch(result: ScanResult | null, searchedText: string): void {
@@ -56,12 +65,19 @@ export function ProductFinder({
   function submitText(submittedText: string): void {
     const query = parseProductQuery(submittedText);
     if (!query.term) return;
+    const isSharedSku = catalog.isSharedSku(query.term);
+    if (isSharedSku && !isChoosing) return offerChoice(submittedText);
     const scanned = catalog.findByCode(query.term, scaleFormat);
     // A barcode that merely starts another one must not sell that other product.
-    const isBarcode = scanned !== null || BARCODE_PATTERN.test(query.term);
+    const isBarcode = scanned !== null || (BARCODE_PATTERN.test(query.term) && !isSharedSku);
     const variants = isBarcode ? scanned?.variants : catalog.search(query.term)[activeIndex];
     const result = variants && { variants, quantity: scanned?.quantity ?? query.quantity };
     finishSearch(result ?? null, query.term);
+  }
+
+  function submitCameraScan(code: string): void {
+    if (catalog.isSharedSku(code)) offerChoice(code);
+    else finishSearch(catalog.findByCode(code, scaleFormat), code);
   }
 
   const focusInput = () => inputRef.current?.focus();
@@ -98,7 +114,7 @@ export function ProductFinder({
             onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
           />
         </Stack>
-        <ScanButton onScan={(code) => finishSearch(catalog.findByCode(code, scaleFormat), code)} />
+        <ScanButton onScan={submitCameraScan} />
       </Row>
       {unknownCode !== null && !results && (
         <UnknownCodeNotice
