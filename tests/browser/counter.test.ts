@@ -19,6 +19,7 @@ import {
   scanBarcode,
   selectPaymentMethod,
 } from '../support/counter';
+import { insertNumberedProducts } from '../support/numberedCatalog';
 import { listRecordedSales } from '../support/offlineSales';
 import { createProduct, getAvailableStock } from '../support/products';
 import { createPromotion } from '../support/promotions';
@@ -235,4 +236,13 @@ test('an SKU that two products share asks which one to sell', async () => {
     (await listRecordedSales(shop)).map((sale) => sale.total),
     [YERBA.price],
   );
+});
+
+test('a screen opened over the counter does not make it render the whole catalog', async () => {
+  const { shop } = await setUpShop();
+  await insertNumberedProducts(shop, 1000);
+  const page = await openCounter(browser, shop, { viewport: DESKTOP });
+  await getButton(page.getByRole('navigation'), 'Equipo').click();
+  await expect(getText(page, 'Invitá a quienes')).toBeVisible();
+  assert.ok((await page.locator('button').count()) < 200);
 });

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Page, Panel, PillButton, Row, RowPanel, Section, Stack } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 import { useCartStore } from '@/stores/useCartStore';
 import { space } from '@/theme';
@@ -49,6 +50,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
   const [isBrowsing, setIsBrowsing] = useState(false);
   const cartScroller = useRef<ScrollView>(null);
   const hasLines = sale.priced.lines.length > 0;
+  useBackButton(() => setIsBrowsing(false), isBrowsing && hasLines);
 
   function openSheet(name: CounterSheetName): void {
     Keyboard.dismiss();

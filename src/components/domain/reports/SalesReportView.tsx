@@ -49,8 +49,9 @@ function SalesChart({ rows, groupBy }: { rows: SalesRow[]; groupBy: SaleGrouping
 function SalesBreakdown({ filters }: { filters: SalesFilters }) {
   const { t } = useTranslation('reports');
   const query = useApiQuery(reportsApi.getSalesReport, filters);
+  // The tiles above already carry the stale marker.
   return (
-    <QueryView query={query}>
+    <QueryView query={{ ...query, staleSince: null }}>
       {({ rows, previousPeriod }) => (
         <>
           <SalesChart rows={rows} groupBy={filters.groupBy} />
