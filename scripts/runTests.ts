@@ -8,7 +8,7 @@ import { text } from 'node:stream/consumers';
 import { Semaphore, sumBy } from 'es-toolkit';
 import { runEntryPoint } from '@persiana/server/runEntryPoint';
 
-const PARALLEL_STEP_COUNT = 2;
+const PARALLEL_STEP_COUNT = 3;
 const FILES_PER_STEP = Math.max(1, Math.min(3, Math.floor(availableParallelism() / 2)));
 
 interface Step {
@@ -30,18 +30,19 @@ function buildNodeTestCommand(directory: string): string {
   return `node --import tsx --test --test-reporter=spec --test-concurrency=${FILES_PER_STEP} ${files.join(' ')}`;
 }
 
+/** The longest steps come first, so that no core is idle at the end. */
 const STEPS: Step[] = [
   { name: 'build', command: 'npm run -s build' },
   { name: 'api', command: buildNodeTestCommand('tests/api') },
+  { name: 'native', command: 'jest --runInBand' },
   { name: 'browser', command: buildNodeTestCommand('tests/browser'), requires: 'build' },
+  { name: 'lint', command: 'npm run -s lint' },
+  { name: 'types', command: 'npm run -s typecheck' },
   { name: 'acceptance', command: buildNodeTestCommand('tests/acceptance'), requires: 'build' },
   {
     name: 'bundles',
     command: 'expo export -p android -p ios --no-bytecode --no-minify --output-dir dist/native',
   },
-  { name: 'native', command: 'jest --runInBand' },
-  { name: 'types', command: 'npm run -s typecheck' },
-  { name: 'lint', command: 'npm run -s lint' },
   { name: 'domain', command: buildNodeTestCommand('tests/domain') },
   { name: 'format', command: 'prettier --cache --check --log-level warn .' },
 ];

@@ -17,13 +17,35 @@ export const expect = baseExpect.configure({ timeout: TIMEOUT_MS });
 /** Chromium logs these itself for a refusal or an outage, which tests cause on purpose. */
 const NETWORK_LOG = /^Failed to load resource: (net::|.* status of (401|403|409|422|429|503))/;
 
+/**
+ * Chromium would load two address-bar pages for every context. This flag replaces Playwright's own,
+ * so it repeats the entries of that list which these tests rely on.
+ */
+const DISABLED_FEATURES = `--disable-features=${[
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'NetworkTimeServiceQuerying',
+  'ThirdPartyStoragePartitioning',
+  'Translate',
+].join(',')}`;
+
 export function launchChromium(args = []) {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const executablePath =
     process.env.CHROMIUM_PATH ??
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   assert.ok(executablePath, 'Chromium is not on PATH; set CHROMIUM_PATH to its executable');
-  return chromium.launch({ executablePath, args });
+  return chromium.launch({ executablePath, args: [DISABLED_FEATURES, ...args] });
 }
 
 function isOutsideUrl(url) {
