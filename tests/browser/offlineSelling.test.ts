@@ -48,7 +48,7 @@ async function goOffline(page) {
   await expect(getText(page, /^Sin conexión/)).toBeVisible();
 }
 
-async function reconnect(page) {
+async function restoreConnection(page) {
   await page.context().setOffline(false);
   await expect(getText(page, UNSYNCED_COUNT)).toBeHidden();
 }
@@ -74,7 +74,7 @@ test('three offline sales reach the server once, with two tabs and a lost reply'
     await route.abort();
   }
   await page.context().route(`${server.url}/sales`, loseReply, { times: 1 });
-  await reconnect(page);
+  await restoreConnection(page);
 
   const sales = await listRecordedSales(shop);
   const invoices = await Promise.all(sales.map(({ id }) => waitForInvoice(shop, id)));
@@ -111,7 +111,7 @@ test('a manager sees the conflict when another till sold the last unit', async (
   await sellInCash(page, 'A');
   await sellInCash(page, 'B');
   await confirmSale(shop, [product], { user: await addMember(shop, 'cashier') });
-  await reconnect(page);
+  await restoreConnection(page);
   assert.equal((await listRecordedSales(shop)).length, 3);
 
   await openRoute(page, '/offline/reviews');

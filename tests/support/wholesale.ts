@@ -45,7 +45,7 @@ export async function requestAffiliation(reseller, { code }) {
   return (await reseller.admin.call(wholesaleApi.requestAffiliation, { code })).affiliationId;
 }
 
-export async function affiliate(reseller, supplier) {
+export async function createAffiliation(reseller, supplier) {
   const affiliationId = await requestAffiliation(reseller, supplier);
   const terms = { priceListId: supplier.priceList.id, creditLimit: 100_000_000 };
   await supplier.admin.call(wholesaleApi.acceptAffiliation, {
@@ -58,7 +58,7 @@ export async function affiliate(reseller, supplier) {
 
 /** A supplier and its active reseller. */
 export async function createNetwork(server, supplierOptions = {}) {
-  return affiliate(await createShop(server), await createSupplier(server, supplierOptions));
+  return createAffiliation(await createShop(server), await createSupplier(server, supplierOptions));
 }
 
 /** An order of two units of the supplier's product. */

@@ -10,7 +10,7 @@ import { defineBranchSample, defineBusinessSample } from '../sample';
 /** Each shop resells for a supplier of its own, whose product it has linked and also stocks. */
 const getNetwork = memoize(async (shop) => {
   const supplier = await wholesale.createSupplier(shop.server, { product: { stock: 1_000_000 } });
-  const network = await wholesale.affiliate(shop, supplier);
+  const network = await wholesale.createAffiliation(shop, supplier);
   const variant = await wholesale.linkProduct(network);
   await receiveGoods(shop, [{ variantId: variant.variantId, quantity: 100_000 }]);
   return { ...network, variant };
