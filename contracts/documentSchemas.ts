@@ -5,6 +5,7 @@ import {
   DOCUMENT_KINDS,
   DOCUMENT_STATUSES,
 } from '@persiana/domain/documents/document';
+import { SOLD_PARTS } from '@persiana/domain/documents/quote';
 import { INVOICE_LETTERS } from '@persiana/domain/tax/invoiceLetter';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { BUYER_VAT_CONDITIONS, SELLER_VAT_CONDITIONS } from '@persiana/domain/tax/vatCondition';
@@ -38,6 +39,7 @@ const sellerSchema = z.object({
 const documentLineSchema = z.object({
   variantId: idSchema.nullable(),
   name: z.string(),
+  sku: z.string().nullish(),
   unit: z.enum(UNITS),
   quantity: thousandthsSchema,
   unitPrice: centavosSchema,
@@ -66,7 +68,11 @@ export const documentSummarySchema = z.object({
   cae: z.string().nullable(),
   caeDueDate: dateSchema.nullable(),
   validUntil: dateSchema.nullable(),
-  saleId: idSchema.nullable(),
+  saleId: idSchema.nullable().describe('On a quote, its first sale'),
+  soldPart: z
+    .enum(SOLD_PARTS)
+    .nullable()
+    .describe("How much of a quote's quantities has been sold"),
   relatedId: idSchema.nullable().describe('The invoice of a note'),
   createdAt: timestampSchema,
 });

@@ -70,7 +70,7 @@ export const documentsApi = {
     access: 'documents.view',
     input: documentReferenceSchema,
     output: documentDetailSchema,
-    topics: ['documents'],
+    topics: ['documents', 'sales'],
   }),
 
   getDocumentPrintout: defineEndpoint({

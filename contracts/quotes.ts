@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from './core/endpoint';
 import {
+  centavosSchema,
   createOptionalTextSchema,
   dateSchema,
   idSchema,
@@ -9,6 +10,7 @@ import {
 } from './core/fields';
 import { documentReferenceSchema } from './documentSchemas';
 import { MAX_SALE_LINES } from './pos';
+import { stockItemShape } from './stock';
 import { catalogEntrySchema } from './sync';
 
 const quoteLineSchema = z.object({ variantId: idSchema, quantity: positiveQuantitySchema });
@@ -20,7 +22,12 @@ const quoteTermsSchema = z.object({
   note: z.string().nullable(),
   lines: z
     .array(catalogEntrySchema.extend({ ...quoteLineSchema.shape, name: z.string() }))
-    .describe("With today's catalog data. The quoted prices are in the document"),
+    .describe("With today's catalog data"),
+  unsoldLines: z
+    .array(
+      z.object({ ...stockItemShape, quantity: positiveQuantitySchema, unitPrice: centavosSchema }),
+    )
+    .describe('What is left to sell, at the quoted prices'),
 });
 
 export type QuoteTerms = z.infer<typeof quoteTermsSchema>;
@@ -52,6 +59,6 @@ export const quotesApi = {
     access: 'documents.view',
     input: z.object({ quoteId: idSchema }),
     output: quoteTermsSchema,
-    topics: ['catalog'],
+    topics: ['catalog', 'sales'],
   }),
 };

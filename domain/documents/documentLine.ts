@@ -7,6 +7,7 @@ import type { VatRate } from '../tax/vat';
 export interface DocumentLine {
   variantId: string | null;
   name: string;
+  sku?: string | null;
   unit: Unit;
   quantity: Quantity;
   unitPrice: Centavos;
@@ -19,5 +20,6 @@ export interface DocumentLine {
 /** Drops every other property, so that costs never reach a document. */
 export function toDocumentLine(line: DocumentLine): DocumentLine {
   const { variantId, name, unit, quantity, unitPrice, discount, surcharge, total, vatRate } = line;
-  return { variantId, name, unit, quantity, unitPrice, discount, surcharge, total, vatRate };
+  const sku = line.sku ?? null;
+  return { variantId, name, sku, unit, quantity, unitPrice, discount, surcharge, total, vatRate };
 }

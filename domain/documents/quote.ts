@@ -6,15 +6,28 @@ import { getBusinessDate, type IsoDate } from '../time';
 
 export const DEFAULT_QUOTE_VALIDITY_DAYS = 7;
 
-export type QuoteStatus = 'open' | 'expired' | 'converted';
+export const SOLD_PARTS = ['some', 'all'] as const;
+
+export type QuoteStatus = 'open' | 'expired' | 'partlySold' | 'converted';
+
+interface QuoteState {
+  /** Null while no sale of the quote stands. */
+  soldPart: (typeof SOLD_PARTS)[number] | null;
+  validUntil: IsoDate | null;
+}
 
 /** A quote is valid through the whole of its last day. */
-export function getQuoteStatus(
-  { saleId, validUntil }: { saleId: string | null; validUntil: IsoDate | null },
+export function isQuoteExpired(
+  { validUntil }: Pick<QuoteState, 'validUntil'>,
   today = getBusinessDate(),
-): QuoteStatus {
-  if (saleId !== null) return 'converted';
-  return validUntil !== null && validUntil < today ? 'expired' : 'open';
+): boolean {
+  return validUntil !== null && validUntil < today;
+}
+
+export function getQuoteStatus(quote: QuoteState): QuoteStatus {
+  if (quote.soldPart === 'all') return 'converted';
+  if (quote.soldPart === 'some') return 'partlySold';
+  return isQuoteExpired(quote) ? 'expired' : 'open';
 }
 
 export function toManualDiscount(discountRate: Rate | null): ManualDiscount | null {

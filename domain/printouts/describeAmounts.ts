@@ -7,6 +7,7 @@ import type { InvoiceLetter } from '../tax/invoiceLetter';
 import { attachNetAmounts, computeVatBreakdown, formatVatRate, removeVat } from '../tax/vat';
 
 export interface PrintedLine {
+  sku: string;
   name: string;
   quantity: string;
   unitPrice: string;
@@ -32,10 +33,13 @@ function formatNetUnitPrice({ unitPrice, vatRate }: DocumentLine): string {
   return formatFixedPoint(removeVat(unitPrice * 100, vatRate), MONEY_SCALE + 2, MONEY_SCALE + 2);
 }
 
+function describeItem({ sku, name, quantity, unit }: DocumentLine) {
+  return { sku: sku ?? '', name, quantity: formatQuantityWithUnit(quantity, unit) };
+}
+
 function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[] {
   return lines.map((line) => ({
-    name: line.name,
-    quantity: formatQuantityWithUnit(line.quantity, line.unit),
+    ...describeItem(line),
     unitPrice: formatAmount(line.unitPrice),
     adjustment: formatAdjustment(line.surcharge - line.discount),
     vatRate: '',
@@ -45,8 +49,7 @@ function describeGrossLines(lines: readonly DocumentLine[]): PrintedLine[] {
 
 function describeNetLines(lines: readonly DocumentLine[]): PrintedLine[] {
   return attachNetAmounts(lines).map((line) => ({
-    name: line.name,
-    quantity: formatQuantityWithUnit(line.quantity, line.unit),
+    ...describeItem(line),
     unitPrice: formatNetUnitPrice(line),
     adjustment: formatAdjustment(removeVat(line.surcharge - line.discount, line.vatRate)),
     vatRate: formatVatRate(line.vatRate),

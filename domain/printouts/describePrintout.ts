@@ -32,13 +32,14 @@ export const STATUS_WARNINGS: Record<DocumentStatus, string | null> = {
 const MONOTRIBUTO_LEGEND =
   'El crédito fiscal discriminado en el presente comprobante, sólo podrá ser computado a efectos del Régimen de Sostenimiento e Inclusión Fiscal para Pequeños Contribuyentes de la Ley Nº 27.618';
 
-const COLUMNS: { key: keyof PrintedLine; title: string; isPrice: boolean }[] = [
-  { key: 'name', title: 'Descripción', isPrice: false },
-  { key: 'quantity', title: 'Cantidad', isPrice: false },
-  { key: 'unitPrice', title: 'Precio unit.', isPrice: true },
-  { key: 'adjustment', title: 'Desc./Rec.', isPrice: true },
-  { key: 'vatRate', title: 'IVA', isPrice: true },
-  { key: 'amount', title: 'Importe', isPrice: true },
+const COLUMNS: { key: keyof PrintedLine; title: string; kind: 'text' | 'quantity' | 'price' }[] = [
+  { key: 'sku', title: 'Código', kind: 'text' },
+  { key: 'name', title: 'Descripción', kind: 'text' },
+  { key: 'quantity', title: 'Cantidad', kind: 'quantity' },
+  { key: 'unitPrice', title: 'Precio unit.', kind: 'price' },
+  { key: 'adjustment', title: 'Desc./Rec.', kind: 'price' },
+  { key: 'vatRate', title: 'IVA', kind: 'price' },
+  { key: 'amount', title: 'Importe', kind: 'price' },
 ];
 
 export interface PrintContent {
@@ -131,7 +132,7 @@ export function describePrintout(content: PrintContent) {
     buyer: describeBuyer(content.buyer),
     details: content.details ?? [],
     columns: COLUMNS.filter(
-      ({ key, isPrice }) => (showsPrices || !isPrice) && lines.some((line) => line[key]),
+      ({ key, kind }) => (showsPrices || kind !== 'price') && lines.some((line) => line[key]),
     ),
     lines,
     subtotals,

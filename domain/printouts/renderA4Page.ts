@@ -32,6 +32,9 @@ function buildCss(title: string): string {
     th { border-bottom: 1pt solid }
     td { border-bottom: 0.5pt solid #ccd6e0 }
     tr > :first-child { width: 100%; padding-left: 0; text-align: left; white-space: normal }
+    td.sku, th.sku { width: auto; min-width: 27mm }
+    .name { width: 100%; padding-left: 0; text-align: left; white-space: normal }
+    .sku + .name { padding-left: 2mm }
     tr, footer { break-inside: avoid }
     .totals { width: 78mm; margin-left: auto; padding-top: 4mm }
     .amount-row { display: flex; justify-content: space-between; gap: 4mm }
@@ -75,14 +78,14 @@ function renderLines({ columns, lines }: PrintoutText) {
   return html`<table>
     <thead>
       <tr>
-        ${columns.map(({ title }) => html`<th>${title}</th>`)}
+        ${columns.map(({ key, title }) => html`<th class="${key}">${title}</th>`)}
       </tr>
     </thead>
     <tbody>
       ${lines.map(
         (line) =>
           html`<tr>
-            ${columns.map(({ key }) => html`<td>${line[key]}</td>`)}
+            ${columns.map(({ key }) => html`<td class="${key}">${line[key]}</td>`)}
           </tr>`,
       )}
     </tbody>

@@ -27,7 +27,7 @@ export const documents = {
     rejected: 'Rechazados',
     voided: 'Anulados',
   },
-  quoteStatus: { open: 'Vigente', expired: 'Vencido', converted: 'Vendido' },
+  quoteStatus: { open: 'Vigente', expired: 'Vencido', partlySold: 'Parcial', converted: 'Vendido' },
   pendingAuthorization: 'Pendiente de autorización',
   empty: {
     title: 'Todavía no hay comprobantes',

@@ -14,5 +14,7 @@ export const quotes = {
   total: 'Total',
   submit: 'Emitir presupuesto',
   convert: 'Convertir en venta',
+  sellRemainder: 'Vender lo que falta',
+  unsoldLines: 'Falta vender',
   copy: 'Copiar con los precios de hoy',
 } as const;

@@ -16,12 +16,20 @@ import {
 import { uploadPicture } from '../../support/images';
 import { changePrice, createPriceList } from '../../support/prices';
 import { createProduct } from '../../support/products';
-import { getSale } from '../../support/refunds';
+import { cancelSale, getSale } from '../../support/refunds';
 import { buildSaleCommand } from '../../support/sales';
 import { addMember, createShop, generateCuit } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
+
+async function printDocument(shop, { id: documentId }) {
+  const { html } = await shop.admin.call(documentsApi.getDocumentPrintout, {
+    documentId,
+    format: 'a4',
+  });
+  return html;
+}
 
 describe('quotes', () => {
   let shop;
@@ -75,6 +83,55 @@ describe('quotes', () => {
     assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 422]);
   });
 
+  /** A quote of three units at $1000, one of which is sold before the price rises to $1500. */
+  async function createPartlySoldQuote() {
+    const product = await createProduct(shop, { price: 100_000 });
+    const { id: quoteId } = await createQuote(shop, [{ ...product, quantity: 3000 }]);
+    const buildSale = (quantity) => buildSaleCommand(shop, [{ ...product, quantity }], { quoteId });
+    const { saleId } = await shop.admin.call(posApi.confirmSale, await buildSale(1000));
+    await changePrice(shop, product, 150_000);
+    return { quoteId, saleId, buildSale };
+  }
+
+  test('list what a partial sale leaves', async () => {
+    const { quoteId } = await createPartlySoldQuote();
+    const { unsoldLines } = await shop.admin.call(quotesApi.getQuoteTerms, { quoteId });
+    assert.deepEqual(
+      unsoldLines.map(({ quantity, unitPrice }) => [quantity, unitPrice]),
+      [[2000, 100_000]],
+    );
+    assert.equal((await getDocument(shop, quoteId)).soldPart, 'some');
+  });
+
+  test('sell the remainder at the quoted price', async () => {
+    const { quoteId, buildSale } = await createPartlySoldQuote();
+    await shop.admin.call(posApi.confirmSale, await buildSale(2000));
+    assert.equal((await getDocument(shop, quoteId)).soldPart, 'all');
+  });
+
+  test('do not hold their price for more than the remainder', async () => {
+    const { buildSale } = await createPartlySoldQuote();
+    const { code } = await shop.admin.expectRefusal(posApi.confirmSale, await buildSale(3000));
+    assert.equal(code, 'price_changed');
+  });
+
+  test('get back the units of a cancelled sale', async () => {
+    const { quoteId, saleId, buildSale } = await createPartlySoldQuote();
+    await cancelSale(shop, saleId);
+    assert.equal((await getDocument(shop, quoteId)).soldPart, null);
+    await shop.admin.call(posApi.confirmSale, await buildSale(3000));
+  });
+
+  test("print each item's SKU, as do their invoice and delivery note", async () => {
+    const quote = await createQuote(shop, [await createProduct(shop, { sku: 'TOR-0815' })]);
+    const command = await buildConversion(quote, { issuesInvoice: true });
+    const { saleId } = await shop.admin.call(posApi.confirmSale, command);
+    await shop.admin.call(documentsApi.createSaleDeliveryNote, { saleId, showsPrices: false });
+    const { items } = await shop.admin.call(documentsApi.listSaleDocuments, { saleId });
+    assert.equal(items.length, 3);
+    for (const document of items) assert.match(await printDocument(shop, document), /TOR-0815/);
+  });
+
   test('are not converted after their validity date', async () => {
     const quote = await createQuote(shop, [await createProduct(shop)]);
     await server.pool.query('UPDATE documents SET valid_until = current_date - 3 WHERE id = $1', [
@@ -97,12 +154,6 @@ describe('quotes', () => {
 });
 
 describe('tax settings', () => {
-  async function printDocument(shop, { id }) {
-    return (
-      await shop.admin.call(documentsApi.getDocumentPrintout, { documentId: id, format: 'a4' })
-    ).html;
-  }
-
   test('give a branch its own series with its own point of sale', async () => {
     const shop = await createShop(server);
     await createAuthorizedInvoice(shop);

@@ -18,3 +18,4 @@ export { m085Store } from './085-store';
 export { m090Crm } from './090-crm';
 export { m100Reports } from './100-reports';
 export { m110Wholesale } from './110-wholesale';
+export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';

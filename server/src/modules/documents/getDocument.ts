@@ -20,7 +20,8 @@ export async function loadDocument(scope: Scope, documentId: string): Promise<St
 
   const relatedDocuments = await scope.query<Reply<DocumentSummary>>(sql`
     SELECT ${SUMMARY_COLUMNS} FROM documents d
-    WHERE d.sale_id = ${document.saleId} AND d.branch_id = ${document.branchId} AND d.id <> ${documentId}
+    WHERE d.sale_id = ANY (${document.saleId}::uuid || ARRAY(SELECT id FROM quote_sales WHERE quote_id = ${documentId}))
+      AND d.branch_id = ${document.branchId} AND d.id <> ${documentId}
     ORDER BY d.created_at`);
   return {
     ...document,

@@ -1,6 +1,7 @@
 import type { Buyer, DeliverySourceKind } from '@persiana/domain/documents/document';
 import type { DocumentLine } from '@persiana/domain/documents/documentLine';
-import type { TransactionScope } from '../../db/scope';
+import type { Scope, TransactionScope } from '../../db/scope';
+import { sql } from '../../db/sql';
 import { issueNumberedDocument } from './issueNumberedDocument';
 import { Document } from './models';
 
@@ -20,6 +21,15 @@ type NewDeliveryNote = DeliveredGoods & {
   saleId?: string | null;
   note?: string | null;
 };
+
+/** Orders and transfers store no SKUs, so their lines take the catalog's. */
+async function attachSkus(scope: Scope, lines: readonly DocumentLine[]): Promise<DocumentLine[]> {
+  const variants = await scope.query<Pick<DocumentLine, 'variantId' | 'sku'>>(sql`
+    SELECT v.id AS variant_id, p.sku FROM variants v JOIN products p ON p.id = v.product_id
+    WHERE v.id = ANY (${lines.map(({ variantId }) => variantId)}::uuid[])`);
+  const skusByVariant = new Map(variants.map(({ variantId, sku }) => [variantId, sku]));
+  return lines.map((line) => ({ sku: skusByVariant.get(line.variantId), ...line }));
+}
 
 /** Resolves with the id of the source's one delivery note, issuing it if needed. Lock the source first. */
 export async function issueDeliveryNote(
@@ -42,13 +52,14 @@ export async function issueDeliveryNote(
   });
   if (existing) return existing.id;
 
+  const lines = delivery.showsPrices
+    ? delivery.lines
+    : delivery.lines.map((line) => ({ ...line, ...NO_PRICE }));
   return issueNumberedDocument(scope, {
     kind: 'deliveryNote',
     sourceKind: source.kind,
     sourceId: source.id,
-    lines: delivery.showsPrices
-      ? delivery.lines
-      : delivery.lines.map((line) => ({ ...line, ...NO_PRICE })),
+    lines: await attachSkus(scope, lines),
     branchId,
     buyer,
     customerId,

@@ -2,7 +2,7 @@ import type { TransactionScope } from '../../db/scope';
 import { auditDocument } from './auditDocument';
 import type { Document } from './models';
 
-/** Records the sale that a locked quote was converted into. */
+/** Records the first sale of a locked quote. */
 export async function linkDocumentToSale(
   scope: TransactionScope,
   quote: Document,

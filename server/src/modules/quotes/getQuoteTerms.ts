@@ -3,6 +3,7 @@ import { getOwnedRow } from '../../db/model';
 import type { RequestContext } from '../../http/context';
 import { attachCatalogData } from '../catalog';
 import { getDocument } from '../documents';
+import { listUnsoldLines } from './listUnsoldLines';
 import { Quote } from './models';
 
 export async function getQuoteTerms(context: RequestContext, { quoteId }: { quoteId: string }) {
@@ -18,5 +19,6 @@ export async function getQuoteTerms(context: RequestContext, { quoteId }: { quot
     discountRate,
     note,
     lines: catalogLines.map((line) => omit(line, ['unitCost', 'businessId'])),
+    unsoldLines: await listUnsoldLines(context, quoteId),
   };
 }

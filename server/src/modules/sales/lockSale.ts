@@ -30,7 +30,7 @@ export async function lockSale(scope: TransactionScope, saleId: string): Promise
     WHERE business_id = ${scope.businessId} AND id = ${saleId} FOR NO KEY UPDATE`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   const lines = await scope.query<StoredSaleLine>(sql`
-    SELECT ${SALE_LINE_COLUMNS}, l.net, l.cost, l.commission, l.lots
+    SELECT ${SALE_LINE_COLUMNS}, l.sku, l.net, l.cost, l.commission, l.lots
     FROM sale_lines l WHERE l.sale_id = ${saleId} ORDER BY l.id`);
   return { ...sale, lines };
 }

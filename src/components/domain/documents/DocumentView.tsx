@@ -6,6 +6,7 @@ import { ListRow, QueryView, RowPanel, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
 import { QuoteActions } from '../quotes/QuoteActions';
+import { UnsoldLinesSection } from '../quotes/UnsoldLinesSection';
 import { AuthorizationActions } from './AuthorizationActions';
 import { BuyerRow } from './BuyerRow';
 import { DocumentRow } from './describeDocument';
@@ -64,6 +65,7 @@ function DocumentSections({ document }: { document: DocumentDetail }) {
           onPress={customerId ? () => router.push(`/customers/${customerId}`) : undefined}
         />
       </Section>
+      {document.soldPart === 'some' && <UnsoldLinesSection quoteId={id} />}
       <DocumentLines document={document} />
       <RelatedRecords document={document} />
       {canIssueNotes && kind === 'invoice' && status === 'authorized' && (

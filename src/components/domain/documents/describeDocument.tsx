@@ -21,6 +21,7 @@ export const STATUS_TONES: Record<DocumentStatus | QuoteStatus, Tone> = {
   na: 'info',
   open: 'info',
   expired: 'neutral',
+  partlySold: 'caution',
   converted: 'good',
 };
 

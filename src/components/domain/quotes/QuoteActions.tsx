@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { quotesApi } from '@persiana/contracts/quotes';
 import { formatDocumentName } from '@persiana/domain/documents/document';
-import { getQuoteStatus, toManualDiscount } from '@persiana/domain/documents/quote';
+import { isQuoteExpired, toManualDiscount } from '@persiana/domain/documents/quote';
 import { PillButton } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { usePermission } from '@/hooks/useWorkspace';
@@ -13,29 +13,27 @@ import { loadQuoteIntoCart } from '@/services/pos/loadQuoteIntoCart';
 export function QuoteActions({ quote }: { quote: DocumentDetail }) {
   const { t } = useTranslation('quotes');
   const canQuote = usePermission('quotes.manage');
-  const { id: quoteId, customerId } = quote;
+  const { id: quoteId, customerId, soldPart } = quote;
 
   const convert = useAction(async () => {
-    const { priceListId, discountRate } = await callApi(quotesApi.getQuoteTerms, { quoteId });
+    const terms = await callApi(quotesApi.getQuoteTerms, { quoteId });
     await loadQuoteIntoCart({
       quoteId,
       title: formatDocumentName(quote),
       customerId,
-      priceListId,
-      manualDiscount: toManualDiscount(discountRate),
-      lines: quote.lines.flatMap(({ variantId, quantity, unitPrice }) =>
-        variantId ? [{ variantId, quantity, unitPrice }] : [],
-      ),
+      priceListId: terms.priceListId,
+      manualDiscount: toManualDiscount(terms.discountRate),
+      lines: terms.unsoldLines,
     });
     router.dismissTo('/sell');
   });
 
   return (
     <>
-      {getQuoteStatus(quote) === 'open' && (
+      {soldPart !== 'all' && !isQuoteExpired(quote) && (
         <PillButton
           icon="cart-outline"
-          label={t('convert')}
+          label={t(soldPart === 'some' ? 'sellRemainder' : 'convert')}
           loading={convert.isPending}
           onPress={convert.run}
         />

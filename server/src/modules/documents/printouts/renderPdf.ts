@@ -8,6 +8,9 @@ import {
 } from '@persiana/domain/printouts/describePrintout';
 
 const PAGE_MARGIN = 40;
+/** Fits 13 digits. A longer SKU wraps. */
+const SKU_COLUMN_WIDTH = 72;
+const COLUMN_WIDTHS: Record<string, string | number> = { sku: SKU_COLUMN_WIDTH, name: '*' };
 const INK_COLOR = '#14283c';
 const RULE_COLOR = '#ccd6e0';
 
@@ -29,7 +32,7 @@ const LINES_LAYOUT: CustomTableLayout = {
   hLineWidth: (rowIndex) => (rowIndex <= 1 ? 1 : 0.5),
   hLineColor: (rowIndex) => (rowIndex <= 1 ? INK_COLOR : RULE_COLOR),
   vLineWidth: () => 0,
-  paddingLeft: (columnIndex) => (columnIndex === 0 ? 0 : 14),
+  paddingLeft: (columnIndex) => (columnIndex === 0 ? 0 : 10),
   paddingRight: () => 0,
   paddingTop: () => 4,
 };
@@ -74,14 +77,16 @@ function buildParties({ buyer, details }: PrintoutText): Content {
 function buildLines({ columns, lines }: PrintoutText): Content {
   const buildRow = (cells: string[], bold: boolean) =>
     cells.map((text, index): Content =>
-      index === 0 ? { text, bold } : { text, bold, alignment: 'right', noWrap: true },
+      columns[index]?.kind === 'text'
+        ? { text, bold }
+        : { text, bold, alignment: 'right', noWrap: true },
     );
   return {
     layout: LINES_LAYOUT,
     table: {
       headerRows: 1,
       dontBreakRows: true,
-      widths: columns.map(({ key }) => (key === 'name' ? '*' : 'auto')),
+      widths: columns.map(({ key }) => COLUMN_WIDTHS[key] ?? 'auto'),
       body: [
         buildRow(
           columns.map(({ title }) => title),

@@ -60,7 +60,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
   const cart = await repriceSale(scope, command, lines, promotions);
-  if (quote) await winQuotedOpportunity(scope, quote.id, cart.total);
+  if (quote) await winQuotedOpportunity(scope, quote.id, quote.earlierSalesTotal + cart.total);
 
   const actions = listSaleOverrides({
     role: branch.role,
