@@ -10,6 +10,7 @@ import {
   getField,
   getFigure,
   getText,
+  restartApp,
   setUpBrowser,
 } from '../support/browser';
 import {
@@ -150,7 +151,7 @@ test('parked and current carts survive a restart', async () => {
   await page.getByRole('button', { name: 'Azúcar' }).click();
   await getButton(page, 'Ver la venta').click();
 
-  await page.reload();
+  await restartApp(page);
   await expect(getField(page, 'Cantidad de Azúcar')).toBeVisible();
   await getButton(page, 'En espera (1)').click();
   await page.getByRole('dialog').getByText('Yerba').click();
@@ -197,7 +198,7 @@ test('a waiting charge resumes after a restart and can be cancelled', async () =
   const firstReply = page.waitForResponse(/terminal-charges/);
   await getButton(page, 'Enviar a la terminal').click();
   await firstReply;
-  await page.reload();
+  await restartApp(page);
   await getButton(page, 'Cancelar el cobro').click();
   await expect(page.getByRole('alert')).toContainText('quedó sin efecto');
 });

@@ -9,6 +9,7 @@ import {
   getFigure,
   getText,
   openRoute,
+  restartApp,
   setUpBrowser,
   signInThroughScreens,
 } from '../support/browser';
@@ -89,7 +90,7 @@ test('a queued sale survives a restart and an expired token', async () => {
   const page = await openInstalledCounter(shop, { user: cashier });
   await goOffline(page);
   await sellInCash(page);
-  await page.reload();
+  await restartApp(page);
   await expect(getFigure(page, 'Total')).toContainText('$ 0,00');
   await expect(getText(page, '1 venta sin sincronizar')).toBeVisible();
 
@@ -210,7 +211,7 @@ test('a catalog of 20,000 restarts offline, and later downloads only its change'
   await createPriceList(shop);
   const page = await openInstalledCounter(shop);
   await goOffline(page);
-  await page.reload();
+  await restartApp(page);
   await scanBarcode(page, lastProduct.barcode);
   await expect(getFigure(page, 'Venta actual')).toContainText(lastProduct.name);
 

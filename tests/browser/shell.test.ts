@@ -5,6 +5,7 @@ import {
   getButton,
   getField,
   getText,
+  restartApp,
   setUpBrowser,
   signInThroughScreens,
 } from '../support/browser';
@@ -44,7 +45,7 @@ test('an unreachable server leaves cached data on screen with a stale marker', a
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort(),
   );
-  await page.reload();
+  await restartApp(page);
   await expect(getText(page, 'Yerba guardada')).toBeVisible();
   await expect(getText(page, 'Pueden estar desactualizados')).toBeVisible();
 });
@@ -55,7 +56,7 @@ test('an expired token returns the user to sign-in', async () => {
   await server.pool.query('UPDATE sessions SET expires_at = now() WHERE user_id = $1', [
     shop.admin.id,
   ]);
-  await page.reload();
+  await restartApp(page);
   await expect(getText(page, 'Tu sesión terminó')).toBeVisible();
 });
 

@@ -101,9 +101,32 @@ export async function storeSession(server, page, user, branchId?) {
   );
 }
 
-/** Loads a route such as "/products" afresh. */
-export function openRoute(page, route) {
-  return page.goto(new URL(`/app${route}`, page.url()).href);
+/**
+ * The app stores carts and cached reads after it renders them, and unloading the page aborts an
+ * unfinished write. IndexedDB starts a read only after the writes before it have committed.
+ */
+function waitForStorageWrites(page) {
+  return page.evaluate(async () => {
+    // The query persister starts its write from a zero-delay timer.
+    await new Promise((resolve) => setTimeout(resolve));
+    for (const { name } of await indexedDB.databases()) {
+      const opening = indexedDB.open(name);
+      await new Promise((resolve) => opening.addEventListener('success', resolve));
+      const counting = opening.result.transaction('keyval').objectStore('keyval').count();
+      await new Promise((resolve) => counting.addEventListener('success', resolve));
+    }
+  });
+}
+
+export async function restartApp(page) {
+  await waitForStorageWrites(page);
+  await page.reload();
+}
+
+/** Restarts the app at a route such as "/products". */
+export async function openRoute(page, route) {
+  await waitForStorageWrites(page);
+  await page.goto(new URL(`/app${route}`, page.url()).href);
 }
 
 /** Chromium for the tests of this file. A console error or a request to an outside host fails a test. */
