@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FULL_RATE } from '@persiana/domain/numbers/rate';
-import { PRICE_LIST_KINDS } from '@persiana/domain/pricing/priceLists';
+import { MAX_PRICE_LIST_NAME_LENGTH, PRICE_LIST_KINDS } from '@persiana/domain/pricing/priceLists';
 import { defineEndpoint } from './core/endpoint';
 import { createTextSchema, emptySchema, idSchema, versionSchema } from './core/fields';
 
@@ -21,7 +21,7 @@ const priceListSchema = z.object({
 });
 
 export const priceListDefinitionSchema = z.object({
-  name: createTextSchema(60),
+  name: createTextSchema(MAX_PRICE_LIST_NAME_LENGTH),
   kind: z.enum(PRICE_LIST_KINDS).exclude(['retail']).default('custom'),
   baseListId: idSchema.nullable().default(null).describe('Null is the retail list'),
   adjustmentRate: adjustmentRateSchema.default(0),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
 import { MAX_VARIANT_COUNT } from '@persiana/domain/catalog/variantGrid';
+import { MAX_PRICE_LIST_COUNT } from '@persiana/domain/pricing/priceLists';
 import {
   MAX_BATCH_BYTES,
   MAX_BATCH_COUNT,
@@ -19,6 +20,7 @@ import {
   quantitySchema,
   queryFlagSchema,
 } from './core/fields';
+import { priceListDefinitionSchema } from './priceLists';
 import { attributesSchema, barcodeSchema } from './productSchemas';
 
 const BULK_TIMEOUT_MS = 10 * 60 * 1000;
@@ -26,7 +28,15 @@ const BULK_TIMEOUT_MS = 10 * 60 * 1000;
 const importedVariantSchema = z.object({
   row: z.int32().min(1),
   attrs: attributesSchema,
-  price: positiveAmountSchema,
+  price: positiveAmountSchema.optional().describe('Required to create the variant'),
+  listPrices: z
+    .record(priceListDefinitionSchema.shape.name, positiveAmountSchema)
+    .refine(
+      (prices) => Object.keys(prices).length < MAX_PRICE_LIST_COUNT,
+      'Hay demasiadas listas de precios.',
+    )
+    .optional()
+    .describe('Own prices in other lists, by list name. An unknown name creates a list'),
   barcode: barcodeSchema.optional(),
   stock: quantitySchema.optional(),
   minimum: quantitySchema.optional(),
@@ -140,6 +150,10 @@ export const productImportApi = {
     summary: "One page of the catalog with a branch's stock, as CSV rows with no header",
     access: 'costs.view',
     input: z.object({ branchId: idSchema, cursor: idSchema.optional() }),
-    output: z.object({ csvRows: z.string(), nextCursor: idSchema.nullable() }),
+    output: z.object({
+      csvRows: z.string(),
+      priceListNames: z.array(z.string()).describe('The lists that have a column'),
+      nextCursor: idSchema.nullable(),
+    }),
   }),
 };

@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { mapValues } from 'es-toolkit';
 import { toDecimalString } from '@persiana/domain/numbers/fixedPoint';
 import { MONEY_SCALE } from '@persiana/domain/numbers/money';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
@@ -15,6 +16,9 @@ import { readWorkbook } from '@persiana/domain/spreadsheets/readWorkbook';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--answer QUESTION=VALUE]...';
 
+/** Leaving a stock figure out cannot give a wrong result, so that question stops no preview. */
+const DEFAULT_ANSWERS = { sizeStock: 'omit' };
+
 function assertTableIsReady({ missingFields, questions, rows }: ProductTable): void {
   const causes = missingFields.map(({ label }) => `Falta la columna de ${label.toLowerCase()}.`);
   for (const { id, text, options } of questions.filter(({ answer }) => !answer)) {
@@ -27,10 +31,12 @@ function assertTableIsReady({ missingFields, questions, rows }: ProductTable): v
 function describeProduct({ name, variants }: ImportedProduct) {
   return {
     name,
-    variants: variants.map(({ attrs, barcode, price, stock }) => ({
+    variants: variants.map(({ attrs, barcode, price, listPrices, stock }) => ({
       attrs,
       barcode: barcode ?? null,
-      price: toDecimalString(price, MONEY_SCALE),
+      price: price === undefined ? null : toDecimalString(price, MONEY_SCALE),
+      listPrices:
+        listPrices && mapValues(listPrices, (amount) => toDecimalString(amount, MONEY_SCALE)),
       stock: stock === undefined ? null : stock / ONE_UNIT,
     })),
   };
@@ -47,7 +53,9 @@ function printPreview(): void {
 
   // npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD.
   const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath));
-  const table = readProductTable(readWorkbook(bytes), { answers });
+  const table = readProductTable(readWorkbook(bytes), {
+    answers: { ...DEFAULT_ANSWERS, ...answers },
+  });
   assertTableIsReady(table);
   const { products, errors, warnings } = readProducts(table);
   for (const { row, reason } of warnings) console.warn(`Fila ${row}: ${reason}`);

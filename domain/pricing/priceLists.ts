@@ -4,6 +4,10 @@ import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
 export const PRICE_LIST_KINDS = ['retail', 'wholesale', 'custom'] as const;
 export type PriceListKind = (typeof PRICE_LIST_KINDS)[number];
 
+export const MAX_PRICE_LIST_COUNT = 20;
+export const MAX_PRICE_LIST_NAME_LENGTH = 60;
+export const WHOLESALE_LIST_NAME = 'Mayorista';
+
 export interface PriceListRule {
   id: string;
   /** Null only for the retail list, where every chain of lists ends. */
@@ -30,6 +34,12 @@ export function resolveListPrice(
   if (ownPrice !== undefined) return ownPrice;
   const basePrice = resolveListPrice(variant, priceList.baseListId, priceLists);
   return Math.max(1, applyRate(basePrice, FULL_RATE + priceList.adjustmentRate));
+}
+
+export function omitRetailList<List extends { kind: PriceListKind }>(
+  priceLists: readonly List[],
+): List[] {
+  return priceLists.filter(({ kind }) => kind !== 'retail');
 }
 
 /** Whether `priceListId` is `otherListId`, or follows it through any chain of base lists. */

@@ -1,7 +1,7 @@
 import type { Quantity } from '../numbers/quantity';
-import type { ImportedVariant, ProductDetails } from './importedProduct';
+import type { PricedVariant, ProductDetails } from './importedProduct';
 
-export interface CatalogVariant extends Omit<ImportedVariant, 'row'> {
+export interface CatalogVariant extends Omit<PricedVariant, 'row'> {
   id: string;
   /** On hand at the branch of the import or export. */
   stock: Quantity;

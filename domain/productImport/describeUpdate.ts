@@ -5,6 +5,7 @@ import { formatQuantity } from '../numbers/quantity';
 import { quoteValue } from '../spreadsheets/rowIssues';
 import { formatVatRate } from '../tax/vat';
 import type { ProductUpdate, VariantUpdate } from './planUpdate';
+import { getPriceListField } from './priceListFields';
 import { formatFlag, getFieldLabel } from './productFields';
 
 type Values = Required<ProductUpdate['values'] & VariantUpdate['values']>;
@@ -42,14 +43,23 @@ function describeValues({
   );
 }
 
+function describeVariantUpdate(update: VariantUpdate): string[] {
+  const { current, listPrices } = update;
+  const listPriceLines = Object.entries(listPrices).map(
+    ([listName, price]) =>
+      `${getPriceListField(listName)}: de ${formatValue('price', current.listPrices?.[listName])} a ${formatMoney(price)}`,
+  );
+  const options = formatAttributes(current.attrs);
+  return [...describeValues(update), ...listPriceLines].map((line) =>
+    options ? `${options} · ${line}` : line,
+  );
+}
+
 /** One line for each change, such as "Precio de venta: de $ 1.000,00 a $ 1.200,00". */
 export function describeUpdate(update: ProductUpdate): string[] {
   return [
     ...describeValues(update),
-    ...update.variantUpdates.flatMap((variantUpdate) => {
-      const options = formatAttributes(variantUpdate.current.attrs);
-      return describeValues(variantUpdate).map((line) => (options ? `${options} · ${line}` : line));
-    }),
+    ...update.variantUpdates.flatMap(describeVariantUpdate),
     ...update.newVariants.map(({ attrs }) => `Variante nueva: ${formatAttributes(attrs)}`),
   ];
 }

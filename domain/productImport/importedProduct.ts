@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { Unit } from '../catalog/units';
 import type { VariantAttributes } from '../catalog/variantName';
 import type { Centavos } from '../numbers/money';
@@ -32,7 +33,10 @@ export interface ProductDetails {
 export interface ImportedVariant {
   row: number;
   attrs: VariantAttributes;
-  price: Centavos;
+  /** Absent when the file has only the prices of other lists. */
+  price?: Centavos;
+  /** Own prices in lists other than retail, by list name. */
+  listPrices?: Record<string, Centavos>;
   barcode?: string;
   stock?: Quantity;
   minimum?: Quantity;
@@ -43,6 +47,25 @@ export interface ImportedProduct extends ProductDetails {
   exportedId?: string;
   name: string;
   variants: ImportedVariant[];
+}
+
+/** Only a variant with a retail price can be created. */
+export type PricedVariant = ImportedVariant & { price: Centavos };
+
+export interface PricedProduct extends ImportedProduct {
+  variants: PricedVariant[];
+}
+
+export const MISSING_RETAIL_PRICE_REASON =
+  'No está en tu catálogo, y para crearlo falta el precio de venta.';
+
+export function hasRetailPrice(variant: ImportedVariant): variant is PricedVariant {
+  return variant.price !== undefined;
+}
+
+export function listPriceListNames(products: readonly ImportedProduct[]): string[] {
+  const variants = products.flatMap((product) => product.variants);
+  return uniq(variants.flatMap(({ listPrices = {} }) => Object.keys(listPrices)));
 }
 
 export function hasStockFigures(products: readonly ImportedProduct[]): boolean {

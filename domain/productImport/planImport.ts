@@ -1,11 +1,16 @@
 import type { RowIssue } from '../spreadsheets/rowIssues';
 import type { CatalogProduct } from './catalogProduct';
-import type { ImportedProduct } from './importedProduct';
+import {
+  hasRetailPrice,
+  MISSING_RETAIL_PRICE_REASON,
+  type ImportedProduct,
+  type PricedProduct,
+} from './importedProduct';
 import { indexCatalog, matchProduct, type MatchState } from './matchProduct';
 import { planUpdate, type ProductUpdate } from './planUpdate';
 
 export interface ImportPlan {
-  creations: ImportedProduct[];
+  creations: PricedProduct[];
   updates: ProductUpdate[];
   unchangedCount: number;
   errors: RowIssue[];
@@ -36,6 +41,16 @@ export function planImport(
   };
   const index = indexCatalog(catalog);
 
+  function addErrors({ name, variants }: ImportedProduct, reason: string): void {
+    plan.errors.push(...variants.map(({ row }) => ({ row, name, reason })));
+  }
+
+  function addCreation(product: ImportedProduct): void {
+    const { variants } = product;
+    if (variants.every(hasRetailPrice)) plan.creations.push({ ...product, variants });
+    else addErrors(product, MISSING_RETAIL_PRICE_REASON);
+  }
+
   function addUpdate(product: ImportedProduct, current: CatalogProduct): void {
     const { update, errors } = planUpdate(product, current, index, state);
     plan.errors.push(...errors);
@@ -45,24 +60,21 @@ export function planImport(
   }
 
   for (const product of products) {
-    const { name, variants } = product;
     const match = matchProduct(product, index, state);
     switch (match.kind) {
       case 'new':
-        plan.creations.push(product);
+        addCreation(product);
         break;
       case 'same':
         addUpdate(product, match.current);
         break;
       case 'renamed':
-        plan.renames.push({ name, currentName: match.current.name });
+        plan.renames.push({ name: product.name, currentName: match.current.name });
         if (acceptsRenames) addUpdate(product, match.current);
-        else plan.creations.push(product);
+        else addCreation(product);
         break;
       case 'ambiguous':
-        plan.errors.push(
-          ...variants.map(({ row }) => ({ row, name, reason: AMBIGUOUS_NAME_REASON })),
-        );
+        addErrors(product, AMBIGUOUS_NAME_REASON);
     }
   }
   return plan;

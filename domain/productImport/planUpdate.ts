@@ -2,16 +2,25 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { getBarcodeKey } from '../catalog/barcode';
 import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
 import { getAttributesKey } from '../catalog/variantName';
+import type { Centavos } from '../numbers/money';
 import { formatQuantity } from '../numbers/quantity';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { normalizeText } from '../text/search';
 import type { CatalogProduct, CatalogVariant } from './catalogProduct';
-import { type ImportedProduct, type ImportedVariant, type ProductDetails } from './importedProduct';
+import {
+  hasRetailPrice,
+  MISSING_RETAIL_PRICE_REASON,
+  type ImportedProduct,
+  type ImportedVariant,
+  type PricedVariant,
+  type ProductDetails,
+} from './importedProduct';
 import type { CatalogIndex, MatchState } from './matchProduct';
 
 export interface VariantUpdate {
   current: CatalogVariant;
   values: Partial<Pick<ImportedVariant, 'price' | 'barcode' | 'stock' | 'minimum'>>;
+  listPrices: Record<string, Centavos>;
 }
 
 /** Holds only the values that differ from the stored ones. */
@@ -19,7 +28,7 @@ export interface ProductUpdate {
   current: CatalogProduct;
   values: ProductDetails & { name?: string };
   variantUpdates: VariantUpdate[];
-  newVariants: ImportedVariant[];
+  newVariants: PricedVariant[];
 }
 
 /** The catalog treats values with equal keys as the same value. */
@@ -88,6 +97,20 @@ function assertReservationsAreKept({ stock }: ImportedVariant, current: CatalogV
   );
 }
 
+/** Null when `variant` changes nothing. */
+function compareVariant(variant: ImportedVariant, current: CatalogVariant): VariantUpdate | null {
+  const { price, barcode, stock, minimum, listPrices = {} } = variant;
+  const values = pickChangedValues<VariantUpdate['values']>(
+    { price, barcode, stock, minimum },
+    current,
+  );
+  const changedPrices = Object.entries(listPrices).filter(
+    ([listName, listPrice]) => listPrice !== current.listPrices?.[listName],
+  );
+  if (Object.keys(values).length + changedPrices.length === 0) return null;
+  return { current, values, listPrices: Object.fromEntries(changedPrices) };
+}
+
 /** Compares a product of the file with its match, and adds what it matched to `state`. */
 export function planUpdate(
   { variants, exportedId: _exportedId, ...details }: ImportedProduct,
@@ -104,18 +127,15 @@ export function planUpdate(
       throw new RowError(`Otra fila de la planilla ya actualiza «${current.name}».`);
     }
     if (matches.length === 0) {
+      if (!hasRetailPrice(variant)) throw new RowError(MISSING_RETAIL_PRICE_REASON);
       assertVariantCanBeAdded(variant, update);
       update.newVariants.push(variant);
     }
-    const { price, barcode, stock, minimum } = variant;
     for (const match of matches) {
       assertReservationsAreKept(variant, match);
       matchedIds.add(match.id);
-      const values = pickChangedValues<VariantUpdate['values']>(
-        { price, barcode, stock, minimum },
-        match,
-      );
-      if (Object.keys(values).length > 0) update.variantUpdates.push({ current: match, values });
+      const variantUpdate = compareVariant(variant, match);
+      if (variantUpdate) update.variantUpdates.push(variantUpdate);
     }
   }
 

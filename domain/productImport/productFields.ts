@@ -1,6 +1,8 @@
 /** The columns of a product import, and the headers that shops and their systems give them. */
+import { MONEY_SCALE } from '../numbers/money';
+import { normalizeHeader } from '../spreadsheets/headers';
 import { parseNumberCell } from '../spreadsheets/numberFormat';
-import type { FieldDefinition } from '../spreadsheets/table';
+import type { FieldDefinition, TableColumn } from '../spreadsheets/table';
 import type { Cell } from '../spreadsheets/worksheet';
 
 /** Matches a whole header, whose words may be written without the spaces between them. */
@@ -14,7 +16,7 @@ const PRICE_WORD =
   /\b(precio\w*|prec|pcio|price|pvp|pv|pventa|importe|valor|publico|minorista|lista|contado|efectivo)\b|^(p|pr|pre) (venta|vta|u|unit\w*|final|neto)\b|^(venta|unitario|final|neto|mayorista|(con|c|sin|s) iva|por (menor|mayor))$/;
 const NOT_A_SELLING_PRICE =
   /cost|compra|proveedor|usd|\bu [sd]\b|\bus\b|dolar|euro|anterior|viejo|compare|measure|fecha|date|total|margen|ganancia|codigo|^(importe|valor) iva$|propiedad|atributo|opcion|stock|inventario|lista (productos|articulos)/;
-export const NET_PRICE_HEADER = /\b(sin|s|mas) ?iva\b|\bneto?\b|sin impuestos|iva no incluido/;
+const NET_PRICE_HEADER = /\b(sin|s|mas) ?iva\b|\bneto?\b|sin impuestos|iva no incluido/;
 const SPECIAL_PRICE =
   /mayor|wholesale|revend|gremio|distribuidor|promo|oferta|rebajado|descuento|bulto|caja|pack|cuotas?\b/;
 
@@ -38,6 +40,14 @@ const PRICE_HEADERS = [
   matchPrice(ANY_QUALIFIER, SPECIAL_PRICE),
   matchPrice(ANY_QUALIFIER),
 ];
+
+export function isNetPriceColumn({ header }: TableColumn): boolean {
+  return NET_PRICE_HEADER.test(normalizeHeader(header));
+}
+
+export function isPrice(cell: Cell): boolean {
+  return (parseNumberCell(cell, MONEY_SCALE) ?? 0) > 0;
+}
 
 /** "Artículo" and "Producto" head a column of codes as often as one of names. */
 function isProductName(cell: Cell): boolean {
@@ -74,7 +84,7 @@ export const PRODUCT_FIELDS = [
     isRequired: true,
     numberKind: 'money',
     asksOnTie: true,
-    isTypicalValue: (cell) => (parseNumberCell(cell, 2) ?? 0) > 0,
+    isTypicalValue: isPrice,
   }),
   defineField('barcode', 'Código de barras', [
     `(${CODE}|c) barras?|(variant )?bar codes?|(${CODE} )?(ean|gtin|upc|isbn)( 13)?`,
@@ -150,7 +160,8 @@ export const PRODUCT_FIELDS = [
   ]),
 ];
 
-export type ProductField = (typeof PRODUCT_FIELDS)[number]['field'];
+export type PriceListField = `Precio «${string}»`;
+export type ProductField = (typeof PRODUCT_FIELDS)[number]['field'] | PriceListField;
 
 export function getFieldLabel(field: ProductField): string {
   return PRODUCT_FIELDS.find((definition) => definition.field === field)?.label ?? field;

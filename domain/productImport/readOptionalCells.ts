@@ -79,12 +79,12 @@ export function readBarcode(record: ProductRecord): string | undefined {
   return VALID_BARCODE.test(code) ? code : discardValue(record, 'barcode');
 }
 
-export function readCost(record: ProductRecord) {
-  if (isBlankCell(record.getCell('cost'))) return undefined;
-  const cost = record.getNumber('cost', MONEY_SCALE);
-  if (cost === null || cost < 0 || cost > MAX_AMOUNT) return discardValue(record, 'cost');
-  // Other systems write 0 for an unknown cost.
-  return cost === 0 ? undefined : cost;
+export function readAmount(record: ProductRecord, field: ProductField) {
+  if (isBlankCell(record.getCell(field))) return undefined;
+  const amount = record.getNumber(field, MONEY_SCALE);
+  if (amount === null || amount < 0 || amount > MAX_AMOUNT) return discardValue(record, field);
+  // Other systems write 0 for an unknown amount.
+  return amount === 0 ? undefined : amount;
 }
 
 export function readQuantity(record: ProductRecord, field: 'stock' | 'minimum') {

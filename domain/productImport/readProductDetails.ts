@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { ImportedProduct } from './importedProduct';
 import {
-  readCost,
+  readAmount,
   readExportedId,
   readFlag,
   readSku,
@@ -49,7 +49,7 @@ export function readProductDetails(
     brand: readText(record, 'brand'),
     supplier: readText(record, 'supplier'),
     unit: readUnit(record),
-    cost: readCost(record),
+    cost: readAmount(record, 'cost'),
     vatRate: readVatRate(record),
     isStoreVisible: readFlag(record, 'isStoreVisible'),
     isWholesaleVisible: readFlag(record, 'isWholesaleVisible'),

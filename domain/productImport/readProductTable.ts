@@ -1,17 +1,11 @@
-import { normalizeHeader } from '../spreadsheets/headers';
-import { readTable } from '../spreadsheets/readTable';
-import { createQuestion, type Table, type TableChoices } from '../spreadsheets/table';
+import { findTableLayout, mapTable } from '../spreadsheets/readTable';
+import { findColumn, type Table, type TableChoices } from '../spreadsheets/table';
 import type { Worksheet } from '../spreadsheets/worksheet';
-import { NET_PRICE_HEADER, PRODUCT_FIELDS, type ProductField } from './productFields';
+import { definePriceListFields } from './priceListFields';
+import { PRODUCT_FIELDS, type ProductField } from './productFields';
+import { listProductQuestions } from './productQuestions';
 
 export type ProductTable = Table<ProductField>;
-
-const NET_PRICE_QUESTION_ID = 'netPrice';
-const ADD_VAT_ANSWER = 'addVat';
-
-function findColumn({ columns, mapping }: ProductTable, field: ProductField) {
-  return columns.find(({ index }) => index === mapping[field]);
-}
 
 /** Many shops have a single "Código" column, which holds the barcode. */
 function hasBarcodesAsSkus(table: ProductTable): boolean {
@@ -19,30 +13,32 @@ function hasBarcodesAsSkus(table: ProductTable): boolean {
   return samples.filter((cell) => /^\d{12,13}$/.test(String(cell))).length * 2 > samples.length;
 }
 
+/** `priceListNames` are the business's lists other than retail. */
 export function readProductTable(
   sheets: readonly Worksheet[],
   choices: TableChoices<ProductField> = {},
+  priceListNames: readonly string[] = [],
 ): ProductTable {
-  const table = readTable<ProductField>(sheets, PRODUCT_FIELDS, choices);
+  const layout = findTableLayout(sheets, PRODUCT_FIELDS, choices);
+  const { knownFields, suggestedFields } = definePriceListFields(layout.columns, priceListNames);
+  // Earlier fields choose first, so the column of a known list is never taken for the retail price.
+  const table = mapTable<ProductField>(
+    layout,
+    [...knownFields, ...PRODUCT_FIELDS, ...suggestedFields],
+    choices,
+  );
   if (choices.mapping?.barcode === undefined && hasBarcodesAsSkus(table)) {
     table.mapping.barcode ??= table.mapping.sku;
   }
-  const priceHeader = findColumn(table, 'price')?.header ?? '';
-  if (NET_PRICE_HEADER.test(normalizeHeader(priceHeader))) {
-    const text = `La columna «${priceHeader}» parece no incluir el IVA, y los precios de venta lo incluyen. ¿Se lo sumamos?`;
-    const options = [
-      { value: ADD_VAT_ANSWER, label: 'Sumar el IVA' },
-      { value: 'keep', label: 'Dejar los precios como están' },
-    ];
-    table.questions.push(
-      createQuestion({ id: NET_PRICE_QUESTION_ID, text, options }, choices.answers),
-    );
-  }
-  return table;
-}
 
-export function shouldAddVat({ questions }: ProductTable): boolean {
-  return questions.some(
-    ({ id, answer }) => id === NET_PRICE_QUESTION_ID && answer === ADD_VAT_ANSWER,
-  );
+  const listFields = [...knownFields, ...suggestedFields];
+  const hasListPrices = listFields.some(({ field }) => findColumn(table, field));
+  return {
+    ...table,
+    fields: PRODUCT_FIELDS.flatMap((definition): ProductTable['fields'] =>
+      definition.field === 'price' ? [definition, ...listFields] : [definition],
+    ),
+    missingFields: table.missingFields.filter(({ field }) => !(field === 'price' && hasListPrices)),
+    questions: [...table.questions, ...listProductQuestions(table, choices.answers)],
+  };
 }

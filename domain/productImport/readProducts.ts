@@ -5,13 +5,14 @@ import { isBlankCell } from '../spreadsheets/cells';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { createRecord } from '../spreadsheets/table';
 import type { WorksheetRow } from '../spreadsheets/worksheet';
-import { DEFAULT_VAT_RATE, VAT_BASIS_POINTS } from '../tax/vat';
+import { DEFAULT_VAT_RATE } from '../tax/vat';
 import { normalizeText } from '../text/search';
 import { MAX_TEXT_LENGTHS, type ImportedProduct, type ImportedVariant } from './importedProduct';
 import { getFieldLabel } from './productFields';
+import { getReadingRules } from './productQuestions';
 import type { ProductRecord } from './readOptionalCells';
 import { readProductDetails } from './readProductDetails';
-import { shouldAddVat, type ProductTable } from './readProductTable';
+import type { ProductTable } from './readProductTable';
 import { readVariants } from './readVariants';
 
 export interface ProductReading {
@@ -105,17 +106,13 @@ export function readProducts(table: ProductTable): ProductReading {
   const reading: ProductReading = { products: [], errors: [], warnings: [] };
   const groupsByKey = new Map<string, RowGroup>();
   const rowsByBarcode = new Map<string, number>();
-  const addsVat = shouldAddVat(table);
+  const rules = getReadingRules(table);
 
   function addRow(record: ProductRecord, group: RowGroup, name: string): void {
     assertName(name);
     const details = readProductDetails(record);
     const vatRate = (group.product ?? details).vatRate ?? DEFAULT_VAT_RATE;
-    const variants = readVariants(
-      record,
-      group.firstRecord,
-      addsVat ? VAT_BASIS_POINTS[vatRate] : 0,
-    );
+    const variants = readVariants(record, group.firstRecord, rules, vatRate);
     assertVariantsAreNew(group.product?.variants ?? [], variants);
     registerBarcodes(rowsByBarcode, variants);
     if (!group.product) {

@@ -1,39 +1,18 @@
-import { uniqBy } from 'es-toolkit';
 import { MAX_OPTION_COUNT } from '../catalog/variantGrid';
 import type { VariantAttributes } from '../catalog/variantName';
-import { apportionAmount } from '../numbers/apportionAmount';
-import { MAX_AMOUNT, MONEY_SCALE, type Centavos } from '../numbers/money';
 import { formatQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
-import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
 import { isBlankCell } from '../spreadsheets/cells';
 import { quoteValue, RowError } from '../spreadsheets/rowIssues';
-import { normalizeText } from '../text/search';
+import type { VatRate } from '../tax/vat';
 import { MAX_TEXT_LENGTHS, type ImportedVariant } from './importedProduct';
 import { getFieldLabel, OPTION_NUMBERS } from './productFields';
+import type { ReadingRules } from './productQuestions';
 import { readBarcode, readQuantity, type ProductRecord } from './readOptionalCells';
+import { readPrices } from './readPrices';
+import { parseSizes } from './sizes';
 
 /** Shopify's option value for a product that has no variants. */
 const DEFAULT_OPTION_VALUE = 'default title';
-/** "38; 39" and "S, M" are lists, whereas "37,5" and "35/36" are single sizes. */
-const SIZE_SEPARATOR = /[;|\n]|,(?![05]\b)/;
-
-const FOREIGN_CURRENCY = /usd|u\$|us\$|d[oó]l|eur|€/i;
-
-function readPrice(record: ProductRecord, addedVatRate: Rate): Centavos {
-  const text = record.getText('price');
-  if (text === '') throw new RowError('Falta el precio.');
-  const currency = record.getText('currency');
-  if (FOREIGN_CURRENCY.test(currency)) {
-    throw new RowError(`El precio está en ${quoteValue(currency)}. Pasalo a pesos.`);
-  }
-  const filePrice = record.getNumber('price', MONEY_SCALE);
-  const subject = `El precio ${quoteValue(text)}`;
-  if (filePrice === null) throw new RowError(`${subject} no es un importe en pesos.`);
-  if (filePrice <= 0) throw new RowError(`${subject} tiene que ser mayor que cero.`);
-  const price = filePrice > MAX_AMOUNT ? filePrice : applyRate(filePrice, FULL_RATE + addedVatRate);
-  if (price > MAX_AMOUNT) throw new RowError(`${subject} es demasiado grande.`);
-  return price;
-}
 
 /** An online store's export names the options only on the first row of each product. */
 function readOptions(record: ProductRecord, firstRecord: ProductRecord): VariantAttributes {
@@ -65,56 +44,55 @@ function listAttributeSets(record: ProductRecord, firstRecord: ProductRecord): V
   for (const field of ['color', 'presentation'] as const) {
     if (!isBlankCell(record.getCell(field))) attrs[getFieldLabel(field)] = record.getText(field);
   }
-  const sizes = record
-    .getText('size')
-    .split(SIZE_SEPARATOR)
-    .map((size) => size.trim().replace(/^(\d+)[.,]0$/, '$1'))
-    .filter((size) => !isBlankCell(size));
-  if (sizes.length === 0) return [attrs];
-  return uniqBy(sizes, normalizeText).map((size) => ({ Talle: size, ...attrs }));
+  const sizes = parseSizes(record.getText('size'));
+  return sizes.length === 0 ? [attrs] : sizes.map((size) => ({ Talle: size, ...attrs }));
 }
 
-/** Spreads one stock figure over the sizes of its row, keeping the total. */
-function splitStock(record: ProductRecord, stock: Quantity, sizeCount: number): Quantity[] {
-  if (sizeCount === 1) return [stock];
-  const step = stock % ONE_UNIT === 0 ? ONE_UNIT : 1;
-  const weights = Array.from({ length: sizeCount }, () => 1);
-  if (stock > 0 && stock !== sizeCount * ONE_UNIT) {
-    record.addWarning(
-      `Hay un solo stock (${formatQuantity(stock)}) para ${sizeCount} talles. Se reparte en partes iguales: revisalo después.`,
-    );
-  }
-  return apportionAmount(stock / step, weights).map((share) => share * step);
-}
-
-/** The variants of one row: several when its size cell is a list. Throws `RowError`. */
-export function readVariants(
+/** The stock of each of a row's sizes. Undefined when the row does not determine it. */
+function readStockPerSize(
   record: ProductRecord,
-  firstRecord: ProductRecord,
-  addedVatRate: Rate,
-): ImportedVariant[] {
-  const price = readPrice(record, addedVatRate);
-  const attributeSets = listAttributeSets(record, firstRecord);
-  attributeSets.forEach(assertAttributesFit);
-  const barcode = readBarcode(record);
-  const isSingle = attributeSets.length === 1;
-  if (barcode && !isSingle) {
-    record.addWarning('Hay un solo código de barras para varios talles. Se importa sin ese dato.');
-  }
+  sizeCount: number,
+  { sizeStock }: ReadingRules,
+): Quantity | undefined {
   const stock = readQuantity(record, 'stock');
   if (stock && stock % ONE_UNIT !== 0 && record.getText('unit') === '') {
     record.addWarning(
       `El stock (${formatQuantity(stock)}) tiene decimales. Si se vende suelto, revisá su unidad.`,
     );
   }
-  const stocks = stock === undefined ? [] : splitStock(record, stock, attributeSets.length);
+  if (!stock || sizeCount === 1 || sizeStock === 'perSize') return stock;
+  if (sizeStock === 'total' && stock === sizeCount * ONE_UNIT) return ONE_UNIT;
+  record.addWarning(
+    `El stock (${formatQuantity(stock)}) no dice cuánto hay de cada uno de los ${sizeCount} talles. Se importa sin ese dato: cargalo con un recuento.`,
+  );
+  return undefined;
+}
+
+/** The variants of one row: several when its size cell is a list. Throws `RowError`. */
+export function readVariants(
+  record: ProductRecord,
+  firstRecord: ProductRecord,
+  rules: ReadingRules,
+  vatRate: VatRate,
+): ImportedVariant[] {
+  const prices = readPrices(record, rules, vatRate);
+  const attributeSets = listAttributeSets(record, firstRecord);
+  attributeSets.forEach(assertAttributesFit);
+
+  const barcode = readBarcode(record);
+  const isSingle = attributeSets.length === 1;
+  if (barcode && !isSingle) {
+    record.addWarning('Hay un solo código de barras para varios talles. Se importa sin ese dato.');
+  }
+  const stock = readStockPerSize(record, attributeSets.length, rules);
   const minimum = readQuantity(record, 'minimum');
-  return attributeSets.map((attrs, index) => ({
+
+  return attributeSets.map((attrs) => ({
     row: record.rowNumber,
     attrs,
-    price,
+    ...prices,
     barcode: isSingle ? barcode : undefined,
-    stock: stocks[index],
+    stock,
     minimum,
   }));
 }

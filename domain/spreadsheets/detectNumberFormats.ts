@@ -9,6 +9,7 @@ import {
 } from './numberFormat';
 import {
   createQuestion,
+  findColumn,
   type Answers,
   type FieldDefinition,
   type Question,
@@ -57,7 +58,7 @@ export function detectNumberFormats<Field extends string>(
   answers: Answers | undefined,
 ) {
   const numericColumns = fields.flatMap((definition) => {
-    const column = columns.find(({ index }) => index === mapping[definition.field]);
+    const column = findColumn({ columns, mapping }, definition.field);
     if (!column || !definition.numberKind) return [];
     return { definition, column, cells: rows.map((row) => row.cells[column.index] ?? '') };
   });

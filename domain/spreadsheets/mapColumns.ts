@@ -12,9 +12,11 @@ const ATYPICAL_COLUMN_PENALTY = 100;
 const EMPTY_COLUMN_PENALTY = 200;
 
 /** Lower is better. Infinity means that the header does not name the field. */
-function rankColumn({ header, samples }: TableColumn, definition: FieldDefinition): number {
+function rankColumn({ index, header, samples }: TableColumn, definition: FieldDefinition): number {
   const normalizedHeader = normalizeHeader(header);
-  const rank = definition.headers.findIndex((pattern) => pattern.test(normalizedHeader));
+  const rank =
+    definition.columnIndexes?.indexOf(index) ??
+    definition.headers.findIndex((pattern) => pattern.test(normalizedHeader));
   if (rank < 0) return Infinity;
   if (samples.length === 0) return rank + EMPTY_COLUMN_PENALTY;
   if (rank === 0) return rank;

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { detectNumberFormats } from './detectNumberFormats';
 import { findHeaderRow, joinHeaderRows, listHeaderRows, listMatchedFields } from './headers';
 import { mapColumns } from './mapColumns';
-import type { FieldDefinition, Table, TableChoices, TableColumn } from './table';
+import type { FieldDefinition, Table, TableChoices, TableColumn, TableLayout } from './table';
 import { assertRowCount, type Cell, type Worksheet, type WorksheetRow } from './worksheet';
 
 const MAX_SAMPLE_COUNT = 200;
@@ -48,12 +48,12 @@ function findSheetIndex(sheets: readonly Worksheet[], fields: readonly FieldDefi
   return Math.max(0, sheetIndex);
 }
 
-/** Finds the sheet, header row, column mapping and number formats. `choices` override each. */
-export function readTable<Field extends string>(
+/** Finds the sheet and its header row. `choices` override each. */
+export function findTableLayout(
   sheets: readonly Worksheet[],
-  fields: readonly FieldDefinition<Field>[],
-  choices: TableChoices<Field> = {},
-): Table<Field> {
+  fields: readonly FieldDefinition[],
+  choices: TableChoices<string>,
+): TableLayout {
   const sheetIndex = choices.sheetIndex ?? findSheetIndex(sheets, fields);
   const sheet = sheets[sheetIndex];
   if (!sheet) throw new RangeError(`sheetIndex ${sheetIndex} is not below ${sheets.length}`);
@@ -65,17 +65,36 @@ export function readTable<Field extends string>(
   const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber && !repeatsHeader(row));
   assertRowCount(rows.length);
 
-  const columns = listColumns(joinHeaderRows(headerRows), rows);
-  const { mapping, missingFields, questions } = mapColumns(columns, fields, choices);
-  const formats = detectNumberFormats({ rows, columns, mapping }, fields, choices.answers);
   return {
     sheetIndex,
     headerRowNumber,
-    columns,
     rows,
+    columns: listColumns(joinHeaderRows(headerRows), rows),
+  };
+}
+
+/** Finds each field's column and number format. `choices` override each. */
+export function mapTable<Field extends string>(
+  layout: TableLayout,
+  fields: readonly FieldDefinition<Field>[],
+  choices: TableChoices<Field>,
+): Table<Field> {
+  const { mapping, missingFields, questions } = mapColumns(layout.columns, fields, choices);
+  const formats = detectNumberFormats({ ...layout, mapping }, fields, choices.answers);
+  return {
+    ...layout,
+    fields,
     mapping,
     missingFields,
     decimalSeparators: formats.decimalSeparators,
     questions: [...questions, ...formats.questions],
   };
+}
+
+export function readTable<Field extends string>(
+  sheets: readonly Worksheet[],
+  fields: readonly FieldDefinition<Field>[],
+  choices: TableChoices<Field> = {},
+): Table<Field> {
+  return mapTable(findTableLayout(sheets, fields, choices), fields, choices);
 }

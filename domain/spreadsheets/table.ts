@@ -1,4 +1,4 @@
-/** The vocabulary of an import: the fields it wants, and the table that a sheet gives for them. */
+/** The vocabulary of an import: the fields it expects, and the table that a sheet gives for them. */
 import { parseNumberCell, type DecimalSeparator } from './numberFormat';
 import type { Cell, WorksheetRow } from './worksheet';
 
@@ -7,6 +7,8 @@ export interface FieldDefinition<Field extends string = string> {
   label: string;
   /** Patterns for the output of `normalizeHeader`, best first. */
   headers: readonly RegExp[];
+  /** The field's columns, best first, when they are already known. Overrides `headers`. */
+  columnIndexes?: readonly number[];
   isRequired?: boolean;
   /** The column of a numeric field has its number format detected. */
   numberKind?: 'money' | 'quantity';
@@ -47,12 +49,16 @@ export interface TableChoices<Field extends string> {
   answers?: Answers;
 }
 
-export interface Table<Field extends string> {
+export interface TableLayout {
   sheetIndex: number;
   headerRowNumber: number;
   columns: TableColumn[];
   /** The rows below the header, without repetitions of the header. */
   rows: WorksheetRow[];
+}
+
+export interface Table<Field extends string> extends TableLayout {
+  fields: readonly FieldDefinition<Field>[];
   mapping: ColumnMapping<Field>;
   decimalSeparators: Partial<Record<Field, DecimalSeparator>>;
   missingFields: FieldDefinition<Field>[];
@@ -74,6 +80,13 @@ export function createQuestion(
 ): Question {
   const answer = question.options.find(({ value }) => value === answers[question.id])?.value;
   return { ...question, answer };
+}
+
+export function findColumn<Field extends string>(
+  { columns, mapping }: Pick<Table<Field>, 'columns' | 'mapping'>,
+  field: Field,
+): TableColumn | undefined {
+  return columns.find(({ index }) => index === mapping[field]);
 }
 
 export function isTableReady<Field extends string>(table: Table<Field>): boolean {

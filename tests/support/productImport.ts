@@ -1,14 +1,16 @@
 import { range } from 'es-toolkit';
+import { priceListsApi } from '@persiana/contracts/priceLists';
 import { productImportApi } from '@persiana/contracts/productImport';
+import { omitRetailList } from '@persiana/domain/pricing/priceLists';
 import { splitIntoBatches } from '@persiana/domain/productImport/batches';
 import { readProducts } from '@persiana/domain/productImport/readProducts';
 import { readProductTable } from '@persiana/domain/productImport/readProductTable';
 import { readWorkbook } from '@persiana/domain/spreadsheets/readWorkbook';
 
 /** `content` is the bytes of a file, or the lines of a CSV file. */
-export function readFileTable(content, choices = {}) {
+export function readFileTable(content, { priceListNames = [], ...choices } = {}) {
   const bytes = Array.isArray(content) ? Buffer.from(content.join('\n')) : content;
-  return readProductTable(readWorkbook(new Uint8Array(bytes)), choices);
+  return readProductTable(readWorkbook(new Uint8Array(bytes)), choices, priceListNames);
 }
 
 export function readFileProducts(content, choices = {}) {
@@ -32,8 +34,10 @@ export async function stageProducts(shop, products) {
   return importId;
 }
 
-export function stageFile(shop, content) {
-  return stageProducts(shop, readFileProducts(content).products);
+export async function stageFile(shop, content) {
+  const { items } = await shop.admin.call(priceListsApi.listPriceLists);
+  const priceListNames = omitRetailList(items).map(({ name }) => name);
+  return stageProducts(shop, readFileProducts(content, { priceListNames }).products);
 }
 
 export async function importFile(shop, content, options = {}) {

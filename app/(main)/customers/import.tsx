@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   buildCustomerTemplateFile,
-  CUSTOMER_FIELDS,
   readCustomerTable,
 } from '@persiana/domain/customers/spreadsheetFields';
 import { isTableReady } from '@persiana/domain/spreadsheets/table';
@@ -81,7 +80,7 @@ export default function CustomerImportScreen() {
         isPending ? <ProgressView label={t('import.progress')} fraction={fraction} /> : submitButton
       }
     >
-      <TableSetup spreadsheet={spreadsheet} fields={CUSTOMER_FIELDS} isLocked={isPending} />
+      <TableSetup spreadsheet={spreadsheet} isLocked={isPending} />
       {reading && <CustomerImportPreview {...reading} />}
     </Page>
   );

@@ -1,4 +1,8 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { priceListsApi, type PriceList } from '@persiana/contracts/priceLists';
+import { omitRetailList } from '@persiana/domain/pricing/priceLists';
+import type { ProductField } from '@persiana/domain/productImport/productFields';
 import { readProducts } from '@persiana/domain/productImport/readProducts';
 import { readProductTable } from '@persiana/domain/productImport/readProductTable';
 import { isTableReady } from '@persiana/domain/spreadsheets/table';
@@ -6,11 +10,16 @@ import { ConfirmStep } from '@/components/domain/productImport/ConfirmStep';
 import { DoneStep } from '@/components/domain/productImport/DoneStep';
 import { PickStep } from '@/components/domain/productImport/PickStep';
 import { ReviewStep } from '@/components/domain/productImport/ReviewStep';
+import { FormLoader } from '@/components/forms';
 import { useProductImport } from '@/hooks/productImport/useProductImport';
 import { useSpreadsheet } from '@/hooks/spreadsheets/useSpreadsheet';
+import { useApiQuery } from '@/hooks/useApiQuery';
 
-export default function ProductImportScreen() {
-  const spreadsheet = useSpreadsheet(readProductTable);
+function ImportSteps({ priceLists }: { priceLists: PriceList[] }) {
+  const priceListNames = omitRetailList(priceLists).map(({ name }) => name);
+  const spreadsheet = useSpreadsheet<ProductField>((sheets, choices) =>
+    readProductTable(sheets, choices, priceListNames),
+  );
   const flow = useProductImport();
   const table = spreadsheet.loaded?.table;
   const reading = useMemo(
@@ -23,4 +32,14 @@ export default function ProductImportScreen() {
   if (reading && flow.staged)
     return <ConfirmStep reading={reading} staged={flow.staged} flow={flow} />;
   return <ReviewStep spreadsheet={spreadsheet} reading={reading} flow={flow} />;
+}
+
+export default function ProductImportScreen() {
+  const { t } = useTranslation('productImport');
+  const query = useApiQuery(priceListsApi.listPriceLists, {});
+  return (
+    <FormLoader query={query} title={t('title')} parent="/products" permission="products.edit">
+      {({ items }) => <ImportSteps priceLists={items} />}
+    </FormLoader>
+  );
 }

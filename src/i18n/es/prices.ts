@@ -19,7 +19,7 @@ export const prices = {
     directions: { discount: 'Descuento', surcharge: 'Recargo' },
     rate: 'Porcentaje',
     rateHint:
-      'Vale para los productos sin precio propio en esta lista. El precio propio se carga al editar el producto o con «Actualizar precios».',
+      'Vale para los productos sin precio propio en esta lista. El precio propio se carga al editar el producto, con una planilla o con «Actualizar precios».',
     isForCounter: 'Disponible en la caja',
     isForCounterHint: 'Un cajero puede elegirla sin pedir autorización.',
     submit: 'Guardar lista',

@@ -15,7 +15,7 @@ export const productImport = {
     title: 'Cómo funciona',
     columns: {
       title: 'Alcanza con nombre y precio',
-      body: 'Si hay códigos, stock, costo, rubro, marca, talle o color, también los tomamos.',
+      body: 'Si hay códigos, stock, costo, precio mayorista, rubro, marca, talle o color, también los tomamos.',
     },
     stores: {
       title: 'Sirve la de tu tienda online',
@@ -74,6 +74,8 @@ export const productImport = {
     creations: 'Se crean',
     variantCount: '{{total}} variantes',
     stockBranch: 'El stock de la planilla reemplaza al que esos productos tengan en {{branch}}.',
+    newPriceLists_one: 'Se crea la lista de precios {{names}}.',
+    newPriceLists_other: 'Se crean estas listas de precios: {{names}}.',
     nothingToImport: 'Esta planilla no trae nada nuevo para tu catálogo.',
     back: 'Atrás',
     submit_zero: 'Importar',

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { priceListsApi } from '@persiana/contracts/priceLists';
 import { productImportApi } from '@persiana/contracts/productImport';
 import { buildExportFile } from '@persiana/domain/productImport/exportRows';
 import { purgeAbandonedImportsJob } from '@persiana/server/modules/productImport/purgeAbandonedImports';
-import { repriceProducts } from '../../support/prices';
+import { createPriceList, repriceProducts } from '../../support/prices';
 import { generatePriceList, importFile, stageFile } from '../../support/productImport';
-import { createProduct, getLots } from '../../support/products';
+import { createProduct, getLots, getProduct } from '../../support/products';
 import { addBranch, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -15,8 +16,8 @@ const server = setUpTestServer();
 const TWO_BATCH_PRODUCT_COUNT = 1001;
 
 const FULL_CATALOG = [
-  'Nombre;Código;EAN;Talle;Precio;Costo;Stock;Stock mínimo;Rubro;Marca;Proveedor;Unidad;IVA;Descripción',
-  'Queso;007;00123;;12.500,50;8000;1,125;0,5;Fiambres;La Pampa;Lácteos Sur;kg;10,5;"De campo; ""suave"""',
+  'Nombre;Código;EAN;Talle;Precio;Costo;Stock;Stock mínimo;Rubro;Marca;Proveedor;Unidad;IVA;Descripción;Precio mayorista;Lista 2',
+  'Queso;007;00123;;12.500,50;8000;1,125;0,5;Fiambres;La Pampa;Lácteos Sur;kg;10,5;"De campo; ""suave""";11000,25;11900',
   'Remera;R1;0711719814153;S;100;;1',
   'Remera;R1;;M;110;;2',
   '=Oferta;;;;99',
@@ -120,6 +121,28 @@ test('a second file adds a cost, a barcode and a size to a product', async () =>
     { name: 'Remera', cost: 6000, barcode: '77900001', price: 10_000, stock: 0 },
     { name: 'Remera', cost: 6000, barcode: null, price: 11_000, stock: 2000 },
   ]);
+});
+
+test('a wholesale column creates one list for all batches', async () => {
+  const shop = await createShop(server);
+  const [header, ...rows] = generatePriceList(TWO_BATCH_PRODUCT_COUNT);
+  await importFile(shop, [`${header};Precio mayorista`, ...rows.map((row) => `${row};800`)]);
+
+  const { items } = await shop.admin.call(priceListsApi.listPriceLists);
+  assert.deepEqual(
+    items.map(({ kind }) => kind),
+    ['retail', 'wholesale'],
+  );
+});
+
+test("a file with only a list's column leaves the retail price alone", async () => {
+  const shop = await createShop(server);
+  const priceList = await createPriceList(shop, { name: 'Gremio' });
+  const product = await createProduct(shop, { name: 'Yerba', price: 100_000 });
+  await importFile(shop, ['Nombre;Precio gremio', 'Yerba;800']);
+
+  const [{ price, listPrices }] = (await getProduct(shop, product)).variants;
+  assert.deepEqual([price, listPrices], [100_000, { [priceList.id]: 80_000 }]);
 });
 
 test('a SKU that two batches share matches nothing on its own', async () => {

@@ -1,6 +1,7 @@
 /** Row errors, optional cells, variants and the export's round trip. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { zipObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { buildExportFile, buildExportRows } from '@persiana/domain/productImport/exportRows';
 import { planStockChange } from '@persiana/domain/productImport/planStockChange';
@@ -132,17 +133,43 @@ test('a repeated variant is an error', () => {
   assert.match(errors[0].reason, /Repite la variante de la fila 2/);
 });
 
-test('sizes listed in one cell become variants that share the stock', () => {
-  const { products } = readFileProducts(['name,size,stock,price', 'Ojota,38.0; 39.5; 40/41,4,100']);
+function buildSizeListFile(stock) {
+  return ['name,size,stock,price', `Ojota,38.0; 39.5; 40/41,${stock},100`];
+}
+
+test('sizes listed in one cell become variants', () => {
+  const [{ variants }] = readFileProducts(buildSizeListFile('')).products;
   assert.deepEqual(
-    products[0].variants.map(({ attrs, stock }) => [attrs.Talle, stock]),
-    [
-      ['38', 2000],
-      ['39.5', 1000],
-      ['40/41', 1000],
-    ],
+    variants.map(({ attrs }) => attrs.Talle),
+    ['38', '39.5', '40/41'],
   );
 });
+
+test('one stock figure for several sizes raises a question', () => {
+  const { questions } = readFileTable(buildSizeListFile(4));
+  assert.deepEqual(
+    questions.map(({ id }) => id),
+    ['sizeStock'],
+  );
+});
+
+for (const [stock, sizeStock, expected] of [
+  [4, 'perSize', 4000],
+  [3, 'total', 1000],
+  [4, 'total', undefined],
+  [3, 'omit', undefined],
+  [0, 'omit', 0],
+]) {
+  test(`a stock of ${stock} answered as ${sizeStock} gives each of three sizes ${expected}`, () => {
+    const [{ variants }] = readFileProducts(buildSizeListFile(stock), {
+      answers: { sizeStock },
+    }).products;
+    assert.deepEqual(
+      variants.map((variant) => variant.stock),
+      [expected, expected, expected],
+    );
+  });
+}
 
 test('a lower stock figure reduces the earliest lots first and spares reserved units', () => {
   const lots = [
@@ -174,10 +201,12 @@ test('an exported product reads back with the same values', async () => {
     isStoreVisible: fc.boolean(),
     isWholesaleVisible: fc.boolean(),
   });
+  const priceListNames = ['Costo +5', 'Costo -5', 'Venta'];
   const arbitraryVariant = fc.record({
     attrs: text.map((value) => ({ Talle: value })),
     barcode: fc.stringMatching(/^0{0,2}[1-9][0-9-]{2,12}$/),
     price: amount,
+    listPrices: fc.tuple(amount, amount, amount).map((prices) => zipObject(priceListNames, prices)),
     stock: fc.nat(2_000_000),
     minimum: fc.nat(2_000_000),
   });
@@ -187,8 +216,9 @@ test('an exported product reads back with the same values', async () => {
       arbitraryDetails,
       arbitraryVariant,
       async (id, details, variant) => {
-        const csvRows = formatCsvRows(buildExportRows({ ...details, id, variants: [variant] }));
-        const { content } = await buildExportFile(async () => ({ csvRows, nextCursor: null }));
+        const rows = buildExportRows([{ ...details, id, variants: [variant] }], priceListNames);
+        const page = { csvRows: formatCsvRows(rows), priceListNames, nextCursor: null };
+        const { content } = await buildExportFile(async () => page);
         assert.deepEqual(readFileTable([content]).questions, []);
         assert.deepEqual(readFileProducts([content]).products, [
           { ...details, exportedId: id, variants: [{ ...variant, row: 2 }] },

@@ -8,7 +8,8 @@ export { insertProducts } from './insertProducts';
 export { insertVariants } from './insertVariants';
 export { listPriceListRules } from './prices/listPriceListRules';
 export { listPricesInForce } from './prices/listPricesInForce';
-export { setPrices } from './prices/setPrices';
+export { createPriceList } from './prices/savePriceList';
+export { setPrices, type PriceUpdate } from './prices/setPrices';
 export {
   buildProductPageClause,
   buildProductSearchFilter,

@@ -3,6 +3,7 @@ import type { ImportTotals, productImportApi } from '@persiana/contracts/product
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { applyPlan } from './applyPlan';
+import { createPriceListResolver } from './createPriceListResolver';
 import { findImport } from './findImport';
 import { planBatches } from './planBatches';
 import { reportProgress } from './progress';
@@ -38,10 +39,11 @@ export async function commitImport(
   if (productImport.totals) return productImport.totals;
 
   const totals = createTotals();
+  const resolvePriceListId = createPriceListResolver(context);
   let appliedBatchCount = 0;
   await consumeConcurrently(planBatches(context, productImport, acceptsRenames), async (plan) => {
     addToTotals(totals, plan);
-    await applyPlan(context, productImport, plan);
+    await applyPlan(context, productImport, plan, resolvePriceListId);
     appliedBatchCount += 1;
     if (appliedBatchCount < productImport.batchCount) {
       reportProgress(context, importId, appliedBatchCount);

@@ -1,9 +1,11 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { productImportApi } from '@persiana/contracts/productImport';
+import { omitRetailList } from '@persiana/domain/pricing/priceLists';
 import { buildExportRows } from '@persiana/domain/productImport/exportRows';
 import { formatCsvRows } from '@persiana/domain/text/csv';
 import { buildFilter, sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
+import { listPriceListRules } from '../catalog';
 import { loadCatalogProducts } from './loadCatalogProducts';
 
 const PRODUCTS_PER_PAGE = 1000;
@@ -18,8 +20,11 @@ export async function exportProducts(
     ORDER BY id LIMIT ${PRODUCTS_PER_PAGE}`);
   const productIds = rows.map(({ id }) => id);
   const products = await loadCatalogProducts(context, branchId, productIds);
+  const priceLists = await listPriceListRules(context);
+  const priceListNames = omitRetailList(priceLists).map(({ name }) => name);
   return {
-    csvRows: formatCsvRows(products.flatMap(buildExportRows)),
+    csvRows: formatCsvRows(buildExportRows(products, priceListNames)),
+    priceListNames,
     nextCursor: productIds[PRODUCTS_PER_PAGE - 1] ?? null,
   };
 }

@@ -14,6 +14,9 @@ export async function loadCatalogProducts(scope: Scope, branchId: string, produc
       (SELECT coalesce(json_agg(json_strip_nulls(json_build_object(
           'id', v.id, 'attrs', v.attrs, 'barcode', v.barcode, 'price', v.price,
           'stock', lots.quantity, 'reserved', lots.reserved,
+          'listPrices', (
+            SELECT json_object_agg(l.name, lp.price) FROM list_prices lp
+            JOIN price_lists l ON l.id = lp.price_list_id AND NOT l.is_archived WHERE lp.variant_id = v.id),
           'minimum', (SELECT minimum FROM stock_minimums
             WHERE variant_id = v.id AND branch_id = ${branchId})
         )) ORDER BY v.id), '[]')

@@ -1,9 +1,14 @@
+import { difference } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '@persiana/contracts/productImport';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { hasStockFigures } from '@persiana/domain/productImport/importedProduct';
+import {
+  hasStockFigures,
+  listPriceListNames,
+} from '@persiana/domain/productImport/importedProduct';
 import type { ProductReading } from '@persiana/domain/productImport/readProducts';
 import { AppText, Notice, PillButton } from '@/components/ui';
+import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import type { ProductImportFlow, StagedImport } from '@/hooks/productImport/useProductImport';
 import { useIsWide } from '@/hooks/useIsWide';
 import { PreviewSection, QuestionPanel, RowIssueSections } from '../spreadsheets';
@@ -61,6 +66,18 @@ function ChangeSections({ creations, createdCount, updates, updatedCount }: Impo
   );
 }
 
+function NewPriceListsNotice({ products }: Pick<ProductReading, 'products'>) {
+  const { t } = useTranslation('productImport');
+  const storedNames = usePriceLists().map(({ name }) => name);
+  const names = difference(listPriceListNames(products), storedNames);
+  if (names.length === 0) return null;
+  return (
+    <Notice
+      message={t('confirm.newPriceLists', { count: names.length, names: names.join(', ') })}
+    />
+  );
+}
+
 export function ConfirmStep({ reading, staged, flow }: ConfirmStepProps) {
   const { t } = useTranslation('productImport');
   const isWide = useIsWide();
@@ -102,6 +119,7 @@ export function ConfirmStep({ reading, staged, flow }: ConfirmStepProps) {
       {productCount > 0 && hasStockFigures(reading.products) && (
         <Notice message={t('confirm.stockBranch', { branch: branchName })} />
       )}
+      {productCount > 0 && <NewPriceListsNotice products={reading.products} />}
       <ChangeSections {...preview} />
       <RowIssueSections errors={errors} warnings={reading.warnings} />
     </ImportPage>

@@ -1,17 +1,22 @@
 /** The products as they were read from the file, one row for each variant. */
+import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import type { ImportedProduct } from '@persiana/domain/productImport/importedProduct';
+import { AppText, Stack } from '@/components/ui';
 import { PreviewSection } from '../spreadsheets';
 
 function listPreviewRows({ name, sku, variants }: ImportedProduct) {
-  return variants.map(({ attrs, barcode, price, stock }) => ({
+  return variants.map(({ attrs, barcode, price, listPrices = {}, stock }) => ({
     name: formatVariantName(name, attrs),
     code: barcode ?? sku ?? '',
-    price,
+    price: price === undefined ? '' : formatMoney(price),
+    listPrices: Object.entries(listPrices).map(
+      ([listName, listPrice]) => `${listName} ${formatMoney(listPrice)}`,
+    ),
     stock,
   }));
 }
@@ -34,20 +39,28 @@ export function ProductPreview({ products }: { products: ImportedProduct[] }) {
         },
         {
           title: t('columns.price'),
-          flex: 1.3,
+          flex: 1.7,
           isNumeric: true,
-          render: ({ price }) => formatMoney(price),
+          render: ({ price, listPrices }) => (
+            <Stack gap="none" align="flex-end">
+              {price ? <AppText variant="number">{price}</AppText> : null}
+              {listPrices.map((text) => (
+                <AppText key={text} variant="caption">
+                  {text}
+                </AppText>
+              ))}
+            </Stack>
+          ),
         },
       ]}
-      describeItem={({ name, code, price, stock }) => ({
+      describeItem={({ name, code, price, listPrices, stock }) => ({
         title: name,
-        subtitle: [
+        subtitle: compact([
           code,
           stock !== undefined && t('review.stock', { quantity: formatQuantity(stock) }),
-        ]
-          .filter(Boolean)
-          .join(' · '),
-        value: formatMoney(price),
+          ...listPrices,
+        ]).join(' · '),
+        value: price,
       })}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PRODUCT_FIELDS, type ProductField } from '@persiana/domain/productImport/productFields';
+import type { ProductField } from '@persiana/domain/productImport/productFields';
 import type { ProductReading } from '@persiana/domain/productImport/readProducts';
 import { MessageView, Notice, PillButton, Stack } from '@/components/ui';
 import type { ProductImportFlow } from '@/hooks/productImport/useProductImport';
@@ -52,7 +52,7 @@ export function ReviewStep({ spreadsheet, reading, flow }: ReviewStepProps) {
         <View style={isWide && styles.setup}>
           <TableSetup
             spreadsheet={spreadsheet}
-            fields={PRODUCT_FIELDS}
+
             isLocked={flow.progress !== null}
           />
         </View>

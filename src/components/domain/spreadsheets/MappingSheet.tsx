@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_HEADER_SEARCH_ROWS } from '@persiana/domain/spreadsheets/headers';
 import { shortenText } from '@persiana/domain/spreadsheets/rowIssues';
-import type { FieldDefinition, TableChoices } from '@persiana/domain/spreadsheets/table';
+import type { TableChoices } from '@persiana/domain/spreadsheets/table';
 import type { Cell } from '@persiana/domain/spreadsheets/worksheet';
 import { Columns, PillButton, SelectBox, Sheet } from '@/components/ui';
 import type { LoadedSpreadsheet } from '@/hooks/spreadsheets/useSpreadsheet';
@@ -11,7 +11,6 @@ const SAMPLE_COUNT = 3;
 
 interface MappingSheetProps<Field extends string> {
   loaded: LoadedSpreadsheet<Field>;
-  fields: readonly FieldDefinition<Field>[];
   onChange(choices: TableChoices<Field>): void;
   onClose(): void;
 }
@@ -25,7 +24,7 @@ function describeCells(cells: Cell[]): string {
 
 export function MappingSheet<Field extends string>(props: MappingSheetProps<Field>) {
   const { t } = useTranslation('spreadsheets');
-  const { loaded, fields, onChange, onClose } = props;
+  const { loaded, onChange, onClose } = props;
   const { file, table, choices } = loaded;
   const { sheetIndex } = table;
 
@@ -62,7 +61,7 @@ export function MappingSheet<Field extends string>(props: MappingSheetProps<Fiel
         onChange={(headerRowNumber) => onChange({ sheetIndex, headerRowNumber })}
       />
       <Columns>
-        {fields.map((definition) => (
+        {table.fields.map((definition) => (
           <SelectBox
             key={definition.field}
             label={definition.label}

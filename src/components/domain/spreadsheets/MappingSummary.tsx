@@ -1,23 +1,16 @@
 /** The columns that the first fields are read from, and how many more are mapped. */
 import { useTranslation } from 'react-i18next';
-import type { FieldDefinition, Table } from '@persiana/domain/spreadsheets/table';
+import { findColumn, type Table } from '@persiana/domain/spreadsheets/table';
 import { AppText, DetailRow, Row, Stack } from '@/components/ui';
 
 const MAX_LISTED_FIELDS = 7;
 
-interface MappingSummaryProps<Field extends string> {
-  table: Table<Field>;
-  fields: readonly FieldDefinition<Field>[];
-}
-
-export function MappingSummary<Field extends string>({
-  table,
-  fields,
-}: MappingSummaryProps<Field>) {
+export function MappingSummary({ table }: { table: Table<string> }) {
   const { t } = useTranslation('spreadsheets');
-  const entries = fields.flatMap(({ field, label, isRequired }) => {
-    const column = table.columns.find(({ index }) => index === table.mapping[field]);
-    return isRequired || column?.samples.length ? { label, column } : [];
+  const entries = table.fields.flatMap((definition) => {
+    const column = findColumn(table, definition.field);
+    const isListed = table.missingFields.includes(definition) || column?.samples.length;
+    return isListed ? { label: definition.label, column } : [];
   });
   const unlistedCount = entries.length - MAX_LISTED_FIELDS;
   return (

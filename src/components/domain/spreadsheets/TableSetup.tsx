@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import type { FieldDefinition } from '@persiana/domain/spreadsheets/table';
 import { AppText, Icon, Notice, Panel, PillButton, Row, Section, Stack } from '@/components/ui';
 import type { Spreadsheet } from '@/hooks/spreadsheets/useSpreadsheet';
 import { MappingSheet } from './MappingSheet';
@@ -11,14 +10,12 @@ import { QuestionPanel } from './QuestionPanel';
 
 interface TableSetupProps<Field extends string> {
   spreadsheet: Spreadsheet<Field>;
-  fields: readonly FieldDefinition<Field>[];
   /** Hides the controls, while the rows are being sent. */
   isLocked?: boolean;
 }
 
 export function TableSetup<Field extends string>({
   spreadsheet,
-  fields,
   isLocked,
 }: TableSetupProps<Field>) {
   const { t } = useTranslation('spreadsheets');
@@ -66,7 +63,7 @@ export function TableSetup<Field extends string>({
             </Stack>
           </Row>
           <Divider />
-          <MappingSummary table={table} fields={fields} />
+          <MappingSummary table={table} />
           <Row wrap>
             <PillButton
               fill
@@ -88,7 +85,6 @@ export function TableSetup<Field extends string>({
       {isMappingOpen && (
         <MappingSheet
           loaded={loaded}
-          fields={fields}
           onChange={setChoices}
           onClose={() => setIsMappingOpen(false)}
         />

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { PriceList, PriceListDefinition, priceListsApi } from '@persiana/contracts/priceLists';
-import { dependsOnList } from '@persiana/domain/pricing/priceLists';
+import { dependsOnList, MAX_PRICE_LIST_COUNT } from '@persiana/domain/pricing/priceLists';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { normalizeText } from '@persiana/domain/text/search';
 import { generateId } from '../../../db/model';
@@ -12,7 +12,6 @@ import { recordAudit } from '../../audit';
 import { getPriceList, listPriceListRules } from './listPriceListRules';
 import { PriceListRow } from './models';
 
-const MAX_PRICE_LIST_COUNT = 20;
 const DEFINITION_FIELDS = ['name', 'kind', 'baseListId', 'adjustmentRate', 'isForCounter'] as const;
 
 /** Edits take turns on the retail list's row, so that two of them cannot form a cycle together. */

@@ -5,6 +5,7 @@ import type { PriceList } from '@persiana/contracts/priceLists';
 import type { ProductDetail } from '@persiana/contracts/products';
 import type { productDefinitionSchema } from '@persiana/contracts/productSchemas';
 import type { VariantAttributes } from '@persiana/domain/catalog/variantName';
+import { omitRetailList } from '@persiana/domain/pricing/priceLists';
 import { DEFAULT_VAT_RATE } from '@persiana/domain/tax/vat';
 import type { AppForm } from '@/hooks/useSchemaForm';
 
@@ -18,8 +19,9 @@ export function buildBlankStock(branchId: string) {
 }
 
 function fillListPrices(priceLists: PriceList[], ownPrices: Record<string, number> = {}) {
-  const otherLists = priceLists.filter(({ kind }) => kind !== 'retail');
-  return Object.fromEntries(otherLists.map(({ id }) => [id, ownPrices[id] ?? null]));
+  return Object.fromEntries(
+    omitRetailList(priceLists).map(({ id }) => [id, ownPrices[id] ?? null]),
+  );
 }
 
 export function buildVariantDrafts(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PriceList } from '@persiana/contracts/priceLists';
 import { generateBarcode } from '@persiana/domain/catalog/barcode';
 import { formatAmount } from '@persiana/domain/numbers/money';
-import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
+import { omitRetailList, resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import { MoneyField, QuantityField, TextField } from '@/components/forms';
 import { AppText, Columns, FieldFrame, PillButton, Row, Stack } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -90,7 +90,7 @@ export function ListPriceFields({
   const listPrices = Object.fromEntries(
     Object.entries(typedPrices).flatMap(([id, ownPrice]) => (ownPrice ? [[id, ownPrice]] : [])),
   );
-  const otherLists = priceLists.filter(({ kind }) => kind !== 'retail');
+  const otherLists = omitRetailList(priceLists);
   if (otherLists.length === 0) return null;
   return (
     <Stack gap="xs">
