@@ -8,18 +8,19 @@ import {
   createTextSchema,
   idSchema,
   positiveQuantitySchema,
+  thousandthsSchema,
 } from './core/fields';
 import { overrideIdSchema } from './overrides';
-import { methodAmountSchema } from './sales';
+import { methodAmountSchema, saleHeaderSchema, saleLineSchema } from './sales';
 
 const MAX_RETURNED_LINES = 500;
 
+const returnedLineSchema = z.object({ saleLineId: idSchema, quantity: positiveQuantitySchema });
+const swapLineSchema = returnedLineSchema.extend({ variantId: idSchema });
+
 export const returnSchema = z.object({
   saleId: idSchema,
-  lines: z
-    .array(z.object({ saleLineId: idSchema, quantity: positiveQuantitySchema }))
-    .min(1, 'Elegí qué productos vuelven.')
-    .max(MAX_RETURNED_LINES),
+  lines: z.array(returnedLineSchema).min(1, 'Elegí qué productos vuelven.').max(MAX_RETURNED_LINES),
   method: z.enum(REFUND_METHODS).default('original'),
   reason: createOptionalTextSchema(200),
 });
@@ -29,6 +30,26 @@ export const exchangeSchema = returnSchema.extend({
   credit: amountSchema.describe('What the device showed the returned goods to be worth'),
 });
 
+const swapOptionSchema = z.object({
+  saleLineId: idSchema,
+  variantId: idSchema,
+  attrs: z.record(z.string(), z.string()),
+  available: thousandthsSchema.describe('At the branch that takes the return'),
+});
+
+const returnableSaleSchema = saleHeaderSchema.omit({ branchId: true }).extend({
+  isFromOtherBranch: z.boolean(),
+  customerId: idSchema.nullable(),
+  sellerId: idSchema.nullable(),
+  lines: z.array(saleLineSchema),
+  payments: z.array(methodAmountSchema),
+  refunds: z.array(z.object({ payments: z.array(methodAmountSchema) })),
+  swapOptions: z.array(swapOptionSchema),
+});
+
+export type ReturnableSale = z.infer<typeof returnableSaleSchema>;
+export type SwapOption = z.infer<typeof swapOptionSchema>;
+export type SwapLine = z.infer<typeof swapLineSchema>;
 export type ReturnRequest = z.infer<typeof returnSchema>;
 export type Exchange = z.infer<typeof exchangeSchema>;
 
@@ -38,16 +59,50 @@ const refundResultSchema = z.object({
 });
 
 export const refundsApi = {
+  getReturnableSale: defineEndpoint({
+    method: 'GET',
+    path: '/receipts/:code',
+    summary: "A sale of any branch, by its receipt's code, for a return at the given branch",
+    access: 'sales.create',
+    input: z.object({ code: createTextSchema(40), branchId: idSchema }),
+    output: returnableSaleSchema,
+    topics: ['sales'],
+  }),
   returnGoods: defineEndpoint({
     method: 'POST',
     path: '/sales/:saleId/returns',
     summary: 'Take back part of a sale and refund what was paid for it',
     access: 'sales.create',
-    input: returnSchema.extend({ commandId: idSchema, overrideId: overrideIdSchema }),
+    input: returnSchema.extend({
+      commandId: idSchema,
+      overrideId: overrideIdSchema,
+      branchId: idSchema
+        .optional()
+        .describe("The branch that takes the goods back; by default, the sale's"),
+    }),
     output: refundResultSchema,
     idempotencyExclusions: ['overrideId'],
   }),
 
+  swapVariants: defineEndpoint({
+    method: 'POST',
+    path: '/sales/:saleId/swaps',
+    summary:
+      'Swap goods evenly for another size or colour. The command id becomes the id of the new sale',
+    access: 'sales.create',
+    input: z.object({
+      commandId: idSchema,
+      overrideId: overrideIdSchema,
+      saleId: idSchema,
+      branchId: idSchema,
+      lines: z
+        .array(swapLineSchema)
+        .min(1, 'Elegí qué talle o color se lleva.')
+        .max(MAX_RETURNED_LINES),
+    }),
+    output: z.object({ saleId: idSchema }),
+    idempotencyExclusions: ['overrideId'],
+  }),
   cancelSale: defineEndpoint({
     method: 'POST',
     path: '/sales/:saleId/cancellation',

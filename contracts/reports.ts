@@ -25,11 +25,12 @@ const saleFiguresSchema = z.object({
 });
 
 const salesRowSchema = saleFiguresSchema.extend({
-  key: z.string().nullable().describe("The date, hour, id or name that the row's sales share"),
+  key: z.string().describe("The date, hour, id or name that the row's sales share"),
   label: z.string(),
   from: dateSchema,
   to: dateSchema,
   saleCount: z.int().nullable().describe('Null where one sale can be in several rows'),
+  quantity: thousandthsSchema.nullable().describe('Sold less returned, for a size or a colour'),
   previousTotal: centavosSchema,
 });
 
@@ -76,7 +77,7 @@ const stockFiltersSchema = reportFiltersSchema.safeExtend({
 const commissionSchema = z.object({
   ...recordShape,
   saleCount: z.int(),
-  net: centavosSchema,
+  net: centavosSchema.describe('Of the goods, without shipping and payment surcharges'),
   earned: centavosSchema,
   deducted: centavosSchema.describe('For returns and cancellations made in the period'),
   commission: centavosSchema,

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
 import { REFUND_KINDS } from '@persiana/domain/refunds/refund';
+import {
+  EXCHANGE_GROUP,
+  OFF_CATALOG_GROUP,
+  UNASSIGNED_KEY,
+} from '@persiana/domain/reports/groupings';
 import { SALE_CHANNELS } from '@persiana/domain/sales/channels';
 import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
 import {
   centavosSchema,
+  createTextSchema,
   dateSchema,
   emailSchema,
   emptySchema,
@@ -29,9 +35,11 @@ export const salePaymentSchema = methodAmountSchema.extend({
   installmentCount: z.int().nullish(),
 });
 
-const saleLineSchema = z.object({
+export const saleLineSchema = z.object({
   id: idSchema,
-  variantId: idSchema.nullable().describe('Null for a charge such as shipping'),
+  variantId: idSchema
+    .nullable()
+    .describe('Null for shipping and for an item that is not in the catalog'),
   name: z.string(),
   unit: z.enum(UNITS),
   quantity: thousandthsSchema,
@@ -43,7 +51,7 @@ const saleLineSchema = z.object({
   vatRate: z.enum(VAT_RATES),
 });
 
-const saleHeaderSchema = z.object({
+export const saleHeaderSchema = z.object({
   id: idSchema,
   branchId: idSchema,
   branchName: z.string(),
@@ -65,12 +73,13 @@ const saleRefundSchema = z.object({
   id: idSchema,
   kind: z.enum(REFUND_KINDS),
   reason: z.string().nullable(),
+  branchName: z.string().describe('The branch that took the goods back'),
   userName: z.string().nullable(),
   refundedAt: timestampSchema,
   total: centavosSchema,
   payments: z.array(methodAmountSchema),
   exchangeCredit: centavosSchema.describe('The part of the total that paid for the new sale'),
-  exchangeSaleId: idSchema.nullable(),
+  exchangeSaleId: idSchema.nullable().describe("Null also outside the user's branches"),
   lines: z.array(z.object({ name: z.string(), quantity: thousandthsSchema })),
 });
 
@@ -89,6 +98,9 @@ const saleSchema = saleHeaderSchema.extend({
 
 export const SALE_STATUS_FILTERS = ['paid', 'refunded', 'cancelled', 'held'] as const;
 
+const groupIdSchema = idSchema.or(z.literal(UNASSIGNED_KEY));
+const optionValueSchema = createTextSchema(120);
+
 /** Also the query string of the app's sales history. */
 export const saleFiltersSchema = z
   .object({
@@ -97,12 +109,15 @@ export const saleFiltersSchema = z
     branchId: idSchema,
     registerId: idSchema,
     channel: z.enum(SALE_CHANNELS),
-    method: z.enum(PAYMENT_METHODS),
+    method: z.enum([...PAYMENT_METHODS, EXCHANGE_GROUP.key]),
     status: z.enum(SALE_STATUS_FILTERS),
-    sellerId: idSchema,
+    sellerId: groupIdSchema,
     customerId: idSchema,
-    categoryId: idSchema,
+    categoryId: groupIdSchema,
     productId: idSchema,
+    size: optionValueSchema,
+    color: optionValueSchema,
+    lineKind: z.literal(OFF_CATALOG_GROUP.key),
     hour: z.coerce.number<number | string>().int().min(0).max(23).describe('In Argentina'),
     search: searchTextSchema.describe("A receipt's code or a customer's name"),
   })

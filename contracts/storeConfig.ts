@@ -14,6 +14,7 @@ import { phoneSchema } from './customers';
 
 export const MAX_SECTION_COUNT = 12;
 export const MAX_ZONE_COUNT = 30;
+const MAX_PICKUP_BRANCH_COUNT = 30;
 export const GRID_SIZES = [4, 8, 12, 24] as const;
 
 const colorSchema = z
@@ -105,11 +106,11 @@ export const storeConfigSchema = z.object({
   brandColor: colorSchema,
   backgroundColor: colorSchema,
   sections: z.array(sectionSchema).max(MAX_SECTION_COUNT),
-  branchId: idSchema.describe('The branch whose stock the store sells'),
+  branchId: idSchema.describe('The branch that ships orders'),
   transfer: transferSchema,
   acceptsPaymentOnPickup: z.boolean(),
   acceptsOnlinePayment: z.boolean(),
-  offersPickup: z.boolean(),
+  pickupBranchIds: z.array(idSchema).max(MAX_PICKUP_BRANCH_COUNT),
   ownShipping: ownShippingSchema,
   offersCarrier: z.boolean(),
 });

@@ -1,3 +1,4 @@
+import { formatSaleCode } from '../sales/saleCode';
 import type { OrderDelivery } from './order';
 import type { OrderStatus } from './orderStatus';
 
@@ -11,6 +12,18 @@ interface DescribedOrder {
 export interface ShopperNotice {
   headline: string;
   detail: string;
+}
+
+/** A shopper gets no printed receipt, so they are told its code. Null while there is no sale. */
+export function describeReturnCode({
+  status,
+  saleId,
+}: {
+  status: OrderStatus;
+  saleId: string | null;
+}): string | null {
+  if (saleId === null || status === 'cancelled') return null;
+  return `Para un cambio o una devolución en el local, mostrá el código ${formatSaleCode(saleId)}.`;
 }
 
 export function describeOrderStatus(

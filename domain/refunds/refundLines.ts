@@ -4,6 +4,7 @@ import { toDocumentLine, type DocumentLine } from '../documents/documentLine';
 import { divideRounded } from '../numbers/fixedPoint';
 import type { Centavos } from '../numbers/money';
 import { formatQuantity, multiplyByQuantity, type Quantity } from '../numbers/quantity';
+import type { PricedAmounts } from '../pricing/cart';
 import { RuleViolation } from '../RuleViolation';
 import type { LotAllocation } from '../stock/lots';
 
@@ -97,6 +98,13 @@ export function toCreditLine(part: ReturnedPart): DocumentLine {
   const surcharge = Math.max(prorateAmount(line.surcharge, part), total - subtotal);
   const discount = subtotal + surcharge - total;
   return { ...toDocumentLine(line), quantity, discount, surcharge, total };
+}
+
+/** What was paid for `part`, as the amounts of a new line that replaces it. */
+export function toPaidAmounts(part: ReturnedPart): PricedAmounts {
+  const { discount, surcharge, total } = toCreditLine(part);
+  const discounts = { promotionDiscount: 0, manualDiscount: discount, couponDiscount: 0 };
+  return { subtotal: total + discount - surcharge, ...discounts, surcharge, total };
 }
 
 /** The lots that `part` goes back to: the line's own, in order, after what earlier refunds took. */

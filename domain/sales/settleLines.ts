@@ -1,3 +1,4 @@
+import { divideRounded } from '../numbers/fixedPoint';
 import type { Centavos } from '../numbers/money';
 import { multiplyByQuantity } from '../numbers/quantity';
 import { applyRate, type Rate } from '../numbers/rate';
@@ -5,8 +6,19 @@ import { sumDiscounts, type PricedLine } from '../pricing/cart';
 import { attachNetAmounts } from '../tax/vat';
 import type { SellerVatCondition } from '../tax/vatCondition';
 
+interface SoldLine extends PricedLine {
+  isShipping?: boolean;
+  unitCost: Centavos | null;
+}
+
+/** The part of `net` that pays a carrier or a card issuer, and so earns no commission. */
+function computeChargesNet({ isShipping, surcharge, total }: SoldLine, net: Centavos): Centavos {
+  if (isShipping) return net;
+  return surcharge === 0 ? 0 : divideRounded([net, surcharge], total);
+}
+
 /** Fixes the figures that reports read, so that later edits of costs or rates change no history. */
-export function settleLines<Line extends PricedLine & { unitCost: Centavos | null }>(
+export function settleLines<Line extends SoldLine>(
   lines: readonly Line[],
   sellerVatCondition: SellerVatCondition,
   commissionRate: Rate,
@@ -14,13 +26,15 @@ export function settleLines<Line extends PricedLine & { unitCost: Centavos | nul
   return attachNetAmounts(lines).map((line) => {
     // Only an RI seller passes VAT on to the state; for any other it is part of the revenue.
     const net = sellerVatCondition === 'RI' ? line.net : line.total;
+    const chargesNet = computeChargesNet(line, net);
     return {
       ...line,
       discount: sumDiscounts(line),
       net,
+      chargesNet,
       cost: line.unitCost === null ? null : multiplyByQuantity(line.unitCost, line.quantity),
       commissionRate,
-      commission: applyRate(net, commissionRate),
+      commission: applyRate(net - chargesNet, commissionRate),
     };
   });
 }

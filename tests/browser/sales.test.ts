@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { salesApi } from '@persiana/contracts/sales';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import {
   DESKTOP,
   expect,
@@ -13,9 +14,12 @@ import {
 import { payInCash, scanBarcode } from '../support/counter';
 import { TEST_PIN } from '../support/overrides';
 import { createProduct } from '../support/products';
+import { createShirts } from '../support/refunds';
 import { confirmSale, ensureRegister, waitForInvoice } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
+import { createTwoBranchShop } from '../support/stock';
 import { setUpTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 const server = setUpTestServer();
 const browser = setUpBrowser(server);
@@ -81,14 +85,32 @@ test("an exchange charges only the difference, under the original sale's seller"
   await ensureRegister(shop.admin, shop.branchId);
   await createProduct(shop, { name: 'Termo', barcode: BARCODE, price: 150_000 });
   const page = await browser.openApp(shop.admin, { route: `/sales/refund?saleId=${saleId}` });
-  await page.getByRole('radio', { name: 'Cambio' }).click();
+  await page.getByRole('radio', { name: 'Cambio de producto' }).click();
   await getButton(page, 'Sumar uno a Yerba').click();
   await getButton(page, 'Elegir lo que se lleva').click();
   await scanBarcode(page, BARCODE);
   await payInCash(page);
-  const { refunds } = await shop.admin.call(salesApi.getSale, { saleId });
-  const newSale = await shop.admin.call(salesApi.getSale, { saleId: refunds[0].exchangeSaleId });
+  // A slow reply lets the counter show the receipt before the server has recorded the sale.
+  const refund = await waitUntil(
+    async () => (await shop.admin.call(salesApi.getSale, { saleId })).refunds[0],
+  );
+  const newSale = await shop.admin.call(salesApi.getSale, { saleId: refund.exchangeSaleId });
   assert.deepEqual([newSale.sellerName, newSale.payments[0].amount], ['Luz', 50_000]);
+});
+
+test("a size is swapped at another branch, found by the receipt's code", async () => {
+  const shop = await createTwoBranchShop(server);
+  const { small } = await createShirts(shop, [shop.branchId, shop.secondBranchId]);
+  const saleId = await confirmSale(shop, [small]);
+  const manager = await addMember(shop, 'manager', { branchIds: [shop.secondBranchId] });
+  const page = await browser.openApp(manager, { route: `/sales?search=${formatSaleCode(saleId)}` });
+
+  await getButton(page, 'Devolver o cambiar').click();
+  await page.getByRole('radio', { name: 'Cambio de talle o color' }).click();
+  await getButton(page, 'Se lleva: No lo cambia').click();
+  await page.getByRole('button', { name: /^Talle M/ }).click();
+  await getButton(page, 'Confirmar cambio').click();
+  await expect(getText(page, 'Remera (M / Negro)')).toBeVisible();
 });
 
 test('a manager cancels a sale from the history', async () => {

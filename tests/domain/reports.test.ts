@@ -10,6 +10,7 @@ import {
   getKnownProfit,
 } from '@persiana/domain/reports/figures';
 import { INTERVALS, listDates, splitPeriod } from '@persiana/domain/reports/intervals';
+import { settleLines } from '@persiana/domain/sales/settleLines';
 import { shiftDate } from '@persiana/domain/time';
 import { assertProperty } from '../support/assertProperty';
 
@@ -45,6 +46,21 @@ test('weeks run from Monday to Sunday', () => {
     { from: '2027-01-04', to: '2027-01-05' },
   ]);
 });
+
+for (const [description, line, expected] of [
+  ['goods earn the rate on their net', { total: 121_000 }, 10_000],
+  ['an installment surcharge earns nothing', { total: 133_100, surcharge: 12_100 }, 10_000],
+  ['shipping earns nothing', { total: 121_000, isShipping: true }, 0],
+]) {
+  test(`commission: ${description}`, () => {
+    const [{ commission }] = settleLines(
+      [{ vatRate: '21', unitCost: null, surcharge: 0, ...line }],
+      'RI',
+      1000,
+    );
+    assert.equal(commission, expected);
+  });
+}
 
 test('a share of nothing is unknown', () => {
   assert.equal(computeShare(100, 0), null);

@@ -1,3 +1,4 @@
+import { productsApi } from '@persiana/contracts/products';
 import { refundsApi } from '@persiana/contracts/refunds';
 import { salesApi } from '@persiana/contracts/sales';
 
@@ -13,6 +14,25 @@ export async function buildReturn(shop, saleId, { quantity = 1000, ...overrides 
 
 export async function returnGoods(shop, saleId, options = {}) {
   return shop.admin.call(refundsApi.returnGoods, await buildReturn(shop, saleId, options));
+}
+
+/** A black shirt in sizes S and M at $1000, with five of each at each branch. */
+export async function createShirts(shop, branchIds = [shop.branchId]) {
+  const price = 100_000;
+  const stock = branchIds.map((branchId) => ({ branchId, quantity: 5000 }));
+  const { variantIds } = await shop.admin.call(productsApi.createProduct, {
+    name: 'Remera',
+    variants: ['S', 'M'].map((size) => ({ attrs: { Talle: size, Color: 'Negro' }, price, stock })),
+  });
+  const [small, medium] = variantIds.map((variantId) => ({ variantId, price }));
+  return { small, medium };
+}
+
+/** The swap of one unit of the sale's first line for `replacement`. */
+export async function buildSwap(shop, saleId, replacement, overrides = {}) {
+  const [line] = (await buildReturn(shop, saleId)).lines;
+  const lines = [{ ...line, variantId: replacement.variantId }];
+  return { saleId, branchId: shop.branchId, lines, ...overrides };
 }
 
 export function cancelSale(shop, saleId) {

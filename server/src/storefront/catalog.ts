@@ -1,4 +1,5 @@
 /** The products that a store shows. Every query here leaves out those that are not store-visible. */
+import { union } from 'es-toolkit';
 import type { Unit } from '@persiana/domain/catalog/units';
 import type { VariantAttributes } from '@persiana/domain/catalog/variantName';
 import type { Centavos } from '@persiana/domain/numbers/money';
@@ -7,7 +8,7 @@ import type { VatRate } from '@persiana/domain/tax/vat';
 import { buildFilter, buildSearchFilter, sql, type Sql } from '../db/sql';
 import { buildAvailableSql } from '../modules/stock';
 import { buildDropshipStockSql } from '../modules/wholesale';
-import type { Storefront } from './storefront';
+import { offersShipping, type Storefront } from './storefront';
 
 export const MAX_LINE_QUANTITY: Quantity = 9999 * ONE_UNIT;
 
@@ -21,7 +22,8 @@ export interface StoreVariant {
   price: Centavos;
   /** The most that one line may ask for. */
   available: Quantity;
-  ownStock: Quantity;
+  /** At each branch that ships or offers pickup. */
+  stockByBranch: Record<string, Quantity>;
   /** What a wholesale supplier can ship straight to the shopper. */
   supplierStock: Quantity;
 }
@@ -55,21 +57,26 @@ function buildVisibilityFilter({ scope }: Storefront): Sql {
 /** `clause` continues the WHERE of `products`, and may order and limit it. */
 function queryProducts(storefront: Storefront, clause: Sql): Promise<StoreProduct[]> {
   const { scope, business, branch, config } = storefront;
-  const offersShipping = config.ownShipping.isEnabled || config.offersCarrier;
+  const branchIds = union(config.pickupBranchIds, offersShipping(config) ? [branch.id] : []);
+  const supplierStock = offersShipping(config) ? buildDropshipStockSql(sql`v.id`) : sql`0`;
   const available = business.allowsNegativeStock
     ? sql`${MAX_LINE_QUANTITY}::bigint`
-    : sql`greatest(own_stock, supplier_stock)`;
+    : sql`greatest(largest_stock, supplier_stock)`;
   return scope.query<StoreProduct>(sql`
     SELECT id, name, description, sku, category_id, unit, vat_rate,
       (SELECT name FROM brands WHERE id = p.brand_id) AS brand,
       ARRAY(SELECT image_id::text FROM product_photos WHERE product_id = p.id ORDER BY position) AS image_ids,
       (SELECT coalesce(json_agg(json_build_object(
           'id', v.id, 'attrs', v.attrs, 'price', v.price, 'available', ${available},
-          'ownStock', own_stock, 'supplierStock', supplier_stock) ORDER BY v.id), '[]')
+          'stockByBranch', stock_by_branch, 'supplierStock', supplier_stock) ORDER BY v.id), '[]')
         FROM variants v, LATERAL (
-          SELECT ${buildAvailableSql(sql`${branch.id}::uuid`, sql`v.id`)} AS own_stock,
-            ${offersShipping ? buildDropshipStockSql(sql`v.id`) : sql`0`} AS supplier_stock
-          OFFSET 0 -- Computes each figure once instead of once per use.
+          SELECT coalesce(json_object_agg(branch_id, quantity), '{}') AS stock_by_branch,
+            max(quantity) AS largest_stock, ${supplierStock} AS supplier_stock
+          FROM (
+            SELECT b.id AS branch_id, ${buildAvailableSql(sql`b.id`, sql`v.id`)} AS quantity
+            FROM unnest(${branchIds}::uuid[]) AS b (id)
+            OFFSET 0 -- Computes each quantity once instead of once per use.
+          ) branch_stock
         ) stock
         WHERE v.product_id = p.id AND NOT v.is_archived) AS variants
     FROM products p WHERE ${buildVisibilityFilter(storefront)} ${clause}`);

@@ -17,6 +17,9 @@ import { loadStorefront, type StoreAddress, type Storefront, type Visit } from '
 const MAX_STORE_COUNT = 1000;
 const MAX_PAGE_BYTES = 64 * 1024 * 1024;
 
+const STORE_BRANCH_IDS = sql`
+  s.branch_id || ARRAY(SELECT jsonb_array_elements_text(s.published->'pickupBranchIds')::uuid)`;
+
 const compress = promisify(gzip);
 
 interface StoreState {
@@ -26,7 +29,7 @@ interface StoreState {
   isOpen: boolean;
   verifiedDomain: string | null;
   /**
-   * Changes with the store, its business, its branch, the promotions in force and the date. For a store
+   * Changes with the store, its business, its branches, the promotions in force and the date. For a store
    * that sells a supplier's stock, whose changes are not watched, it also changes every minute.
    */
   revision: string;
@@ -61,7 +64,7 @@ async function readStoreState(
       pg_current_snapshot()::text AS snapshot,
       concat_ws(' ', ${getBusinessDate(now)}::text, s.xmin,
         (SELECT xmin FROM businesses WHERE id = s.business_id),
-        (SELECT xmin FROM branches WHERE id = s.branch_id),
+        ARRAY(SELECT xmin FROM branches WHERE id = ANY (${STORE_BRANCH_IDS}) ORDER BY id),
         (SELECT date_trunc('minute', now()) FROM variant_links
           WHERE business_id = s.business_id AND is_dropship LIMIT 1),
         ARRAY(
@@ -70,7 +73,7 @@ async function readStoreState(
             AND tstzrange(starts_at, ends_at) @> ${now}::timestamptz)
       ) AS revision,
       ${buildChangeTest(sql`variants WHERE business_id = s.business_id`, snapshot)}
-        OR ${buildChangeTest(sql`stock_lots WHERE branch_id = s.branch_id`, snapshot)}
+        OR ${buildChangeTest(sql`stock_lots WHERE branch_id = ANY (${STORE_BRANCH_IDS})`, snapshot)}
         AS has_catalog_changes
     FROM stores s
     WHERE ${kind === 'slug' ? sql`s.slug = ${value}` : sql`s.domain = ${value} AND s.is_domain_verified`}`),

@@ -28,7 +28,9 @@ export interface Storefront {
   config: StoreConfig;
   isOpen: boolean;
   business: BusinessProfile;
+  /** The branch that ships orders. */
   branch: Branch;
+  pickupBranches: Branch[];
   categories: Category[];
   promotions: Promotion[];
   themeVariables: string;
@@ -52,6 +54,14 @@ interface StoreSource {
   config: StoreConfig;
   isOpen: boolean;
   verifiedDomain: string | null;
+}
+
+export function offersShipping({ ownShipping, offersCarrier }: StoreConfig): boolean {
+  return ownShipping.isEnabled || offersCarrier;
+}
+
+export function offersPaymentOnPickup(config: StoreConfig): boolean {
+  return config.acceptsPaymentOnPickup && config.pickupBranchIds.length > 0;
 }
 
 export function getPreferredAddress(slug: string, verifiedDomain: string | null): StoreAddress {
@@ -83,6 +93,10 @@ export async function loadStorefront(
   { config, isOpen, verifiedDomain }: StoreSource,
 ): Promise<Storefront> {
   const branch = await getOwnedRow(scope, Branch, config.branchId);
+  const pickupBranches = await Branch.findAll({
+    where: { businessId: scope.businessId, id: config.pickupBranchIds },
+    order: ['id'],
+  });
   return {
     loadId: generateId(),
     scope,
@@ -90,6 +104,7 @@ export async function loadStorefront(
     isOpen,
     business: await getBusinessProfile(scope),
     branch,
+    pickupBranches,
     categories: await listCategories(scope),
     promotions: await listActivePromotions(scope),
     themeVariables: buildThemeVariables(config),

@@ -1,23 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import type { SaleDetail } from '@persiana/contracts/sales';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { useOverride } from '../overrides/useOverride';
 
-/** As `useOverride`, for a refund of `amount` from `sale`. */
-export function useRefundOverride(
-  sale: SaleDetail,
-  action: 'return' | 'cancellation',
-  amount: Centavos,
-) {
+interface RefundSummary {
+  action: 'return' | 'cancellation';
+  saleId: string;
+  /** The branch that takes the goods back. */
+  branchId: string;
+  amount: Centavos;
+}
+
+/** As `useOverride`, for one refund. */
+export function useRefundOverride({ action, saleId, branchId, amount }: RefundSummary) {
   const { t } = useTranslation('sales');
   const { requestOverride, overrideSheet } = useOverride();
   const detail = t('refund.overrideDetail', {
-    code: formatSaleCode(sale.id),
+    code: formatSaleCode(saleId),
     amount: formatMoney(amount),
   });
   return {
-    requestOverride: () => requestOverride({ branchId: sale.branchId, actions: [action], detail }),
+    requestOverride: () => requestOverride({ branchId, actions: [action], detail }),
     overrideSheet,
   };
 }

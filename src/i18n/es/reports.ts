@@ -33,7 +33,7 @@ export const reports = {
     unchanged: 'Igual',
     versusPrevious: '{{change}} vs. anterior',
     noComparison: 'Nada para comparar',
-    noDetail: 'Estas ventas no tienen una lista aparte. Tocá Total para ver todas.',
+    quantity: 'Cantidad: {{quantity}}',
     basis: 'Con IVA. Una devolución resta el día en que se hace. Período anterior: {{period}}.',
   },
   profit: {
@@ -89,6 +89,6 @@ export const reports = {
     deductedAmount: '{{amount}} por devoluciones',
     commission: 'Comisión',
     basis:
-      'Cada venta usa el porcentaje que el vendedor tenía ese día. Las anulaciones y devoluciones restan el día en que se hacen.',
+      'Cada venta usa el porcentaje que el vendedor tenía ese día. Los envíos y los recargos por cuotas no pagan comisión. Las anulaciones y devoluciones restan el día en que se hacen.',
   },
 } as const;

@@ -41,6 +41,13 @@ export const sales = {
     customerId: 'Cliente',
     productId: 'Producto',
     registerId: 'Un turno de caja',
+    size: 'Talle',
+    color: 'Color',
+    lineKind: 'Con envío o varios',
+  },
+  lookup: {
+    title: 'Venta de {{branch}}',
+    hint: 'Probá con otro nombre. Si la venta es de otra sucursal, escribí el código completo del ticket, como A1B2-C3D4-E5F6.',
   },
   empty: {
     title: 'No hay ventas en estas fechas',
@@ -69,13 +76,17 @@ export const sales = {
     original: 'Como pagó',
     reason: 'Motivo',
     total: 'A favor del cliente',
-    asReturn: 'Devolución',
-    asExchange: 'Cambio',
+    kinds: {
+      return: 'Devolución',
+      swap: 'Cambio de talle o color',
+      exchange: 'Cambio de producto',
+    },
     submit: 'Devolver',
     submitExchange: 'Elegir lo que se lleva',
     exchangeHint: 'Si lo nuevo vale más, cobrás la diferencia. Si vale menos, la devolvés.',
     exchangeSale: 'Ver la venta del cambio',
-    otherBranch: 'Para hacer un cambio, pasá a la sucursal {{name}}.',
+    otherBranch:
+      'Se vendió en {{origin}} el {{date}}. El stock y la caja que se mueven son los de {{branch}}.',
     external:
       'La devolución por tarjeta o transferencia queda anotada acá, pero la hacés vos desde la terminal o el banco.',
     confirmTitle: '¿Devolver {{amount}}?',
@@ -88,6 +99,17 @@ export const sales = {
       title: 'No queda nada para devolver',
       body: 'Esta venta ya se devolvió entera o está anulada.',
     },
+  },
+  swap: {
+    lines: '¿Qué cambia?',
+    replacement: 'Se lleva',
+    none: 'No lo cambia',
+    available: 'Hay {{quantity}}',
+    outOfStock: 'Sin stock en esta sucursal',
+    quantity: 'De {{quantity}}, cambia',
+    hint: 'El cliente no paga ni recibe nada, aunque haya subido el precio o terminado la promoción. Si el talle que quiere cuesta más, hacé un cambio de producto.',
+    submit: 'Confirmar cambio',
+    done: 'Registramos el cambio. Este es el ticket nuevo.',
   },
   cancellation: {
     title: 'Anular venta',

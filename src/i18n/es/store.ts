@@ -98,9 +98,11 @@ export const store = {
   },
   delivery: {
     title: 'Formas de entrega',
-    branch: 'Sucursal que prepara los pedidos',
-    branchHint: 'La tienda vende el stock de esta sucursal.',
+    branch: 'Sucursal que hace los envíos',
+    branchHint: 'Los envíos salen de su stock. También recibe los pedidos por mensaje.',
     pickup: 'Retiro en el local',
+    pickupHint:
+      'El cliente elige entre las sucursales marcadas que tengan stock, y el pedido le llega a esa.',
     own: 'Envío propio',
     ownHint: 'Con tus tarifas por código postal.',
     zone: 'Zona {{number}}',

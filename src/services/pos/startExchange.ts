@@ -4,10 +4,16 @@ import type { SaleDetail } from '@persiana/contracts/sales';
 import { callApi } from '../api/callApi';
 import { switchCart } from './cartStorage';
 
+/** The original sale's customer and seller, and the branch that makes the exchange. */
+type Parties = Pick<SaleDetail, 'customerId' | 'sellerId' | 'branchId'>;
+
 /** Opens a cart that the returned goods help to pay. Nothing is refunded until it is confirmed. */
-export async function startExchange(sale: SaleDetail, exchange: Exchange): Promise<void> {
+export async function startExchange(
+  { customerId, sellerId, branchId }: Parties,
+  exchange: Exchange,
+): Promise<void> {
   // The return reverses the seller's commission, so the new sale is theirs while they are on staff.
-  const { sellers } = await callApi(posApi.getCounterSetup, { branchId: sale.branchId });
-  const sellerId = sellers.find(({ id }) => id === sale.sellerId)?.id ?? null;
-  await switchCart({ exchange, customerId: sale.customerId, sellerId });
+  const { sellers } = await callApi(posApi.getCounterSetup, { branchId });
+  const isOnStaff = sellers.some(({ id }) => id === sellerId);
+  await switchCart({ exchange, customerId, sellerId: isOnStaff ? sellerId : null });
 }

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { ordersApi } from '@persiana/contracts/orders';
-import { productsApi } from '@persiana/contracts/products';
 import { posApi } from '@persiana/contracts/pos';
 import { salesApi } from '@persiana/contracts/sales';
+import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import { createCustomer, getBalance } from '../../support/customers';
 import {
-  buildLineConfirmation,
   createAcceptedOrder,
   createOrder,
   deliverOrder,
@@ -26,10 +25,9 @@ import {
   waitForInvoice,
 } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
-import { sendInboundMessage, waitForMail } from '../../support/store';
+import { waitForMail } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
 import { generateEmail } from '../../support/users';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
 
@@ -195,6 +193,15 @@ describe('fulfilling', () => {
     assert.equal(await getBalance(shop, customer), 100_000);
   });
 
+  test("the shopper is mailed the sale's code, for a return", async () => {
+    const { shop, product } = await createStockedShop();
+    const email = generateEmail();
+    const orderId = await createAcceptedOrder(shop, [product], { contact: { email } });
+    await deliverOrder(shop, orderId);
+    const { text } = await waitForMail(server, email, /^Entregamos/);
+    assert.ok(text.includes(formatSaleCode((await getOrder(shop, orderId)).saleId)));
+  });
+
   test('the shopper is mailed at each step', async () => {
     const { shop, product } = await createStockedShop();
     const email = generateEmail();
@@ -233,107 +240,5 @@ describe('cancelling', () => {
     assert.equal((await salesperson.expectRefusal(ordersApi.cancelOrder, { orderId })).status, 403);
     const { saleId } = await getOrder(shop, orderId);
     assert.equal((await shop.admin.call(salesApi.getSale, { saleId })).status, 'paid');
-  });
-});
-
-describe('messages', () => {
-  async function listInbox(shop, filter = {}) {
-    return (await shop.admin.call(ordersApi.listOrders, filter)).items;
-  }
-
-  test('an inbound message becomes proposed lines', async () => {
-    const shop = await createShop(server);
-    for (const name of [
-      'Yerba Playadito 500 g',
-      'Yerba Playadito 1 kg',
-      'Coca-Cola 2,25 l',
-      'Coca-Cola 500 ml',
-    ]) {
-      await createProduct(shop, { name });
-    }
-    await sendInboundMessage(shop, { text: '2 yerba playadito 1kg y una coca grande' });
-    const [{ id: orderId }] = await listInbox(shop);
-    const { proposals } = await shop.admin.call(ordersApi.proposeOrderLines, { orderId });
-    assert.deepEqual(
-      proposals.map(({ candidates: [best] }) => `${best.quantity} ${best.name}`),
-      ['2000 Yerba Playadito 1 kg', '1000 Coca-Cola 2,25 l'],
-    );
-  });
-
-  test('a colour with no noun is looked up in the product of the previous item', async () => {
-    const shop = await createShop(server);
-    await createProduct(shop, { name: 'Buzo blanco' });
-    const variants = ['Negro', 'Blanco'].map((color) => ({ attrs: { Color: color }, price: 100 }));
-    await shop.admin.call(productsApi.createProduct, { name: 'Remera lisa', variants });
-    await sendInboundMessage(shop, { text: '2 remeras negras y una blanca' });
-    const [{ id: orderId }] = await listInbox(shop);
-    const { proposals } = await shop.admin.call(ordersApi.proposeOrderLines, { orderId });
-    assert.equal(proposals[1].candidates[0].name, 'Remera lisa (Blanco)');
-  });
-
-  test('a wrongly signed message is refused', async () => {
-    const shop = await createShop(server);
-    assert.equal(await sendInboundMessage(shop, { text: '2 yerbas' }, 'another-credential'), 401);
-    assert.deepEqual(await listInbox(shop), []);
-  });
-
-  test("a follow-up joins its sender's open order, and a repeat is ignored", async () => {
-    const shop = await createShop(server);
-    await sendInboundMessage(shop, { id: 'a', text: '2 yerbas' });
-    await Promise.all([1, 2].map(() => sendInboundMessage(shop, { id: 'b', text: 'y un pan' })));
-    const [order, ...otherOrders] = await listInbox(shop);
-    const { events } = await getOrder(shop, order.id);
-    assert.deepEqual(otherOrders, []);
-    assert.deepEqual(
-      events.flatMap(({ note }) => note ?? []),
-      ['2 yerbas', 'y un pan'],
-    );
-  });
-
-  test('only what was written after the last confirmation is proposed', async () => {
-    const { shop, product } = await createStockedShop();
-    const phone = '341 555-0888';
-    const orderId = await createOrder(shop, [product], { contact: { phone } });
-    await sendInboundMessage(shop, { phone, text: 'un pan' });
-    const { proposals } = await shop.admin.call(ordersApi.proposeOrderLines, { orderId });
-    assert.deepEqual(proposals, [{ text: 'un pan', candidates: [] }]);
-  });
-
-  test('accepting replies to the sender', async () => {
-    const { shop, product } = await createStockedShop();
-    await createAcceptedOrder(shop, [product], { contact: { phone: '341 555-0777' } });
-    const reply = await waitUntil(async () =>
-      (await server.standIns.messaging.listReplies()).find(({ phone }) => phone === '341 555-0777'),
-    );
-    assert.match(reply.text, /Confirmamos tu pedido/);
-  });
-
-  test('lines confirmed from a stale version are refused', async () => {
-    const { shop, product } = await createStockedShop();
-    const confirmation = buildLineConfirmation(await createOrder(shop, [product]), [product]);
-    assert.equal(
-      (await shop.admin.expectRefusal(ordersApi.confirmOrderLines, confirmation)).code,
-      'stale_version',
-    );
-  });
-
-  test('an order is unread until someone opens it', async () => {
-    const shop = await createShop(server);
-    await sendInboundMessage(shop, { text: '2 yerbas' });
-    const { counts, latest } = await shop.admin.call(ordersApi.countUnreadOrders);
-    assert.deepEqual(counts, [{ status: 'new', channel: 'messaging', count: 1 }]);
-    await shop.admin.call(ordersApi.markOrderRead, { orderId: latest.id });
-    assert.deepEqual((await shop.admin.call(ordersApi.countUnreadOrders)).counts, []);
-  });
-
-  test('the inbox filters by status and channel', async () => {
-    const { shop, product } = await createStockedShop();
-    await createOrder(shop, [product]);
-    const acceptedId = await createAcceptedOrder(shop, [product]);
-    assert.deepEqual(
-      (await listInbox(shop, { status: 'accepted' })).map(({ id }) => id),
-      [acceptedId],
-    );
-    assert.deepEqual(await listInbox(shop, { channel: 'web' }), []);
   });
 });

@@ -4,13 +4,15 @@ import { PAGE_SIZE } from '@persiana/contracts/core/paging';
 import { dashboardApi } from '@persiana/contracts/dashboard';
 import { financeApi } from '@persiana/contracts/finance';
 import { reportsApi } from '@persiana/contracts/reports';
+import { salesApi } from '@persiana/contracts/sales';
 import { findIntegrityFaults } from '@persiana/server/findIntegrityFaults';
 import { foldPendingTotals } from '@persiana/server/modules/reports/index';
 import { openEventStream } from '../../support/eventStream';
 import { createExpense, getSurroundingDays } from '../../support/finance';
 import { insertNumberedProducts } from '../../support/numberedCatalog';
+import { createAcceptedOrder, deliverOrder } from '../../support/orders';
 import { createProduct } from '../../support/products';
-import { buildReturn } from '../../support/refunds';
+import { buildReturn, createShirts } from '../../support/refunds';
 import { confirmSale, ensureRegister } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import { createTwoBranchShop } from '../../support/stock';
@@ -94,6 +96,54 @@ test('an exchange adds only the price difference to a payment method', async () 
   const { rows } = await shop.admin.call(reportsApi.getSalesReport, FILTERS);
   const totals = Object.fromEntries(rows.map(({ key, total }) => [key, total]));
   assert.deepEqual(totals, { cash: 1000, transfer: 500, exchange: 0 });
+});
+
+describe('with two shirts in size S sold at the counter, and one in M shipped', () => {
+  let shop;
+
+  before(async () => {
+    shop = await createShop(server);
+    const { small, medium } = await createShirts(shop);
+    await confirmSale(shop, [{ ...small, quantity: 2000 }]);
+    await confirmSale(shop, [await createProduct(shop, { price: 500 })]);
+    await foldPendingTotals(server.runtime);
+    const delivery = { deliveryMethod: 'own', address: 'Mitre 120', deliveryCost: 30_000 };
+    await deliverOrder(shop, await createAcceptedOrder(shop, [medium], delivery));
+  });
+
+  async function listRows(groupBy) {
+    return (await shop.admin.call(reportsApi.getSalesReport, { ...FILTERS, groupBy })).rows;
+  }
+
+  const OTHER_ROWS = [['Envíos y varios', null, 30_000]];
+  for (const [groupBy, expected] of Object.entries({
+    size: [['S', 2000, 200_000], ['M', 1000, 100_000], ...OTHER_ROWS, ['Sin talle', null, 500]],
+    color: [['Negro', 3000, 300_000], ...OTHER_ROWS, ['Sin color', null, 500]],
+    category: [['Sin categoría', null, 300_500], ...OTHER_ROWS],
+  })) {
+    test(`sales by ${groupBy}`, async () => {
+      const rows = await listRows(groupBy);
+      assert.deepEqual(
+        rows.map(({ label, quantity, total }) => [label, quantity, total]),
+        expected,
+      );
+    });
+  }
+
+  for (const [filters, expected] of [
+    [{ size: 'S' }, 200_000],
+    [{ color: 'none' }, 500],
+    [{ lineKind: 'offCatalog' }, 130_000],
+  ]) {
+    test(`the sales behind the row ${JSON.stringify(filters)}`, async () => {
+      assert.equal((await shop.admin.call(salesApi.getSalesTotals, filters)).total, expected);
+    });
+  }
+
+  test('the net behind the commission leaves out shipping', async () => {
+    const [{ net }] = (await shop.admin.call(reportsApi.listCommissions, FILTERS)).items;
+    assert.equal(net, 165_289 + 413 + 82_645);
+  });
 });
 
 test('two folds at once count a sale once', async () => {

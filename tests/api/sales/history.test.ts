@@ -8,6 +8,7 @@ import { priceCart } from '@persiana/domain/pricing/priceCart';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { formatTime, getBusinessDate, shiftDate } from '@persiana/domain/time';
 import { createCustomer } from '../../support/customers';
+import { createAcceptedOrder, deliverOrder, getOrder } from '../../support/orders';
 import { createProduct } from '../../support/products';
 import { getSale, returnGoods } from '../../support/refunds';
 import { confirmSale, ensureRegister, waitForInvoice } from '../../support/sales';
@@ -68,6 +69,23 @@ for (const [name, buildFilters] of Object.entries(FILTER_BUILDERS)) {
     ]);
   });
 }
+
+test('the history lists the sales of goods with no category', async () => {
+  const { shop } = await getHistory();
+  const totals = await shop.admin.call(salesApi.getSalesTotals, { categoryId: 'none' });
+  assert.equal(totals.total, 100_000);
+});
+
+test('the history lists the sales with no seller', async () => {
+  const shop = await createShop(server);
+  const product = await createProduct(shop);
+  await confirmSale(shop, [product]);
+  const orderId = await createAcceptedOrder(shop, [product]);
+  await server.pool.query('UPDATE orders SET seller_id = NULL WHERE id = $1', [orderId]);
+  await deliverOrder(shop, orderId);
+  const { saleId } = await getOrder(shop, orderId);
+  assert.deepEqual(await listSaleIds(shop.admin, { sellerId: 'none' }), [saleId]);
+});
 
 test('the history filters by channel', async () => {
   const { shop } = await getHistory();

@@ -9,11 +9,14 @@ import { deliverOrder, getOrder, listMoneyMovements } from '../../support/orders
 import { changePrice } from '../../support/prices';
 import { createProduct } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
+import { confirmSale } from '../../support/sales';
+import { addBranch } from '../../support/shop';
 import {
   buildShippingDetails,
   buildShopperDetails,
   createStore,
   placeWebOrder,
+  publishStore,
   waitForMail,
 } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
@@ -231,24 +234,45 @@ describe('online payment', () => {
   });
 });
 
-describe('withdrawal', () => {
-  test('a request reaches the inbox and gives the shopper a code', async () => {
+describe('pickup at two branches', () => {
+  /** The store's product is in stock, one unit, only at the branch that does not ship. */
+  async function createPickupStore() {
     const store = await createStore(server);
-    const { orderId, email } = await placeWebOrder(store);
-    await store.admin.call(ordersApi.markOrderRead, { orderId });
-    const { body } = await store.shopper.request('/arrepentimiento', { number: '#1', email });
-    const [order] = await listInbox(store);
-    assert.match(body, /ARR-000001/);
-    assert.ok(order.hasWithdrawal && order.isUnread);
+    const secondBranchId = await addBranch(store);
+    await publishStore(store, { pickupBranchIds: [store.branchId, secondBranchId] });
+    const options = { name: 'Buzo', isStoreVisible: true, branchId: secondBranchId, stock: 1000 };
+    return { ...store, secondBranchId, product: await createProduct(store, options) };
+  }
+
+  test('the order goes to the branch that the shopper chose', async () => {
+    const store = await createPickupStore();
+    const { orderId } = await placeWebOrder(store, { pickupBranchId: store.secondBranchId });
+    assert.equal((await getOrder(store, orderId)).branchId, store.secondBranchId);
   });
 
-  test("a request needs the order's own email address", async () => {
-    const store = await createStore(server);
-    await placeWebOrder(store);
-    const { status } = await store.shopper.request('/arrepentimiento', {
-      number: '1',
-      email: 'otra@example.test',
+  test('a branch that lacks the goods is refused', async () => {
+    const store = await createPickupStore();
+    const { body } = await reviewPurchase(store, { pickupBranchId: store.branchId });
+    assert.match(body, /id="deliveryKind-error">Buzo no tiene stock suficiente/);
+  });
+
+  test('a branch that the store does not list is refused', async () => {
+    const store = await createPickupStore();
+    const { body } = await reviewPurchase(store, {
+      pickupBranchId: await addBranch(store, 'Depósito'),
     });
-    assert.equal(status, 422);
+    assert.match(body, /Elegí en qué local retirás/);
+  });
+
+  test('goods that the shipping branch lacks are not shipped', async () => {
+    const { body } = await reviewPurchase(await createPickupStore(), buildShippingDetails('2000'));
+    assert.match(body, /Buzo no tiene stock para envío/);
+  });
+
+  test("a sale of a pickup branch's last unit shows on the next request", async () => {
+    const store = await createPickupStore();
+    await store.shopper.request('/');
+    await confirmSale(store, [store.product], { branchId: store.secondBranchId });
+    assert.match((await store.shopper.request('/')).body, /Sin stock/);
   });
 });

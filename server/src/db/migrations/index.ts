@@ -18,4 +18,5 @@ export { m085Store } from './085-store';
 export { m090Crm } from './090-crm';
 export { m100Reports } from './100-reports';
 export { m110Wholesale } from './110-wholesale';
+export { m130BranchServices } from './130-branchServices';
 export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';

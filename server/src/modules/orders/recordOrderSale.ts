@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import { FINAL_CONSUMER, type Buyer } from '@persiana/domain/documents/document';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { formatDeliveryAddress } from '@persiana/domain/orders/order';
-import type { PricedAmounts } from '@persiana/domain/pricing/cart';
+import { sumPricedLines } from '@persiana/domain/pricing/sumPricedLines';
 import { priceCart } from '@persiana/domain/pricing/priceCart';
 import { DEFAULT_VAT_RATE } from '@persiana/domain/tax/vat';
 import { generateId, getOwnedRow } from '../../db/model';
@@ -25,6 +24,7 @@ const SHIPPING_LINE = {
   productId: '',
   categoryId: null,
   name: 'Envío',
+  isShipping: true,
   unit: 'unit',
   quantity: ONE_UNIT,
   unitCost: null,
@@ -39,24 +39,14 @@ async function buildSaleCart(
 ) {
   const goods = await attachCatalogData(scope, lines);
   const shipping = delivery.cost > 0 ? [{ ...SHIPPING_LINE, unitPrice: delivery.cost }] : [];
-  const saleLines = [
+  return sumPricedLines([
     ...goods.map((line) => ({
       ...line,
       movesStock: !line.isDropship,
       unitCost: dropshipCosts[line.variantId] ?? line.unitCost,
     })),
     ...priceCart({ lines: shipping, soldAt }).lines,
-  ];
-  const sumLines = (field: keyof PricedAmounts) => sumBy(saleLines, (line) => line[field]);
-  return {
-    lines: saleLines,
-    subtotal: sumLines('subtotal'),
-    promotionDiscount: sumLines('promotionDiscount'),
-    manualDiscount: sumLines('manualDiscount'),
-    couponDiscount: sumLines('couponDiscount'),
-    surcharge: sumLines('surcharge'),
-    total: sumLines('total'),
-  };
+  ]);
 }
 
 async function getBuyer(scope: Scope, { customerId, contact }: Order): Promise<Buyer> {

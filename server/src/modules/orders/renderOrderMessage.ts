@@ -1,7 +1,10 @@
 import { compact } from 'es-toolkit';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import type { ShopperNotice } from '@persiana/domain/orders/describeOrderStatus';
+import {
+  describeReturnCode,
+  type ShopperNotice,
+} from '@persiana/domain/orders/describeOrderStatus';
 import { formatOrderTitle } from '@persiana/domain/orders/order';
 import { html } from '@persiana/domain/text/html';
 import type { MailMessage } from '../../integrations/mailer';
@@ -39,6 +42,7 @@ export function renderOrderText(message: OrderMessage): string {
     `Hola, ${order.contact.name}. ${notice.headline}. ${notice.detail}`,
     [formatOrderTitle(order), ...rows].join('\n'),
     describePaymentDue(message),
+    describeReturnCode(order),
     order.pageUrl && `Seguí tu pedido en ${order.pageUrl}`,
     seller.name,
   ]).join('\n\n');
@@ -46,7 +50,7 @@ export function renderOrderText(message: OrderMessage): string {
 
 function renderOrderHtml(message: OrderMessage): string {
   const { order, notice, seller } = message;
-  const paymentDue = describePaymentDue(message);
+  const instructions = compact([describePaymentDue(message), describeReturnCode(order)]);
   const rows = listSummaryRows(order).map(
     ({ label, amount }) =>
       html`<tr style="border-top: 1px solid #ddd">
@@ -61,7 +65,7 @@ function renderOrderHtml(message: OrderMessage): string {
     <table width="100%" style="border-collapse: collapse">
       ${rows}
     </table>
-    ${paymentDue && html`<p><b>${paymentDue}</b></p>`}
+    ${instructions.map((instruction) => html`<p><b>${instruction}</b></p>`)}
     ${order.pageUrl && html`<p><a href="${order.pageUrl}">Ver mi pedido</a></p>`}
   </div>`.markup;
 }

@@ -12,7 +12,7 @@ export async function assertCashWasAvailable(
 ): Promise<void> {
   if (sumPayments(refundPayments, 'cash') === 0) return;
   if (registerId === null) {
-    const message = 'Abrí tu caja en la sucursal de la venta para devolver efectivo.';
+    const message = 'Para devolver efectivo, abrí tu caja en la sucursal que recibe los productos.';
     throw new RuleViolation('register_closed', message);
   }
   const { cash = 0 } = await getExpectedAmounts(scope, registerId);

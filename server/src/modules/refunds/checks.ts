@@ -40,5 +40,12 @@ export const REFUND_CHECKS: IntegrityCheck[] = [
       FROM sales s LEFT JOIN refunds r ON r.exchange_sale_id = s.id
       WHERE s.exchange_credit <> coalesce(r.exchange_credit, 0)`,
   },
+  {
+    name: 'swaps have the total of their new sales',
+    mismatches: sql`
+      SELECT r.id, r.total, s.total AS sale_total
+      FROM refunds r LEFT JOIN sales s ON s.id = r.exchange_sale_id
+      WHERE r.kind = 'swap' AND r.total IS DISTINCT FROM s.total`,
+  },
   buildDrawerCheck('refunds'),
 ];

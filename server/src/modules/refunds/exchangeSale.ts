@@ -3,20 +3,16 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
-import { lockSale, recordSale, type NewSale } from '../sales';
+import { recordSale, type NewSale } from '../sales';
 import { assertCashWasAvailable } from './assertCashWasAvailable';
 import { refundSale } from './refundSale';
 
 async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
-  const { branchId } = await lockSale(scope, exchange.saleId);
-  if (branchId !== newSale.branch.id) {
-    throw new RuleViolation('other_branch', 'El cambio se hace en la sucursal de la venta.');
-  }
-
   const { total, payments } = await refundSale(scope, {
     ...exchange,
     id: generateId(),
     kind: 'exchange',
+    branchId: newSale.branch.id,
     registerId: newSale.registerId,
     exchangeSale: { id: newSale.id, total: newSale.cart.total },
   });

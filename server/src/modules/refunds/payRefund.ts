@@ -12,6 +12,8 @@ import type { LockedSale } from '../sales';
 export interface RefundPayout {
   id: string;
   method?: RefundMethod;
+  /** The branch that takes the goods back and pays. By default, the sale's. */
+  branchId?: string;
   /** Null for money that passes through no drawer. */
   registerId: string | null;
   /** False when the caller writes the money ledger itself. An account is credited either way. */
@@ -43,7 +45,13 @@ async function creditAccount(
 export async function payRefund(
   scope: TransactionScope,
   sale: LockedSale,
-  { id, method = 'original', registerId, movesMoney = true }: RefundPayout,
+  {
+    id,
+    method = 'original',
+    branchId = sale.branchId,
+    registerId,
+    movesMoney = true,
+  }: RefundPayout,
   amount: Centavos,
 ): Promise<MethodAmount[]> {
   const earlierRefunds = await scope.query<{ payments: MethodAmount[] }>(
@@ -63,7 +71,7 @@ export async function payRefund(
   if (movesMoney) {
     await moveMoney(
       scope,
-      { kind: 'refund', referenceId: id, branchId: sale.branchId, registerId },
+      { kind: 'refund', referenceId: id, branchId, registerId },
       payments.map((payment) => ({ ...payment, amount: -payment.amount })),
     );
   }

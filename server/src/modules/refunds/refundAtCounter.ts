@@ -1,7 +1,8 @@
+/** The refunds that a user makes, with a manager's authorization and from their own register. */
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { refundsApi } from '@persiana/contracts/refunds';
+import type { SaleHeader } from '@persiana/contracts/sales';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import type { SaleChannel } from '@persiana/domain/sales/channels';
 import { sql } from '../../db/sql';
 import { assertBranchAccess, type CommandContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
@@ -12,22 +13,18 @@ import { createHeldSaleError, refundSale } from './refundSale';
 
 type RefundCommand = ParsedInputOf<typeof refundsApi.returnGoods | typeof refundsApi.cancelSale>;
 
-/** A refund that a user makes, with a manager's authorization and from their own register. */
 export async function refundAtCounter(
   context: CommandContext,
   kind: 'return' | 'cancellation',
-  command: RefundCommand,
+  command: RefundCommand & { branchId?: string },
 ) {
-  const { commandId, saleId, overrideId } = command;
-  const [sale] = await context.query<{
-    branchId: string;
-    isHeld: boolean;
-    channel: SaleChannel;
-  }>(sql`
+  const { commandId: id, saleId, overrideId } = command;
+  // Not locked yet, because a register is always locked before a sale.
+  const [sale] = await context.query<Pick<SaleHeader, 'branchId' | 'isHeld' | 'channel'>>(sql`
     SELECT branch_id, is_held, channel FROM sales
     WHERE business_id = ${context.businessId} AND id = ${saleId}`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
-  const { id: branchId } = assertBranchAccess(context, sale.branchId);
+  const { id: branchId } = assertBranchAccess(context, command.branchId ?? sale.branchId);
   if (sale.isHeld) throw createHeldSaleError();
   if (kind === 'cancellation' && sale.channel !== 'pos') {
     throw new RuleViolation('order_sale', 'Esta venta se anula cancelando su pedido.');
@@ -35,7 +32,13 @@ export async function refundAtCounter(
 
   const registerId = await findOpenRegisterId(context, branchId);
   await verifyOverride(context, { overrideId, branchId, actions: [kind], referenceId: saleId });
-  const refund = await refundSale(context, { ...command, id: commandId, kind, registerId });
-  await assertCashWasAvailable(context, registerId, refund.payments);
-  return refund;
+  const { total, payments } = await refundSale(context, {
+    ...command,
+    id,
+    kind,
+    branchId,
+    registerId,
+  });
+  await assertCashWasAvailable(context, registerId, payments);
+  return { total, payments };
 }

@@ -56,7 +56,7 @@ function listRestocks(branchId: string, part: Part): LotChange[] {
 }
 
 function buildRefundLine(refundId: string, part: Part) {
-  const { id: saleLineId, total, net, cost, commission } = part.line;
+  const { id: saleLineId, total, net, chargesNet, cost, commission } = part.line;
   return {
     id: generateId(),
     refundId,
@@ -64,6 +64,7 @@ function buildRefundLine(refundId: string, part: Part) {
     quantity: part.quantity,
     total: prorateAmount(total, part),
     net: prorateAmount(net, part),
+    chargesNet: prorateAmount(chargesNet, part),
     cost: cost === null ? null : prorateAmount(cost, part),
     commission: prorateAmount(commission, part),
   };
@@ -73,7 +74,7 @@ function buildRefundLine(refundId: string, part: Part) {
 export async function refundSale(scope: TransactionScope, refund: NewRefund) {
   const { id, saleId, kind, reason, registerId, exchangeSale } = refund;
   const sale = await lockSale(scope, saleId);
-  const { branchId } = sale;
+  const { branchId = sale.branchId } = refund;
   const parts = selectParts(sale, refund);
   const lines = parts.map((part) => buildRefundLine(id, part));
   const total = sumBy(lines, (line) => line.total);
@@ -88,10 +89,12 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
   await moveStock(scope, { reason: 'return', referenceId: saleId, note: reason }, restocks);
   const payments = await payRefund(scope, sale, refund, total - exchangeCredit);
   const isInvoiceVoided = isCancellation && (await voidInvoice(scope, saleId));
-  if (!isInvoiceVoided)
-    await issueCreditNote(scope, { saleId, reason, lines: parts.map(toCreditLine) });
+  const creditNoteId = isInvoiceVoided
+    ? null
+    : await issueCreditNote(scope, { saleId, reason, lines: parts.map(toCreditLine) });
 
-  const origin = { branchId, registerId, userId: scope.userId, refundedAt: new Date() };
+  const refundedAt = new Date();
+  const origin = { branchId, registerId, userId: scope.userId, refundedAt };
   const settlement = { total, payments, exchangeCredit, exchangeSaleId: exchangeSale?.id };
   await Promise.all([
     scope.insert('refunds', [{ id, saleId, kind, reason, ...origin, ...settlement }]),
@@ -114,5 +117,6 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     ]),
   ]);
   scope.publish('sales', branchId);
-  return { total, payments };
+  scope.publish('sales', sale.branchId);
+  return { total, payments, refundedAt, hasCreditNote: creditNoteId !== null };
 }

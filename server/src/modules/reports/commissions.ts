@@ -8,7 +8,7 @@ import { selectSaleTotals } from './totals/selectTotals';
 export async function listCommissions(context: RequestContext, filters: ReportFilters) {
   const supervisedBranchIds = listPermittedBranchIds(context.branches, 'reports.view');
   const items = await context.query<Commission>(sql`
-    SELECT u.id, u.name, sum(sale_count) AS sale_count, sum(net) AS net,
+    SELECT u.id, u.name, sum(sale_count) AS sale_count, sum(net - charges_net) AS net,
       sum(earned_commission) AS earned, sum(refunded_commission) AS deducted,
       sum(earned_commission - refunded_commission) AS commission
     FROM ${selectSaleTotals(listReportBranchIds(context, filters), filters)} t

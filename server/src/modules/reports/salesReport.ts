@@ -1,7 +1,11 @@
 import type { ReportFilters, SalesFilters, SalesReport } from '@persiana/contracts/reports';
 import { formatIntervalLabel } from '@persiana/domain/reports/dateLabels';
 import { sumFields } from '@persiana/domain/reports/figures';
-import { isInterval, SALE_GROUPING_LABELS } from '@persiana/domain/reports/groupings';
+import {
+  isInterval,
+  isVariantOption,
+  SALE_GROUPING_LABELS,
+} from '@persiana/domain/reports/groupings';
 import {
   countDays,
   includesDate,
@@ -43,6 +47,7 @@ export async function getSalesReport(
         ...range,
         ...sumDays(days, range),
         key: range.from,
+        quantity: null,
         label: formatIntervalLabel(range, groupBy),
         previousTotal: sumDays(days, shiftRange(range, -dayCount)).total,
       }))
@@ -51,17 +56,18 @@ export async function getSalesReport(
   return { totals, previousPeriod, previousTotals: sumDays(days, previousPeriod), rows };
 }
 
-const FIGURE_TITLES = ['Ventas', 'Vendido', 'Devoluciones', 'Total', 'Período anterior'];
+const FIGURE_TITLES = ['Vendido', 'Devoluciones', 'Total', 'Período anterior'];
 
 export async function exportSalesReport(context: RequestContext, filters: SalesFilters) {
   const { rows } = await getSalesReport(context, filters);
+  const countTitle = isVariantOption(filters.groupBy) ? 'Cantidad' : 'Ventas';
   return buildReportFile('ventas', filters, [
-    [SALE_GROUPING_LABELS[filters.groupBy], 'Desde', 'Hasta', ...FIGURE_TITLES],
+    [SALE_GROUPING_LABELS[filters.groupBy], 'Desde', 'Hasta', countTitle, ...FIGURE_TITLES],
     ...rows.map((row) => [
       row.label,
       formatDate(row.from),
       formatDate(row.to),
-      row.saleCount,
+      row.quantity === null ? row.saleCount : { quantity: row.quantity },
       ...toMoneyCells(row.sold, row.refunded, row.total, row.previousTotal),
     ]),
   ]);

@@ -1,10 +1,10 @@
 import type { SaleFilters } from '@persiana/contracts/sales';
-import { SALE_CODE_LENGTH } from '@persiana/domain/sales/saleCode';
+import { EXCHANGE_GROUP, UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
+import { parseSaleCode } from '@persiana/domain/sales/saleCode';
 import { BUSINESS_TIME_ZONE, getDateInterval } from '@persiana/domain/time';
 import type { Scope } from '../../db/scope';
-import { buildFilter, buildSearchFilter, empty, raw, sql, type Sql } from '../../db/sql';
-
-const SALE_CODE = new RegExp(`^[0-9a-f]{${SALE_CODE_LENGTH}}$`, 'i');
+import { buildFilter, buildSearchFilter, empty, sql, type Sql } from '../../db/sql';
+import { buildOptionSql, SALE_CODE } from './saleSql';
 
 const STATUS_CONDITIONS = {
   paid: sql`s.status = 'paid'`,
@@ -13,14 +13,31 @@ const STATUS_CONDITIONS = {
   held: sql`s.is_held`,
 };
 
-async function buildProductFilter(scope: Scope, { categoryId, productId }: SaleFilters) {
-  if (!categoryId && !productId) return empty;
+const HAS_OFF_CATALOG_LINE = sql`
+  EXISTS (SELECT FROM sale_lines WHERE sale_id = s.id AND variant_id IS NULL)`;
+
+function buildGroupFilter(column: Sql, key: string | undefined): Sql {
+  return buildFilter(
+    key,
+    key === UNASSIGNED_KEY ? sql`${column} IS NULL` : sql`${column} = ${key}`,
+  );
+}
+
+function buildMethodFilter({ method }: SaleFilters): Sql {
+  if (method === EXCHANGE_GROUP.key) return sql`AND s.exchange_credit > 0`;
+  return buildFilter(method, sql`s.payments @> ${JSON.stringify([{ method }])}::jsonb`);
+}
+
+async function buildGoodsFilter(scope: Scope, { categoryId, productId, size, color }: SaleFilters) {
+  if (!categoryId && !productId && !size && !color) return empty;
   // Read apart, so that the planner can tell from the ids whether these goods sell often or rarely.
   const variants = await scope.query<{ id: string }>(sql`
     SELECT v.id FROM products p JOIN variants v ON v.product_id = p.id
     WHERE p.business_id = ${scope.businessId}
-      ${buildFilter(categoryId, sql`p.category_id = ${categoryId}`)}
-      ${buildFilter(productId, sql`p.id = ${productId}`)}`);
+      ${buildFilter(productId, sql`p.id = ${productId}`)}
+      ${buildGroupFilter(sql`p.category_id`, categoryId)}
+      ${buildGroupFilter(buildOptionSql('size'), size)}
+      ${buildGroupFilter(buildOptionSql('color'), color)}`);
   return sql`AND EXISTS (
     SELECT FROM sale_lines
     WHERE sale_id = s.id AND variant_id = ANY (${variants.map(({ id }) => id)}::uuid[]))`;
@@ -28,10 +45,8 @@ async function buildProductFilter(scope: Scope, { categoryId, productId }: SaleF
 
 function buildCodeOrCustomerFilter(businessId: string, search: string | undefined): Sql {
   if (!search) return empty;
-  if (SALE_CODE.test(search)) {
-    // A literal length, so that the expression matches its index.
-    return sql`AND right(s.id::text, ${raw(String(SALE_CODE_LENGTH))}) = ${search.toLowerCase()}`;
-  }
+  const code = parseSaleCode(search);
+  if (code) return sql`AND ${SALE_CODE} = ${code}`;
   return sql`AND s.customer_id IN (
     SELECT id FROM customers
     WHERE business_id = ${businessId} ${buildSearchFilter(sql`search_text`, search)})`;
@@ -39,17 +54,18 @@ function buildCodeOrCustomerFilter(businessId: string, search: string | undefine
 
 /** `AND …` conditions on the sale `s`. The caller limits the branches. */
 export async function buildSaleFilters(scope: Scope, filters: SaleFilters): Promise<Sql> {
-  const { from, to, registerId, channel, method, status, hour, sellerId, customerId } = filters;
+  const { from, to, registerId, channel, status, hour, sellerId, customerId, lineKind } = filters;
   return sql`
     ${from ? sql`AND s.sold_at >= ${getDateInterval(from).start}` : empty}
     ${to ? sql`AND s.sold_at < ${getDateInterval(to).end}` : empty}
     ${status ? sql`AND ${STATUS_CONDITIONS[status]}` : empty}
     ${buildFilter(registerId, sql`s.register_id = ${registerId}`)}
     ${buildFilter(channel, sql`s.channel = ${channel}`)}
-    ${buildFilter(method, sql`s.payments @> ${JSON.stringify([{ method }])}::jsonb`)}
-    ${buildFilter(sellerId, sql`s.seller_id = ${sellerId}`)}
+    ${buildMethodFilter(filters)}
+    ${buildGroupFilter(sql`s.seller_id`, sellerId)}
     ${buildFilter(customerId, sql`s.customer_id = ${customerId}`)}
-    ${await buildProductFilter(scope, filters)}
+    ${await buildGoodsFilter(scope, filters)}
+    ${buildFilter(lineKind, HAS_OFF_CATALOG_LINE)}
     ${buildFilter(hour, sql`extract(hour FROM s.sold_at AT TIME ZONE ${BUSINESS_TIME_ZONE}) = ${hour}`)}
     ${buildCodeOrCustomerFilter(scope.businessId, filters.search)}`;
 }

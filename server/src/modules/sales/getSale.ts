@@ -4,14 +4,17 @@ import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import type { Reply } from '../../http/route';
 import { findSaleInvoice, getBuyer } from '../documents';
-import { SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleColumns';
+import { SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleSql';
 
 type SaleRow = Reply<Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice'>>;
 
 function listRefunds(context: RequestContext, saleId: string) {
   return context.query<Reply<SaleRefund>>(sql`
     SELECT r.id, r.kind, r.reason, r.refunded_at, r.total, r.payments, r.exchange_credit,
-      r.exchange_sale_id, (SELECT name FROM users WHERE id = r.user_id) AS user_name,
+      CASE WHEN r.branch_id = ANY (${context.branchIds}::uuid[]) THEN r.exchange_sale_id END
+        AS exchange_sale_id,
+      (SELECT name FROM branches WHERE id = r.branch_id) AS branch_name,
+      (SELECT name FROM users WHERE id = r.user_id) AS user_name,
       (SELECT json_agg(json_build_object('name', l.name, 'quantity', rl.quantity) ORDER BY l.id)
         FROM refund_lines rl JOIN sale_lines l ON l.id = rl.sale_line_id
         WHERE rl.refund_id = r.id) AS lines

@@ -19,7 +19,7 @@ export async function getSalesTotals(context: RequestContext, filters: SaleFilte
   const [totals = NO_SALES] = await context.query<SalesTotals>(sql`
     SELECT count(*), sum(s.total) AS total,
       (SELECT coalesce(sum(r.total), 0) FROM refunds r JOIN sales s ON s.id = r.sale_id
-        WHERE r.branch_id = ANY (${branchIds}::uuid[]) AND ${isCounted}) AS refunded_total
+        WHERE r.business_id = ${context.businessId} AND ${isCounted}) AS refunded_total
     FROM sales s WHERE ${isCounted} HAVING count(*) > 0`);
   return totals;
 }

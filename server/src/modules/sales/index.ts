@@ -11,6 +11,7 @@ export { acceptHeldSale } from './acceptHeldSale';
 export { lockSale, type LockedSale, type StoredSaleLine } from './lockSale';
 export { markSaleCancelled } from './markSaleCancelled';
 export { recordSale, type NewSale } from './recordSale';
+export { buildOptionSql, SALE_CODE, SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleSql';
 
 export const salesModule: ServerModule = {
   routes: [

@@ -5,7 +5,7 @@ import { sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
 import { buildSaleFilters } from './buildSaleFilters';
-import { SALE_HEADER_COLUMNS } from './saleColumns';
+import { SALE_HEADER_COLUMNS } from './saleSql';
 
 export async function listSales(
   context: RequestContext,

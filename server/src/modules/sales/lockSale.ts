@@ -1,22 +1,25 @@
 import type { SaleDetail } from '@persiana/contracts/sales';
 import type { Centavos } from '@persiana/domain/numbers/money';
+import type { Rate } from '@persiana/domain/numbers/rate';
 import type { RefundableLine } from '@persiana/domain/refunds/refundLines';
 import type { LotAllocation } from '@persiana/domain/stock/lots';
 import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { createNotFoundError } from '../../http/errors';
-import { SALE_LINE_COLUMNS } from './saleColumns';
+import { SALE_LINE_COLUMNS } from './saleSql';
 
 export interface StoredSaleLine extends RefundableLine {
   net: Centavos;
+  chargesNet: Centavos;
   cost: Centavos | null;
+  commissionRate: Rate;
   commission: Centavos;
   lots: LotAllocation[];
 }
 
 type SaleRow = Pick<
   SaleDetail,
-  'id' | 'branchId' | 'customerId' | 'status' | 'isHeld' | 'payments'
+  'id' | 'branchId' | 'channel' | 'customerId' | 'sellerId' | 'status' | 'isHeld' | 'payments'
 >;
 
 export interface LockedSale extends SaleRow {
@@ -26,11 +29,11 @@ export interface LockedSale extends SaleRow {
 /** No other refund or change of this sale can start until the transaction ends. */
 export async function lockSale(scope: TransactionScope, saleId: string): Promise<LockedSale> {
   const [sale] = await scope.query<SaleRow>(sql`
-    SELECT id, branch_id, customer_id, status, is_held, payments FROM sales
+    SELECT id, branch_id, channel, customer_id, seller_id, status, is_held, payments FROM sales
     WHERE business_id = ${scope.businessId} AND id = ${saleId} FOR NO KEY UPDATE`);
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   const lines = await scope.query<StoredSaleLine>(sql`
-    SELECT ${SALE_LINE_COLUMNS}, l.sku, l.net, l.cost, l.commission, l.lots
+    SELECT ${SALE_LINE_COLUMNS}, l.sku, l.net, l.charges_net, l.cost, l.commission_rate, l.commission, l.lots
     FROM sale_lines l WHERE l.sale_id = ${saleId} ORDER BY l.id`);
   return { ...sale, lines };
 }

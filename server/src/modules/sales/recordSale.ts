@@ -102,7 +102,7 @@ export async function recordSale(scope: TransactionScope, sale: NewSale) {
         id: generateId(),
         saleId: id,
         ...toDocumentLine(line),
-        ...pick(line, ['net', 'cost', 'commissionRate', 'commission', 'lots']),
+        ...pick(line, ['net', 'chargesNet', 'cost', 'commissionRate', 'commission', 'lots']),
       })),
     ),
     moveMoney(

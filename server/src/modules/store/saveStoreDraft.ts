@@ -15,7 +15,7 @@ async function assertReferencesAreOwned(
   { logoImageId, sections }: StoreConfig,
 ) {
   const bannerImageIds = sections.map((section) => section.type === 'banner' && section.imageId);
-  await assertImagesAreOwned(context, uniq(compact([logoImageId, ...bannerImageIds])));
+  await assertImagesAreOwned(context, compact([logoImageId, ...bannerImageIds]));
 
   const categoryIds = uniq(
     compact(sections.map((section) => section.type !== 'text' && section.categoryId)),
@@ -34,7 +34,9 @@ export async function saveStoreDraft(
 ) {
   const store = await ensureStore(context);
   assertVersion(store.version, version);
-  if (draft.branchId !== store.draft.branchId) assertBranchAccess(context, draft.branchId);
+  for (const branchId of [draft.branchId, ...draft.pickupBranchIds]) {
+    assertBranchAccess(context, branchId);
+  }
   await assertReferencesAreOwned(context, draft);
   await store.update({ draft, version: version + 1 }, { transaction: context.transaction });
   context.publish('store');

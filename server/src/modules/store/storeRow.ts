@@ -45,7 +45,7 @@ function buildStartingDraft({ name, logoImageId }: BusinessProfile, branchId: st
     transfer: { isEnabled: false, account: null, holder: null },
     acceptsPaymentOnPickup: true,
     acceptsOnlinePayment: false,
-    offersPickup: true,
+    pickupBranchIds: [branchId],
     ownShipping: { isEnabled: false, zones: [], freeThreshold: null },
     offersCarrier: false,
   };

@@ -12,13 +12,15 @@ import { postalCodeSchema, type StoreConfig } from '@persiana/contracts/storeCon
 import { BUYER_VAT_CONDITIONS } from '@persiana/domain/tax/vatCondition';
 import type { Scope } from '../../db/scope';
 import { connectIntegration } from '../../modules/connections';
+import { offersPaymentOnPickup } from '../storefront';
 
 export type StorePaymentOption = 'online' | 'transfer' | 'onDelivery';
-export type DeliveryKind = 'pickup' | 'shipping';
+type DeliveryKind = 'pickup' | 'shipping';
 
 export interface CheckoutOptions {
   paymentOptions: StorePaymentOption[];
   deliveryKinds: DeliveryKind[];
+  pickupBranchIds: string[];
 }
 
 /** What the store has switched on, less what needs a service that is not connected. */
@@ -33,12 +35,13 @@ export async function getCheckoutOptions(
     paymentOptions: compact([
       hasOnlinePayment && 'online',
       config.transfer.isEnabled && 'transfer',
-      config.acceptsPaymentOnPickup && config.offersPickup && 'onDelivery',
+      offersPaymentOnPickup(config) && 'onDelivery',
     ] as const),
     deliveryKinds: compact([
-      config.offersPickup && 'pickup',
+      config.pickupBranchIds.length > 0 && 'pickup',
       (config.ownShipping.isEnabled || hasCarrier) && 'shipping',
     ] as const),
+    pickupBranchIds: config.pickupBranchIds,
   };
 }
 
@@ -60,21 +63,32 @@ const shopperSchema = z
     message: 'Escribí el CUIT para esta condición frente al IVA.',
   });
 
-const destinationSchema = z.discriminatedUnion(
-  'deliveryKind',
-  [
-    z.object({ deliveryKind: z.literal('pickup') }),
-    z.object({
-      deliveryKind: z.literal('shipping'),
-      street: createTextSchema(120),
-      city: createTextSchema(70),
-      postalCode: postalCodeSchema,
-    }),
-  ],
-  DELIVERY_MESSAGE,
-);
+const shippingSchema = z.object({
+  deliveryKind: z.literal('shipping'),
+  street: createTextSchema(120),
+  city: createTextSchema(70),
+  postalCode: postalCodeSchema,
+});
 
-export function createCheckoutSchema({ paymentOptions, deliveryKinds }: CheckoutOptions) {
+/** The form asks for the branch only when there is more than one. */
+function createPickupSchema(branchIds: string[]) {
+  const [onlyBranchId] = branchIds.length === 1 ? branchIds : [];
+  return z.object({
+    deliveryKind: z.literal('pickup'),
+    pickupBranchId: z.enum(branchIds, 'Elegí en qué local retirás.').prefault(onlyBranchId ?? ''),
+  });
+}
+
+export function createCheckoutSchema({
+  paymentOptions,
+  deliveryKinds,
+  pickupBranchIds,
+}: CheckoutOptions) {
+  const destinationSchema = z.discriminatedUnion(
+    'deliveryKind',
+    [createPickupSchema(pickupBranchIds), shippingSchema],
+    DELIVERY_MESSAGE,
+  );
   const choiceSchema = z
     .object({
       deliveryKind: z.enum(deliveryKinds, DELIVERY_MESSAGE),

@@ -5,6 +5,7 @@ import { findOwnShippingCost } from '@persiana/domain/store/shippingZones';
 import { describeParcel } from '../../integrations/shippingCarrier';
 import { attemptServiceCall } from '../../modules/orders';
 import type { Storefront } from '../storefront';
+import { findPickupRefusal, findSource } from './branchStock';
 import type { CheckoutDetails } from './checkoutForm';
 import type { ShopperCart } from './priceStoredCart';
 
@@ -33,10 +34,16 @@ export async function listDeliveries(
   details: CheckoutDetails,
 ): Promise<[OrderDelivery, ...OrderDelivery[]]> {
   if (details.deliveryKind === 'pickup') {
-    const dropshipLine = cart.lines.find((line) => line.isDropship);
-    if (!dropshipLine) return [PICKUP];
-    const message = `${dropshipLine.name} no está en el local. Elegí envío a domicilio.`;
-    throw new RuleViolation('no_pickup', message, 'deliveryKind');
+    const refusal = findPickupRefusal(storefront, details.pickupBranchId, cart.items);
+    if (refusal) throw new RuleViolation('no_pickup', refusal, 'deliveryKind');
+    return [PICKUP];
+  }
+  const pickupOnlyItem = cart.items.find(
+    (item) => !findSource(storefront, storefront.branch.id, item),
+  );
+  if (pickupOnlyItem) {
+    const message = `${pickupOnlyItem.name} no tiene stock para envío. Retiralo en un local o quitalo del carrito.`;
+    throw new RuleViolation('pickup_only', message, 'deliveryKind');
   }
   const { ownShipping } = storefront.config;
   const { postalCode } = details;

@@ -4,6 +4,7 @@ import { formatDeliveryAddress, type OrderDelivery } from '@persiana/domain/orde
 import { formatBankAccount } from '@persiana/domain/store/bankAccount';
 import { runTransaction } from '../../db/runTransaction';
 import type { Scope } from '../../db/scope';
+import type { Branch } from '../../modules/business';
 import { findOrCreateCustomer } from '../../modules/customers';
 import { createOrder, lockOrderCreation, Order } from '../../modules/orders';
 import { getOrderPath } from '../paths';
@@ -19,6 +20,8 @@ export interface Purchase {
   details: CheckoutDetails;
   cart: ShopperCart;
   delivery: OrderDelivery;
+  /** Where the order is picked up, or shipped from. */
+  branch: Branch;
 }
 
 export function findSubmittedOrder({ businessId, transaction }: Scope, submissionId: string) {
@@ -28,7 +31,7 @@ export function findSubmittedOrder({ businessId, transaction }: Scope, submissio
 /** A repeat with the same `submissionId` returns the first order. */
 export function placeOrder(
   storefront: Storefront,
-  { submissionId, details, cart, delivery }: Purchase,
+  { submissionId, details, cart, delivery, branch }: Purchase,
 ) {
   const { paymentOption, note } = details;
   const accessToken = randomBytes(ACCESS_TOKEN_BYTES).toString('hex');
@@ -44,7 +47,7 @@ export function placeOrder(
       address: formatDeliveryAddress(delivery),
     });
     return createOrder(scope, {
-      branchId: storefront.branch.id,
+      branchId: branch.id,
       channel: 'web',
       customerId: customer.id,
       contact,

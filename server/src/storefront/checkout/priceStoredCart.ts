@@ -2,18 +2,29 @@ import { sumBy, zipWith } from 'es-toolkit';
 import { formatQuantityWithUnit, isSellableQuantity } from '@persiana/domain/catalog/units';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import type { Centavos } from '@persiana/domain/numbers/money';
+import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { OrderLine, PaymentOption } from '@persiana/domain/orders/order';
 import { listPromisedMethods, priceOrderLines } from '@persiana/domain/orders/priceOrderLines';
 import { findCouponRefusal, type Coupon } from '@persiana/domain/promotions/coupons';
 import { findCoupon } from '../../modules/promotions';
 import { listProductsOfVariants, type StoreProduct, type StoreVariant } from '../catalog';
 import type { Storefront } from '../storefront';
+import { findSource } from './branchStock';
 import type { StoredCart } from './cartCookie';
 
 export interface CartItem {
   product: StoreProduct;
   variant: StoreVariant;
+  name: string;
+  quantity: Quantity;
   line: OrderLine;
+}
+
+/** What the shopper chooses at checkout that changes the lines. */
+interface CheckoutTerms {
+  paymentOption: PaymentOption | null;
+  /** The branch that fulfils the order. */
+  branchId: string;
 }
 
 export interface ShopperCart {
@@ -42,7 +53,10 @@ async function listSelections(storefront: Storefront, { quantities }: StoredCart
   const products = await listProductsOfVariants(storefront, Object.keys(quantities));
   const offered = new Map(
     products.flatMap((product) =>
-      product.variants.map((variant) => [variant.id, { product, variant }]),
+      product.variants.map((variant) => [
+        variant.id,
+        { product, variant, name: formatVariantName(product.name, variant.attrs) },
+      ]),
     ),
   );
   return Object.entries(quantities).flatMap(([variantId, quantity]) => {
@@ -56,17 +70,20 @@ async function listSelections(storefront: Storefront, { quantities }: StoredCart
 export async function priceStoredCart(
   storefront: Storefront,
   stored: StoredCart,
-  paymentOption: PaymentOption | null = null,
+  { paymentOption, branchId }: CheckoutTerms = {
+    paymentOption: null,
+    branchId: storefront.branch.id,
+  },
 ): Promise<ShopperCart> {
   const selections = await listSelections(storefront, stored);
-  const requestedLines = selections.map(({ product, variant, quantity }) => ({
+  const requestedLines = selections.map(({ product, variant, name, quantity }) => ({
     ...product,
     productId: product.id,
     variantId: variant.id,
-    name: formatVariantName(product.name, variant.attrs),
+    name,
     unitPrice: variant.price,
     quantity,
-    isDropship: quantity > variant.ownStock && quantity <= variant.supplierStock,
+    isDropship: findSource(storefront, branchId, { variant, quantity }) === 'supplier',
   }));
 
   const found = stored.coupon && (await findCoupon(storefront.scope, stored.coupon.code));
@@ -82,10 +99,6 @@ export async function priceStoredCart(
     coupon,
     paymentOption,
   });
-  const items = zipWith(selections, lines, ({ product, variant }, line) => ({
-    product,
-    variant,
-    line,
-  }));
+  const items = zipWith(selections, lines, (selection, line) => ({ ...selection, line }));
   return { items, lines, coupon, couponRefusal, total: sumBy(lines, (line) => line.total) };
 }

@@ -45,14 +45,18 @@ async function buildReview(request: Request, storefront: Storefront): Promise<Re
   const options = await getCheckoutOptions(storefront.scope, storefront.config);
   const details = parseForm(createCheckoutSchema(options), values);
   const stored = readCart(request);
-  const cart = await priceStoredCart(storefront, stored, details.paymentOption);
+  const pickupBranchId = details.deliveryKind === 'pickup' ? details.pickupBranchId : null;
+  const branch =
+    storefront.pickupBranches.find(({ id }) => id === pickupBranchId) ?? storefront.branch;
+  const terms = { paymentOption: details.paymentOption, branchId: branch.id };
+  const cart = await priceStoredCart(storefront, stored, terms);
   if (!stored.id || !canCheckOut(cart)) return null;
 
   const deliveries = await listDeliveries(storefront, cart, details);
   const delivery =
     deliveries.find((option) => getDeliveryKey(option) === values.deliveryKey) ?? deliveries[0];
   const total = computeOrderTotal(cart.lines, delivery.cost);
-  return { submissionId: stored.id, values, details, cart, deliveries, delivery, total };
+  return { submissionId: stored.id, values, details, cart, branch, deliveries, delivery, total };
 }
 
 /** Runs `proceed` on valid details. Otherwise the shopper goes back to the form or to the cart. */

@@ -104,6 +104,7 @@ export const FORM_STYLES = css`
     padding-block: 10px;
   }
   form:has([value='pickup']:checked) .shipping-address,
+  form:has([value='shipping']:checked) .pickup-branches,
   form:has([value='shipping']:checked) .option:has([value='onDelivery']:not(:checked)) {
     display: none;
   }

@@ -1,5 +1,6 @@
 import { VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
 import { html } from '@persiana/domain/text/html';
+import { findPickupRefusal } from '../checkout/branchStock';
 import type { CheckoutOptions, StorePaymentOption } from '../checkout/checkoutForm';
 import type { ShopperCart } from '../checkout/priceStoredCart';
 import { PATHS } from '../paths';
@@ -13,6 +14,7 @@ import {
   type FormState,
 } from './formFields';
 import { renderPage } from './layout';
+import { describePickup } from './services';
 import { renderSummary } from './summary';
 import { renderAlert } from './text';
 
@@ -52,9 +54,22 @@ function renderShopperSection(form: FormState) {
   </section>`;
 }
 
-function renderDeliverySection({ branch }: Storefront, { options, form }: CheckoutPage) {
+function renderPickupBranches(storefront: Storefront, { cart, form }: CheckoutPage) {
+  const choices = storefront.pickupBranches.map(({ id, name, address }) => {
+    const refusal = findPickupRefusal(storefront, id, cart.items);
+    return { value: id, label: name, detail: refusal ?? address, isDisabled: refusal !== null };
+  });
+  const label = '¿En qué local retirás?';
+  return html`<fieldset class="pickup-branches">
+    <legend>${label}</legend>
+    ${renderChoices(form, { name: 'pickupBranchId', label }, choices)}
+  </fieldset>`;
+}
+
+function renderDeliverySection(storefront: Storefront, page: CheckoutPage) {
+  const { options, form } = page;
   const choices = {
-    pickup: { label: 'Retiro en el local', detail: `Gratis, en ${branch.address}.` },
+    pickup: { label: 'Retiro en el local', detail: `Gratis, en ${describePickup(storefront)}.` },
     shipping: {
       label: 'Envío a domicilio',
       detail: 'En el próximo paso ves las opciones y el costo.',
@@ -67,6 +82,7 @@ function renderDeliverySection({ branch }: Storefront, { options, form }: Checko
       { name: 'deliveryKind', label: 'Entrega' },
       options.deliveryKinds.map((value) => ({ value, ...choices[value] })),
     )}
+    ${storefront.pickupBranches.length > 1 && renderPickupBranches(storefront, page)}
     <div class="stack shipping-address">
       ${renderTextField(form, { name: 'street', label: 'Calle, número y departamento', autocomplete: 'street-address' })}
       <div class="field-row">

@@ -21,6 +21,7 @@ export interface Choice {
   value: string;
   label: string;
   detail: string;
+  isDisabled?: boolean;
 }
 
 function renderError({ errors }: FormState, name: string) {
@@ -80,9 +81,9 @@ export function renderSelect(form: FormState, field: TextField, labels: Record<s
   );
 }
 
-/** The first choice is selected until the shopper picks another. */
+/** The first enabled choice is selected until the shopper picks another. */
 export function renderChoices(form: FormState, { name, label }: TextField, choices: Choice[]) {
-  const selected = form.values[name] ?? choices[0]?.value;
+  const selected = form.values[name] ?? choices.find((choice) => !choice.isDisabled)?.value;
   const options = choices.map(
     (choice) =>
       html`<label class="option">
@@ -90,7 +91,7 @@ export function renderChoices(form: FormState, { name, label }: TextField, choic
           type="radio"
           name="${name}"
           value="${choice.value}"
-          ${choice.value === selected && 'checked'}
+          ${choice.isDisabled ? 'disabled' : choice.value === selected && 'checked'}
           ${renderErrorAttributes(form, name)}
         />
         <span><b>${choice.label}</b> <small>${choice.detail}</small></span>

@@ -1,5 +1,8 @@
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { describeOrderStatus } from '@persiana/domain/orders/describeOrderStatus';
+import {
+  describeOrderStatus,
+  describeReturnCode,
+} from '@persiana/domain/orders/describeOrderStatus';
 import {
   formatDeliveryAddress,
   formatDeliveryMethod,
@@ -91,6 +94,7 @@ export function renderOrderPage(visit: Visit, tracking: Tracking): string {
   const { order, branch } = tracking;
   const { headline, detail } = describeOrderStatus(order, branch);
   const isActive = order.status !== 'cancelled';
+  const returnNotice = describeReturnCode(order);
   return renderPage(visit, {
     title: formatOrderTitle(order),
     body: html`<div class="checkout">
@@ -106,7 +110,8 @@ export function renderOrderPage(visit: Visit, tracking: Tracking): string {
         ${isActive && renderDetails(visit.storefront, tracking)}
       </div>
       <section class="panel summary">
-        ${renderSummary(order)} ${isActive && renderWithdrawal(visit.storefront, order)}
+        ${renderSummary(order)} ${returnNotice && html`<p class="note">${returnNotice}</p>`}
+        ${isActive && renderWithdrawal(visit.storefront, order)}
       </section>
     </div>`,
   });

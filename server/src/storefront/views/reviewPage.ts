@@ -65,7 +65,7 @@ export function renderReviewPage(visit: Visit, review: Review): string {
         <section class="panel">
           <h2>Entrega</h2>
           ${renderDeliveryOptions(storefront, review, detailFields)}
-          <p class="muted">${formatDeliveryAddress(delivery) ?? storefront.branch.address}</p>
+          <p class="muted">${formatDeliveryAddress(delivery) ?? review.branch.address}</p>
         </section>
         <section class="panel">
           <h2>Tus datos y el pago</h2>

@@ -1,6 +1,6 @@
 import { compact, upperFirst } from 'es-toolkit';
 import { html } from '@persiana/domain/text/html';
-import type { Storefront } from '../storefront';
+import { offersPaymentOnPickup, offersShipping, type Storefront } from '../storefront';
 import { renderIcon, type IconName } from './icons';
 import { formatPrice } from './text';
 
@@ -13,6 +13,12 @@ function renderService(icon: IconName, title: string, detail: string) {
   </li>`;
 }
 
+/** The address of the only pickup branch, or the names of them all. */
+export function describePickup({ pickupBranches }: Storefront): string {
+  const field = pickupBranches.length === 1 ? 'address' : 'name';
+  return alternatives.format(pickupBranches.map((branch) => branch[field]));
+}
+
 function describeShipping({ config: { ownShipping } }: Storefront): string {
   return ownShipping.isEnabled && ownShipping.freeThreshold !== null
     ? `Gratis en nuestra zona desde ${formatPrice(ownShipping.freeThreshold)}`
@@ -21,16 +27,15 @@ function describeShipping({ config: { ownShipping } }: Storefront): string {
 
 /** How the store delivers and takes payment. */
 export function renderServices(storefront: Storefront) {
-  const { config, branch } = storefront;
+  const { config, pickupBranches } = storefront;
   const payments = compact([
     config.acceptsOnlinePayment && 'online',
     config.transfer.isEnabled && 'por transferencia',
-    config.acceptsPaymentOnPickup && config.offersPickup && 'al retirar',
+    offersPaymentOnPickup(config) && 'al retirar',
   ]);
-  const hasShipping = config.ownShipping.isEnabled || config.offersCarrier;
   return html`<ul class="services">
-    ${config.offersPickup && renderService('shop', 'Retirá gratis', branch.address)}
-    ${hasShipping && renderService('truck', 'Envíos a domicilio', describeShipping(storefront))}
+    ${pickupBranches.length > 0 && renderService('shop', 'Retirá gratis', describePickup(storefront))}
+    ${offersShipping(config) && renderService('truck', 'Envíos a domicilio', describeShipping(storefront))}
     ${payments.length > 0 && renderService('card', 'Formas de pago', upperFirst(alternatives.format(payments)))}
   </ul>`;
 }

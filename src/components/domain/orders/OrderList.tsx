@@ -1,4 +1,5 @@
 /** The inbox: search, filters and the live list. */
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import {
 } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { usePermission } from '@/hooks/useWorkspace';
+import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 import { ChannelBadge } from './ChannelBadge';
 import { OrderFilters, type OrderFilter } from './OrderFilters';
 import { OrderStatusTag } from './OrderStatusTag';
@@ -60,6 +61,7 @@ function NoOrdersView() {
 
 export function OrderList({ selectedId, onSelect }: OrderListProps) {
   const { t } = useTranslation(['orders', 'common']);
+  const { branches } = useWorkspace();
   const [filter, setFilter] = useState<OrderFilter>({});
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
@@ -71,6 +73,11 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
       body={t('common:noResults.body')}
     />
   );
+
+  function describeOrigin({ channel, branchId }: OrderListItem): string {
+    const branchName = branches.length > 1 && branches.find(({ id }) => id === branchId)?.name;
+    return compact([SALE_CHANNEL_LABELS[channel], branchName]).join(' · ');
+  }
 
   function describePayment({ isPaid, status }: OrderListItem): string {
     return status === 'cancelled' ? '' : t(isPaid ? 'paid' : 'unpaid');
@@ -99,7 +106,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
               </Row>
             ),
           },
-          { title: t('columns.channel'), render: (order) => SALE_CHANNEL_LABELS[order.channel] },
+          { title: t('columns.channel'), flex: 1.5, render: describeOrigin },
           {
             title: t('columns.date'),
             flex: 1.2,
@@ -116,7 +123,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
         describeItem={(order) => ({
           leading: <ChannelBadge channel={order.channel} isUnread={order.isUnread} />,
           title: formatName(order),
-          subtitle: `${SALE_CHANNEL_LABELS[order.channel]}\n${formatDateTime(order.activityAt)}`,
+          subtitle: `${describeOrigin(order)}\n${formatDateTime(order.activityAt)}`,
           value: formatTotal(order),
           status: <AttentionTag order={order} />,
         })}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { refundsApi } from '@persiana/contracts/refunds';
 import type { SaleDetail } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { listRefundMethods } from '@persiana/domain/refunds/refund';
 import { FormSheet, TextField } from '@/components/forms';
 import { AppText } from '@/components/ui';
 import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
@@ -15,10 +16,15 @@ const cancellationSchema = refundsApi.cancelSale.input.pick({ reason: true, meth
 export function CancelSaleSheet({ sale, onClose }: { sale: SaleDetail; onClose(): void }) {
   const { t } = useTranslation('sales');
   const amount = sale.total - sale.refundedTotal;
-  const { requestOverride, overrideSheet } = useRefundOverride(sale, 'cancellation', amount);
+  const { requestOverride, overrideSheet } = useRefundOverride({
+    action: 'cancellation',
+    saleId: sale.id,
+    branchId: sale.branchId,
+    amount,
+  });
   const cancelSale = useSendCommand(refundsApi.cancelSale);
   const form = useSchemaForm(cancellationSchema, {
-    defaultValues: { reason: '', method: 'original' },
+    defaultValues: { reason: '', method: listRefundMethods(sale)[0] },
     async onSubmit(cancellation) {
       const override = await requestOverride();
       if (!override) return;

@@ -1,16 +1,16 @@
 /** How a refund is paid, with the split that the server will make. */
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { SaleDetail } from '@persiana/contracts/sales';
+import type { ReturnableSale } from '@persiana/contracts/refunds';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
-import { REFUND_METHODS } from '@persiana/domain/refunds/refund';
+import { listRefundMethods } from '@persiana/domain/refunds/refund';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, type FieldBinding } from '@/components/forms';
 import { MoneyRow, Notice } from '@/components/ui';
 
 interface RefundMethodFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
-  sale: SaleDetail;
+  sale: Pick<ReturnableSale, 'customerId' | 'payments' | 'refunds'>;
   amount: Centavos;
 }
 
@@ -23,12 +23,10 @@ export function RefundMethodField<Values extends FieldValues>(
     paid: sale.payments,
     refunded: sale.refunds.flatMap((refund) => refund.payments),
   });
-  const options = REFUND_METHODS.filter((method) => method !== 'account' || sale.customerId).map(
-    (value) => ({
-      value,
-      label: value === 'original' ? t('refund.original') : PAYMENT_METHOD_LABELS[value],
-    }),
-  );
+  const options = listRefundMethods(sale).map((value) => ({
+    value,
+    label: value === 'original' ? t('refund.original') : PAYMENT_METHOD_LABELS[value],
+  }));
   const isPaidElsewhere = payments.some(
     ({ method }) => method === 'terminal' || method === 'transfer',
   );

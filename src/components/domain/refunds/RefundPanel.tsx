@@ -17,7 +17,7 @@ export function RefundPanel({ refund }: { refund: SaleRefund }) {
       <Stack gap="none">
         <AppText variant="strong">{compact([REFUND_KIND_LABELS[kind], reason]).join(': ')}</AppText>
         <AppText variant="caption">
-          {compact([formatDateTime(refundedAt), userName]).join(' · ')}
+          {compact([formatDateTime(refundedAt), refund.branchName, userName]).join(' · ')}
         </AppText>
       </Stack>
       <AppText>

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { SalesFilters, SalesRow } from '@persiana/contracts/reports';
 import type { SaleFilters } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import {
   isInterval,
+  isVariantOption,
   SALE_GROUPING_LABELS,
+  OFF_CATALOG_GROUP,
   type SaleDimension,
 } from '@persiana/domain/reports/groupings';
 import { ShortTable } from '@/components/ui';
-import { showToast } from '@/stores/useFeedbackStore';
-import { buildMoneyColumn, openSales } from './reportParts';
+import { buildMoneyColumn, NO_VALUE, openSales } from './reportParts';
 import { ChangeTag } from './salesChange';
 
 const FILTER_NAMES: Record<SaleDimension, keyof SaleFilters> = {
@@ -20,6 +22,8 @@ const FILTER_NAMES: Record<SaleDimension, keyof SaleFilters> = {
   method: 'method',
   seller: 'sellerId',
   category: 'categoryId',
+  size: 'size',
+  color: 'color',
 };
 
 function renderChange(row: SalesRow) {
@@ -33,7 +37,7 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
 
   function openRowSales({ key, from, to }: SalesRow): void {
     if (isInterval(groupBy)) openSales({ from, to, branchId });
-    else if (key === null || key === 'exchange') showToast(t('sales.noDetail'));
+    else if (key === OFF_CATALOG_GROUP.key) openSales({ from, to, branchId, lineKind: key });
     else openSales({ from, to, branchId, [FILTER_NAMES[groupBy]]: key });
   }
 
@@ -49,6 +53,13 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
           isNumeric: true,
           render: (row: SalesRow) => row.saleCount,
         },
+        isVariantOption(groupBy) && {
+          title: t('quantity'),
+          flex: 0.6,
+          isNumeric: true,
+          render: ({ quantity }: SalesRow) =>
+            quantity === null ? NO_VALUE : formatQuantity(quantity),
+        },
         buildMoneyColumn<SalesRow>(t('sales.refunded'), (row) => row.refunded || null),
         buildMoneyColumn<SalesRow>(t('sales.total'), (row) => row.total),
         buildMoneyColumn<SalesRow>(t('sales.previous'), (row) => row.previousTotal),
@@ -58,6 +69,7 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
         title: row.label,
         subtitle: compact([
           row.saleCount !== null && t('saleCount', { count: row.saleCount }),
+          row.quantity !== null && t('sales.quantity', { quantity: formatQuantity(row.quantity) }),
           row.refunded > 0 && t('sales.refundedAmount', { amount: formatMoney(row.refunded) }),
           t('sales.previousAmount', { amount: formatMoney(row.previousTotal) }),
         ]).join('\n'),

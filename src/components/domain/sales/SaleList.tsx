@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { salesApi, type SaleFilters, type SaleSummary } from '@persiana/contracts/sales';
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
@@ -8,9 +7,9 @@ import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { formatDateTime, formatTime } from '@persiana/domain/time';
-import { DataList, MessageView, PillButton } from '@/components/ui';
-import { REMOVABLE_FILTERS } from '@/hooks/sales/useSaleFilterOptions';
+import { DataList } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
+import { EmptySaleList } from './EmptySaleList';
 import { SaleStatusTag } from './SaleStatusTag';
 import { SalesTotalsTiles } from './SalesTotalsTiles';
 
@@ -24,24 +23,6 @@ const formatCustomer = (sale: SaleSummary) => sale.customerName ?? FINAL_CONSUME
 const formatMethods = (sale: SaleSummary) =>
   sale.methods.map((method) => PAYMENT_METHOD_LABELS[method]).join(' + ');
 
-function NoSalesView({ filters }: { filters: SaleFilters }) {
-  const { t } = useTranslation(['sales', 'common']);
-  if (filters.search || REMOVABLE_FILTERS.some((name) => filters[name] !== undefined)) {
-    return (
-      <MessageView
-        icon="search"
-        title={t('common:noResults.title')}
-        body={t('common:noResults.body')}
-      />
-    );
-  }
-  return (
-    <MessageView icon="receipt-outline" title={t('empty.title')} body={t('empty.body')}>
-      <PillButton label={t('empty.action')} onPress={() => router.dismissTo('/sell')} />
-    </MessageView>
-  );
-}
-
 export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
   const { t } = useTranslation('sales');
   const query = usePagedQuery(salesApi.listSales, filters);
@@ -51,11 +32,11 @@ export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
     <DataList
       query={query}
       header={<SalesTotalsTiles filters={filters} />}
-      empty={<NoSalesView filters={filters} />}
+      empty={<EmptySaleList filters={filters} />}
       selectedId={selectedId}
       onPressItem={(sale) => onSelect(sale.id)}
       columns={[
-        { title: t('code'), render: (sale) => formatSaleCode(sale.id) },
+        { title: t('code'), flex: 1.4, render: (sale) => formatSaleCode(sale.id) },
         { title: t('date'), flex: 1.3, render: (sale) => formatDateTime(sale.soldAt) },
         { title: t('filters.customerId'), flex: 1.6, render: formatCustomer },
         { title: t('filters.branchId'), render: (sale) => sale.branchName },

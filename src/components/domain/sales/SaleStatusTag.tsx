@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { SaleHeader } from '@persiana/contracts/sales';
 import { StatusTag } from '@/components/ui';
 
-export function SaleStatusTag({ sale }: { sale: SaleHeader }) {
+export function SaleStatusTag({
+  sale,
+}: {
+  sale: Pick<SaleHeader, 'status' | 'isHeld' | 'refundedTotal'>;
+}) {
   const { t } = useTranslation('sales');
   if (sale.status === 'cancelled') {
     return <StatusTag tone="bad" icon="close-circle" label={t('status.cancelled')} />;

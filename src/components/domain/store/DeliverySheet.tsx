@@ -1,7 +1,14 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_ZONE_COUNT, type StoreConfigInput } from '@persiana/contracts/storeConfig';
-import { FormSheet, MoneyField, SelectField, SwitchField, TextField } from '@/components/forms';
+import {
+  FormSheet,
+  MoneyField,
+  MultiChoiceField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '@/components/forms';
 import { AppText, Columns, IconAction, Panel, PillButton, Row } from '@/components/ui';
 import { useDraftForm, type StoreSheetProps } from '@/hooks/store/useDraftForm';
 import type { AppForm } from '@/hooks/useSchemaForm';
@@ -63,22 +70,31 @@ function OwnShippingFields({ form }: { form: AppForm<StoreConfigInput> }) {
 export function DeliverySheet(props: StoreSheetProps) {
   const { t } = useTranslation('store');
   const { branches } = useWorkspace();
+  const branchOptions = branches.map(({ id, name, address }) => ({
+    value: id,
+    label: name,
+    description: address,
+  }));
   const form = useDraftForm(props);
   const hasOwnShipping = useWatch({ control: form.control, name: 'ownShipping.isEnabled' });
   return (
     <FormSheet form={form} title={t('delivery.title')} onClose={props.onClose}>
-      <SelectField
+      <MultiChoiceField
         form={form}
-        name="branchId"
-        label={t('delivery.branch')}
-        hint={t('delivery.branchHint')}
-        options={branches.map(({ id, name, address }) => ({
-          value: id,
-          label: name,
-          description: address,
-        }))}
+        name="pickupBranchIds"
+        label={t('delivery.pickup')}
+        hint={t('delivery.pickupHint')}
+        options={branchOptions}
       />
-      <SwitchField form={form} name="offersPickup" label={t('delivery.pickup')} />
+      {branches.length > 1 && (
+        <SelectField
+          form={form}
+          name="branchId"
+          label={t('delivery.branch')}
+          hint={t('delivery.branchHint')}
+          options={branchOptions}
+        />
+      )}
       <SwitchField
         form={form}
         name="offersCarrier"

@@ -34,7 +34,7 @@ export function StoreSettings({ store }: { store: EditableStore }) {
       draft.acceptsOnlinePayment && t('payments.online'),
     ]),
     delivery: joinEnabled([
-      draft.offersPickup && t('delivery.pickup'),
+      draft.pickupBranchIds.length > 0 && t('delivery.pickup'),
       draft.ownShipping.isEnabled && t('delivery.own'),
       draft.offersCarrier && t('delivery.carrier'),
     ]),

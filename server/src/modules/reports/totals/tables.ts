@@ -1,5 +1,6 @@
 /** How each table of totals is derived. Reads, the folding job and the checks all use these. */
 import { SPAN_DAY_COUNTS, SPAN_ORIGIN } from '@persiana/domain/reports/dateSpans';
+import { EXCHANGE_GROUP } from '@persiana/domain/reports/groupings';
 import { BUSINESS_TIME_ZONE } from '@persiana/domain/time';
 import { sql, type Sql } from '../../../db/sql';
 
@@ -11,21 +12,38 @@ export interface TotalsTable {
   selectRows(source: Sql): Sql;
 }
 
-/** `r` is null for a sale. A refund has its own date, and all else from its sale `s`. */
+/**
+ * `r` is null for a sale. A refund has its own date, and its branch and all else from the sale `s`
+ * that it reverses. For a swap, `s` is the new sale instead, so that the two cancel out in one row.
+ */
 function joinEvents(source: Sql): Sql {
-  return sql`${source} e JOIN sales s ON s.id = e.sale_id LEFT JOIN refunds r ON r.id = e.id`;
+  return sql`${source} e LEFT JOIN refunds r ON r.id = e.id
+    JOIN sales s ON s.id = CASE r.kind WHEN 'swap' THEN r.exchange_sale_id ELSE e.sale_id END`;
+}
+
+/** `amount` is negative for a refund. A swap lowers what was sold, and is not counted as refunded. */
+function selectSold(amount: Sql): Sql {
+  return sql`CASE WHEN r.kind <> 'swap' THEN 0 ELSE ${amount} END::bigint`;
+}
+
+function selectRefunded(amount: Sql): Sql {
+  return sql`CASE WHEN r.kind <> 'swap' THEN -${amount} ELSE 0 END::bigint`;
 }
 
 const EVENT_DATE = sql`(coalesce(r.refunded_at, s.sold_at) AT TIME ZONE ${BUSINESS_TIME_ZONE})::date`;
 const SALE_TIME = sql`(s.sold_at AT TIME ZONE ${BUSINESS_TIME_ZONE})`;
 
-/** A sale that is cancelled on its own day is not counted. */
+/** Neither the new sale of a swap nor a sale that is cancelled on its own day is counted. */
 const SALE_COUNT = sql`CASE
   WHEN r.id IS NULL THEN 1
-  WHEN r.kind = 'cancellation' AND ${EVENT_DATE} = ${SALE_TIME}::date THEN -1
+  WHEN r.kind = 'swap' OR (r.kind = 'cancellation' AND ${EVENT_DATE} = ${SALE_TIME}::date) THEN -1
   ELSE 0 END`;
 
-const LINE_SUMS = sql`sum(net) AS net, sum(net - cost) AS profit, sum(commission) AS commission`;
+const LINE_SUMS = sql`
+  sum(net) AS net, sum(charges_net) AS charges_net, sum(net - cost) AS profit,
+  sum(commission) AS commission`;
+const EVENT_TOTAL = sql`coalesce(-r.total, s.total)`;
+const EVENT_COMMISSION = sql`coalesce(sold_lines.commission, -refunded_lines.commission)`;
 
 export const SALE_TOTALS: TotalsTable = {
   name: 'sale_totals',
@@ -35,6 +53,7 @@ export const SALE_TOTALS: TotalsTable = {
     'sold',
     'refunded',
     'net',
+    'charges_net',
     'profit',
     'earned_commission',
     'refunded_commission',
@@ -42,15 +61,18 @@ export const SALE_TOTALS: TotalsTable = {
   selectRows: (source) => sql`
     SELECT s.branch_id, ${EVENT_DATE} AS date, extract(hour FROM ${SALE_TIME})::integer AS hour,
       s.channel, s.seller_id, s.user_id, ${SALE_COUNT} AS sale_count,
-      CASE WHEN r.id IS NULL THEN s.total ELSE 0 END AS sold, coalesce(r.total, 0) AS refunded,
+      ${selectSold(EVENT_TOTAL)} AS sold, ${selectRefunded(EVENT_TOTAL)} AS refunded,
       coalesce(sold_lines.net, -refunded_lines.net)::bigint AS net,
+      coalesce(sold_lines.charges_net, -refunded_lines.charges_net)::bigint AS charges_net,
       coalesce(sold_lines.profit, -refunded_lines.profit, 0)::bigint AS profit,
-      coalesce(sold_lines.commission, 0)::bigint AS earned_commission,
-      coalesce(refunded_lines.commission, 0)::bigint AS refunded_commission
+      ${selectSold(EVENT_COMMISSION)} AS earned_commission,
+      ${selectRefunded(EVENT_COMMISSION)} AS refunded_commission
     FROM ${joinEvents(source)},
-    LATERAL (SELECT ${LINE_SUMS} FROM sale_lines WHERE sale_id = e.id) sold_lines,
-    LATERAL (SELECT ${LINE_SUMS} FROM refund_lines WHERE refund_id = r.id) refunded_lines`,
+      LATERAL (SELECT ${LINE_SUMS} FROM sale_lines WHERE sale_id = e.id) sold_lines,
+      LATERAL (SELECT ${LINE_SUMS} FROM refund_lines WHERE refund_id = r.id) refunded_lines`,
 };
+
+const PAYMENT_AMOUNT = sql`CASE WHEN r.id IS NULL THEN p.amount ELSE -p.amount END`;
 
 export const PAYMENT_TOTALS: TotalsTable = {
   name: 'payment_totals',
@@ -58,33 +80,33 @@ export const PAYMENT_TOTALS: TotalsTable = {
   sumColumns: ['sold', 'refunded'],
   selectRows: (source) => sql`
     SELECT s.branch_id, ${EVENT_DATE} AS date, p.method,
-      CASE WHEN r.id IS NULL THEN p.amount ELSE 0 END AS sold,
-      CASE WHEN r.id IS NULL THEN 0 ELSE p.amount END AS refunded
-    FROM ${joinEvents(source)},
-    LATERAL (
+      ${selectSold(PAYMENT_AMOUNT)} AS sold, ${selectRefunded(PAYMENT_AMOUNT)} AS refunded
+    FROM ${joinEvents(source)}, LATERAL (
       SELECT * FROM jsonb_to_recordset(coalesce(r.payments, s.payments)) AS (method text, amount bigint)
-      UNION ALL SELECT 'exchange', coalesce(r.exchange_credit, s.exchange_credit)
+      UNION ALL SELECT ${EXCHANGE_GROUP.key}::text, coalesce(r.exchange_credit, s.exchange_credit)
     ) p
     WHERE p.amount <> 0`,
 };
 
+const LINE_TOTAL = sql`coalesce(-rl.total, l.total)`;
+
 export const PRODUCT_TOTALS: TotalsTable = {
   name: 'product_totals',
-  keyColumns: ['branch_id', 'day_count', 'first_date', 'product_id'],
+  keyColumns: ['branch_id', 'day_count', 'first_date', 'product_id', 'variant_id'],
   sumColumns: ['quantity', 'sold', 'refunded', 'net', 'uncosted_net', 'cost'],
   selectRows: (source) => sql`
     SELECT s.branch_id, day_count,
-      ${EVENT_DATE} - (${EVENT_DATE} - ${SPAN_ORIGIN}::date) % day_count AS first_date, v.product_id,
-      coalesce(-rl.quantity, l.quantity) AS quantity,
-      CASE WHEN r.id IS NULL THEN l.total ELSE 0 END AS sold, coalesce(rl.total, 0) AS refunded,
+      ${EVENT_DATE} - (${EVENT_DATE} - ${SPAN_ORIGIN}::date) % day_count AS first_date,
+      v.product_id, l.variant_id, coalesce(-rl.quantity, l.quantity) AS quantity,
+      ${selectSold(LINE_TOTAL)} AS sold, ${selectRefunded(LINE_TOTAL)} AS refunded,
       coalesce(-rl.net, l.net) AS net,
       CASE WHEN l.cost IS NULL THEN coalesce(-rl.net, l.net) ELSE 0 END AS uncosted_net,
       coalesce(-rl.cost, l.cost, 0) AS cost
     FROM ${joinEvents(source)}
-    JOIN sale_lines l ON l.sale_id = s.id
-    LEFT JOIN refund_lines rl ON rl.refund_id = r.id AND rl.sale_line_id = l.id
-    LEFT JOIN variants v ON v.id = l.variant_id
-    CROSS JOIN unnest(${SPAN_DAY_COUNTS}::integer[]) day_count
+      JOIN sale_lines l ON l.sale_id = e.sale_id
+      LEFT JOIN refund_lines rl ON rl.refund_id = r.id AND rl.sale_line_id = l.id
+      LEFT JOIN variants v ON v.id = l.variant_id
+      CROSS JOIN unnest(${SPAN_DAY_COUNTS}::integer[]) day_count
     WHERE r.id IS NULL OR rl.id IS NOT NULL`,
 };
 

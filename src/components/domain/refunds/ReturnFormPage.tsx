@@ -1,17 +1,17 @@
+/** Takes goods back, for money or as part of the payment for other goods. */
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refundsApi, returnSchema, type ReturnRequest } from '@persiana/contracts/refunds';
-import type { SaleDetail } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { listRefundMethods } from '@persiana/domain/refunds/refund';
 import {
   computeRefundTotal,
   listRemainingParts,
   type RequestedLine,
 } from '@persiana/domain/refunds/refundLines';
-import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { FormPage, TextField } from '@/components/forms';
-import { AppText, ChoiceChips, MoneyRow, Panel, type PageHeaderProps } from '@/components/ui';
+import { AppText, MoneyRow, Panel } from '@/components/ui';
 import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -19,43 +19,49 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { goBack } from '@/navigation/goBack';
 import { startExchange } from '@/services/pos/startExchange';
 import { requestConfirmation, showToast } from '@/stores/useFeedbackStore';
-
+import type { RefundFormProps } from './refundFormProps';
 import { RefundMethodField } from './RefundMethodField';
 import { ReturnedLinesField } from './ReturnedLinesField';
 
-export function RefundFormPage({ sale, header }: { sale: SaleDetail; header: PageHeaderProps }) {
+export function ReturnFormPage({
+  sale,
+  header,
+  isExchange,
+  children,
+}: RefundFormProps & { isExchange: boolean }) {
   const { t } = useTranslation('sales');
-  const { branch } = useWorkspace();
-  const [isExchange, setIsExchange] = useState(false);
+  const branchId = useWorkspace().branch.id;
   const [lines, setLines] = useState<RequestedLine[]>([]);
-  const total = computeRefundTotal(sale.lines, lines);
-  const { requestOverride, overrideSheet } = useRefundOverride(sale, 'return', total);
+  const amount = computeRefundTotal(sale.lines, lines);
+  const { requestOverride, overrideSheet } = useRefundOverride({
+    action: 'return',
+    saleId: sale.id,
+    branchId,
+    amount,
+  });
   const returnGoods = useSendCommand(refundsApi.returnGoods);
 
   async function submitReturn(request: ReturnRequest): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('refund.confirmTitle', { amount: formatMoney(total) }),
+      title: t('refund.confirmTitle', { amount: formatMoney(amount) }),
       message: t('refund.confirmBody'),
       confirmLabel: t('refund.confirm'),
     });
     const override = isConfirmed && (await requestOverride());
     if (!override) return;
-    const refund = await returnGoods({ ...request, ...override });
+    const refund = await returnGoods({ ...request, ...override, branchId });
     showToast(t('refund.done', { amount: formatMoney(refund.total) }));
-    goBack(`/sales/${sale.id}`);
+    goBack(header.parent);
   }
 
   // Nothing is sent yet: the return is recorded together with the new sale.
   async function submitExchange(request: ReturnRequest): Promise<void> {
-    if (sale.branchId !== branch.id) {
-      throw new RuleViolation('other_branch', t('refund.otherBranch', { name: sale.branchName }));
-    }
-    await startExchange(sale, { ...request, credit: total });
+    await startExchange({ ...sale, branchId }, { ...request, credit: amount });
     router.dismissTo('/sell');
   }
 
   const form = useSchemaForm(returnSchema, {
-    defaultValues: { saleId: sale.id, lines: [], method: 'original', reason: '' },
+    defaultValues: { saleId: sale.id, lines: [], method: listRefundMethods(sale)[0], reason: '' },
     onSubmit: isExchange ? submitExchange : submitReturn,
   });
 
@@ -69,17 +75,9 @@ export function RefundFormPage({ sale, header }: { sale: SaleDetail; header: Pag
       {...header}
       form={form}
       submitLabel={t(isExchange ? 'refund.submitExchange' : 'refund.submit')}
-      footer={<MoneyRow label={t('refund.total')} variant="figure" amount={total} />}
+      footer={<MoneyRow label={t('refund.total')} variant="figure" amount={amount} />}
     >
-      <ChoiceChips
-        label={t('refund.title')}
-        value={isExchange}
-        onChange={setIsExchange}
-        options={[
-          { value: false, label: t('refund.asReturn') },
-          { value: true, label: t('refund.asExchange') },
-        ]}
-      />
+      {children}
       <ReturnedLinesField
         remainingParts={listRemainingParts(sale.lines)}
         value={lines}
@@ -87,7 +85,7 @@ export function RefundFormPage({ sale, header }: { sale: SaleDetail; header: Pag
       />
       <Panel>
         {isExchange && <AppText color="muted">{t('refund.exchangeHint')}</AppText>}
-        <RefundMethodField form={form} name="method" sale={sale} amount={isExchange ? 0 : total} />
+        <RefundMethodField form={form} name="method" sale={sale} amount={isExchange ? 0 : amount} />
         <TextField form={form} name="reason" label={t('refund.reason')} isOptional />
       </Panel>
       {overrideSheet}

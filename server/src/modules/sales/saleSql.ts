@@ -1,4 +1,9 @@
-import { sql } from '../../db/sql';
+import { VARIANT_OPTION_NAMES, type VariantOption } from '@persiana/domain/reports/groupings';
+import { SALE_CODE_LENGTH } from '@persiana/domain/sales/saleCode';
+import { raw, sql, type Sql } from '../../db/sql';
+
+/** What `parseSaleCode` gives, for the sale `s`. The length is a literal, to match the index. */
+export const SALE_CODE = sql`right(s.id::text, ${raw(String(SALE_CODE_LENGTH))})`;
 
 /** The properties of a `SaleHeader`, for the sale `s`. */
 export const SALE_HEADER_COLUMNS = sql`
@@ -12,3 +17,10 @@ export const SALE_LINE_COLUMNS = sql`
   l.id, l.variant_id, l.name, l.unit, l.quantity, l.unit_price, l.discount, l.surcharge, l.total,
   l.vat_rate,
   (SELECT coalesce(sum(quantity), 0) FROM refund_lines WHERE sale_line_id = l.id) AS refunded_quantity`;
+
+/** The size or the colour of the variant `v`, or NULL when it has none. */
+export function buildOptionSql(option: VariantOption): Sql {
+  return sql`(
+    SELECT min(attribute.value) FROM json_each_text(v.attrs) attribute
+    WHERE lower(attribute.key) = ANY (${VARIANT_OPTION_NAMES[option]}::text[]))`;
+}
