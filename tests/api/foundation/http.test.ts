@@ -5,7 +5,9 @@ import { authApi } from '@persiana/contracts/auth';
 import { businessApi } from '@persiana/contracts/business';
 import { ENDPOINTS } from '@persiana/contracts/registry';
 import { buildBusinessInput, createShop } from '../../support/shop';
+import { createStore } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
+import { waitUntil } from '../../support/waitUntil';
 import { signIn } from '../../support/users';
 
 const server = setUpTestServer();
@@ -77,4 +79,20 @@ test('the database refuses to alter an audit event', async () => {
   for (const statement of ["UPDATE audit_events SET label = ''", 'DELETE FROM audit_events']) {
     await assert.rejects(server.pool.query(statement), /append-only/);
   }
+});
+
+test('a store page whose database connection is cut gives a 503', async () => {
+  const { shopper } = await createStore(server);
+  const lockHolder = await server.pool.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE orders');
+  const reply = shopper.request('/pedido/blocked-by-the-lock');
+  await waitUntil(async () => {
+    const { rowCount } = await server.pool.query(`
+      SELECT pg_terminate_backend(pid, timeout => 30000) FROM pg_stat_activity
+      WHERE wait_event_type = 'Lock' AND query LIKE '%blocked-by-the-lock%'
+        AND datname = current_database()`);
+    return rowCount > 0;
+  });
+  lockHolder.release(true);
+  assert.equal((await reply).status, 503);
 });

@@ -1,7 +1,7 @@
 import cookieParser from 'cookie-parser';
 import express, { Router, type NextFunction, type Request } from 'express';
-import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { createNotFoundError, HttpError } from '../../http/errors';
+import { createNotFoundError } from '../../http/errors';
+import { toHttpError } from '../../http/toHttpError';
 import { countCartItems, readCart } from '../checkout/cartCookie';
 import type { StorefrontCache } from '../createStorefrontCache';
 import { renderMessagePage } from '../views/messagePage';
@@ -37,23 +37,16 @@ function requireOpenStore(_request: Request, response: PageResponse, next: NextF
   response.status(503).send(renderMessagePage(response.locals, { title: 'Abrimos pronto', body }));
 }
 
-function getErrorStatus(error: unknown): number {
-  if (error instanceof RuleViolation) return 422;
-  return error instanceof Error && 'status' in error ? Number(error.status) : 500;
-}
-
 function sendErrorPage(
   error: unknown,
   _request: Request,
   response: PageResponse,
   _next: NextFunction,
 ) {
-  const status = getErrorStatus(error);
+  const { status, message: body } = toHttpError(error);
   if (status === 500)
     response.locals.storefront.scope.runtime.logger.error({ err: error }, 'store page failed');
   const title = status === 404 ? 'No encontramos esta página' : 'No pudimos continuar';
-  const isExplained = error instanceof HttpError || error instanceof RuleViolation;
-  const body = isExplained ? error.message : 'Probá de nuevo en un momento.';
   response.status(status).type('html').send(renderMessagePage(response.locals, { title, body }));
 }
 
