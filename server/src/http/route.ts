@@ -22,8 +22,7 @@ export type ReplyOf<E extends Endpoint> = Reply<OutputOf<E>>;
 
 export interface IncomingCall {
   runtime: Runtime;
-  ipAddress: string;
-  userAgent: string;
+  describeClient(): { ipAddress: string; userAgent: string };
   /** Throws a 401 with no valid token. */
   authenticate(): Promise<AuthenticatedSession>;
   /** Reads and validates the input. Called after the access check, so strangers upload nothing. */
@@ -42,7 +41,11 @@ type Handler<Context, E extends Endpoint> = (
 
 type MemberEndpoint = Endpoint & { access: Exclude<Access, 'public' | 'signedIn'> };
 
-export type PublicContext = Pick<IncomingCall, 'runtime' | 'ipAddress' | 'userAgent'>;
+export interface PublicContext {
+  runtime: Runtime;
+  ipAddress: string;
+  userAgent: string;
+}
 
 export interface SignedInContext {
   runtime: Runtime;
@@ -53,7 +56,12 @@ export function definePublicRoute<E extends Endpoint & { access: 'public' }>(
   endpoint: E,
   handler: Handler<PublicContext, E>,
 ): Route {
-  return { endpoint, handle: async (call) => handler(call, await call.readInput(endpoint)) };
+  return {
+    endpoint,
+    async handle({ runtime, describeClient, readInput }) {
+      return handler({ runtime, ...describeClient() }, await readInput(endpoint));
+    },
+  };
 }
 
 export function defineSignedInRoute<E extends Endpoint & { access: 'signedIn' }>(
