@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const PAGE_SIZE = 50;
+/** More than a screen shows, and few enough to fetch again on each keystroke or live change. */
+export const PAGE_SIZE = 24;
 
 /** The `nextCursor` of the previous page. */
 export const cursorSchema = z.base64url().max(4000).optional();

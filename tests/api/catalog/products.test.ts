@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { PAGE_SIZE } from '@persiana/contracts/core/paging';
 import { productsApi } from '@persiana/contracts/products';
 import { stockApi } from '@persiana/contracts/stock';
 import { syncApi } from '@persiana/contracts/sync';
@@ -43,11 +44,15 @@ test('search ignores accents, case, word order and punctuation', async () => {
 
 test('paging returns every product once, equal names included', async () => {
   const shop = await createShop(server);
-  await Promise.all(Array.from({ length: 53 }, () => createProduct(shop)));
+  const productCount = PAGE_SIZE + 3;
+  await Promise.all(Array.from({ length: productCount }, () => createProduct(shop)));
   const firstPage = await listProducts(shop);
   const lastPage = await listProducts(shop, { cursor: firstPage.nextCursor });
   const ids = [...firstPage.items, ...lastPage.items].map((item) => item.id);
-  assert.deepEqual([ids.length, new Set(ids).size, lastPage.nextCursor], [53, 53, null]);
+  assert.deepEqual(
+    [ids.length, new Set(ids).size, lastPage.nextCursor],
+    [productCount, productCount, null],
+  );
 });
 
 test('a barcode in use is refused with the name of its product', async () => {
