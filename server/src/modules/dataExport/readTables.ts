@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { escapeIdentifier } from 'pg';
 import { buildCsvFile, formatCsvRows, type CsvCell } from '@persiana/domain/text/csv';
 import type { TransactionScope } from '../../db/scope';
@@ -47,8 +48,8 @@ function toCell(value: unknown): CsvCell {
   return JSON.stringify(value);
 }
 
-/** Yields a table's CSV through a cursor, so that memory does not grow with its size. */
-export async function* readTableCsv(scope: TransactionScope, { name, columns }: ExportedTable) {
+/** Reads through a cursor, so that memory does not grow with the table's size. */
+async function* readRowBatches(scope: TransactionScope, { name, columns }: ExportedTable) {
   const cursor = raw(escapeIdentifier(`export_${name}`));
   await scope.query(sql`
     DECLARE ${cursor} CURSOR FOR
@@ -56,12 +57,20 @@ export async function* readTableCsv(scope: TransactionScope, { name, columns }: 
     FROM ${raw(escapeIdentifier(name))}
     WHERE ${scope.businessId}::uuid IN (${raw(OWNER_COLUMNS[name] ?? 'business_id')})`);
 
-  yield buildCsvFile(name, [columns]).content;
   for (;;) {
     const rows = await scope.query<{ cells: unknown[] }>(
       sql`FETCH ${raw(String(ROWS_PER_FETCH))} FROM ${cursor}`,
     );
     if (rows.length === 0) return;
-    yield formatCsvRows(rows.map(({ cells }) => cells.map(toCell)));
+    yield rows.map((row) => row.cells);
   }
+}
+
+export async function* readTableCsv(scope: TransactionScope, table: ExportedTable) {
+  yield buildCsvFile(table.name, [table.columns]).content;
+  // The stream reads ahead, so PostgreSQL prepares the next batch while this one is formatted.
+  const batches: AsyncIterable<unknown[][]> = Readable.from(readRowBatches(scope, table), {
+    highWaterMark: 2,
+  });
+  for await (const rows of batches) yield formatCsvRows(rows.map((cells) => cells.map(toCell)));
 }

@@ -10,7 +10,10 @@ import type { CustomerRow } from './planCustomerImport';
 
 const CUSTOMERS_PER_QUERY = 2000;
 
-type ExportedCustomer = CustomerRow & { priceListName: string | null; dueDate: IsoDate | null };
+interface ExportedCustomer extends Omit<CustomerRow, 'id' | 'priceListId'> {
+  priceListName: string | null;
+  dueDate: IsoDate | null;
+}
 
 function toCells(customer: ExportedCustomer): CsvCell[] {
   return [
@@ -39,7 +42,9 @@ export async function exportCustomers(context: RequestContext) {
     ORDER BY name_key, id`);
   for (const batch of chunk(rows, CUSTOMERS_PER_QUERY)) {
     const customers = await context.query<ExportedCustomer>(sql`
-      SELECT c.*, (SELECT min(due_date) FROM open_charges WHERE customer_id = c.id) AS due_date,
+      SELECT name, cuit, dni, vat_condition, email, phone, address, tags, notes, has_opted_in,
+        credit_limit, payment_term_days, balance,
+        (SELECT min(due_date) FROM open_charges WHERE customer_id = c.id) AS due_date,
         (SELECT name FROM price_lists WHERE id = c.price_list_id AND NOT is_archived) AS price_list_name
       FROM customers c WHERE id = ANY (${batch.map(({ id }) => id)}) ORDER BY name_key, id`);
     file.content += formatCsvRows(customers.map(toCells));
