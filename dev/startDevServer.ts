@@ -1,5 +1,6 @@
 import { Pool } from 'pg';
 import type { DestinationStream } from 'pino';
+import type { JobHandler } from '@persiana/server/jobs/job';
 import { createLogger } from '@persiana/server/logger';
 import { parseSettings } from '@persiana/server/settings';
 import { startServer } from '@persiana/server/startServer';
@@ -13,6 +14,7 @@ interface DevServerOptions {
   environment: Record<string, string | undefined>;
   standInTimeoutMs: number;
   logDestination?: DestinationStream;
+  jobHandlers?: JobHandler[];
 }
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
@@ -26,7 +28,12 @@ export async function startDevServer(options: DevServerOptions) {
   const pool = new Pool({ connectionString: settings.DATABASE_URL, max: STAND_IN_POOL_SIZE });
   pool.on('error', (err) => logger.warn({ err }, 'stand-in database connection lost'));
   const standIns = await createStandIns(pool, options.standInTimeoutMs);
-  const server = await startServer({ settings, logger, services: standIns.services });
+  const server = await startServer({
+    settings,
+    logger,
+    services: standIns.services,
+    jobHandlers: options.jobHandlers,
+  });
 
   return {
     port: server.port,

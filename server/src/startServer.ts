@@ -6,6 +6,7 @@ import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import { startEventBus } from './events/eventBus';
 import { createApp } from './http/createApp';
+import type { JobHandler } from './jobs/job';
 import { startJobRunner } from './jobs/startJobRunner';
 import { JOB_HANDLERS } from './moduleRegistry';
 import type { Runtime } from './runtime';
@@ -25,11 +26,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer({
-  settings,
-  services,
-  logger,
-}: Pick<Runtime, 'settings' | 'services' | 'logger'>): Promise<RunningServer> {
+interface ServerOptions extends Pick<Runtime, 'settings' | 'services' | 'logger'> {
+  jobHandlers?: JobHandler[];
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, services, logger, jobHandlers = JOB_HANDLERS } = options;
   const sequelize = await connectDatabase(settings);
   const auxiliaryPool = new Pool({
     connectionString: settings.DATABASE_URL,
@@ -50,7 +52,7 @@ export async function startServer({
   const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${port}`).origin;
   const runtime = { settings, publicUrl, services, logger, sequelize, auxiliaryPool, events };
   httpServer.on('request', createApp(runtime));
-  const jobRunner = await startJobRunner(runtime, JOB_HANDLERS);
+  const jobRunner = await startJobRunner(runtime, jobHandlers);
 
   async function stop(): Promise<void> {
     const closed = once(httpServer.close(), 'close');

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before } from 'node:test';
+import { omit } from 'es-toolkit';
 import { findIntegrityFaults } from '@persiana/server/findIntegrityFaults';
+import { JOB_HANDLERS } from '@persiana/server/moduleRegistry';
 import { dropDatabase, getDatabaseUrl } from '../../dev/database';
 import { startDevServer, type DevServer } from '../../dev/startDevServer';
 import { listUntranslatedAuditFields } from './auditCoverage';
@@ -27,6 +29,8 @@ export function setUpTestServer(environment = {}) {
   server.started = startDevServer({
     environment: { DATABASE_URL: databaseUrl, PORT: '0', TRUSTED_PROXY_COUNT: '1', ...environment },
     standInTimeoutMs: 200,
+    // A schedule would fire at a random point of a test. Tests run those jobs themselves.
+    jobHandlers: JOB_HANDLERS.map((job) => omit(job, ['schedule'])),
     logDestination: { write: (line) => server.logLines.push(line) },
   }).then((running) => Object.assign(server, running));
 

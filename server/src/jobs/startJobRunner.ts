@@ -2,13 +2,10 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { isConnectionFailure } from '../db/isConnectionFailure';
 import type { Runtime } from '../runtime';
 import type { JobHandler } from './job';
-import { unlockAbandonedJobsJob } from './unlockAbandonedJobs';
 
 const JOB_CONCURRENCY = 6;
 
-export async function startJobRunner(runtime: Runtime, moduleHandlers: JobHandler[]) {
-  const handlers: JobHandler[] = [...moduleHandlers, unlockAbandonedJobsJob];
-
+export async function startJobRunner(runtime: Runtime, handlers: JobHandler[]) {
   // graphile-worker does not await the statement that ends a job. A connection lost during it would
   // crash the process; this way the job only stays locked until `unlockAbandonedJobs` repeats it.
   function handleRejection(err: unknown): void {
