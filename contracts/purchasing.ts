@@ -79,6 +79,7 @@ const restockItemSchema = z.object({
   ...stockItemShape,
   sku: z.string().nullable(),
   barcode: z.string().nullable(),
+  cost: centavosSchema.nullable(),
   supplierId: idSchema.nullable(),
   supplierName: z.string().nullable(),
   available: thousandthsSchema,
@@ -176,6 +177,10 @@ export const purchasingApi = {
       commandId: idSchema,
       receiptId: idSchema,
       prices: createLinesSchema(z.object({ variantId: idSchema, price: positiveAmountSchema })),
+      includesOtherLists: z
+        .boolean()
+        .default(false)
+        .describe('Own prices in other lists change in the same proportion'),
     }),
     output: emptySchema,
   }),

@@ -11,6 +11,8 @@ import {
   supplierPriceChangeSchema,
 } from './wholesaleSchemas';
 
+const BULK_TIMEOUT_MS = 10 * 60 * 1000;
+
 export const markupRateSchema = z
   .int()
   .describe('Basis points over the cost')
@@ -18,6 +20,10 @@ export const markupRateSchema = z
   .max(10 * FULL_RATE, 'El margen no puede superar el 1.000 %.');
 
 const searchShape = { search: searchTextSchema, cursor: cursorSchema };
+
+const filterSchema = z.object({ search: searchTextSchema, categoryId: idSchema.optional() });
+
+export type SupplierCatalogFilter = z.infer<typeof filterSchema>;
 
 export const supplierCatalogEndpoints = {
   previewWholesaleList: defineEndpoint({
@@ -36,8 +42,28 @@ export const supplierCatalogEndpoints = {
     summary:
       "A supplier's variants at the reseller's prices. A page holds those of up to 50 products",
     access: 'wholesale.manage',
-    input: affiliationKeySchema.extend(searchShape),
+    input: affiliationKeySchema.extend({ ...filterSchema.shape, cursor: cursorSchema }),
     output: createPageSchema(supplierItemSchema),
+    topics: ['wholesale'],
+  }),
+
+  countSupplierProducts: defineEndpoint({
+    method: 'GET',
+    path: '/wholesale/suppliers/:affiliationId/product-count',
+    summary: "How many of a supplier's products a search and a category match",
+    access: 'wholesale.manage',
+    input: affiliationKeySchema.extend(filterSchema.shape),
+    output: z.object({ productCount: z.int() }),
+    topics: ['wholesale'],
+  }),
+
+  listSupplierCategories: defineEndpoint({
+    method: 'GET',
+    path: '/wholesale/suppliers/:affiliationId/categories',
+    summary: 'The categories of the products that a supplier offers',
+    access: 'wholesale.manage',
+    input: affiliationKeySchema,
+    output: z.object({ items: z.array(z.object({ id: idSchema, name: z.string() })) }),
     topics: ['wholesale'],
   }),
 
@@ -58,13 +84,16 @@ export const supplierCatalogEndpoints = {
     access: 'wholesale.manage',
     input: affiliationKeySchema.extend({
       commandId: idSchema,
-      productIds: createLinesSchema(idSchema),
+      productIds: createLinesSchema(idSchema)
+        .nullable()
+        .describe('Null links every product that search and categoryId match'),
+      ...filterSchema.shape,
       markupRate: markupRateSchema,
       isStoreVisible: z.boolean().default(true),
       isDropship: z.boolean().default(true).describe("The store also sells the supplier's stock"),
     }),
     output: emptySchema,
-    timeoutMs: 60_000,
+    timeoutMs: BULK_TIMEOUT_MS,
   }),
 
   listLinkedVariants: defineEndpoint({
@@ -108,6 +137,6 @@ export const supplierCatalogEndpoints = {
     access: 'wholesale.manage',
     input: z.object({ commandId: idSchema, checksum: z.hash('sha256') }),
     output: emptySchema,
-    timeoutMs: 60_000,
+    timeoutMs: BULK_TIMEOUT_MS,
   }),
 };

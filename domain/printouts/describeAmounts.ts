@@ -28,9 +28,9 @@ function formatAdjustment(amount: Centavos): string {
   return amount > 0 ? `+${formatAmount(amount)}` : formatAmount(amount);
 }
 
-/** Four decimals, so that a large quantity still multiplies out to the line's amount. */
+/** Up to four decimals, so that a large quantity still multiplies out to the line's amount. */
 function formatNetUnitPrice({ unitPrice, vatRate }: DocumentLine): string {
-  return formatFixedPoint(removeVat(unitPrice * 100, vatRate), MONEY_SCALE + 2, MONEY_SCALE + 2);
+  return formatFixedPoint(removeVat(unitPrice * 100, vatRate), MONEY_SCALE + 2, MONEY_SCALE);
 }
 
 function describeItem({ sku, name, quantity, unit }: DocumentLine) {

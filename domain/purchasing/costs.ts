@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { divideRounded } from '../numbers/fixedPoint';
 import { MAX_AMOUNT, type Centavos } from '../numbers/money';
 import { multiplyByQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
@@ -27,9 +27,14 @@ export function computeAverageCost(lines: readonly CostedLine[]): Centavos | nul
   );
 }
 
+/** `price` changed in the proportion of `previousAmount` to `amount`. */
+export function scalePrice(price: Centavos, previousAmount: Centavos, amount: Centavos): Centavos {
+  return clamp(divideRounded([price, amount], previousAmount), 1, MAX_AMOUNT);
+}
+
 /** The price that keeps the markup of `price` over `previousCost`, rounded up. */
 export function suggestPrice(price: Centavos, previousCost: Centavos, cost: Centavos): Centavos {
-  const exactPrice = divideRounded([price, cost], previousCost);
+  const exactPrice = scalePrice(price, previousCost, cost);
   const step = exactPrice >= COARSE_ROUNDING_THRESHOLD ? 10 * ONE_PESO : ONE_PESO;
   return Math.min(Math.ceil(exactPrice / step) * step, MAX_AMOUNT);
 }

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,21 +9,19 @@ import {
 import { RepricingRuleSection } from '@/components/domain/prices/RepricingRuleSection';
 import { GroupSelectors } from '@/components/domain/products/GroupSelectors';
 import { FormPage } from '@/components/forms';
-import { Notice, Panel, Section } from '@/components/ui';
+import { Panel, Section } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { callApi } from '@/services/api/callApi';
 
 export default function RepriceScreen() {
   const { t } = useTranslation('prices');
-  const productIds = useLocalSearchParams<{ productIds?: string }>().productIds?.split(',');
   const [previewed, setPreviewed] = useState<PreviewedRepricing | null>(null);
   const form = useSchemaForm(repricingRequestSchema, {
     defaultValues: {
-      selection: { productIds },
+      selection: {},
       priceListId: null,
       includesOtherLists: true,
-      // Chosen products come from goods received at a new cost.
-      rule: { method: productIds ? 'markup' : 'raise', roundingStep: 1000, roundingMode: 'up' },
+      rule: { method: 'raise', roundingStep: 100, roundingMode: 'up' },
     },
     async onSubmit(request) {
       setPreviewed({ request, preview: await callApi(repricingsApi.previewRepricing, request) });
@@ -41,16 +38,12 @@ export default function RepriceScreen() {
       submitLabel={t('reprice.submit')}
     >
       <Section title={t('reprice.selection')}>
-        {productIds ? (
-          <Notice message={t('reprice.chosenProducts', { count: productIds.length })} />
-        ) : (
-          <Panel>
-            <GroupSelectors
-              selection={selection}
-              onChange={(value) => form.setValue('selection', value)}
-            />
-          </Panel>
-        )}
+        <Panel>
+          <GroupSelectors
+            selection={selection}
+            onChange={(value) => form.setValue('selection', value)}
+          />
+        </Panel>
       </Section>
       <RepricingRuleSection form={form} />
       {previewed && <RepricingPreviewSheet {...previewed} onClose={() => setPreviewed(null)} />}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { priceListsApi, type PriceList } from '@persiana/contracts/priceLists';
 import { omitRetailList } from '@persiana/domain/pricing/priceLists';
@@ -21,6 +21,7 @@ function ImportSteps({ priceLists }: { priceLists: PriceList[] }) {
     readProductTable(sheets, choices, priceListNames),
   );
   const flow = useProductImport();
+  const [supplier, setSupplier] = useState('');
   const table = spreadsheet.loaded?.table;
   const reading = useMemo(
     () => (table && isTableReady(table) ? readProducts(table) : null),
@@ -31,7 +32,15 @@ function ImportSteps({ priceLists }: { priceLists: PriceList[] }) {
   if (reading && flow.totals) return <DoneStep reading={reading} totals={flow.totals} />;
   if (reading && flow.staged)
     return <ConfirmStep reading={reading} staged={flow.staged} flow={flow} />;
-  return <ReviewStep spreadsheet={spreadsheet} reading={reading} flow={flow} />;
+  return (
+    <ReviewStep
+      spreadsheet={spreadsheet}
+      reading={reading}
+      flow={flow}
+      supplier={supplier}
+      onChangeSupplier={setSupplier}
+    />
+  );
 }
 
 export default function ProductImportScreen() {

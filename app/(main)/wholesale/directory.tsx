@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { ListedSupplier } from '@persiana/contracts/wholesaleSchemas';
-import { router } from 'expo-router';
 import { RequestSheet } from '@/components/domain/wholesale/suppliers/RequestSheet';
 import { DataList, MessageView, Page, PillButton, SearchBox } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';

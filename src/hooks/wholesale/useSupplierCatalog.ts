@@ -7,11 +7,20 @@ export type SupplierCatalog = ReturnType<typeof useSupplierCatalog>;
 
 export function useSupplierCatalog(affiliationId: string) {
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const filter = { search: useDebouncedValue(searchText), categoryId: categoryId ?? undefined };
+  const supplier = useApiQuery(wholesaleApi.getAffiliatedSupplier, { affiliationId });
+  const categories = useApiQuery(wholesaleApi.listSupplierCategories, { affiliationId });
+  const count = useApiQuery(wholesaleApi.countSupplierProducts, { affiliationId, ...filter });
   return {
-    supplier: useApiQuery(wholesaleApi.getAffiliatedSupplier, { affiliationId }).data,
-    query: usePagedQuery(wholesaleApi.listSupplierCatalog, { affiliationId, search }),
+    query: usePagedQuery(wholesaleApi.listSupplierCatalog, { affiliationId, ...filter }),
+    supplier: supplier.data,
+    categories: categories.data?.items ?? [],
+    productCount: count.data?.productCount ?? 0,
+    filter,
     searchText,
     setSearchText,
+    categoryId,
+    setCategoryId,
   };
 }

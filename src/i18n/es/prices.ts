@@ -67,8 +67,6 @@ export const prices = {
   reprice: {
     title: 'Actualizar precios',
     selection: 'Qué productos',
-    chosenProducts_one: 'Solo el producto elegido.',
-    chosenProducts_other: 'Solo los {{count}} productos elegidos.',
     change: 'Qué cambio',
     priceList: 'Lista de precios',
     ownPricesHint:

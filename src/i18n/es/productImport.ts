@@ -47,6 +47,8 @@ export const productImport = {
       title: 'Falta un dato para leer la planilla',
       body: 'Cuando lo completes vas a ver acá tus productos.',
     },
+    supplier: 'Proveedor de la lista',
+    supplierHint: 'Después podés aumentar y reponer por proveedor.',
     continue: 'Continuar',
   },
   progress: {

@@ -28,7 +28,9 @@ export const purchasing = {
     netCost: 'Costo unit. sin IVA',
     grossCost: 'Costo unit. con IVA',
     costOf: 'Costo {{cost}}',
-    addLot: 'Cargar lote y vencimiento',
+    addLot: 'Lote y vto.',
+    fromRestock:
+      'Son las cantidades sugeridas hoy. Corregilas según lo que llegó y quitá lo que no vino.',
     submit: 'Confirmar ingreso',
     empty: {
       title: 'Ingresá tu primera compra',
@@ -41,6 +43,7 @@ export const purchasing = {
     title: 'Revisar precios',
     body: 'Estos precios minoristas mantienen tu margen. Podés cambiarlos antes de guardar.',
     hint: 'Hoy {{price}}. El costo pasó de {{previousCost}} a {{cost}}.',
+    otherListsHint: 'Cambian en la misma proporción.',
     submit: 'Actualizar precios',
     saved: 'Precios actualizados',
   },
@@ -53,6 +56,7 @@ export const purchasing = {
     transfer: 'Transferir',
     buyFrom: 'Comprar a {{supplier}}',
     buy: 'Comprar',
+    receive: 'Ingresar',
     suggested: 'Sugerido',
     figures: { available: 'Hay', incoming: 'Por llegar', minimum: 'Mínimo', sold: 'Vendido' },
     order: {
@@ -60,6 +64,8 @@ export const purchasing = {
       fileName: 'pedido-{{date}}',
       sku: 'Código',
       barcode: 'Código de barras',
+      product: 'Producto',
+      quantity: 'Cantidad',
       unit: 'Unidad',
     },
     empty: {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { purchasingApi } from '@persiana/contracts/purchasing';
+import { changePrice, createPriceList } from '../../support/prices';
 import { createProduct } from '../../support/products';
 import { confirmSale } from '../../support/sales';
 import { addMember } from '../../support/shop';
@@ -75,6 +76,22 @@ test('an offer sets the price once, and then lapses', async () => {
   await shop.admin.call(purchasingApi.repriceReceivedGoods, buildAnswer(125_000));
   await shop.admin.expectRefusal(purchasingApi.repriceReceivedGoods, buildAnswer(120_000));
   assert.equal((await getCostAndPrice({ variantId })).price, 125_000);
+});
+
+test("an answered offer changes another list's own price in the same proportion", async () => {
+  const { id: priceListId } = await createPriceList(shop);
+  const { variantId, receipt } = await receiveAtHigherCost();
+  await changePrice(shop, { variantId }, 80_050, priceListId);
+  await shop.admin.call(purchasingApi.repriceReceivedGoods, {
+    receiptId: receipt.id,
+    prices: [{ variantId, price: 120_000 }],
+    includesOtherLists: true,
+  });
+  const { rows } = await server.pool.query(
+    'SELECT price::int FROM list_prices WHERE variant_id = $1',
+    [variantId],
+  );
+  assert.deepEqual(rows, [{ price: 96_060 }]);
 });
 
 test('goods received with no cost keep the previous one', async () => {

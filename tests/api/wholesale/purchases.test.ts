@@ -164,6 +164,38 @@ describe('linked products', () => {
     assert.ok(variant.imageId && variant.imageId !== imageId);
   });
 
+  for (const [description, selectFilter, expectedNames] of [
+    ['the whole catalog', () => ({}), ['Mate', 'Termo 1 l']],
+    ['a search', () => ({ search: 'termo' }), ['Termo 1 l']],
+    ['a category', ([category]) => ({ categoryId: category.id }), ['Mate']],
+  ]) {
+    test(`${description} is linked in one step, without what is not offered`, async () => {
+      const { supplier, reseller, affiliationId } = await createNetwork(server);
+      await createOfferedProduct(supplier, { name: 'Mate', category: 'Bazar' });
+      await createProduct(supplier, { name: 'Termo oculto', category: 'Bazar' });
+      const { items } = await reseller.admin.call(wholesaleApi.listSupplierCategories, {
+        affiliationId,
+      });
+      const selection = { affiliationId, ...selectFilter(items) };
+
+      await reseller.admin.call(wholesaleApi.linkProducts, {
+        ...selection,
+        productIds: null,
+        markupRate: 5000,
+      });
+
+      const { productCount } = await reseller.admin.call(
+        wholesaleApi.countSupplierProducts,
+        selection,
+      );
+      assert.deepEqual(
+        (await findVariants(reseller, '')).map(({ name }) => name),
+        expectedNames,
+      );
+      assert.equal(productCount, expectedNames.length);
+    });
+  }
+
   test('linking again creates no second product', async () => {
     const network = await createNetwork(server);
     await Promise.all([linkProduct(network), linkProduct(network)]);

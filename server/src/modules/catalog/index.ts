@@ -6,6 +6,7 @@ export { CATALOG_ENTRY_COLUMNS } from './catalogEntryColumns';
 export { createRetailPriceList } from './createRetailPriceList';
 export { insertProducts } from './insertProducts';
 export { insertVariants } from './insertVariants';
+export { lockProductsOfVariants } from './lockProducts';
 export { listPriceListRules } from './prices/listPriceListRules';
 export { listPricesInForce } from './prices/listPricesInForce';
 export { createPriceList } from './prices/savePriceList';
@@ -18,7 +19,7 @@ export {
 } from './productQueries';
 export { resolveNames } from './resolveNames';
 export { setBarcodes } from './setBarcodes';
-export { setProductPhotos } from './setProductPhotos';
+export { insertProductPhotos } from './setProductPhotos';
 export { updateProducts } from './updateProducts';
 
 export const catalogModule: ServerModule = { routes: CATALOG_ROUTES };

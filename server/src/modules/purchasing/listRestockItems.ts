@@ -62,7 +62,7 @@ function listCandidates(context: RequestContext, branchId: string) {
   return queryVariantRows<Candidate>(
     context,
     sql`
-    SELECT pos.*, p.name, v.attrs, p.unit, p.sku, v.barcode, s.id AS supplier_id, s.name AS supplier_name
+    SELECT pos.*, p.name, v.attrs, p.unit, p.sku, p.cost, v.barcode, s.id AS supplier_id, s.name AS supplier_name
     FROM products p
     JOIN variants v ON v.product_id = p.id
     JOIN branches b ON b.id = ${branchId}

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { stockApi, StockSummary } from '@persiana/contracts/stock';
+import { stripGtinPadding } from '@persiana/domain/catalog/barcode';
 import { buildPage, buildPageClause } from '../../db/paging';
 import { buildSearchFilter, sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
@@ -27,7 +28,7 @@ export async function listStock(
       FROM products p JOIN variants v ON v.product_id = p.id
       WHERE p.business_id = ${context.businessId} AND NOT v.is_archived
         AND ${productId ? sql`p.id = ${productId}` : sql`NOT p.is_archived`}
-        ${buildSearchFilter(sql`p.search_text`, search)}
+        ${buildSearchFilter(sql`p.search_text`, stripGtinPadding(search ?? ''))}
         ${buildPageClause(cursor, { columns: [SORT_KEY, sql`v.id`], type: 'text', direction: 'ASC' })}
     ) item, LATERAL (
       SELECT ${FIGURE_SUMS} FROM ${buildLotFiguresSql(sql`item.id`, anyBranch)}

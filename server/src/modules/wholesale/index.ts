@@ -24,9 +24,16 @@ import { followShipmentsJob } from './dropship/followShipments';
 import { forwardOrder, reserveUnsentLines } from './dropship/forwardOrder';
 import { getDropshipPlan } from './dropship/getDropshipPlan';
 import { handleOrderChange } from './dropship/handleOrderChange';
-import { linkProducts, unlinkVariant } from './links/linkProducts';
+import { linkProducts } from './links/linkProducts';
 import { applySupplierPriceChanges, listSupplierPriceChanges } from './links/supplierPriceChanges';
-import { listSupplierCatalog, previewWholesaleList, quoteSupplierItems } from './readCatalog';
+import { unlinkVariant } from './links/unlinkVariant';
+import {
+  countSupplierProducts,
+  listSupplierCatalog,
+  listSupplierCategories,
+  previewWholesaleList,
+  quoteSupplierItems,
+} from './readCatalog';
 import { cancelSupplierOrder } from './supplierOrders/cancelSupplierOrder';
 import { placeSupplierOrder } from './supplierOrders/placeSupplierOrder';
 import { receiveSupplierOrder } from './supplierOrders/receiveSupplierOrder';
@@ -50,6 +57,8 @@ export const wholesaleModule: ServerModule = {
 
     defineRoute(wholesaleApi.previewWholesaleList, previewWholesaleList),
     defineRoute(wholesaleApi.listSupplierCatalog, listSupplierCatalog),
+    defineRoute(wholesaleApi.countSupplierProducts, countSupplierProducts),
+    defineRoute(wholesaleApi.listSupplierCategories, listSupplierCategories),
     defineRoute(wholesaleApi.quoteSupplierItems, quoteSupplierItems),
     defineCommand(wholesaleApi.linkProducts, linkProducts),
     defineRoute(wholesaleApi.listLinkedVariants, listLinkedVariants),

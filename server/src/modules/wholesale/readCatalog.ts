@@ -3,8 +3,13 @@ import { wholesaleApi } from '@persiana/contracts/wholesale';
 import { supplierItemSchema } from '@persiana/contracts/wholesaleSchemas';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { Scope } from '../../db/scope';
+import {
+  countOfferedProducts,
+  getCatalogPage,
+  listOfferedCategories,
+} from './crossing/offeredProducts';
 import { getSupplierAccess } from './crossing/supplierAccess';
-import { getCatalogPage, listOfferedVariants } from './crossing/supplierCatalog';
+import { listOfferedVariants } from './crossing/supplierCatalog';
 import { findOwnProfile } from './supplierProfile';
 
 /** Parsing drops every property that the contract does not name. */
@@ -32,6 +37,22 @@ export async function listSupplierCatalog(
   const access = await getSupplierAccess(scope, affiliationId);
   const { variants, nextCursor } = await getCatalogPage(scope, access, page);
   return { items: supplierItemsSchema.parse(variants), nextCursor };
+}
+
+export async function countSupplierProducts(
+  scope: Scope,
+  { affiliationId, ...filter }: ParsedInputOf<typeof wholesaleApi.countSupplierProducts>,
+) {
+  const access = await getSupplierAccess(scope, affiliationId);
+  return { productCount: await countOfferedProducts(scope, access, filter) };
+}
+
+export async function listSupplierCategories(
+  scope: Scope,
+  { affiliationId }: { affiliationId: string },
+) {
+  const access = await getSupplierAccess(scope, affiliationId);
+  return { items: await listOfferedCategories(scope, access) };
 }
 
 export async function quoteSupplierItems(

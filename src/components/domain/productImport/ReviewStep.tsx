@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { MAX_TEXT_LENGTHS } from '@persiana/domain/productImport/importedProduct';
 import type { ProductField } from '@persiana/domain/productImport/productFields';
 import type { ProductReading } from '@persiana/domain/productImport/readProducts';
-import { MessageView, Notice, PillButton, Stack } from '@/components/ui';
+import { MessageView, Notice, Panel, PillButton, Stack, TextBox } from '@/components/ui';
 import type { ProductImportFlow } from '@/hooks/productImport/useProductImport';
 import type { Spreadsheet } from '@/hooks/spreadsheets/useSpreadsheet';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -15,6 +16,9 @@ interface ReviewStepProps {
   /** Null while a column or an answer is missing. */
   reading: ProductReading | null;
   flow: ProductImportFlow;
+  /** The supplier of the products that name none. */
+  supplier: string;
+  onChangeSupplier(supplier: string): void;
 }
 
 function ReadingSummary({ products, errors }: ProductReading) {
@@ -30,10 +34,21 @@ function ReadingSummary({ products, errors }: ProductReading) {
   );
 }
 
-export function ReviewStep({ spreadsheet, reading, flow }: ReviewStepProps) {
+export function ReviewStep({
+  spreadsheet,
+  reading,
+  flow,
+  supplier,
+  onChangeSupplier,
+}: ReviewStepProps) {
   const { t } = useTranslation('productImport');
   const isWide = useIsWide();
   const products = reading?.products ?? [];
+
+  function stageProducts(): Promise<void> {
+    const defaults = { supplier: supplier.trim() || undefined };
+    return flow.stageProducts(products.map((product) => ({ ...defaults, ...product })));
+  }
   return (
     <ImportPage
       step="review"
@@ -43,19 +58,31 @@ export function ReviewStep({ spreadsheet, reading, flow }: ReviewStepProps) {
           fill={!isWide}
           label={t('review.continue')}
           disabled={products.length === 0}
-          onPress={() => flow.stageProducts(products)}
+          onPress={stageProducts}
         />
       }
     >
       {reading && <ReadingSummary {...reading} />}
       <Stack gap="lg" style={isWide && styles.sideBySide}>
-        <View style={isWide && styles.setup}>
+        <Stack gap="lg" style={isWide && styles.setup}>
           <TableSetup
             spreadsheet={spreadsheet}
 
             isLocked={flow.progress !== null}
           />
-        </View>
+          {products.some((product) => !product.supplier) && (
+            <Panel>
+              <TextBox
+                isOptional
+                label={t('review.supplier')}
+                hint={t('review.supplierHint')}
+                maxLength={MAX_TEXT_LENGTHS.supplier}
+                value={supplier}
+                onChangeText={onChangeSupplier}
+              />
+            </Panel>
+          )}
+        </Stack>
         <Stack gap="lg" fill={isWide}>
           {reading ? (
             <>

@@ -7,6 +7,7 @@ import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { describeAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
+import { normalizeText } from '@persiana/domain/text/search';
 import { DataList, MessageView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { useAction } from '@/hooks/useAction';
@@ -16,6 +17,7 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { callApi } from '@/services/api/callApi';
 import { Thumbnail } from '../images/Thumbnail';
 import { ScanButton } from '../scanner/ScanButton';
+import { joinDetails } from '../stock/stockText';
 
 interface VariantSearchSheetProps {
   onPick(variant: VariantMatch): void;
@@ -41,7 +43,11 @@ function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>
   // A scanner submits before the debounced list has caught up, so this asks the server itself.
   const pickOnlyMatch = useAction(async (search: string) => {
     const { items } = await callApi(productsApi.searchVariants, { branchId, search });
-    const onlyMatch = items.length === 1 ? items[0] : undefined;
+    const skuMatches = items.filter(
+      ({ sku }) => sku && normalizeText(sku) === normalizeText(search),
+    );
+    const matches = skuMatches.length > 0 ? skuMatches : items;
+    const onlyMatch = matches.length === 1 ? matches[0] : undefined;
     setSearchText(onlyMatch ? '' : search);
     if (onlyMatch) onPick(onlyMatch);
   });
@@ -74,6 +80,7 @@ function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>
         }
         columns={[
           { title: t('columns.name'), flex: 2, render: (variant) => variant.name },
+          { title: t('columns.sku'), render: (variant) => variant.sku },
           { title: t('columns.stock'), isNumeric: true, render: formatStock },
           { title: t('columns.price'), isNumeric: true, render: formatPrice },
         ]}
@@ -83,7 +90,7 @@ function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>
           // A long title is cut before its options.
           subtitle: compact([
             describeAttributes(variant.attrs),
-            t('stock', { quantity: formatStock(variant) }),
+            joinDetails([variant.sku, t('stock', { quantity: formatStock(variant) })]),
           ]).join('\n'),
           value: formatPrice(variant),
         })}

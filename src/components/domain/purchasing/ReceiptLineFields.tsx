@@ -9,10 +9,13 @@ import { AppText, Columns, IconAction, Panel, PillButton, Row, Stack } from '@/c
 import type { AppForm } from '@/hooks/useSchemaForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
+export type ReceiptForm = AppForm<InputOf<typeof purchasingApi.receiveGoods>>;
+export type ReceiptItem = StockItem & { sku: string | null };
+
 interface ReceiptLineFieldsProps {
-  form: AppForm<InputOf<typeof purchasingApi.receiveGoods>>;
+  form: ReceiptForm;
   index: number;
-  item: StockItem;
+  item: ReceiptItem;
   onRemove(): void;
 }
 
@@ -20,12 +23,21 @@ export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFi
   const { t } = useTranslation(['purchasing', 'stock']);
   const { business } = useWorkspace();
   const [showsLot, setShowsLot] = useState(false);
+
   return (
     <Panel role="group" aria-label={item.name} gap="sm">
-      <Row>
-        <Stack fill>
-          <AppText variant="heading">{item.name}</AppText>
+      <Row gap="none">
+        <Stack fill gap="none">
+          <AppText variant="strong">{item.name}</AppText>
+          {item.sku ? <AppText variant="caption">{item.sku}</AppText> : null}
         </Stack>
+        {!showsLot && (
+          <PillButton
+            variant="text"
+            label={t('receipt.addLot')}
+            onPress={() => setShowsLot(true)}
+          />
+        )}
         <IconAction
           variant="plain"
           icon="trash-outline"
@@ -46,13 +58,11 @@ export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFi
           label={t(business.vatCondition === 'RI' ? 'receipt.netCost' : 'receipt.grossCost')}
         />
       </Columns>
-      {showsLot ? (
+      {showsLot && (
         <Columns minWidth={140}>
           <TextField form={form} name={`lines.${index}.batchCode`} label={t('stock:batchCode')} />
           <DateField form={form} name={`lines.${index}.expiry`} label={t('stock:expiry.label')} />
         </Columns>
-      ) : (
-        <PillButton variant="text" label={t('receipt.addLot')} onPress={() => setShowsLot(true)} />
       )}
     </Panel>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { purchasingApi, type PriceOffer } from '@persiana/contracts/purchasing';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { FormSheet, MoneyField } from '@/components/forms';
+import { FormSheet, MoneyField, SwitchField } from '@/components/forms';
 import { AppText } from '@/components/ui';
+import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/stores/useFeedbackStore';
 
@@ -13,10 +14,12 @@ interface RepriceSheetProps {
 }
 
 export function RepriceSheet({ receiptId, offers, onClose }: RepriceSheetProps) {
-  const { t } = useTranslation('purchasing');
+  const { t } = useTranslation(['purchasing', 'prices']);
+  const hasSeveralLists = usePriceLists().length > 1;
   const form = useApiForm(purchasingApi.repriceReceivedGoods, {
     defaultValues: {
       receiptId,
+      includesOtherLists: true,
       prices: offers.map(({ variantId, suggestedPrice }) => ({ variantId, price: suggestedPrice })),
     },
     onSuccess() {
@@ -32,6 +35,14 @@ export function RepriceSheet({ receiptId, offers, onClose }: RepriceSheetProps) 
       onClose={onClose}
     >
       <AppText color="muted">{t('reprice.body')}</AppText>
+      {hasSeveralLists && (
+        <SwitchField
+          form={form}
+          name="includesOtherLists"
+          label={t('prices:reprice.includesOtherLists')}
+          hint={t('reprice.otherListsHint')}
+        />
+      )}
       {offers.map((offer, index) => (
         <MoneyField
           key={offer.variantId}

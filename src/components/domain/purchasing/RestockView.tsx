@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { purchasingApi, type RestockItem } from '@persiana/contracts/purchasing';
@@ -7,59 +6,64 @@ import { UNIT_LABELS } from '@persiana/domain/catalog/units';
 import { COVERAGE_DAYS, SALES_WINDOW_DAYS } from '@persiana/domain/purchasing/planRestock';
 import { buildCsvFile } from '@persiana/domain/text/csv';
 import { getBusinessDate } from '@persiana/domain/time';
-import { AppText, MessageView, Notice, QueryView } from '@/components/ui';
+import { AppText, MessageView, Notice, PillButton, QueryView, Row, Section } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { saveTextFile } from '@/services/files/saveTextFile';
-import { RestockGroup, type RestockLine } from './RestockGroup';
+import { groupPurchases, type RestockLine } from './restockLines';
+import { RestockTable } from './RestockTable';
 
-function TransferGroups({ items }: { items: RestockItem[] }) {
+const ORDER_COLUMNS = ['sku', 'barcode', 'product', 'quantity', 'unit'] as const;
+
+function TransferSection({
+  source,
+  items,
+}: {
+  source: { id: string; name: string };
+  items: RestockItem[];
+}) {
   const { t } = useTranslation('purchasing');
-  const { branch, branches } = useWorkspace();
+  const { branch } = useWorkspace();
   const createTransfer = useSendCommand(transfersApi.createTransfer);
-  const allLines = items.flatMap((item) =>
-    item.transfers.map((transfer) => ({ ...item, ...transfer })),
-  );
+  const lines = items.flatMap((item) => {
+    const transfer = item.transfers.find(({ branchId }) => branchId === source.id);
+    return transfer ? { ...item, quantity: transfer.quantity } : [];
+  });
 
-  async function draftTransfer(fromBranchId: string, lines: RestockLine[]): Promise<void> {
+  const draftTransfer = useAction(async () => {
     const { id } = await createTransfer({
-      fromBranchId,
+      fromBranchId: source.id,
       toBranchId: branch.id,
       lines: lines.map(({ variantId, quantity }) => ({ variantId, quantity })),
     });
     router.push(`/transfers/${id}`);
-  }
-
-  return branches.map((source) => {
-    const lines = allLines.filter((line) => line.branchId === source.id);
-    return (
-      <RestockGroup
-        key={source.id}
-        title={t('restock.transferFrom', { branch: source.name })}
-        lines={lines}
-        action={{ label: t('restock.transfer'), icon: 'swap-horizontal' }}
-        onRequest={() => draftTransfer(source.id, lines)}
-      />
-    );
   });
+
+  if (lines.length === 0) return null;
+  return (
+    <Section title={t('restock.transferFrom', { branch: source.name })}>
+      <Row>
+        <PillButton
+          variant="secondary"
+          icon="swap-horizontal"
+          label={t('restock.transfer')}
+          loading={draftTransfer.isPending}
+          onPress={draftTransfer.run}
+        />
+      </Row>
+      <RestockTable lines={lines} />
+    </Section>
+  );
 }
 
-function PurchaseGroups({ items }: { items: RestockItem[] }) {
-  const { t } = useTranslation(['purchasing', 'stock']);
-  const linesBySupplier = groupBy(
-    items.filter((item) => item.purchase > 0).map((item) => ({ ...item, quantity: item.purchase })),
-    (line) => line.supplierId ?? '',
-  );
+function PurchaseSection({ groupKey, lines }: { groupKey: string; lines: RestockLine[] }) {
+  const { t } = useTranslation('purchasing');
+  const supplier = lines[0]?.supplierName;
 
-  function saveOrder(lines: RestockLine[]): Promise<void> {
-    const header = [
-      t('restock.order.sku'),
-      t('restock.order.barcode'),
-      t('stock:product'),
-      t('stock:quantity'),
-      t('restock.order.unit'),
-    ];
+  const saveOrder = useAction(() => {
+    const header = ORDER_COLUMNS.map((column) => t(`restock.order.${column}`));
     const rows = lines.map(({ sku, barcode, name, quantity, unit }) => [
       sku,
       barcode,
@@ -67,29 +71,37 @@ function PurchaseGroups({ items }: { items: RestockItem[] }) {
       { quantity },
       UNIT_LABELS[unit],
     ]);
-    return saveTextFile(
-      buildCsvFile(t('restock.order.fileName', { date: getBusinessDate() }), [header, ...rows]),
-    );
-  }
-
-  return Object.entries(linesBySupplier).map(([supplierId, lines]) => {
-    const supplier = lines[0]?.supplierName;
-    return (
-      <RestockGroup
-        key={supplierId}
-        title={supplier ? t('restock.buyFrom', { supplier }) : t('restock.buy')}
-        lines={lines}
-        action={{ label: t('restock.order.save'), icon: 'share-outline' }}
-        onRequest={() => saveOrder(lines)}
-      />
-    );
+    const fileName = t('restock.order.fileName', { date: getBusinessDate() });
+    return saveTextFile(buildCsvFile(fileName, [header, ...rows]));
   });
+
+  return (
+    <Section title={supplier ? t('restock.buyFrom', { supplier }) : t('restock.buy')}>
+      <Row wrap>
+        <PillButton
+          variant="secondary"
+          icon="share-outline"
+          label={t('restock.order.save')}
+          loading={saveOrder.isPending}
+          onPress={saveOrder.run}
+        />
+        <PillButton
+          variant="secondary"
+          icon="bag-add-outline"
+          label={t('restock.receive')}
+          onPress={() => router.push(`/purchasing/receive?restockGroup=${groupKey}`)}
+        />
+      </Row>
+      <RestockTable lines={lines} />
+    </Section>
+  );
 }
 
 export function RestockView() {
   const { t } = useTranslation('purchasing');
-  const { branch } = useWorkspace();
+  const { branch, branches } = useWorkspace();
   const query = useApiQuery(purchasingApi.listRestockItems, { branchId: branch.id });
+
   return (
     <QueryView query={query}>
       {({ items, isTruncated }) =>
@@ -110,8 +122,12 @@ export function RestockView() {
               })}
             </AppText>
             {isTruncated && <Notice message={t('restock.truncated', { count: items.length })} />}
-            <TransferGroups items={items} />
-            <PurchaseGroups items={items} />
+            {branches.map((source) => (
+              <TransferSection key={source.id} source={source} items={items} />
+            ))}
+            {Object.entries(groupPurchases(items)).map(([groupKey, lines]) => (
+              <PurchaseSection key={groupKey} groupKey={groupKey} lines={lines} />
+            ))}
           </>
         )
       }

@@ -60,6 +60,8 @@ export const getAffiliatedSupplier = defineBusinessSample(buildAffiliationKey);
 export const endAffiliation = defineBusinessSample(({ shop }) => receiveRequest(shop));
 export const previewWholesaleList = defineBusinessSample();
 export const listSupplierCatalog = defineBusinessSample(buildAffiliationKey);
+export const countSupplierProducts = defineBusinessSample(buildAffiliationKey);
+export const listSupplierCategories = defineBusinessSample(buildAffiliationKey);
 export const listLinkedVariants = defineBusinessSample();
 export const listSupplierPriceChanges = defineBusinessSample();
 export const listSupplierOrders = defineBusinessSample();

@@ -1,8 +1,7 @@
-import { uniq, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_LINE_COUNT } from '@persiana/contracts/stock';
 import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import { SupplierCatalogList } from '@/components/domain/wholesale/catalog/SupplierCatalogList';
 import { LinkSheet } from '@/components/domain/wholesale/links/LinkSheet';
@@ -15,13 +14,10 @@ export default function LinkProductsScreen() {
   const catalog = useSupplierCatalog(affiliationId);
   const [productIds, setProductIds] = useState<string[]>([]);
   const [isLinking, setIsLinking] = useState(false);
-  const listedIds = uniq(catalog.query.data?.map((item) => item.productId) ?? []);
-  const selectableIds = listedIds.slice(0, MAX_LINE_COUNT);
-  const isPartial = catalog.query.hasMore || selectableIds.length < listedIds.length;
-  const selectLabel = isPartial
-    ? t('link.selectFirst', { total: selectableIds.length })
-    : t('link.selectAll');
   const hasSelection = productIds.length > 0;
+  const linkLabel = hasSelection
+    ? t('link.addSelected', { count: productIds.length })
+    : t('link.addListed', { count: catalog.productCount });
 
   function renderToggle({ productId, name }: SupplierItem) {
     const isSelected = productIds.includes(productId);
@@ -43,16 +39,16 @@ export default function LinkProductsScreen() {
       permission="wholesale.manage"
       scrolls={false}
       actions={[
-        {
-          label: hasSelection ? t('link.selectNone') : selectLabel,
-          icon: hasSelection ? 'close' : 'checkmark-done',
-          onPress: () => setProductIds(hasSelection ? [] : selectableIds),
+        hasSelection && {
+          label: t('link.selectNone'),
+          icon: 'close',
+          onPress: () => setProductIds([]),
         },
       ]}
       footer={
         <PillButton
-          label={t('link.next', { count: productIds.length })}
-          disabled={!hasSelection}
+          label={linkLabel}
+          disabled={!hasSelection && catalog.productCount === 0}
           onPress={() => setIsLinking(true)}
         />
       }
@@ -60,8 +56,9 @@ export default function LinkProductsScreen() {
       <SupplierCatalogList catalog={catalog} renderControl={renderToggle} />
       {isLinking && catalog.supplier && (
         <LinkSheet
+          title={linkLabel}
           supplier={catalog.supplier}
-          productIds={productIds}
+          selection={hasSelection ? { productIds } : { ...catalog.filter, productIds: null }}
           onClose={() => setIsLinking(false)}
         />
       )}

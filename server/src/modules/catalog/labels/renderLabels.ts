@@ -9,6 +9,7 @@ import { UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
 import { formatAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
+import { buildPrintout } from '@persiana/domain/printouts/printout';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { removeVat } from '@persiana/domain/tax/vat';
 import type { SellerVatCondition } from '@persiana/domain/tax/vatCondition';
@@ -87,16 +88,6 @@ export async function renderLabels(
 
   const { widthMm, heightMm, labelsPerPage, css } = LABEL_LAYOUTS[format];
   const styles = `@page { size: ${widthMm}mm ${heightMm}mm; margin: 0 } ${COMMON_LABEL_CSS} ${css}`;
-  const page = html`<!doctype html>
-    <html lang="es-AR">
-      <head>
-        <meta charset="utf-8" />
-        <title>${TITLE}</title>
-        ${new SafeHtml(`<style>${styles}</style>`)}
-      </head>
-      <body>
-        ${chunk(labels, labelsPerPage).map((pageLabels) => html`<section>${pageLabels}</section>`)}
-      </body>
-    </html>`;
-  return { title: TITLE, html: page.markup, widthMm, heightMm };
+  const pages = chunk(labels, labelsPerPage).map((page) => html`<section>${page}</section>`);
+  return buildPrintout({ title: TITLE, css: styles, body: html`${pages}`, widthMm, heightMm });
 }

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type {
   AffiliatedSupplier,
   ListedSupplier,
@@ -8,7 +9,6 @@ import type { Scope } from '../../../db/scope';
 import { buildSearchFilter, sql, type Sql } from '../../../db/sql';
 import { createNotFoundError } from '../../../http/errors';
 import type { Reply } from '../../../http/route';
-import { omit } from 'es-toolkit';
 
 interface PageInput {
   cursor?: string;

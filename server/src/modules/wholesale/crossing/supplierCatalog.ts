@@ -4,12 +4,9 @@ import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import { generateId } from '../../../db/model';
-import { buildPage } from '../../../db/paging';
 import type { Scope, TransactionScope } from '../../../db/scope';
 import { sql, type Sql } from '../../../db/sql';
 import {
-  buildProductPageClause,
-  buildProductSearchFilter,
   CATALOG_ENTRY_COLUMNS,
   COVER_IMAGE_ID,
   listPriceListRules,
@@ -18,7 +15,7 @@ import {
 import { buildAvailableSql } from '../../stock';
 import type { SupplierAccess } from './supplierAccess';
 
-type CatalogTerms = Pick<SupplierAccess, 'supplierId' | 'branchId' | 'priceListId'>;
+export type CatalogTerms = Pick<SupplierAccess, 'supplierId' | 'branchId' | 'priceListId'>;
 
 interface VariantRow
   extends CatalogEntry, Pick<SupplierItem, 'id' | 'imageId' | 'available' | 'isLinked'> {
@@ -77,26 +74,6 @@ export function listPurchasedProductVariants(
 ) {
   const productIds = sql`ARRAY(SELECT product_id FROM variants WHERE id = ANY (${variantIds}::uuid[]))`;
   return selectVariants(scope, terms, sql`p.id = ANY (${productIds})`);
-}
-
-export async function getCatalogPage(
-  scope: Scope,
-  terms: CatalogTerms,
-  { search, cursor }: { search?: string; cursor?: string },
-) {
-  const products = await scope.query<{ id: string; sortKey: string }>(sql`
-    SELECT p.id, ${PRODUCT_SORT_KEY} AS sort_key FROM products p
-    WHERE p.business_id = ${terms.supplierId} AND p.is_wholesale_visible AND NOT p.is_archived
-      ${buildProductSearchFilter(search)} ${buildProductPageClause(cursor)}`);
-  const { items, nextCursor } = buildPage(products, (product) => product.sortKey);
-  return {
-    variants: await listOfferedProductVariants(
-      scope,
-      terms,
-      items.map(({ id }) => id),
-    ),
-    nextCursor,
-  };
 }
 
 /** What the supplier of the reseller's variant `variantId` can ship to a shopper. 0 with no such supplier. */

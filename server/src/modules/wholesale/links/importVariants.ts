@@ -13,7 +13,7 @@ import { computeResaleCost, computeResalePrice } from '@persiana/domain/wholesal
 import { generateId } from '../../../db/model';
 import type { Scope, TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
-import { insertProducts, insertVariants, setProductPhotos } from '../../catalog';
+import { insertProductPhotos, insertProducts, insertVariants } from '../../catalog';
 import type { SupplierAccess } from '../crossing/supplierAccess';
 import { copyProductPhotos, type SupplierVariant } from '../crossing/supplierCatalog';
 
@@ -91,10 +91,13 @@ async function createProducts(
     products.map(({ supplierProductId }) => supplierProductId),
   );
   const photosByProduct = groupBy(photos, ({ productId }) => productId);
-  for (const { id, supplierProductId } of products) {
-    const imageIds = photosByProduct[supplierProductId]?.map(({ copyId }) => copyId);
-    if (imageIds) await setProductPhotos(scope, id, imageIds);
-  }
+  await insertProductPhotos(
+    scope,
+    products.map(({ id, supplierProductId }) => ({
+      productId: id,
+      imageIds: photosByProduct[supplierProductId]?.map(({ copyId }) => copyId) ?? [],
+    })),
+  );
 }
 
 /** Finds the reseller's variant for each of the supplier's, and creates the variants and products that are missing. */

@@ -1,32 +1,27 @@
-import { uniq } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { wholesaleApi } from '@persiana/contracts/wholesale';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { computeResalePrice } from '@persiana/domain/wholesale/resalePricing';
 import type { TransactionScope } from '../../../db/scope';
-import { sql } from '../../../db/sql';
-import { createNotFoundError } from '../../../http/errors';
 import { attachCatalogData, setPrices, updateProducts } from '../../catalog';
-import { getSupplierAccess } from '../crossing/supplierAccess';
-import { listOfferedProductVariants } from '../crossing/supplierCatalog';
+import { listOfferedProductIds } from '../crossing/offeredProducts';
+import { getSupplierAccess, type SupplierAccess } from '../crossing/supplierAccess';
+import { listOfferedProductVariants, type SupplierVariant } from '../crossing/supplierCatalog';
 import { importVariants } from './importVariants';
-import { saveLinks, STOP_FOLLOWING } from './saveLinks';
+import { saveLinks } from './saveLinks';
 
-/** Linking a product again changes its markup and adds its new variants. */
-export async function linkProducts(
+/** Matching is quadratic within a batch. */
+const PRODUCTS_PER_BATCH = 500;
+
+type Input = ParsedInputOf<typeof wholesaleApi.linkProducts>;
+
+async function linkVariants(
   scope: TransactionScope,
-  input: ParsedInputOf<typeof wholesaleApi.linkProducts>,
-) {
-  const { productIds, markupRate, isStoreVisible, isDropship } = input;
-  const access = await getSupplierAccess(scope, input.affiliationId);
-  const variants = await listOfferedProductVariants(scope, access, productIds);
-  if (productIds.some((id) => !variants.some(({ productId }) => productId === id))) {
-    throw new RuleViolation(
-      'not_offered',
-      `${access.supplierName} ya no ofrece uno de los productos.`,
-    );
-  }
-
+  access: SupplierAccess,
+  variants: SupplierVariant[],
+  { markupRate, isStoreVisible, isDropship }: Input,
+): Promise<void> {
   const imported = await importVariants(scope, access, {
     variants,
     siblings: variants,
@@ -44,19 +39,28 @@ export async function linkProducts(
   await setPrices(scope, existingPrices);
   if (isStoreVisible) {
     const existing = await attachCatalogData(scope, existingPrices);
+    const productIds = uniq(existing.map(({ productId }) => productId));
     await updateProducts(
       scope,
-      uniq(existing.map(({ productId }) => productId)).map((id) => ({ id, isStoreVisible })),
+      productIds.map((id) => ({ id, isStoreVisible })),
     );
   }
-  return {};
 }
 
-export async function unlinkVariant(scope: TransactionScope, { linkId }: { linkId: string }) {
-  const [link] = await scope.query(
-    sql`${STOP_FOLLOWING} WHERE business_id = ${scope.businessId} AND id = ${linkId} RETURNING id`,
-  );
-  if (!link) throw createNotFoundError();
-  scope.publish('wholesale');
+/** Linking a product again changes its markup and adds its new variants. */
+export async function linkProducts(scope: TransactionScope, input: Input) {
+  const access = await getSupplierAccess(scope, input.affiliationId);
+  const productIds = input.productIds ?? (await listOfferedProductIds(scope, access, input));
+  for (const batch of chunk(productIds, PRODUCTS_PER_BATCH)) {
+    const variants = await listOfferedProductVariants(scope, access, batch);
+    const offeredIds = new Set(variants.map(({ productId }) => productId));
+    if (!batch.every((id) => offeredIds.has(id))) {
+      throw new RuleViolation(
+        'not_offered',
+        `${access.supplierName} ya no ofrece uno de los productos.`,
+      );
+    }
+    await linkVariants(scope, access, variants, input);
+  }
   return {};
 }

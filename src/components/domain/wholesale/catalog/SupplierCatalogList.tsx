@@ -7,11 +7,13 @@ import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import {
   AppText,
+  Columns,
   LoadingView,
   MessageView,
   QueryView,
   Row,
   SearchBox,
+  SelectBox,
   Stack,
 } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -34,6 +36,7 @@ function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode 
       <Stack fill gap="none" style={isWide && styles.wideContent}>
         <AppText variant="strong" style={isWide && styles.column}>
           {item.name}
+          {item.sku ? <AppText variant="caption">{` · ${item.sku}`}</AppText> : null}
           {item.isLinked && (
             <AppText variant="caption" color="brand">{` · ${t('link.linked')}`}</AppText>
           )}
@@ -54,11 +57,25 @@ function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode 
 
 export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogListProps) {
   const { t } = useTranslation(['wholesale', 'common']);
-  const { query, searchText, setSearchText } = catalog;
+  const { query, searchText, setSearchText, categories, categoryId, setCategoryId } = catalog;
   const emptyText = searchText ? 'common:noResults' : 'catalog.empty';
   return (
     <>
-      <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
+      <Columns gap="sm">
+        <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
+        {categories.length > 0 && (
+          <SelectBox<string | null>
+            hidesLabel
+            label={t('catalog.category')}
+            options={[
+              { value: null, label: t('catalog.anyCategory') },
+              ...categories.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={categoryId}
+            onChange={setCategoryId}
+          />
+        )}
+      </Columns>
       <Stack fill>
         <QueryView query={query}>
           {(items) => (

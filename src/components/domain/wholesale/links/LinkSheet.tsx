@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import type { SupplierCatalogFilter } from '@persiana/contracts/supplierCatalog';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { AffiliatedSupplier } from '@persiana/contracts/wholesaleSchemas';
 import { DEFAULT_MARKUP_RATE } from '@persiana/domain/wholesale/resalePricing';
@@ -9,18 +10,19 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { showToast } from '@/stores/useFeedbackStore';
 
 interface LinkSheetProps {
+  title: string;
   supplier: AffiliatedSupplier;
-  productIds: string[];
+  selection: SupplierCatalogFilter & { productIds: string[] | null };
   onClose(): void;
 }
 
-export function LinkSheet({ supplier, productIds, onClose }: LinkSheetProps) {
+export function LinkSheet({ title, supplier, selection, onClose }: LinkSheetProps) {
   const { t } = useTranslation('wholesale');
   const acceptsDropship = supplier.terms?.acceptsDropship ?? false;
   const form = useApiForm(wholesaleApi.linkProducts, {
     defaultValues: {
       affiliationId: supplier.id,
-      productIds,
+      ...selection,
       markupRate: DEFAULT_MARKUP_RATE,
       isStoreVisible: true,
       isDropship: acceptsDropship,
@@ -32,12 +34,7 @@ export function LinkSheet({ supplier, productIds, onClose }: LinkSheetProps) {
     },
   });
   return (
-    <FormSheet
-      form={form}
-      title={t('link.next', { count: productIds.length })}
-      submitLabel={t('catalog.link')}
-      onClose={onClose}
-    >
+    <FormSheet form={form} title={title} submitLabel={t('catalog.link')} onClose={onClose}>
       <AppText color="muted">{t('link.explanation')}</AppText>
       <RateField form={form} name="markupRate" label={t('markup')} />
       <SwitchField form={form} name="isStoreVisible" label={t('link.isStoreVisible')} />

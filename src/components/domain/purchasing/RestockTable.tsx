@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
+import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { AppText, ShortTable } from '@/components/ui';
+import { joinDetails } from '../stock/stockText';
+import type { RestockLine } from './restockLines';
+
+const FIGURES = ['available', 'incoming', 'minimum', 'sold'] as const;
+
+export function RestockTable({ lines }: { lines: RestockLine[] }) {
+  const { t } = useTranslation(['purchasing', 'stock']);
+
+  function describeFigures(line: RestockLine): string {
+    const figures = FIGURES.filter((figure) => figure === 'available' || line[figure]);
+    return joinDetails(
+      figures.map(
+        (figure) => `${t(`restock.figures.${figure}`)} ${formatQuantity(line[figure] ?? 0)}`,
+      ),
+    );
+  }
+
+  return (
+    <ShortTable
+      items={lines}
+      columns={[
+        { title: t('stock:product'), flex: 3, render: (line) => line.name },
+        ...FIGURES.map((figure) => ({
+          title: t(`restock.figures.${figure}`),
+          isNumeric: true,
+          render: (line: RestockLine) =>
+            line[figure] === null ? '–' : formatQuantity(line[figure]),
+        })),
+        {
+          title: t('restock.suggested'),
+          isNumeric: true,
+          render: (line) => (
+            <AppText variant="amount">{formatQuantityWithUnit(line.quantity, line.unit)}</AppText>
+          ),
+        },
+      ]}
+      describeItem={(line) => ({
+        title: line.name,
+        subtitle: describeFigures(line),
+        value: formatQuantityWithUnit(line.quantity, line.unit),
+      })}
+    />
+  );
+}
