@@ -1,7 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { CASH_ROUNDING_STEPS } from '@persiana/domain/pos/cashRounding';
 import { SCALE_VALUE_KINDS } from '@persiana/domain/pos/scaleLabel';
 import { COUNTER_METHODS } from '@persiana/domain/pos/tenders';
+import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint, type OutputOf } from './core/endpoint';
 import {
   amountSchema,
@@ -9,6 +11,7 @@ import {
   createTextSchema,
   emptySchema,
   idSchema,
+  positiveAmountSchema,
   positiveQuantitySchema,
   rateSchema,
   timestampSchema,
@@ -39,11 +42,28 @@ const counterPaymentSchema = z
     message: 'El recargo no puede superar el importe del pago.',
   });
 
-const counterLineSchema = z.object({
+const catalogLineSchema = z.object({
   variantId: idSchema,
   quantity: positiveQuantitySchema,
   unitPrice: amountSchema.describe('The list price that the device showed, in centavos'),
+  requestedAmount: positiveAmountSchema
+    .optional()
+    .describe(
+      'For goods sold by amount. It is the subtotal if it buys `quantity`, and is ignored otherwise',
+    ),
 });
+
+export const customLineSchema = z.object({
+  variantId: z.null().describe('An item that is not in the catalog'),
+  name: createTextSchema(80),
+  quantity: positiveQuantitySchema,
+  unitPrice: positiveAmountSchema,
+  vatRate: z.enum(VAT_RATES),
+});
+
+const cashRoundingStepSchema = z
+  .literal(CASH_ROUNDING_STEPS)
+  .describe('A sale paid only in cash is rounded down to a multiple of these centavos');
 
 export const manualDiscountSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('percent'), rate: rateSchema }),
@@ -56,7 +76,10 @@ export const saleCommandSchema = z.object({
   branchId: idSchema,
   registerId: idSchema,
   soldAt: timestampSchema,
-  lines: z.array(counterLineSchema).min(1).max(MAX_SALE_LINES),
+  lines: z
+    .array(z.union([catalogLineSchema, customLineSchema]))
+    .min(1)
+    .max(MAX_SALE_LINES),
   payments: z.array(counterPaymentSchema).max(10),
   issuesInvoice: z.boolean().default(true),
   customerId: idSchema.nullable().default(null),
@@ -68,6 +91,7 @@ export const saleCommandSchema = z.object({
     .nullable()
     .default(null)
     .describe("The `listedAt` of the device's promotions"),
+  cashRoundingStep: cashRoundingStepSchema.default(0),
   allowsCreditExcess: z.boolean().default(false),
   exchange: exchangeSchema.nullable().default(null),
   quoteId: idSchema.nullable().default(null),
@@ -101,6 +125,7 @@ const counterSettingsSchema = z.object({
   installmentPlans: installmentPlansSchema,
   terminals: z.array(terminalSchema.extend({ branchId: idSchema })).max(100),
   scaleFormat: scaleFormatSchema,
+  cashRoundingStep: cashRoundingStepSchema,
   version: versionSchema,
 });
 
@@ -118,7 +143,7 @@ export const posApi = {
   getCounterSetup: defineEndpoint({
     method: 'GET',
     path: '/counter/setup',
-    summary: "A branch's sellers, terminals, installment plans and scale format",
+    summary: "A branch's sellers, terminals, installment plans, scale format and cash rounding",
     access: 'sales.create',
     input: z.object({ branchId: idSchema }),
     output: z.object({
@@ -126,6 +151,7 @@ export const posApi = {
       terminals: z.array(terminalSchema).describe('Empty when the business is not connected'),
       installmentPlans: installmentPlansSchema,
       scaleFormat: scaleFormatSchema,
+      cashRoundingStep: cashRoundingStepSchema,
     }),
     topics: ['counterSettings', 'team', 'business'],
   }),
@@ -161,7 +187,7 @@ export const posApi = {
   saveCounterSettings: defineEndpoint({
     method: 'PUT',
     path: '/counter/settings',
-    summary: 'Replace the installment plans, terminals and scale format',
+    summary: 'Replace the installment plans, terminals, scale format and cash rounding',
     access: 'business.manage',
     input: counterSettingsSchema.extend({ commandId: idSchema }),
     output: emptySchema,

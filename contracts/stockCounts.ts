@@ -3,7 +3,6 @@ import { COUNT_STATUSES } from '@persiana/domain/stockCounts/countStatus';
 import { defineEndpoint } from './core/endpoint';
 import {
   centavosSchema,
-  createTextSchema,
   emptySchema,
   idSchema,
   quantitySchema,
@@ -15,6 +14,13 @@ import { createPageSchema, cursorSchema } from './core/paging';
 import { stockItemShape } from './stock';
 
 const countCommandSchema = z.object({ commandId: idSchema, countId: idSchema });
+
+const countEntrySchema = countCommandSchema.extend({
+  variantId: idSchema,
+  mode: z.enum(['add', 'replace']),
+  quantity: quantitySchema,
+  countedAt: timestampSchema.optional().describe('For an entry that waited on the device'),
+});
 
 const countSummarySchema = z.object({
   id: idSchema,
@@ -41,6 +47,7 @@ const countLineSchema = z.object({
   countedAt: timestampSchema,
 });
 
+export type CountEntryCommand = z.infer<typeof countEntrySchema>;
 export type CountSummary = z.infer<typeof countSummarySchema>;
 export type CountDetail = z.infer<typeof countDetailSchema>;
 export type CountLine = z.infer<typeof countLineSchema>;
@@ -89,29 +96,12 @@ export const stockCountsApi = {
     output: z.object({ id: idSchema }),
   }),
 
-  recordCountScan: defineEndpoint({
-    method: 'POST',
-    path: '/stock-counts/:countId/scans',
-    summary:
-      'Count one unit by its barcode. Goods that are weighed or measured are only identified',
-    access: 'stock.count',
-    input: countCommandSchema.extend({
-      barcode: createTextSchema(200),
-      scannedAt: timestampSchema.optional().describe('For a scan that waited on the device'),
-    }),
-    output: z.object({ item: z.object(stockItemShape), isCounted: z.boolean() }),
-  }),
-
   recordCountedQuantity: defineEndpoint({
     method: 'POST',
     path: '/stock-counts/:countId/lines',
     summary: "Add to a variant's counted quantity, or replace it with a recount",
     access: 'stock.count',
-    input: countCommandSchema.extend({
-      variantId: idSchema,
-      mode: z.enum(['add', 'replace']),
-      quantity: quantitySchema,
-    }),
+    input: countEntrySchema,
     output: emptySchema,
   }),
 

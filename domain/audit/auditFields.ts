@@ -104,6 +104,7 @@ const SETTINGS_FIELDS = {
       `${plan.count} con ${formatRate(plan.surchargeRate)}`,
   ),
   terminals: defineListField('Terminales', (terminal: { name: string }) => terminal.name),
+  cashRoundingStep: defineMoneyField('Redondeo del efectivo'),
   scaleFormat: defineField(
     'Balanza',
     (format: { prefix: string; itemDigitCount: number; valueKind: string }) =>

@@ -15,12 +15,10 @@ function addDifference<Amounts extends PricedAmounts>(amounts: Amounts, differen
 export function adjustToChargedTotal<Line extends CartLine>(
   cart: PricedCart<Line>,
   chargedTotal: Centavos,
+  weights = cart.lines.map((line) => line.total),
 ): PricedCart<Line> {
   const difference = chargedTotal - cart.total;
-  const shares = apportionAmount(
-    Math.abs(difference),
-    cart.lines.map((line) => line.total),
-  );
+  const shares = apportionAmount(Math.abs(difference), weights);
   const lines = cart.lines.map((line, index) =>
     addDifference(line, Math.sign(difference) * (shares[index] ?? 0)),
   );

@@ -21,7 +21,7 @@ export function findQuotedPrice(
   saleLines: readonly SoldQuantity[],
 ): Centavos | undefined {
   const quoted = quote?.lines.find((line) => line.variantId === variantId);
-  if (!quoted) return undefined;
+  if (!quoted || variantId === null) return undefined;
   const sold = sumBy(saleLines, (line) => (line.variantId === variantId ? line.quantity : 0));
   return sold <= quoted.quantity ? quoted.unitPrice : undefined;
 }

@@ -1,6 +1,6 @@
 import type { TransitionTable } from '../transitions';
 
-/** Rules that a till could not check while offline. The sale stands, and a manager is told. */
+/** A typed price, or a rule that a till could not check offline. The sale stands; a manager is told. */
 const BREACH_LABELS = {
   insufficient_stock: 'Faltó stock',
   credit_limit: 'Límite de crédito superado',
@@ -8,6 +8,8 @@ const BREACH_LABELS = {
   price_changed: 'Precio desactualizado',
 
   surcharge_changed: 'Recargo desactualizado',
+  rounding_changed: 'Redondeo desactualizado',
+  custom_line: 'Producto sin cargar',
   unsellable_line: 'Producto modificado',
   quote_unavailable: 'Presupuesto no vigente',
 };

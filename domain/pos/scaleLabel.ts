@@ -1,7 +1,6 @@
-import { sum } from 'es-toolkit';
-import { divideRounded } from '../numbers/fixedPoint';
+import { isValidEan13 } from '../catalog/barcode';
 import { MONEY_SCALE, type Centavos } from '../numbers/money';
-import { ONE_UNIT, type Quantity } from '../numbers/quantity';
+import { buildAmountPortion, type Portion } from '../pricing/lineAmounts';
 
 export const SCALE_VALUE_KINDS = ['grams', 'pesos'] as const;
 
@@ -23,12 +22,6 @@ interface ScaleLabel extends Pick<ScaleFormat, 'valueKind'> {
   value: number;
 }
 
-function isValidEan13(barcode: string): boolean {
-  if (!/^\d{13}$/.test(barcode)) return false;
-  const weighted = [...barcode].map((digit, index) => Number(digit) * (index % 2 === 0 ? 1 : 3));
-  return sum(weighted) % 10 === 0;
-}
-
 export function parseScaleLabel(barcode: string, format: ScaleFormat): ScaleLabel | null {
   const { prefix, itemDigitCount, valueKind } = format;
   if (!barcode.startsWith(prefix) || !isValidEan13(barcode)) return null;
@@ -41,7 +34,7 @@ export function parseScaleLabel(barcode: string, format: ScaleFormat): ScaleLabe
 }
 
 /** A label that carries pesos was priced by the scale, so its weight is recovered from the price. */
-export function computeLabelQuantity(label: ScaleLabel, retailPrice: Centavos): Quantity {
-  if (label.valueKind === 'grams') return label.value;
-  return divideRounded([label.value, 10 ** MONEY_SCALE, ONE_UNIT], retailPrice);
+export function readLabelPortion(label: ScaleLabel, retailPrice: Centavos): Portion {
+  if (label.valueKind === 'grams') return { quantity: label.value };
+  return buildAmountPortion(label.value * 10 ** MONEY_SCALE, retailPrice);
 }

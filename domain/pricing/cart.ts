@@ -1,12 +1,12 @@
 import type { Centavos } from '../numbers/money';
-import type { Quantity } from '../numbers/quantity';
+
 import type { Rate } from '../numbers/rate';
 import type { VatRate } from '../tax/vat';
+import type { Portion } from './lineAmounts';
 
-export interface CartLine {
+export interface CartLine extends Portion {
   productId: string;
   categoryId: string | null;
-  quantity: Quantity;
   /** The list price, VAT included. */
   unitPrice: Centavos;
   vatRate: VatRate;

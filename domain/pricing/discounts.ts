@@ -3,9 +3,10 @@ import { sortBy, sum, sumBy } from 'es-toolkit';
 import { apportionAmount } from '../numbers/apportionAmount';
 import { divideRounded } from '../numbers/fixedPoint';
 import type { Centavos } from '../numbers/money';
-import { multiplyByQuantity, ONE_UNIT } from '../numbers/quantity';
+import { ONE_UNIT } from '../numbers/quantity';
 import { applyRate, FULL_RATE } from '../numbers/rate';
 import type { ManualDiscount, PricedLine } from './cart';
+import { computeLineAmount } from './lineAmounts';
 import type { PromotionBenefit } from './promotions';
 
 type Bundle = Extract<PromotionBenefit, { type: 'nXm' }>;
@@ -46,12 +47,12 @@ export function computeAutomaticDiscounts(
   lines: PricedLine[],
 ): Centavos[] {
   if (benefit.type === 'nXm') return computeBundleDiscounts(benefit, lines);
-  return lines.map(({ unitPrice, quantity, subtotal }) => {
+  return lines.map((line) => {
     const discountedTotal =
       benefit.type === 'percent'
-        ? divideRounded([unitPrice, quantity, FULL_RATE - benefit.rate], ONE_UNIT * FULL_RATE)
-        : multiplyByQuantity(Math.max(0, unitPrice - benefit.amount), quantity);
-    return subtotal - discountedTotal;
+        ? computeLineAmount(line, line.unitPrice, FULL_RATE - benefit.rate)
+        : computeLineAmount(line, Math.max(0, line.unitPrice - benefit.amount));
+    return line.subtotal - discountedTotal;
   });
 }
 

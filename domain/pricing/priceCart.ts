@@ -1,7 +1,6 @@
 import { maxBy, sortBy, sum, sumBy } from 'es-toolkit';
 import { apportionAmount } from '../numbers/apportionAmount';
 import type { Centavos } from '../numbers/money';
-import { multiplyByQuantity } from '../numbers/quantity';
 import type { PaymentMethod } from '../sales/payments';
 import type { CartLine, ManualDiscount, PricedCart, PricedLine } from './cart';
 import {
@@ -9,6 +8,7 @@ import {
   computeCartDiscounts,
   computeCouponDiscounts,
 } from './discounts';
+import { computeLineAmount } from './lineAmounts';
 import { coversProduct, findPromotionBlocker, type Promotion } from './promotions';
 
 export interface Cart<Line extends CartLine> {
@@ -66,7 +66,7 @@ export function priceCart<Line extends CartLine>(cart: Cart<Line>): PricedCart<L
     findPromotionBlocker(promotion, { soldAt, paymentMethods }) === null;
 
   const lines = cart.lines.map((line): PricedLine<Line> => {
-    const subtotal = multiplyByQuantity(line.unitPrice, line.quantity);
+    const subtotal = computeLineAmount(line);
     return {
       ...line,
       subtotal,

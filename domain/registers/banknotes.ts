@@ -1,10 +1,16 @@
 import { sum } from 'es-toolkit';
-import type { Centavos } from '../numbers/money';
+import { formatFixedPoint } from '../numbers/fixedPoint';
+import { MONEY_SCALE, type Centavos } from '../numbers/money';
 
 /** Peso banknotes in circulation, largest first. */
 export const BANKNOTE_DENOMINATIONS: Centavos[] = [
   20_000, 10_000, 2000, 1000, 500, 200, 100, 50, 20, 10,
 ].map((pesos) => pesos * 100);
+
+/** "$ 10.000": a round amount of cash, with no decimals. */
+export function formatDenomination(amount: Centavos): string {
+  return `$ ${formatFixedPoint(amount, MONEY_SCALE)}`;
+}
 
 export interface CashCount {
   /** In the order of `BANKNOTE_DENOMINATIONS`. */

@@ -3,8 +3,10 @@ import type { Exchange } from '@persiana/contracts/refunds';
 import type { ChargeCommand } from '@persiana/contracts/terminal';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { MAX_QUANTITY, type Quantity } from '@persiana/domain/numbers/quantity';
+import type { CustomLine } from '@persiana/domain/pos/customLine';
 import type { QuoteTerms } from '@persiana/domain/pos/quoteTerms';
 import type { ManualDiscount } from '@persiana/domain/pricing/cart';
+import { mergePortions, type Portion } from '@persiana/domain/pricing/lineAmounts';
 import type { Coupon } from '@persiana/domain/promotions/coupons';
 import type { Receipt } from '@persiana/domain/sales/receipt';
 
@@ -14,9 +16,11 @@ export interface PendingCharge {
   isCancelling: boolean;
 }
 
+type StoredLine = (Portion & { variantId: string }) | (CustomLine & { id: string });
+
 export interface CounterCart {
-  /** One per variant, the most recently added last. */
-  lines: { variantId: string; quantity: Quantity }[];
+  /** One per variant or custom item, the most recently added last. */
+  lines: StoredLine[];
   customerId: string | null;
   sellerId: string | null;
   /** Null is the customer's own list, or else retail. */
@@ -85,19 +89,30 @@ export function getCartQuantity({ lines }: CounterCart, variantId: string): Quan
   return lines.find((line) => line.variantId === variantId)?.quantity ?? 0;
 }
 
+export function getLineId(line: StoredLine): string {
+  return line.variantId === null ? line.id : line.variantId;
+}
+
 /** A quantity of zero or less removes the line. */
-export function setCartQuantity(variantId: string, quantity: Quantity): void {
-  const lines = useCartStore
-    .getState()
-    .cart.lines.map((line) => (line.variantId === variantId ? { variantId, quantity } : line));
+export function setCartQuantity(lineId: string, quantity: Quantity): void {
+  const { cart } = useCartStore.getState();
+  const lines = cart.lines.map((line) =>
+    getLineId(line) === lineId ? { ...line, quantity, requestedAmount: undefined } : line,
+  );
   updateCart({ lines: lines.filter((line) => line.quantity > 0) });
 }
 
-export function addToCart(variantId: string, addedQuantity: Quantity): void {
-  const { cart } = useCartStore.getState();
-  const quantity = Math.min(MAX_QUANTITY, getCartQuantity(cart, variantId) + addedQuantity);
-  const otherLines = cart.lines.filter((line) => line.variantId !== variantId);
-  updateCart({ lines: [...otherLines, { variantId, quantity }] });
+export function addToCart(variantId: string, added: Portion, unitPrice: Centavos): void {
+  const { lines } = useCartStore.getState().cart;
+  const existingLine = lines.find((line) => line.variantId === variantId);
+  const portion = existingLine ? mergePortions(existingLine, added, unitPrice) : added;
+  const quantity = Math.min(MAX_QUANTITY, portion.quantity);
+  const otherLines = lines.filter((line) => line !== existingLine);
+  updateCart({ lines: [...otherLines, { ...portion, variantId, quantity }] });
+}
+
+export function addCustomLine(id: string, line: CustomLine): void {
+  updateCart({ lines: [...useCartStore.getState().cart.lines, { ...line, id }] });
 }
 
 export function clearCart(): void {

@@ -107,8 +107,11 @@ test('a variant is picked and paid exactly from the keyboard', async () => {
   const page = await openCounter(browser, shop, { viewport: DESKTOP });
   await page.keyboard.type('2*reme\n');
   await page.getByRole('dialog', { name: 'Remera' }).waitFor();
-  for (const key of ['ArrowDown', 'ArrowDown', 'Enter', 'F9', 'Enter'])
-    await page.keyboard.press(key);
+  for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('F9');
+  await expect(getField(page, 'Paga con')).toBeFocused();
+  await page.keyboard.press('Enter');
   await expect(getText(page, 'Registrada')).toBeVisible();
   assert.equal((await listRecordedSales(shop))[0].total, 2002);
 });
@@ -118,6 +121,11 @@ const WEIGHING_STEPS = {
   async 'a typed weight'(page) {
     await scanBarcode(page, CHEESE.barcode);
     await getField(page, 'Cantidad').fill('1,2');
+    await getButton(page, 'Agregar a la venta').click();
+  },
+  async 'a typed amount'(page) {
+    await scanBarcode(page, CHEESE.barcode);
+    await getField(page, 'O por importe').fill('3.000');
     await getButton(page, 'Agregar a la venta').click();
   },
 };
@@ -233,6 +241,7 @@ test('an SKU that two products share asks which one to sell', async () => {
   await scanBarcode(page, 'A45');
   await page.getByRole('button', { name: /^Yerba/ }).click();
   await payInCash(page);
+  await expect(getText(page, 'Registrada')).toBeVisible();
   assert.deepEqual(
     (await listRecordedSales(shop)).map((sale) => sale.total),
     [YERBA.price],

@@ -23,7 +23,7 @@ import {
 } from '../support/counter';
 import { createCustomer } from '../support/customers';
 import { insertNumberedProducts } from '../support/numberedCatalog';
-import { createHeldSale, listRecordedSales } from '../support/offlineSales';
+import { createHeldSale, listOpenReviews, listRecordedSales } from '../support/offlineSales';
 import { changePrice, createPriceList } from '../support/prices';
 import { createProduct, getAvailableStock } from '../support/products';
 import { confirmSale, getExpectedCash, waitForInvoice } from '../support/sales';
@@ -100,6 +100,7 @@ test('a queued sale survives a restart and an expired token', async () => {
   await expect(getText(page, '1 venta sin sincronizar')).toBeVisible();
 
   await signInThroughScreens(server, page, cashier.email);
+  await expect.poll(() => listRecordedSales(shop)).not.toHaveLength(0);
   await expect(getText(page, UNSYNCED_COUNT)).toBeHidden();
   assert.equal((await listRecordedSales(shop)).length, 1);
 });
@@ -118,6 +119,20 @@ test('a manager sees the conflict when another till sold the last unit', async (
   await openRoute(page, '/offline/reviews');
   await getText(page, 'Faltó stock').click();
   await expect(page.getByRole('dialog')).toContainText('Se vendió Alfajor sin stock');
+});
+
+test('an unknown barcode is sold offline at a typed price and listed for a manager', async () => {
+  const { shop } = await setUpShop();
+  const page = await openCounter(browser, shop, { user: await addMember(shop, 'cashier') });
+  await goOffline(page);
+  await scanBarcode(page, '7790336060924');
+  await getButton(page, 'Vender sin cargarlo').click();
+  await getField(page, 'Precio').fill('850');
+  await getButton(page, 'Agregar a la venta').click();
+  await payInCash(page);
+  await restoreConnection(page);
+  const [{ findings }] = await listOpenReviews(shop);
+  assert.equal(findings[0].message, '1 × Varios 7790336060924 a $\u00a0850,00');
 });
 
 test('offline stock is the cached stock less the queued sales', async () => {

@@ -22,7 +22,7 @@ function getProductRow(page) {
 }
 
 async function scanRepeatedly(page, scanCount) {
-  await getField(page, 'Escaneá un código').click();
+  await getField(page, 'Escaneá o buscá por nombre').click();
   await page.keyboard.type(`${BARCODE}\n`.repeat(scanCount));
 }
 

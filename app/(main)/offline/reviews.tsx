@@ -5,13 +5,18 @@ import { offlineSalesApi, type SaleReview } from '@persiana/contracts/offlineSal
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { FINDING_LABELS } from '@persiana/domain/pos/saleReview';
 import { formatDateTime } from '@persiana/domain/time';
+import { AcknowledgeAllButton } from '@/components/domain/offline/AcknowledgeAllButton';
 import { ReviewSheet } from '@/components/domain/offline/ReviewSheet';
 import { ReviewStatusTag } from '@/components/domain/offline/ReviewStatusTag';
-import { ChoiceChips, DataList, MessageView, Page } from '@/components/ui';
+import { AppText, ChoiceChips, DataList, MessageView, Page } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 
 function describeFindings({ findings }: SaleReview): string {
   return uniq(findings.map(({ kind }) => FINDING_LABELS[kind])).join(' · ');
+}
+
+function listMessages({ findings }: SaleReview): string {
+  return findings.map(({ message }) => message).join('\n');
 }
 
 export default function SaleReviewsScreen() {
@@ -20,6 +25,7 @@ export default function SaleReviewsScreen() {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = usePagedQuery(offlineSalesApi.listSaleReviews, { isResolved });
   const selected = query.data?.find(({ id }) => id === selectedId);
+  const openReviews = query.data?.filter(({ status }) => status === 'open') ?? [];
 
   return (
     <Page
@@ -28,6 +34,7 @@ export default function SaleReviewsScreen() {
       parent="/offline"
       permission="sales.override"
       scrolls={false}
+      footer={openReviews.length > 1 && <AcknowledgeAllButton reviews={openReviews} />}
     >
       <ChoiceChips
         label={t('reviews.filter')}
@@ -49,7 +56,16 @@ export default function SaleReviewsScreen() {
           />
         }
         columns={[
-          { title: t('columns.findings'), flex: 2, render: describeFindings },
+          {
+            title: t('columns.findings'),
+            flex: 2.5,
+            render: (review) => (
+              <>
+                <AppText variant="strong">{describeFindings(review)}</AppText>
+                <AppText variant="caption">{listMessages(review)}</AppText>
+              </>
+            ),
+          },
           { title: t('columns.soldAt'), flex: 1.2, render: ({ soldAt }) => formatDateTime(soldAt) },
           { title: t('columns.cashier'), render: ({ cashierName }) => cashierName },
           { title: t('common:branch'), render: ({ branchName }) => branchName },
@@ -61,7 +77,7 @@ export default function SaleReviewsScreen() {
         ]}
         describeItem={(review) => ({
           title: describeFindings(review),
-          subtitle: `${formatDateTime(review.soldAt)} · ${review.cashierName}`,
+          subtitle: `${listMessages(review)}\n${formatDateTime(review.soldAt)} · ${review.cashierName}`,
           value: formatMoney(review.total),
           status: <ReviewStatusTag status={review.status} />,
         })}

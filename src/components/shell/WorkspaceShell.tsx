@@ -5,14 +5,14 @@ import { useCounterSync } from '@/hooks/pos/useCounterSync';
 import { useStockNotifications } from '@/hooks/stock/useStockNotifications';
 import { useIsWide } from '@/hooks/useIsWide';
 import { startLiveUpdates } from '@/services/live/startLiveUpdates';
-import { startSendingQueuedScans } from '@/services/stockCounts/deviceScanQueue';
+import { startSendingCountEntries } from '@/services/stockCounts/deviceCountQueue';
 import { SideMenu } from './SideMenu';
 
 /** The frame around the signed-in screens, and the background work that they rely on. */
 export function WorkspaceShell({ token, children }: { token: string; children: ReactNode }) {
   const isWide = useIsWide();
   useEffect(() => startLiveUpdates(token), [token]);
-  useEffect(() => startSendingQueuedScans(), []);
+  useEffect(() => startSendingCountEntries(), []);
   useCounterSync();
   useStockNotifications();
   useOrderNotifications();

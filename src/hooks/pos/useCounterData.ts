@@ -25,7 +25,9 @@ function useLocalBalances() {
     if (!stock || !customers) return null;
     const commands = queuedSales.map((sale) => sale.command);
     const queuedLines = groupBy(
-      commands.flatMap((command) => (command.branchId === branchId ? command.lines : [])),
+      commands
+        .flatMap((command) => (command.branchId === branchId ? command.lines : []))
+        .filter((line) => line.variantId !== null),
       (line) => line.variantId,
     );
     return {

@@ -6,14 +6,14 @@ import { useSendCommand } from '../useSendCommand';
 
 /** A manager's decisions on a count. The final ones ask for confirmation. */
 export function useCountReview(countId: string) {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation('stockCounts');
   const reviewStockCount = useSendCommand(stockCountsApi.reviewStockCount);
 
   async function closeCount(status: 'approved' | 'cancelled'): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t(`counts.${status}.title`),
-      message: t(`counts.${status}.body`),
-      confirmLabel: t(`counts.${status}.confirm`),
+      title: t(`${status}.title`),
+      message: t(`${status}.body`),
+      confirmLabel: t(`${status}.confirm`),
       isDestructive: status === 'cancelled',
     });
     if (isConfirmed) await reviewStockCount({ countId, status });

@@ -25,8 +25,8 @@ export const dashboard = {
   openRegister: 'Abrí la tuya para empezar a cobrar.',
   attention: {
     title: 'Para resolver',
-    saleReviews_one: '{{count}} venta sin conexión para revisar',
-    saleReviews_other: '{{count}} ventas sin conexión para revisar',
+    saleReviews_one: '{{count}} venta para revisar',
+    saleReviews_other: '{{count}} ventas para revisar',
     documents_one: '{{count}} comprobante rechazado o demorado',
     documents_other: '{{count}} comprobantes rechazados o demorados',
     closedRegisters_one: '{{count}} cierre de caja para aprobar',

@@ -26,6 +26,7 @@ export { scanner } from './scanner';
 export { settings } from './settings';
 export { spreadsheets } from './spreadsheets';
 export { stock } from './stock';
+export { stockCounts } from './stockCounts';
 export { store } from './store';
 export { taxSettings } from './taxSettings';
 export { team } from './team';

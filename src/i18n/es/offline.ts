@@ -38,7 +38,7 @@ export const offline = {
   saleTitle: 'Venta {{code}}',
   reviews: {
     title: 'Ventas para revisar',
-    subtitle: 'Sin conexión, incumplieron una regla',
+    subtitle: 'Productos sin cargar y reglas incumplidas',
     filter: 'Estado',
     pending: 'Pendientes',
     resolved: 'Resueltas',
@@ -46,6 +46,7 @@ export const offline = {
     heldNotice: 'Esta venta quedó retenida. No se factura hasta que la aceptes.',
     viewSale: 'Ver la venta',
     acknowledge: 'Marcar como revisada',
+    acknowledgeAll: 'Marcar como revisadas ({{total}})',
     accept: 'Aceptar la venta',
     reverse: 'Anular la venta',
     confirm: {
@@ -56,13 +57,13 @@ export const offline = {
       },
       reversed: {
         title: '¿Anular la venta?',
-        body: 'La mercadería vuelve al stock y el cobro se descuenta de la caja que la hizo.',
+        body: 'La mercadería vuelve al stock, y lo cobrado o devuelto se revierte en la caja que la hizo.',
         action: 'Anular',
       },
     },
     empty: {
       title: 'No hay ventas para revisar',
-      body: 'Acá aparecen las ventas sin conexión a las que les faltó stock, crédito o una autorización.',
+      body: 'Acá aparecen las ventas de productos sin cargar, y las hechas sin conexión a las que les faltó stock, crédito o una autorización.',
     },
     emptyResolved: 'Todavía no resolviste ninguna',
   },

@@ -15,6 +15,7 @@ export const registers = {
   approver: 'Aprobó',
   status: 'Estado',
   expectedCash: 'Efectivo esperado',
+  queuedCash: 'Más {{amount}} de ventas sin sincronizar',
   expected: 'Esperado',
   counted: 'Contado',
   difference: 'Diferencia',

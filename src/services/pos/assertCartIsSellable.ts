@@ -16,7 +16,7 @@ export function assertCartIsSellable(
 ): void {
   for (const line of sale.priced.lines) {
     assertLineIsSellable(line);
-    if (business.allowsNegativeStock) continue;
+    if (business.allowsNegativeStock || line.variantId === null) continue;
     assertStockCovers(line.name, line.quantity, data.getSellableStock(line.variantId));
   }
   if (sale.couponRefusal) throw new RuleViolation('coupon_refused', sale.couponRefusal);

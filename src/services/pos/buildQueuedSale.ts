@@ -19,7 +19,7 @@ export function buildQueuedSale(
   { user, branch }: Workspace,
   authorization: Authorization,
 ): QueuedSale {
-  const { cart, priced, payments, exchangeCredit } = sale;
+  const { cart, charged, payments, exchangeCredit } = sale;
   const id = generateId();
   const common = {
     branchId: branch.id,
@@ -35,7 +35,8 @@ export function buildQueuedSale(
     ...pick(cart, ['customerId', 'sellerId', 'manualDiscount', 'exchange']),
     commandId: id,
     registerId: data.registerId,
-    lines: priced.lines,
+    lines: charged.lines,
+    cashRoundingStep: sale.cashRoundingStep,
     priceListId: sale.priceList?.id,
     couponCode: cart.coupon?.code,
     quoteId: cart.quote?.quoteId,
@@ -56,8 +57,8 @@ export function buildQueuedSale(
       'address',
     ]),
     sellerName: (data.sellers.find((seller) => seller.id === cart.sellerId) ?? user).name,
-    lines: priced.lines.map((line) => toDocumentLine({ ...line, discount: sumDiscounts(line) })),
-    total: priced.total,
+    lines: charged.lines.map((line) => toDocumentLine({ ...line, discount: sumDiscounts(line) })),
+    total: charged.total,
     exchangeCredit,
   };
   return { command: result.data, receipt, userId: user.id, userName: user.name };

@@ -1,29 +1,26 @@
-/** Look-ups over the local catalog: by code in constant time, and by words in one pass. */
+/** Look-ups over the local catalog: by code, by words, by category. */
 import { compact, groupBy, once, sortBy } from 'es-toolkit';
 import type { CatalogFeedEntry } from '@persiana/contracts/sync';
 import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
-import type { Quantity } from '@persiana/domain/numbers/quantity';
 import {
-  computeLabelQuantity,
   parseScaleLabel,
+  readLabelPortion,
   type ScaleFormat,
 } from '@persiana/domain/pos/scaleLabel';
-import { buildSearchText, tokenizeText } from '@persiana/domain/text/search';
+import type { Portion } from '@persiana/domain/pricing/lineAmounts';
+import { buildSearchText } from '@persiana/domain/text/search';
+import { createGroupSearch, type Searchable } from './wordSearch';
 
 const MAX_SEARCH_RESULTS = 60;
 
-export interface LocalVariant extends CatalogFeedEntry {
-  /** Starts with a space, so that `includes(' word')` matches the start of any word. */
-  searchText: string;
-}
+export type LocalVariant = CatalogFeedEntry & Searchable;
 
 /** The variants of one product. */
 export type VariantGroup = [LocalVariant, ...LocalVariant[]];
 
-export interface ScanResult {
+/** It has a portion when the code is a scale label. */
+export interface ScanResult extends Partial<Portion> {
   variants: VariantGroup;
-  /** Present when the code is a scale label. */
-  quantity?: Quantity;
 }
 
 export type CatalogIndex = ReturnType<typeof createCatalogIndex>;
@@ -34,19 +31,8 @@ export function toLocalVariant(entry: CatalogFeedEntry): LocalVariant {
   return { ...entry, searchText: ` ${buildSearchText(fields)}` };
 }
 
-function listWordPrefixes(text: string): string[] {
-  return tokenizeText(text).map((word) => ` ${word}`);
-}
-
-/** Matches a record that has a word starting with each word of `text`, in any order. */
-export function createWordMatcher(text: string) {
-  const prefixes = listWordPrefixes(text);
-  return ({ searchText }: { searchText: string }) =>
-    prefixes.every((prefix) => searchText.includes(prefix));
-}
-
-function isVariantGroup(variants: LocalVariant[] | undefined): variants is VariantGroup {
-  return variants !== undefined && variants.length > 0;
+function isVariantGroup(variants: LocalVariant[]): variants is VariantGroup {
+  return variants.length > 0;
 }
 
 /** An SKU that several products share maps to null, since it identifies none of them. */
@@ -73,6 +59,7 @@ export function createCatalogIndex(variants: LocalVariant[]) {
   const groupsByProductId = new Map(groups.map((group) => [group[0].productId, group]));
   const getSortedGroups = once(() => sortBy(groups, [([first]) => first.searchText]));
 
+  const getSearch = once(() => createGroupSearch(getSortedGroups()));
   const groupsByCode = indexByCode(groups);
   // SKUs can repeat, and a product sold by the unit must not hide the one on a scale label.
   const measuredGroupsByCode = indexByCode(groups.filter(([first]) => first.unit !== 'unit'));
@@ -89,32 +76,13 @@ export function createCatalogIndex(variants: LocalVariant[]) {
       measuredGroupsByCode.get(String(Number(label.itemCode))) ??
       [];
     if (!variant) return null;
-    return { variants: [variant], quantity: computeLabelQuantity(label, variant.price) };
-  }
-
-  /** Names that start with one of the words come first. */
-  function search(text: string): VariantGroup[] {
-    const prefixes = listWordPrefixes(text);
-    if (prefixes.length === 0) return [];
-    const isMatch = createWordMatcher(text);
-    const leading: VariantGroup[] = [];
-    const others: VariantGroup[] = [];
-    for (const group of getSortedGroups()) {
-      if (leading.length === MAX_SEARCH_RESULTS) break;
-      if (!group.some(isMatch)) continue;
-      const isLeading = prefixes.some((prefix) => group[0].searchText.startsWith(prefix));
-      (isLeading ? leading : others).push(group);
-    }
-    return [...leading, ...others]
-      .slice(0, MAX_SEARCH_RESULTS)
-      .map((group) => group.filter(isMatch))
-      .filter(isVariantGroup);
+    return { variants: [variant], ...readLabelPortion(label, variant.price) };
   }
 
   return {
     findByCode,
     isSharedSku: (code: string) => groupsByCode.get(getBarcodeKey(code)) === null,
-    search,
+    search: (text: string) => getSearch()(text, MAX_SEARCH_RESULTS).filter(isVariantGroup),
     listAll: getSortedGroups,
     listByCategory: (categoryId: string) =>
       getSortedGroups().filter(([first]) => first.categoryId === categoryId),

@@ -2,10 +2,8 @@ import { noop } from 'es-toolkit';
 import type { QueuedSale } from '@/persistence/saleQueue';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { createCoalescingRunner } from '../createCoalescingRunner';
-import { subscribeToTopics } from '../live/changeListeners';
+import { scheduleRetries } from '../live/scheduleRetries';
 import { saleQueue } from './deviceSaleQueue';
-
-const RETRY_INTERVAL_MS = 15_000;
 
 const isOwnSale = (sale: QueuedSale) => sale.userId === useSessionStore.getState().session?.user.id;
 
@@ -18,11 +16,6 @@ export async function sendQueuedSales(): Promise<number> {
 /** Sends the queue now, on every reconnect, and periodically. Returns the function that stops it. */
 export function startSendingQueuedSales(): () => void {
   const send = createCoalescingRunner(() => sendQueuedSales().then(noop, console.warn));
-  const timer = setInterval(send, RETRY_INTERVAL_MS);
-  const unsubscribe = subscribeToTopics(['offlineSales'], send);
   void send();
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
+  return scheduleRetries('offlineSales', send);
 }

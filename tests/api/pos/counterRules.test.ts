@@ -4,12 +4,14 @@ import { posApi } from '@persiana/contracts/pos';
 import { registersApi } from '@persiana/contracts/registers';
 import { salesApi } from '@persiana/contracts/sales';
 import { createCustomer, getBalance } from '../../support/customers';
+import { listOpenReviews } from '../../support/offlineSales';
 import { grantOverride } from '../../support/overrides';
 import { createPriceList } from '../../support/prices';
-import { createProduct } from '../../support/products';
+import { createProduct, getAvailableStock } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
+import { cancelSale, getSale, returnGoods } from '../../support/refunds';
 import { closeRegister } from '../../support/registers';
-import { buildSaleCommand, confirmSale } from '../../support/sales';
+import { buildSaleCommand, confirmSale, waitForInvoice } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import { saveCounterSettings } from '../../support/terminal';
 import { setUpTestServer } from '../../support/testServer';
@@ -135,4 +137,86 @@ test('a closed register refuses a sale that was not handed over', async () => {
     (await shop.admin.expectRefusal(posApi.confirmSale, command)).code,
     'register_closed',
   );
+});
+
+/** $2000 of cheese at $8900 a kilo, which weighs 225 g. */
+async function setUpSaleByAmount(quantity = 225) {
+  const till = await setUpTill();
+  const cheese = await createProduct(till.shop, { unit: 'kg', price: 890_000, stock: 1000 });
+  const line = {
+    variantId: cheese.variantId,
+    quantity,
+    unitPrice: 890_000,
+    requestedAmount: 200_000,
+  };
+  return { ...till, cheese, sale: { lines: [line], payments: buildCashPayments(200_000) } };
+}
+
+test('goods sold by amount are invoiced at that amount and leave stock by weight', async () => {
+  const { shop, cheese, sale } = await setUpSaleByAmount();
+  const invoice = await waitForInvoice(shop, await confirmSale(shop, [], sale));
+  assert.deepEqual([invoice.total, await getAvailableStock(shop, cheese)], [200_000, 775]);
+});
+
+test('returning goods sold by amount refunds that amount', async () => {
+  const { shop, sale } = await setUpSaleByAmount();
+  const refund = await returnGoods(shop, await confirmSale(shop, [], sale), { quantity: 225 });
+  assert.equal(refund.total, 200_000);
+});
+
+test('an amount cannot buy a gram more than it is worth', async () => {
+  const { trySale, sale } = await setUpSaleByAmount(226);
+  assert.equal(await trySale(sale), 'payment_mismatch');
+});
+
+const CUSTOM_SALE = {
+  lines: [{ variantId: null, name: 'Fotocopia', quantity: 2000, unitPrice: 15_000, vatRate: '21' }],
+  payments: buildCashPayments(30_000),
+};
+
+test("a cashier's custom line is invoiced at once", async () => {
+  const { shop, user } = await setUpTill();
+  const saleId = await confirmSale(shop, [], { ...CUSTOM_SALE, user });
+  assert.equal((await waitForInvoice(shop, saleId)).total, 30_000);
+});
+
+for (const isHandedOver of [false, true]) {
+  test(`a cashier's custom line is listed for a manager when isHandedOver is ${isHandedOver}`, async () => {
+    const { shop, user } = await setUpTill();
+    await confirmSale(shop, [], { ...CUSTOM_SALE, user, isHandedOver });
+    const [{ findings }] = await listOpenReviews(shop);
+    assert.deepEqual(findings, [{ kind: 'custom_line', message: '2 × Fotocopia a $\u00a0150,00' }]);
+  });
+}
+
+test("a manager's custom line needs no review", async () => {
+  const { shop, user } = await setUpTill('manager');
+  await confirmSale(shop, [], { ...CUSTOM_SALE, user });
+  assert.deepEqual(await listOpenReviews(shop), []);
+});
+
+test('a sale of a custom line can be cancelled', async () => {
+  const { shop } = await setUpTill();
+  const refund = await cancelSale(shop, await confirmSale(shop, [], CUSTOM_SALE));
+  assert.equal(refund.total, 30_000);
+});
+
+/** A cashier's sale of a $1049 product for $1000 in cash. */
+async function setUpRoundedSale() {
+  const { shop, user } = await setUpTill();
+  const product = await createProduct(shop, { price: 104_900 });
+  const options = { user, cashRoundingStep: 5000, payments: buildCashPayments(100_000) };
+  return { shop, user, command: await buildSaleCommand(shop, [product], options) };
+}
+
+test("the business's cash rounding needs no override and lowers the invoice", async () => {
+  const { shop, user, command } = await setUpRoundedSale();
+  await saveCounterSettings(shop, { cashRoundingStep: 5000 });
+  const { saleId } = await user.call(posApi.confirmSale, command);
+  assert.equal((await getSale(shop, saleId)).invoice.total, 100_000);
+});
+
+test('cash rounding that the business did not choose is refused', async () => {
+  const { user, command } = await setUpRoundedSale();
+  assert.equal((await user.expectRefusal(posApi.confirmSale, command)).code, 'unknown_total');
 });

@@ -10,8 +10,14 @@ import { createHeldSale, listOpenReviews, listRecordedSales } from '../../suppor
 import { changePrice } from '../../support/prices';
 import { createProduct, getAvailableStock } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
-import { closeRegister } from '../../support/registers';
-import { buildSaleCommand, getExpectedCash } from '../../support/sales';
+import { buildReturn, cancelSale } from '../../support/refunds';
+import { closeRegister, getShift } from '../../support/registers';
+import {
+  buildSaleCommand,
+  confirmSale,
+  ensureRegister,
+  getExpectedCash,
+} from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -170,4 +176,47 @@ test('a review is resolved only once', async () => {
     ),
   );
   assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 409]);
+});
+
+test('a reversal after the close is not counted as a late sale', async () => {
+  const { shop, product } = await setUpTill();
+  const saleId = await createHeldSale(shop, product);
+  const registerId = await closeRegister(shop.admin, shop.branchId);
+  await shop.admin.call(offlineSalesApi.resolveSaleReview, { saleId, status: 'reversed' });
+  assert.equal((await getShift(shop.admin, registerId)).lateSaleCount, 0);
+});
+
+/** With a $5000 float, $1000 in goods paid by `method` are exchanged for $700 after being refunded. */
+async function sendRefusedExchange(method) {
+  const { shop, product } = await setUpTill();
+  const registerId = await ensureRegister(shop.admin, shop.branchId, 500_000);
+  const originalId = await confirmSale(shop, [product], {
+    payments: [{ method, amount: 100_000 }],
+  });
+  const exchange = await buildReturn(shop, originalId, { credit: 100_000 });
+  await cancelSale(shop, originalId);
+  const replacement = await createProduct(shop, { price: 70_000 });
+  const saleId = await confirmSale(shop, [replacement], {
+    exchange,
+    payments: [],
+    isHandedOver: true,
+  });
+  const getExpected = async () => (await getShift(shop.admin, registerId)).expected;
+  return { shop, saleId, getExpected };
+}
+
+test('cash handed back in a refused exchange leaves the expected cash', async () => {
+  const { getExpected } = await sendRefusedExchange('cash');
+  assert.deepEqual(await getExpected(), { cash: 470_000 });
+});
+
+test('a refused exchange gives its difference back by the method that paid', async () => {
+  const { getExpected } = await sendRefusedExchange('transfer');
+  assert.deepEqual(await getExpected(), { cash: 500_000, transfer: -30_000 });
+});
+
+test('reversing a refused exchange restores the cash handed back', async () => {
+  const { shop, saleId, getExpected } = await sendRefusedExchange('cash');
+  await shop.admin.call(offlineSalesApi.resolveSaleReview, { saleId, status: 'reversed' });
+  assert.deepEqual(await getExpected(), { cash: 500_000 });
 });

@@ -7,9 +7,10 @@ import {
   sweepChargesJob,
 } from '@persiana/server/modules/pos/terminal/sweepCharges';
 import { DECLINING_TERMINAL_ID, WAITING_TERMINAL_ID } from '../../../dev/standIns/cardTerminal';
+import { listOpenReviews } from '../../support/offlineSales';
 import { createProduct } from '../../support/products';
 import { confirmSale } from '../../support/sales';
-import { createShop } from '../../support/shop';
+import { addMember, createShop } from '../../support/shop';
 import { buildChargeCommand } from '../../support/terminal';
 import { setUpTestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -144,4 +145,13 @@ test('a card that is never presented is cancelled after the timeout', async () =
   const payload = { id: command.commandId, businessId: shop.businessId, hasTimedOut: true };
   await settleChargeJob.run(server.runtime, payload);
   assert.equal(await charge(), 'cancelled');
+});
+
+test("a cashier's custom line paid through the terminal is listed for a manager", async () => {
+  const shop = await createShop(server);
+  const user = await addMember(shop, 'cashier');
+  const command = await buildChargeCommand(shop, [{ variantId: null, price: 100_000 }], { user });
+  const lines = [{ ...command.lines[0], name: 'Varios', vatRate: '21' }];
+  await user.call(terminalApi.chargeSale, { ...command, lines });
+  assert.equal((await listOpenReviews(shop)).length, 1);
 });

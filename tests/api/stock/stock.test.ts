@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
+import { posApi } from '@persiana/contracts/pos';
 import { stockApi } from '@persiana/contracts/stock';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { sweepLowStockJob } from '@persiana/server/modules/stock/refreshLowStockAlerts';
 import { createAcceptedOrder } from '../../support/orders';
 import { createProduct } from '../../support/products';
-import { confirmSale, ensureRegister } from '../../support/sales';
+import { buildSaleCommand, confirmSale, ensureRegister } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import {
   adjustStock,
@@ -168,6 +169,10 @@ describe('alerts', () => {
   });
 });
 
+function buildScanEntry(countId, { variantId }) {
+  return { countId, variantId, mode: 'add', quantity: 1000 };
+}
+
 describe('counts', () => {
   beforeEach(resetShop);
 
@@ -190,29 +195,33 @@ describe('counts', () => {
   });
 
   test('a sale made while a scan waited on the device is not a difference', async () => {
-    const barcode = '7790895000997';
-    const product = await createProduct(shop, { barcode, stock: 1000 });
+    const product = await createProduct(shop, { stock: 1000 });
     const { id: countId } = await shop.admin.call(stockCountsApi.startStockCount, {
       branchId: shop.branchId,
     });
-    const scannedAt = new Date().toISOString();
+    const entry = { ...buildScanEntry(countId, product), countedAt: new Date().toISOString() };
     await confirmSale(shop, [product]);
-    await shop.admin.call(stockCountsApi.recordCountScan, { countId, barcode, scannedAt });
+    await shop.admin.call(stockCountsApi.recordCountedQuantity, entry);
     await submitAndApprove(shop, countId);
     assert.equal(await getOnHand(product), 0);
   });
 
-  test('concurrent scans all count, with or without leading zeros', async () => {
-    const countId = await countProduct(
-      shop,
-      await createProduct(shop, { barcode: '0711719814153' }),
-      0,
-    );
-    const barcodes = ['0711719814153', '711719814153', '00711719814153'];
+  test('an offline sale that arrives after its product was counted is deducted once', async () => {
+    const product = await createProduct(shop, { stock: 10_000 });
+    const sale = await buildSaleCommand(shop, [product], { isHandedOver: true });
+    const countId = await countProduct(shop, product, 9000);
+    await shop.admin.call(stockCountsApi.submitStockCount, { countId });
+    await shop.admin.call(posApi.confirmSale, sale);
+    await shop.admin.call(stockCountsApi.reviewStockCount, { countId, status: 'approved' });
+    assert.equal(await getOnHand(product), 9000);
+  });
+
+  test('concurrent scans all count', async () => {
+    const product = await createProduct(shop);
+    const countId = await countProduct(shop, product, 0);
+    const entry = buildScanEntry(countId, product);
     await Promise.all(
-      barcodes.map((barcode) =>
-        shop.admin.call(stockCountsApi.recordCountScan, { countId, barcode }),
-      ),
+      [1, 2, 3].map(() => shop.admin.call(stockCountsApi.recordCountedQuantity, entry)),
     );
     const { items } = await shop.admin.call(stockCountsApi.listCountLines, { countId });
     assert.equal(items[0].counted, 3000);

@@ -45,6 +45,15 @@ test('search narrows a product to its matching variants', () => {
   assert.deepEqual(catalog.search('verde remera').map(listNames), [['Remera (Verde)']]);
 });
 
+test('search does not combine the words of two variants or two products', () => {
+  assert.deepEqual([catalog.search('azul verde'), catalog.search('queso remera')], [[], []]);
+});
+
+test('search finds the first and the last product of the catalog', () => {
+  const matches = ['alfa', 'sidra'].flatMap((word) => catalog.search(word).flat());
+  assert.deepEqual(listNames(matches), ['Alfajor de café', 'Sidra']);
+});
+
 test('a scan finds a barcode with more or fewer leading zeros, which it keeps', () => {
   assert.equal(scanCode('711719814153').variants[0].barcode, '0711719814153');
   assert.equal(scanCode('07790336060924').variants[0].barcode, '7790336060924');
@@ -63,8 +72,9 @@ test('a scale label ignores a product sold by the unit that has the same SKU', (
   assert.deepEqual(listNames(scanCode('2000045002500').variants), ['Gomitas']);
 });
 
-test('a scale label in pesos gives the weight that costs that much', () => {
-  assert.equal(scanCode('2000123012001', { valueKind: 'pesos' }).quantity, 480);
+test('a scale label in pesos gives its amount and the weight that costs that much', () => {
+  const { requestedAmount, quantity } = scanCode('2000123012001', { valueKind: 'pesos' });
+  assert.deepEqual([requestedAmount, quantity], [120_000, 480]);
 });
 
 test('a scale label with a wrong check digit finds nothing', () => {

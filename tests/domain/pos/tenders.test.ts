@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
+import { CASH_ROUNDING_STEPS, roundCashTotal } from '@persiana/domain/pos/cashRounding';
 import { applyTenders, assertTenderIsValid, COUNTER_METHODS } from '@persiana/domain/pos/tenders';
 import { sumDiscounts } from '@persiana/domain/pricing/cart';
 import { priceCart } from '@persiana/domain/pricing/priceCart';
@@ -72,5 +73,35 @@ test('the lines of an adjusted cart add up to the charged total', () => {
         }
       },
     ),
+  );
+});
+
+function listRoundedTotals(prices, step, methods = ['cash']) {
+  const cart = priceCart({ lines: prices.map((unitPrice) => ({ unitPrice, quantity: 1000 })) });
+  const payments = methods.map((method) => ({ method }));
+  return roundCashTotal(cart, step, payments).lines.map((line) => line.total);
+}
+
+test('cash rounding comes off the line that is not round', () => {
+  assert.deepEqual(listRoundedTotals([90_000, 203_750], 5000), [90_000, 200_000]);
+});
+
+test('a sale that is partly paid by card is not rounded', () => {
+  assert.deepEqual(listRoundedTotals([203_750], 5000, ['cash', 'terminal']), [203_750]);
+});
+
+test('cash rounding never makes a sale free', () => {
+  assert.deepEqual(listRoundedTotals([4000], 5000), [4000]);
+});
+
+test('rounded lines are never negative, and add up to the multiple below the total', () => {
+  const pricesArbitrary = fc.array(fc.nat(30_000)).map((prices) => [10_000, ...prices]);
+  const stepArbitrary = fc.constantFrom(...CASH_ROUNDING_STEPS.filter((step) => step > 0));
+  assertProperty(
+    fc.property(pricesArbitrary, stepArbitrary, (prices, step) => {
+      const totals = listRoundedTotals(prices, step);
+      assert.ok(Math.min(...totals) >= 0);
+      assert.equal(sum(totals), Math.floor(sum(prices) / step) * step);
+    }),
   );
 });

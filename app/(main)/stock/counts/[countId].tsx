@@ -5,19 +5,17 @@ import { CountFooter } from '@/components/domain/stockCounts/CountFooter';
 import { CountLineList } from '@/components/domain/stockCounts/CountLineList';
 import { CountScanner } from '@/components/domain/stockCounts/CountScanner';
 import { CountStatusTag } from '@/components/domain/stockCounts/CountStatusTag';
-import { QueuedScanNotices } from '@/components/domain/stockCounts/QueuedScanNotices';
+import { QueuedEntryNotices } from '@/components/domain/stockCounts/QueuedEntryNotices';
 import { ActionMenu, Page, QueryView } from '@/components/ui';
 import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { useCountReview } from '@/hooks/stockCounts/useCountReview';
-import { useQueuedScans } from '@/hooks/stockCounts/useQueuedScans';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function StockCountScreen() {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation('stockCounts');
   const { countId } = useLocalSearchParams<{ countId: string }>();
   // Persisted, so that scanning can go on after a restart with no connection.
   const query = useApiQuery(stockCountsApi.getStockCount, { countId }, { isPersisted: true });
-  const hasUnsentScans = useQueuedScans(countId).some((scan) => scan.status === 'unsent');
   const managedBranchIds = useManagedBranchIds();
   const { cancel } = useCountReview(countId);
 
@@ -27,7 +25,7 @@ export default function StockCountScreen() {
   return (
     <Page
       isNarrow
-      title={t('counts.detailTitle')}
+      title={t('detailTitle')}
       subtitle={data?.branchName}
       parent="/stock/counts"
       permission="stock.count"
@@ -38,22 +36,28 @@ export default function StockCountScreen() {
           {canCancel && (
             <ActionMenu
               actions={[
-                { label: t('counts.cancelled.label'), icon: 'trash-outline', onPress: cancel.run },
+                { label: t('cancelled.label'), icon: 'trash-outline', onPress: cancel.run },
               ]}
             />
           )}
         </>
       }
-      footer={data && <CountFooter count={data} hasUnsentScans={hasUnsentScans} />}
+      footer={data && <CountFooter count={data} />}
     >
       <QueryView query={query}>
-        {(count) => (
-          <>
-            {count.status === 'counting' && <CountScanner count={count} />}
-            <QueuedScanNotices countId={countId} />
-            <CountLineList count={count} />
-          </>
-        )}
+        {(count) => {
+          const lines = (
+            <>
+              <QueuedEntryNotices countId={countId} />
+              <CountLineList count={count} />
+            </>
+          );
+          return count.status === 'counting' ? (
+            <CountScanner countId={countId}>{lines}</CountScanner>
+          ) : (
+            lines
+          );
+        }}
       </QueryView>
     </Page>
   );

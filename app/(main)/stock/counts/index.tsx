@@ -15,15 +15,15 @@ function openCount({ id }: { id: string }): void {
 }
 
 export default function StockCountsScreen() {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation(['stockCounts', 'common']);
   const { branch } = useWorkspace();
   const query = usePagedQuery(stockCountsApi.listStockCounts, {});
   const startStockCount = useSendCommand(stockCountsApi.startStockCount);
   const start = useAction(async () => openCount(await startStockCount({ branchId: branch.id })));
-  const startAction: MenuAction = { label: t('counts.start'), icon: 'add', onPress: start.run };
+  const startAction: MenuAction = { label: t('start'), icon: 'add', onPress: start.run };
   return (
     <Page
-      title={t('counts.title')}
+      title={t('title')}
       parent="/stock"
       permission="stock.count"
       scrolls={false}
@@ -33,22 +33,18 @@ export default function StockCountsScreen() {
         query={query}
         onPressItem={(count) => openCount(count)}
         empty={
-          <MessageView
-            icon="clipboard-outline"
-            title={t('counts.empty.title')}
-            body={t('counts.empty.body')}
-          >
+          <MessageView icon="clipboard-outline" title={t('empty.title')} body={t('empty.body')}>
             <PillButton {...startAction} loading={start.isPending} />
           </MessageView>
         }
         columns={[
           { title: t('common:branch'), render: (count) => count.branchName },
-          { title: t('counts.startedAt'), render: (count) => formatDateTime(count.startedAt) },
-          { title: t('counts.startedBy'), render: (count) => count.startedByName },
+          { title: t('startedAt'), render: (count) => formatDateTime(count.startedAt) },
+          { title: t('startedBy'), render: (count) => count.startedByName },
           { title: t('status'), render: (count) => <CountStatusTag status={count.status} /> },
-          { title: t('lines.title'), isNumeric: true, render: (count) => count.lineCount },
+          { title: t('products'), isNumeric: true, render: (count) => count.lineCount },
           {
-            title: t('counts.differences'),
+            title: t('differences'),
             isNumeric: true,
             render: (count) => count.differenceCount,
           },
@@ -57,7 +53,7 @@ export default function StockCountsScreen() {
           title: joinDetails([count.branchName, formatDate(getBusinessDate(count.startedAt))]),
           subtitle: joinDetails([
             t('productCount', { count: count.lineCount }),
-            t('counts.differenceCount', { count: count.differenceCount }),
+            t('differenceCount', { count: count.differenceCount }),
           ]),
           status: <CountStatusTag status={count.status} />,
         })}

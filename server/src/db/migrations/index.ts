@@ -18,5 +18,6 @@ export { m085Store } from './085-store';
 export { m090Crm } from './090-crm';
 export { m100Reports } from './100-reports';
 export { m110Wholesale } from './110-wholesale';
+export { m120CashRoundingAndCountBaselines } from './120-cashRoundingAndCountBaselines';
 export { m130BranchServices } from './130-branchServices';
 export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';

@@ -48,7 +48,7 @@ export async function confirmSale(context: CommandContext, command: SaleCommand)
   const register = await lockRegister(context, command.registerId);
   const scope = await createOwnerScope(context, register, command);
   await recordCounterSale(scope, command);
-  if (scope.findings.length > 0) await openSaleReview(context, command, scope.findings);
-  if (register.status !== 'open') await recomputeClosedRegister(context, register.id);
+  await openSaleReview(scope, command);
+  if (register.status !== 'open') await recomputeClosedRegister(context, register.id, 'lateSale');
   return { saleId: command.commandId };
 }

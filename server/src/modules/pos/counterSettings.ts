@@ -1,4 +1,4 @@
-import { omit, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { CounterSettings } from '@persiana/contracts/pos';
 import { DEFAULT_SCALE_FORMAT } from '@persiana/domain/pos/scaleLabel';
 import type { Scope } from '../../db/scope';
@@ -18,18 +18,21 @@ export async function loadSettingsRow({ businessId, transaction }: Scope, { lock
       installmentPlans: [],
       terminals: [],
       scaleFormat: DEFAULT_SCALE_FORMAT,
+      cashRoundingStep: 0,
       version: 0,
       changedAt: new Date(0),
     })
   );
 }
 
-function toSettings({ installmentPlans, terminals, scaleFormat, version }: CounterSettings) {
-  return { installmentPlans, terminals, scaleFormat, version };
+function pickEditableFields(settings: CounterSettings) {
+  const { installmentPlans, terminals, scaleFormat, cashRoundingStep } = settings;
+  return { installmentPlans, terminals, scaleFormat, cashRoundingStep };
 }
 
 export async function getCounterSettings(scope: Scope): Promise<CounterSettings> {
-  return toSettings(await loadSettingsRow(scope));
+  const row = await loadSettingsRow(scope);
+  return { ...pickEditableFields(row), version: row.version };
 }
 
 export async function saveCounterSettings(context: CommandContext, input: CounterSettings) {
@@ -37,9 +40,9 @@ export async function saveCounterSettings(context: CommandContext, input: Counte
   const row = await loadSettingsRow(context, { lock: true });
   assertVersion(row.version, input.version);
 
-  const before = omit(toSettings(row), ['version']);
+  const before = pickEditableFields(row);
   row.set({
-    ...toSettings(input),
+    ...pickEditableFields(input),
     installmentPlans: sortBy(input.installmentPlans, ['count']),
     version: row.version + 1,
     changedAt: new Date(),
@@ -52,7 +55,7 @@ export async function saveCounterSettings(context: CommandContext, input: Counte
       entityId: context.businessId,
       label: 'Ajustes del mostrador',
       before,
-      after: omit(toSettings(row), ['version']),
+      after: pickEditableFields(row),
     },
   ]);
   context.publish('counterSettings');

@@ -10,7 +10,8 @@ export async function getCounterSetup(
   scope: Scope,
   { branchId }: { branchId: string },
 ): Promise<CounterSetup> {
-  const { installmentPlans, scaleFormat, terminals } = await getCounterSettings(scope);
+  const { installmentPlans, scaleFormat, cashRoundingStep, terminals } =
+    await getCounterSettings(scope);
   const staff = await listStaff(scope, branchId);
   const isConnected = (await connectIntegration(scope, 'terminal')) !== null;
   const branchTerminals = terminals.filter((terminal) => terminal.branchId === branchId);
@@ -19,5 +20,6 @@ export async function getCounterSetup(
     terminals: isConnected ? branchTerminals.map(toOption) : [],
     installmentPlans,
     scaleFormat,
+    cashRoundingStep,
   };
 }

@@ -10,6 +10,7 @@ export class CounterSettingsRow extends BusinessOwnedModel<CounterSettingsRow> {
   declare installmentPlans: CounterSettings['installmentPlans'];
   declare terminals: CounterSettings['terminals'];
   declare scaleFormat: CounterSettings['scaleFormat'];
+  declare cashRoundingStep: CounterSettings['cashRoundingStep'];
   declare version: number;
   declare changedAt: Date;
 }
@@ -18,6 +19,7 @@ defineBusinessOwnedModel(CounterSettingsRow, 'counter_settings', {
   installmentPlans: DataTypes.JSONB,
   terminals: DataTypes.JSONB,
   scaleFormat: DataTypes.JSONB,
+  cashRoundingStep: DataTypes.INTEGER,
   version: DataTypes.INTEGER,
   changedAt: DataTypes.DATE,
 });

@@ -19,8 +19,7 @@ export async function redeemCoupon(
   { couponId, referenceId, allowsOveruse = false }: Redemption,
 ) {
   const coupon = await lockOwnedRow(scope, PromotionRow, couponId);
-  const isOverLimit = isExhausted(coupon);
-  if (isOverLimit && !allowsOveruse) {
+  if (isExhausted(coupon) && !allowsOveruse) {
     throw new RuleViolation(
       'coupon_refused',
       describeExhaustion(coupon.code ?? coupon.name),
@@ -31,7 +30,6 @@ export async function redeemCoupon(
     scope.insert('coupon_redemptions', [{ id: generateId(), promotionId: couponId, referenceId }]),
     scope.execute(sql`UPDATE promotions SET use_count = use_count + 1 WHERE id = ${couponId}`),
   ]);
-  return { isOverLimit };
 }
 
 /** Gives back the use of a cancelled sale or order. Does nothing if it used no coupon. */

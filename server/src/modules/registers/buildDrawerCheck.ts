@@ -3,6 +3,7 @@ import type { IntegrityCheck } from '../../serverModule';
 
 /** Compares, per register and method, the payments stored in `table` with the money ledger. */
 export function buildDrawerCheck(table: 'sales' | 'refunds'): IntegrityCheck {
+  const kind = table === 'sales' ? 'sale' : 'refund';
   return {
     name: `payments of ${table} equal the money movements of their registers`,
     mismatches: sql`
@@ -12,7 +13,7 @@ export function buildDrawerCheck(table: 'sales' | 'refunds'): IntegrityCheck {
         WHERE t.register_id IS NOT NULL AND p.method <> 'account'
         UNION ALL
         SELECT t.id, m.register_id, m.method, CASE m.kind WHEN 'sale' THEN -m.amount ELSE m.amount END
-        FROM ${raw(table)} t JOIN money_movements m ON m.reference_id = t.id
+        FROM ${raw(table)} t JOIN money_movements m ON m.reference_id = t.id AND m.kind = ${kind}
         WHERE t.register_id IS NOT NULL
       ) amounts
       GROUP BY id, register_id, method HAVING sum(amount) <> 0`,

@@ -3,7 +3,6 @@ import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { getStockCount, listCountLines, listStockCounts } from './readStockCounts';
 import { recordCountedQuantity } from './recordCountedQuantity';
-import { recordCountScan } from './recordCountScan';
 import { removeCountLine } from './removeCountLine';
 import { reviewStockCount } from './reviewStockCount';
 import { startStockCount } from './startStockCount';
@@ -15,7 +14,6 @@ export const stockCountsModule: ServerModule = {
     defineRoute(stockCountsApi.getStockCount, getStockCount),
     defineRoute(stockCountsApi.listCountLines, listCountLines),
     defineCommand(stockCountsApi.startStockCount, startStockCount),
-    defineCommand(stockCountsApi.recordCountScan, recordCountScan),
     defineCommand(stockCountsApi.recordCountedQuantity, recordCountedQuantity),
     defineCommand(stockCountsApi.removeCountLine, removeCountLine),
     defineCommand(stockCountsApi.submitStockCount, submitStockCount),

@@ -7,6 +7,7 @@ import type { CommandContext } from '../../http/context';
 import { lockLots, moveStock, queryVariantRows } from '../stock';
 import { changeCountStatus, lockCount } from './countLifecycle';
 import type { StockCount } from './models';
+import { refreshBaselines } from './refreshBaselines';
 
 interface CountDifference {
   variantId: string;
@@ -51,6 +52,7 @@ export async function reviewStockCount(
   const count = await lockCount(context, countId);
   await changeCountStatus(context, count, status);
   if (status === 'approved') {
+    await refreshBaselines(context, count);
     await applyDifferences(context, count);
     await count.update(
       { approvedBy: context.userId, approvedAt: new Date() },

@@ -4,6 +4,7 @@ import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { changeCountStatus, lockOpenCount } from './countLifecycle';
+import { refreshBaselines } from './refreshBaselines';
 
 export async function submitStockCount(
   context: CommandContext,
@@ -16,6 +17,7 @@ export async function submitStockCount(
   if (lines.length === 0)
     throw new RuleViolation('empty_count', 'Todavía no contaste ningún producto.');
 
+  await refreshBaselines(context, count);
   if (isComplete) {
     await context.execute(sql`
       INSERT INTO stock_count_lines (id, business_id, count_id, variant_id, counted, expected)

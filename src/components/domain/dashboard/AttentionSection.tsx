@@ -4,7 +4,7 @@ import type { AttentionKind, Dashboard } from '@persiana/contracts/dashboard';
 import { ListRow, RowPanel, Section, type IconName } from '@/components/ui';
 
 const LINKS: Record<AttentionKind, { icon: IconName; path: string }> = {
-  saleReviews: { icon: 'cloud-offline-outline', path: '/offline/reviews' },
+  saleReviews: { icon: 'shield-checkmark-outline', path: '/offline/reviews' },
   documents: { icon: 'document-text-outline', path: '/documents?status=attention' },
   closedRegisters: { icon: 'cash-outline', path: '/register/history?status=closed' },
   incomingTransfers: { icon: 'swap-horizontal-outline', path: '/transfers?status=sent' },

@@ -24,9 +24,9 @@ export function QueuedSaleDetail({
       </Panel>
       <ReceiptActions receipt={receipt} isUnsynced />
       <RowPanel>
-        {receipt.lines.map(({ variantId, name, quantity, unit, total }) => (
+        {receipt.lines.map(({ name, quantity, unit, total }, index) => (
           <ListRow
-            key={variantId}
+            key={index}
             title={name}
             subtitle={formatQuantityWithUnit(quantity, unit)}
             value={formatMoney(total)}

@@ -45,7 +45,7 @@ function CartCards({ onBrowse, ...cartProps }: CartProps & { onBrowse(): void })
 export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutProps) {
   const { t } = useTranslation('pos');
   const receipt = useCartStore((state) => state.receipt);
-  const { pickProduct, pickerSheet } = useProductPicker({ data, sale });
+  const { pickProduct, pickCustom, pickerSheet } = useProductPicker({ data, sale });
   // The catalog stays open while products are tapped in it; a search or a scan shows the cart.
   const [isBrowsing, setIsBrowsing] = useState(false);
   const cartScroller = useRef<ScrollView>(null);
@@ -65,7 +65,7 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
   }
 
   const cartProps = { data, sale, onOpenSheet: openSheet };
-  const catalogProps = { data, priceListId: sale.priceList?.id ?? null };
+  const catalogProps = { data, priceListId: sale.priceList?.id ?? null, onPickCustom: pickCustom };
   const totalBar = (
     <>
       <CartNotices {...cartProps} />

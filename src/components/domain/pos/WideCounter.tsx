@@ -20,9 +20,9 @@ const CART_WIDTH = 440;
 export function WideCounter({ header, ...cartProps }: CounterLayoutProps) {
   const { data } = cartProps;
   const receipt = useCartStore((state) => state.receipt);
-  const { pickProduct, pickerSheet } = useProductPicker(cartProps);
+  const { pickProduct, pickCustom, pickerSheet } = useProductPicker(cartProps);
   const priceListId = cartProps.sale.priceList?.id ?? null;
-  const catalogProps = { data, priceListId, onPick: pickProduct };
+  const catalogProps = { data, priceListId, onPick: pickProduct, onPickCustom: pickCustom };
 
   return (
     <Page {...header} scrolls={false}>

@@ -1,5 +1,6 @@
-import { type PageHeaderProps } from '@/components/ui';
+import type { PageHeaderProps } from '@/components/ui';
 import type { CounterData } from '@/hooks/pos/useCounterData';
+import type { ScanResult } from '@/services/pos/catalogIndex';
 import type { CounterSale } from '@/services/pos/priceCounterCart';
 
 /** The key that opens each sheet on a computer. */
@@ -13,6 +14,23 @@ export const SHEET_KEYS = {
 } as const;
 
 export type CounterSheetName = keyof typeof SHEET_KEYS;
+
+export const CUSTOM_LINE_KEY = 'F1';
+
+export interface CatalogProps {
+  data: CounterData;
+  priceListId: string | null;
+  onPick(result: ScanResult): void;
+}
+
+export interface ProductSourceProps extends CatalogProps {
+  /** Sells an item that is not in the catalog. `searchTerm` is what was looked for, or empty. */
+  onPickCustom(searchTerm: string): void;
+}
+
+export interface PickerSheetProps extends CatalogProps, ScanResult {
+  onClose(): void;
+}
 
 export interface SaleProps {
   data: CounterData;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { amountSchema } from '@persiana/contracts/core/fields';
-import { formatFixedPoint } from '@persiana/domain/numbers/fixedPoint';
-import { formatMoney, MONEY_SCALE, type Centavos } from '@persiana/domain/numbers/money';
+import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import {
   BANKNOTE_DENOMINATIONS,
+  formatDenomination,
   listBanknoteSubtotals,
   sumCashCount,
 } from '@persiana/domain/registers/banknotes';
@@ -59,7 +59,7 @@ export function BanknoteCounter({ onCount }: { onCount(total: Centavos): void })
       {isOpen && (
         <Sheet title={t('banknotes.title')} onClose={() => setIsOpen(false)} footer={footer}>
           {BANKNOTE_DENOMINATIONS.map((value, index) => {
-            const denomination = `$ ${formatFixedPoint(value, MONEY_SCALE)}`;
+            const denomination = formatDenomination(value);
             return (
               <Row key={value}>
                 <AppText variant="amount" style={styles.denomination}>

@@ -1,4 +1,5 @@
 /** The cash that an open register should hold, and the buttons that put cash in or take it out. */
+import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OpenRegister } from '@persiana/contracts/registers';
@@ -7,13 +8,20 @@ import {
   CASH_MOVEMENT_KINDS,
   type CashMovementKind,
 } from '@persiana/domain/registers/moneyMovements';
+import { sumPayments } from '@persiana/domain/sales/payments';
 import { formatDateTime } from '@persiana/domain/time';
 import { AppText, FittedAmount, GradientPanel, PillButton, Row, Stack } from '@/components/ui';
+import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
 import { CashMovementSheet } from './CashMovementSheet';
 
 export function ExpectedCashPanel({ register }: { register: OpenRegister }) {
   const { t } = useTranslation('registers');
   const [movementKind, setMovementKind] = useState<CashMovementKind | null>(null);
+  const queuedCash = useSaleQueueStore(({ sales }) =>
+    sumBy(sales, ({ command }) =>
+      command.registerId === register.id ? sumPayments(command.payments, 'cash') : 0,
+    ),
+  );
   return (
     <>
       <GradientPanel>
@@ -26,6 +34,11 @@ export function ExpectedCashPanel({ register }: { register: OpenRegister }) {
             color="onBrand"
             value={formatMoney(register.expected.cash ?? 0)}
           />
+          {queuedCash > 0 && (
+            <AppText variant="label" color="onBrand">
+              {t('queuedCash', { amount: formatMoney(queuedCash) })}
+            </AppText>
+          )}
           <AppText variant="caption" color="onBrandMuted">
             {t('openSince', { time: formatDateTime(register.openedAt) })}
           </AppText>

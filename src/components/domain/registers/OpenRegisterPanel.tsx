@@ -5,6 +5,7 @@ import { AppText, Notice, Panel } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { useConnectionStore } from '@/stores/useConnectionStore';
+import { BanknoteCounter } from './BanknoteCounter';
 
 export function OpenRegisterPanel() {
   const { t } = useTranslation('registers');
@@ -19,6 +20,9 @@ export function OpenRegisterPanel() {
         <Notice tone="caution" icon="cloud-offline-outline" message={t('open.offline')} />
       )}
       <MoneyField form={form} name="openingFloat" label={t('open.openingFloat')} submitsOnEnter />
+      <BanknoteCounter
+        onCount={(total) => form.setValue('openingFloat', total, { shouldValidate: true })}
+      />
       <FormFooter form={form} submitLabel={t('open.submit')} />
     </Panel>
   );

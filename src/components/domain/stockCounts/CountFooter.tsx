@@ -6,17 +6,13 @@ import { formatDateTime } from '@persiana/domain/time';
 import { DetailRow, Notice, PillButton, Row } from '@/components/ui';
 import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { useCountReview } from '@/hooks/stockCounts/useCountReview';
+import { useQueuedEntries } from '@/hooks/stockCounts/useQueuedEntries';
 import { FinishCountSheet } from './FinishCountSheet';
 
-export function CountFooter({
-  count,
-  hasUnsentScans,
-}: {
-  count: CountDetail;
-  hasUnsentScans: boolean;
-}) {
-  const { t } = useTranslation('stock');
+export function CountFooter({ count }: { count: CountDetail }) {
+  const { t } = useTranslation('stockCounts');
   const canReview = useManagedBranchIds().includes(count.branchId);
+  const hasUnsentEntries = useQueuedEntries(count.id).some(({ status }) => status === 'unsent');
   const { approve, reopen } = useCountReview(count.id);
   const [isFinishing, setIsFinishing] = useState(false);
 
@@ -24,8 +20,8 @@ export function CountFooter({
     return (
       <>
         <PillButton
-          label={t('counts.finish.open')}
-          disabled={count.lineCount === 0 || hasUnsentScans}
+          label={t('finish.open')}
+          disabled={count.lineCount === 0 || hasUnsentEntries}
           onPress={() => setIsFinishing(true)}
         />
         {isFinishing && (
@@ -36,15 +32,15 @@ export function CountFooter({
   }
   if (count.approvedAt && count.approvedByName) {
     const approval = { name: count.approvedByName, time: formatDateTime(count.approvedAt) };
-    return <Notice tone="good" message={t('counts.approved.done', approval)} />;
+    return <Notice tone="good" message={t('approved.done', approval)} />;
   }
-  if (count.status === 'cancelled') return <Notice message={t('counts.cancelled.done')} />;
-  if (!canReview) return <Notice message={t('counts.awaitingApproval')} />;
+  if (count.status === 'cancelled') return <Notice message={t('cancelled.done')} />;
+  if (!canReview) return <Notice message={t('awaitingApproval')} />;
   return (
     <>
       {count.differenceCost !== null && (
         <DetailRow
-          label={t('counts.differenceCost')}
+          label={t('differenceCost')}
           variant="figure"
           color={count.differenceCost < 0 ? 'bad' : 'good'}
           value={formatMoney(count.differenceCost)}
@@ -53,13 +49,13 @@ export function CountFooter({
       <Row>
         <PillButton
           variant="secondary"
-          label={t('counts.reopen')}
+          label={t('reopen')}
           loading={reopen.isPending}
           onPress={reopen.run}
         />
         <PillButton
           fill
-          label={t('counts.approved.label')}
+          label={t('approved.label')}
           loading={approve.isPending}
           onPress={approve.run}
         />

@@ -7,39 +7,33 @@ import { usePagedQuery } from '@/hooks/useApiQuery';
 import { CountEntrySheet } from './CountEntrySheet';
 
 function DifferenceTag({ line: { counted, expected, unit } }: { line: CountLine }) {
-  const { t } = useTranslation('stock');
-  if (counted === expected) return <StatusTag tone="good" label={t('counts.matches')} />;
+  const { t } = useTranslation('stockCounts');
+  if (counted === expected) return <StatusTag tone="good" label={t('matches')} />;
   const quantity = formatQuantityWithUnit(Math.abs(counted - expected), unit);
-  if (counted < expected)
-    return <StatusTag tone="bad" label={t('counts.shortfall', { quantity })} />;
-  return <StatusTag tone="caution" label={t('counts.surplus', { quantity })} />;
+  if (counted < expected) return <StatusTag tone="bad" label={t('shortfall', { quantity })} />;
+  return <StatusTag tone="caution" label={t('surplus', { quantity })} />;
 }
 
 export function CountLineList({ count }: { count: CountDetail }) {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation('stockCounts');
   const [hasDifference, setHasDifference] = useState<boolean>();
   const [editedLine, setEditedLine] = useState<CountLine>();
   const query = usePagedQuery(stockCountsApi.listCountLines, { countId: count.id, hasDifference });
   const isCounting = count.status === 'counting';
 
   if (count.lineCount === 0) {
-    if (!isCounting)
-      return <MessageView icon="clipboard-outline" title={t('counts.noLinesCounted')} />;
+    if (!isCounting) return <MessageView icon="clipboard-outline" title={t('noLinesCounted')} />;
     return (
-      <MessageView
-        icon="barcode-outline"
-        title={t('counts.noLines.title')}
-        body={t('counts.noLines.body')}
-      />
+      <MessageView icon="barcode-outline" title={t('noLines.title')} body={t('noLines.body')} />
     );
   }
   return (
     <>
       <ChoiceChips
-        label={t('counts.filter')}
+        label={t('filter')}
         options={[
-          { value: undefined, label: t('counts.allLines', { count: count.lineCount }) },
-          { value: true, label: t('counts.differentLines', { count: count.differenceCount }) },
+          { value: undefined, label: t('allLines', { count: count.lineCount }) },
+          { value: true, label: t('differentLines', { count: count.differenceCount }) },
         ]}
         value={hasDifference}
         onChange={setHasDifference}
@@ -51,31 +45,31 @@ export function CountLineList({ count }: { count: CountDetail }) {
           <MessageView
             tone="good"
             icon="checkmark-done"
-            title={t('counts.noDifferences.title')}
-            body={t('counts.noDifferences.body')}
+            title={t('noDifferences.title')}
+            body={t('noDifferences.body')}
           />
         }
         columns={[
           { title: t('product'), flex: 3, render: (line) => line.name },
           {
-            title: t('counts.difference'),
+            title: t('difference'),
             flex: 1.4,
             render: (line) => <DifferenceTag line={line} />,
           },
           {
-            title: t('counts.expected'),
+            title: t('expected'),
             isNumeric: true,
             render: (line) => formatQuantityWithUnit(line.expected, line.unit),
           },
           {
-            title: t('counts.counted'),
+            title: t('counted'),
             isNumeric: true,
             render: (line) => formatQuantityWithUnit(line.counted, line.unit),
           },
         ]}
         describeItem={(line) => ({
           title: line.name,
-          subtitle: `${t('counts.expected')}: ${formatQuantityWithUnit(line.expected, line.unit)}`,
+          subtitle: `${t('expected')}: ${formatQuantityWithUnit(line.expected, line.unit)}`,
           value: formatQuantityWithUnit(line.counted, line.unit),
           status: <DifferenceTag line={line} />,
         })}

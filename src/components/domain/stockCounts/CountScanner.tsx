@@ -1,80 +1,133 @@
-/** Takes a count's scans from a hand scanner or the camera, or a product picked by name. */
-import { useState } from 'react';
+/** Finds what to count in the device's catalog, by code or by name. Its results replace `children`. */
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, type TextInput } from 'react-native';
+import { posApi } from '@persiana/contracts/pos';
 import type { StockItem } from '@persiana/contracts/stock';
-import type { CountDetail } from '@persiana/contracts/stockCounts';
-import { IconAction, Row, SearchBox, Stack } from '@/components/ui';
-import { useQueuedScans } from '@/hooks/stockCounts/useQueuedScans';
-import { useIsWide } from '@/hooks/useIsWide';
+import { formatVariantName } from '@persiana/domain/catalog/variantName';
+import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import type { ScaleFormat } from '@persiana/domain/pos/scaleLabel';
+import { ListRow, MessageView, Notice, QueryView, RowPanel } from '@/components/ui';
+import { useSearchedText } from '@/hooks/pos/useSearchedText';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { queueScan, scanQueue } from '@/services/stockCounts/deviceScanQueue';
-import { VariantSearchSheet } from '../products/VariantSearchSheet';
-import { ScanButton } from '../scanner/ScanButton';
+import { announceChanges } from '@/services/live/changeListeners';
+import type { CatalogIndex, LocalVariant } from '@/services/pos/catalogIndex';
+import { queueCountEntry } from '@/services/stockCounts/deviceCountQueue';
+import { useCatalogStore } from '@/stores/useCatalogStore';
+import { ScanField } from '../scanner/ScanField';
 import { CountEntrySheet } from './CountEntrySheet';
 
-export function CountScanner({ count }: { count: CountDetail }) {
-  const { t } = useTranslation('stock');
-  const isWide = useIsWide();
+const MAX_LISTED_MATCHES = 40;
+
+interface CountScannerProps {
+  countId: string;
+  children: ReactNode;
+}
+
+function toStockItem({ variantId, productName, attrs, unit }: LocalVariant): StockItem {
+  return { variantId, name: formatVariantName(productName, attrs), unit };
+}
+
+function MatchList({
+  variants,
+  onPick,
+}: {
+  variants: LocalVariant[];
+  onPick(item: StockItem): void;
+}) {
+  const { t } = useTranslation();
+  if (variants.length === 0) return <MessageView icon="search" title={t('noResults.title')} />;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <RowPanel>
+        {variants
+          .slice(0, MAX_LISTED_MATCHES)
+          .map(toStockItem)
+          .map((item) => (
+            <ListRow key={item.variantId} title={item.name} onPress={() => onPick(item)} />
+          ))}
+      </RowPanel>
+    </ScrollView>
+  );
+}
+
+function LoadedScanner(
+  props: CountScannerProps & { catalog: CatalogIndex; scaleFormat: ScaleFormat },
+) {
+  const { countId, catalog, scaleFormat, children } = props;
+  const { t } = useTranslation('stockCounts');
   const { user } = useWorkspace();
-  const scanToMeasure = useQueuedScans(count.id).find((scan) => scan.status === 'needsQuantity');
-  const [typedCode, setTypedCode] = useState('');
-  const [isSearching, setIsSearching] = useState(false);
-  const [pickedItem, setPickedItem] = useState<StockItem | null>(null);
-  const itemToMeasure = pickedItem ?? scanToMeasure?.item;
-  const addScan = (barcode: string) => void queueScan(user.id, count.id, barcode);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  // Kept until dismissed, because whoever scans a shelf is not looking at the screen.
+  const [unknownCodes, setUnknownCodes] = useState<string[]>([]);
+  const [itemToMeasure, setItemToMeasure] = useState<StockItem | null>(null);
+  const lastUnknownCode = unknownCodes.at(-1);
+  const searchedText = useSearchedText(text).trim();
+
+  function askForQuantity(item: StockItem): void {
+    setText('');
+    setItemToMeasure(item);
+  }
 
   function submitCode(code: string): void {
-    setTypedCode('');
-    if (code.trim()) addScan(code);
-  }
+    const result = catalog.findByCode(code, scaleFormat);
+    const needsChoice = result ? result.variants.length > 1 : catalog.search(code).length > 0;
+    setText(needsChoice ? code : '');
+    if (needsChoice || code.trim() === '') return;
+    if (!result) return setUnknownCodes((codes) => [...codes, code]);
 
-  function pickItem(item: StockItem): void {
-    setIsSearching(false);
-    setPickedItem(item);
-  }
-
-  function closeEntrySheet(): void {
-    if (pickedItem) setPickedItem(null);
-    else if (scanToMeasure) void scanQueue.removeScans([scanToMeasure]);
+    const item = toStockItem(result.variants[0]);
+    const quantity = result.quantity ?? (item.unit === 'unit' ? ONE_UNIT : 0);
+    if (quantity === 0) askForQuantity(item);
+    else void queueCountEntry(user.id, item, { countId, mode: 'add', quantity });
   }
 
   return (
     <>
-      <Row>
-        <Stack fill>
-          <SearchBox
-            label={t('counts.scan')}
-            autoFocus={isWide}
-            submitBehavior="submit"
-            // react-native-web reads only this older property.
-            blurOnSubmit={false}
-            value={typedCode}
-            onChangeText={setTypedCode}
-            onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
-          />
-        </Stack>
-        <ScanButton onScan={addScan} />
-        <IconAction
-          icon="list-outline"
-          label={t('counts.pick')}
-          onPress={() => setIsSearching(true)}
+      <ScanField
+        inputRef={inputRef}
+        label={t('scan')}
+        value={text}
+        onChangeText={setText}
+        onSubmit={submitCode}
+        onScan={submitCode}
+      />
+      {lastUnknownCode !== undefined && (
+        <Notice
+          tone="bad"
+          message={t('unknownCodes', { count: unknownCodes.length, code: lastUnknownCode })}
+          action={{ label: t('dismiss'), onPress: () => setUnknownCodes([]) }}
         />
-      </Row>
-      {isSearching && (
-        <VariantSearchSheet
-          branchId={count.branchId}
-          onPick={pickItem}
-          onClose={() => setIsSearching(false)}
-        />
+      )}
+      {searchedText ? (
+        <MatchList variants={catalog.search(searchedText).flat()} onPick={askForQuantity} />
+      ) : (
+        children
       )}
       {itemToMeasure && (
         <CountEntrySheet
-          key={pickedItem?.variantId ?? scanToMeasure?.command.commandId}
-          countId={count.id}
+          countId={countId}
           item={itemToMeasure}
-          onClose={closeEntrySheet}
+          onClose={() => setItemToMeasure(null)}
         />
       )}
     </>
   );
+}
+
+export function CountScanner(props: CountScannerProps) {
+  const setup = useApiQuery(posApi.getCounterSetup, { branchId: useWorkspace().branch.id });
+  const catalog = useCatalogStore((state) => state.catalog);
+  const syncError = useCatalogStore((state) => state.error);
+  if (catalog && setup.data)
+    return <LoadedScanner {...props} catalog={catalog} scaleFormat={setup.data.scaleFormat} />;
+  const query = {
+    ...setup,
+    data: undefined,
+    error: setup.error ?? syncError,
+    refetch: () => announceChanges(),
+  };
+  return <QueryView query={query}>{() => null}</QueryView>;
 }

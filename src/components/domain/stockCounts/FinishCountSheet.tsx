@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 
 export function FinishCountSheet({ countId, onClose }: { countId: string; onClose(): void }) {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation('stockCounts');
   const form = useApiForm(stockCountsApi.submitStockCount, {
     defaultValues: { countId, isComplete: false },
     onSuccess: onClose,
@@ -13,16 +13,16 @@ export function FinishCountSheet({ countId, onClose }: { countId: string; onClos
   return (
     <FormSheet
       form={form}
-      title={t('counts.finish.open')}
-      submitLabel={t('counts.finish.submit')}
+      title={t('finish.open')}
+      submitLabel={t('finish.submit')}
       onClose={onClose}
     >
-      <AppText color="muted">{t('counts.finish.body')}</AppText>
+      <AppText color="muted">{t('finish.body')}</AppText>
       <SwitchField
         form={form}
         name="isComplete"
-        label={t('counts.finish.isComplete')}
-        hint={t('counts.finish.isCompleteHint')}
+        label={t('finish.isComplete')}
+        hint={t('finish.isCompleteHint')}
       />
     </FormSheet>
   );

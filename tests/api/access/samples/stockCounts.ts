@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { createProduct } from '../../../support/products';
 import { countProduct } from '../../../support/stock';
@@ -11,10 +10,9 @@ function defineCountSample(buildInput = (_count) => ({})) {
       "UPDATE stock_counts SET status = 'cancelled' WHERE branch_id = $1",
       [shop.branchId],
     );
-    const barcode = randomUUID();
-    const { variantId } = await createProduct(shop, { barcode });
+    const { variantId } = await createProduct(shop);
     const countId = await countProduct(shop, { variantId }, 1000);
-    return { countId, ...(await buildInput({ shop, countId, variantId, barcode })) };
+    return { countId, ...(await buildInput({ shop, countId, variantId })) };
   });
 }
 
@@ -24,7 +22,6 @@ export const getStockCount = defineCountSample();
 export const listCountLines = defineCountSample();
 export const submitStockCount = defineCountSample();
 export const reviewStockCount = defineCountSample(() => ({ status: 'cancelled' }));
-export const recordCountScan = defineCountSample(({ barcode }) => ({ barcode }));
 export const recordCountedQuantity = defineCountSample(({ variantId }) => ({
   variantId,
   mode: 'add',

@@ -10,6 +10,7 @@ import { refundSale } from '../../refunds';
 import { lockRegister, recomputeClosedRegister } from '../../registers';
 import { acceptHeldSale } from '../../sales';
 import { SaleReviewRow } from '../models';
+import { reverseExchangePayout } from './refusedExchangePayout';
 
 /** Cancels the sale in the shift that made it. */
 async function reverseSale(context: CommandContext, saleId: string, refundId: string) {
@@ -17,10 +18,11 @@ async function reverseSale(context: CommandContext, saleId: string, refundId: st
     sql`SELECT register_id FROM sales WHERE id = ${saleId} `,
   );
   if (!sale) throw new Error(`Sale ${saleId} has a review but no row`);
-  const { id: registerId } = await lockRegister(context, sale.registerId);
+  const { id: registerId, branchId } = await lockRegister(context, sale.registerId);
   const reason = 'Venta sin conexión no aceptada';
   await refundSale(context, { id: refundId, saleId, kind: 'cancellation', registerId, reason });
-  await recomputeClosedRegister(context, registerId);
+  await reverseExchangePayout(context, { id: saleId, branchId, registerId });
+  await recomputeClosedRegister(context, registerId, 'reversal');
 }
 
 export async function resolveSaleReview(
@@ -45,7 +47,7 @@ export async function resolveSaleReview(
       entity: 'sale',
       entityId: saleId,
       branchId,
-      label: 'Revisión de una venta sin conexión',
+      label: 'Revisión de una venta',
       before: { status: REVIEW_STATUS_LABELS[previousStatus] },
       after: { status: REVIEW_STATUS_LABELS[status] },
     },

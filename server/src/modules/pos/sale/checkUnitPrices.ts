@@ -1,11 +1,10 @@
 import type { PriceList } from '@persiana/contracts/priceLists';
 import type { SaleCommand } from '@persiana/contracts/pos';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
-import { listPricesInForce, type CatalogLine } from '../../catalog';
+import { resolveListPrice, type VariantPrices } from '@persiana/domain/pricing/priceLists';
+import { listPricesInForce } from '../../catalog';
+import type { CommandLine } from './loadSaleLines';
 import type { SaleScope } from './saleScope';
-
-export type CommandLine = CatalogLine<SaleCommand['lines'][number]>;
 
 export async function checkUnitPrices(
   scope: SaleScope,
@@ -13,8 +12,10 @@ export async function checkUnitPrices(
   lines: CommandLine[],
   priceLists: PriceList[],
 ): Promise<void> {
-  const getListPrice = (line: CommandLine) => resolveListPrice(line, priceListId, priceLists);
-  const variants = lines.filter((line) => line.unitPrice !== getListPrice(line));
+  const getListPrice = (line: VariantPrices) => resolveListPrice(line, priceListId, priceLists);
+  const variants = lines
+    .filter((line) => line.variantId !== null)
+    .filter((line) => line.unitPrice !== getListPrice(line));
   if (variants.length === 0) return;
 
   const since = scope.oldestCacheAt;

@@ -6,7 +6,7 @@ import { findQuotedPrice } from '@persiana/domain/pos/quoteTerms';
 import { requiresHold } from '@persiana/domain/pos/saleReview';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { assertLineIsSellable } from '@persiana/domain/sales/assertLineIsSellable';
-import { attachCatalogData, listPriceListRules } from '../../catalog';
+import { listPriceListRules } from '../../catalog';
 import { winQuotedOpportunity } from '../../crm';
 import { getCustomer, toBuyer } from '../../customers';
 import { verifyOverride } from '../../overrides';
@@ -15,8 +15,10 @@ import { exchangeSale } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
 
 import { getStaffMember } from '../listStaff';
+import { checkCashRounding } from './checkCashRounding';
 import { checkSurcharges } from './checkSurcharges';
 import { checkUnitPrices } from './checkUnitPrices';
+import { loadSaleLines } from './loadSaleLines';
 import { recordHandedOverExchange } from './recordHandedOverExchange';
 import { listSalePromotions, repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
@@ -47,7 +49,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   const customer = customerId ? await getCustomer(scope, customerId) : null;
   const priceLists = priceListId ? await listPriceListRules(scope) : [];
   const [lines, promotions] = await Promise.all([
-    attachCatalogData(scope, command.lines),
+    loadSaleLines(scope, command),
     listSalePromotions(scope, command),
   ]);
   for (const line of lines) {
@@ -59,13 +61,14 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   );
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
-  const cart = await repriceSale(scope, command, lines, promotions);
+  await checkCashRounding(scope, command);
+  const { priced, charged: cart } = await repriceSale(scope, command, lines, promotions);
   if (quote) await winQuotedOpportunity(scope, quote.id, quote.earlierSalesTotal + cart.total);
 
   const actions = listSaleOverrides({
     role: branch.role,
     maxDiscountRate: business.maxDiscountRate,
-    amounts: cart,
+    amounts: priced,
     priceList: priceLists.find(({ id }) => id === priceListId),
     customerPriceListId: customer?.priceListId ?? null,
     sale: command,

@@ -2,14 +2,20 @@ import { sumBy } from 'es-toolkit';
 import type { Exchange } from '@persiana/contracts/refunds';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
+import { PAYMENT_METHOD_LABELS, type MethodAmount } from '@persiana/domain/sales/payments';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { exchangeSale, findExchangeRefusal } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
+import { recordExchangePayout } from '../reviews/refusedExchangePayout';
 import type { SaleScope } from './saleScope';
+
+function describePayout({ method, amount }: MethodAmount): string {
+  return `Se le devolvieron ${formatMoney(amount)} (${PAYMENT_METHOD_LABELS[method].toLowerCase()}), ya descontados de la caja.`;
+}
 
 /**
  * The customer has left with the new goods, so their sale is recorded even if the return is refused
- * or lacks its override. It is then held at the amount paid, and nothing is refunded.
+ * or lacks its override. It is then held at the amount paid, and nothing is restocked.
  */
 export async function recordHandedOverExchange(
   scope: SaleScope,
@@ -23,11 +29,14 @@ export async function recordHandedOverExchange(
   if (refusal === null) return exchangeSale(scope, exchange, sale);
 
   const paidAmount = sumBy(sale.payments, (payment) => payment.amount);
-  scope.reportFinding(
-    'return_refused',
-    `No se registró la devolución de ${formatMoney(exchange.credit)} de la venta ${formatSaleCode(exchange.saleId)}. ${refusal} ` +
-      `El cliente se llevó productos por ${formatMoney(sale.cart.total)} y pagó ${formatMoney(paidAmount)}.`,
-  );
+  const payouts = await recordExchangePayout(scope, exchange, sale);
+  const sentences = [
+    `No se registró la devolución de ${formatMoney(exchange.credit)} de la venta ${formatSaleCode(exchange.saleId)}.`,
+    refusal,
+    `El cliente se llevó productos por ${formatMoney(sale.cart.total)} y pagó ${formatMoney(paidAmount)}.`,
+    ...payouts.map(describePayout),
+  ];
+  scope.reportFinding('return_refused', sentences.join(' '));
   const cart = adjustToChargedTotal(sale.cart, paidAmount);
   return recordSale(scope, { ...sale, cart, isHeld: true });
 }

@@ -2,11 +2,12 @@ import { sumBy } from 'es-toolkit';
 import type { SaleCommand } from '@persiana/contracts/pos';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
+import { roundCashTotal } from '@persiana/domain/pos/cashRounding';
 import { priceCart } from '@persiana/domain/pricing/priceCart';
 import type { Promotion } from '@persiana/domain/pricing/promotions';
 import { assertCouponIsUsable } from '@persiana/domain/promotions/coupons';
 import { findCoupon, listActivePromotions, redeemCoupon } from '../../promotions';
-import type { CommandLine } from './checkUnitPrices';
+import type { CommandLine } from './loadSaleLines';
 import { reportRefusal, type SaleScope } from './saleScope';
 
 /** When the promotions of a handed-over sale were downloaded. Undefined means the current ones. */
@@ -35,7 +36,10 @@ export function listSalePromotions(scope: SaleScope, command: SaleCommand): Prom
   return listActivePromotions(scope, getPromotionsTime(scope, command));
 }
 
-/** Prices the sale again and counts its coupon. A handed-over sale keeps the total it was paid at. */
+/**
+ * Prices the sale again and counts its coupon. `charged` is `priced` after cash rounding or, for a
+ * handed-over sale, at the total that was paid.
+ */
 export async function repriceSale(
   scope: SaleScope,
   command: SaleCommand,
@@ -43,7 +47,7 @@ export async function repriceSale(
   promotions: Promotion[],
 ) {
   const { payments, manualDiscount, exchange } = command;
-  const cart = priceCart({
+  const priced = priceCart({
     lines,
     soldAt: scope.soldAt,
     promotions,
@@ -53,12 +57,13 @@ export async function repriceSale(
     surcharge: sumBy(payments, (payment) => payment.surcharge),
   });
 
-  const exchangeCredit = Math.min(exchange?.credit ?? 0, cart.total);
+  const rounded = roundCashTotal(priced, command.cashRoundingStep, payments);
+  const exchangeCredit = Math.min(exchange?.credit ?? 0, rounded.total);
   const chargedTotal = sumBy(payments, (payment) => payment.amount) + exchangeCredit;
-  if (!command.isHandedOver || chargedTotal === cart.total) return cart;
+  if (!command.isHandedOver || chargedTotal === rounded.total) return { priced, charged: rounded };
   scope.reportFinding(
     'unknown_total',
-    `Se cobraron ${formatMoney(chargedTotal)} y correspondían ${formatMoney(cart.total)}.`,
+    `Se cobraron ${formatMoney(chargedTotal)} y correspondían ${formatMoney(rounded.total)}.`,
   );
-  return adjustToChargedTotal(cart, chargedTotal);
+  return { priced, charged: adjustToChargedTotal(priced, chargedTotal) };
 }

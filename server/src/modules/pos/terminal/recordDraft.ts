@@ -1,6 +1,7 @@
 import type { ChargeCommand } from '@persiana/contracts/terminal';
 import type { TransactionScope } from '../../../db/scope';
 import { lockRegister } from '../../registers';
+import { openSaleReview } from '../reviews/openSaleReview';
 import { recordCounterSale } from '../sale/recordCounterSale';
 import { createSaleScope, type Cashier } from '../sale/saleScope';
 
@@ -15,5 +16,7 @@ export async function recordDraft(
   );
   const sale = { ...command, payments, isHandedOver: false };
   const register = await lockRegister(scope, sale.registerId);
-  await recordCounterSale(createSaleScope(scope, cashier, register, sale), sale);
+  const saleScope = createSaleScope(scope, cashier, register, sale);
+  await recordCounterSale(saleScope, sale);
+  await openSaleReview(saleScope, sale);
 }

@@ -26,7 +26,7 @@ const CartLineRow = memo(function CartLineRow({
   sellableStock,
 }: CartLineRowProps) {
   const { t } = useTranslation('pos');
-  const { variantId, name, quantity, unit, unitPrice, subtotal, promotionDiscount } = line;
+  const { id, name, quantity, unit, unitPrice, subtotal, promotionDiscount } = line;
   const stockLabel =
     sellableStock > 0
       ? t('stock.onlyLeft', { quantity: formatQuantityWithUnit(sellableStock, unit) })
@@ -51,7 +51,7 @@ const CartLineRow = memo(function CartLineRow({
       <QuantityControl
         name={name}
         value={quantity}
-        onChange={(next) => setCartQuantity(variantId, next)}
+        onChange={(next) => setCartQuantity(id, next)}
       />
     </Row>
   );
@@ -69,12 +69,16 @@ export function CartLines({ data, sale }: SaleProps) {
   return (
     <View role="group" aria-label={t('cart')}>
       {lines.map((line, index) => (
-        <Fragment key={line.variantId}>
+        <Fragment key={line.id}>
           {index > 0 && <Divider horizontalInset />}
           <CartLineRow
             line={line}
             promotionName={data.promotions.find(({ id }) => id === line.promotionId)?.name}
-            sellableStock={allowsNegativeStock ? Infinity : data.getSellableStock(line.variantId)}
+            sellableStock={
+              allowsNegativeStock || line.variantId === null
+                ? Infinity
+                : data.getSellableStock(line.variantId)
+            }
           />
         </Fragment>
       ))}

@@ -8,7 +8,7 @@ import type { SaleProps } from '../counterProps';
 /** Names everything that takes the amount to charge away from the subtotal. */
 export function CartAdjustments({ data, sale }: SaleProps) {
   const { t } = useTranslation('pos');
-  const { priced, cart, exchangeCredit } = sale;
+  const { priced, charged, cart, exchangeCredit } = sale;
   const adjustments = [
     ...data.promotions.map(({ id, name }) => ({
       label: name,
@@ -22,6 +22,7 @@ export function CartAdjustments({ data, sale }: SaleProps) {
       amount: -priced.couponDiscount,
     },
     { label: t('payment.surcharge'), amount: priced.surcharge },
+    { label: t('payment.rounding'), amount: charged.total - priced.total },
     { label: t('exchange.credit'), amount: -exchangeCredit },
     { label: t('exchange.surplus'), amount: (cart.exchange?.credit ?? 0) - exchangeCredit },
   ].filter(({ amount }) => amount !== 0);
@@ -43,15 +44,15 @@ export function CartAdjustments({ data, sale }: SaleProps) {
   );
 }
 
-export function CartTotal({ sale: { priced, exchangeCredit } }: SaleProps) {
+export function CartTotal({ sale: { charged, exchangeCredit } }: SaleProps) {
   const { t } = useTranslation('pos');
-  const itemCount = sumBy(priced.lines, ({ unit, quantity }) =>
+  const itemCount = sumBy(charged.lines, ({ unit, quantity }) =>
     unit === 'unit' ? Math.ceil(quantity / ONE_UNIT) : 1,
   );
   return (
     <Row wrap role="group" aria-label={t('total')} aria-live="polite" justify="space-between">
       <AppText variant="overline">{t('totalWithCount', { count: itemCount })}</AppText>
-      <AppText variant="hero">{formatMoney(priced.total - exchangeCredit)}</AppText>
+      <AppText variant="hero">{formatMoney(charged.total - exchangeCredit)}</AppText>
     </Row>
   );
 }

@@ -2,20 +2,23 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Row, ToggleChip } from '@/components/ui';
+import { PillButton, Row, ToggleChip } from '@/components/ui';
+import { useShortcutLabel } from '@/hooks/pos/useShortcutLabel';
 import { useIsWide } from '@/hooks/useIsWide';
 import { NoProductsView } from '../../products/NoProductsView';
-import { ProductList, type CatalogProps } from './ProductList';
+import { CUSTOM_LINE_KEY, type ProductSourceProps } from '../counterProps';
+import { ProductList } from './ProductList';
 
 const BEST_SELLERS = 'bestSellers';
 const ALL_PRODUCTS = 'all';
 /** With fewer, a new shop would open on an almost empty list. */
 const MIN_BEST_SELLERS = 6;
 
-export const CatalogBrowser = memo(function CatalogBrowser(props: CatalogProps) {
+export const CatalogBrowser = memo(function CatalogBrowser(props: ProductSourceProps) {
   const { catalog, categories, bestSellerIds } = props.data;
   const { t } = useTranslation('pos');
   const isWide = useIsWide();
+  const getShortcutLabel = useShortcutLabel();
   const [chosenId, setChosenId] = useState<string>();
 
   const bestSellers = useMemo(
@@ -37,26 +40,35 @@ export const CatalogBrowser = memo(function CatalogBrowser(props: CatalogProps) 
 
   return (
     <>
-      {filters.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={isWide}
-          keyboardShouldPersistTaps="handled"
-          style={styles.filters}
-        >
-          <Row role="radiogroup" aria-label={t('categories')}>
-            {filters.map(({ id, name }) => (
-              <ToggleChip
-                key={id}
-                role="radio"
-                label={name}
-                isSelected={id === filterId}
-                onPress={() => setChosenId(id)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
-      )}
+      <Row align="flex-start">
+        <PillButton
+          variant="secondary"
+          icon="add"
+          label={t('customLine.open')}
+          shortcut={getShortcutLabel(CUSTOM_LINE_KEY)}
+          onPress={() => props.onPickCustom('')}
+        />
+        {filters.length > 1 && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={isWide}
+            keyboardShouldPersistTaps="handled"
+            style={styles.filters}
+          >
+            <Row role="radiogroup" aria-label={t('categories')}>
+              {filters.map(({ id, name }) => (
+                <ToggleChip
+                  key={id}
+                  role="radio"
+                  label={name}
+                  isSelected={id === filterId}
+                  onPress={() => setChosenId(id)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
+        )}
+      </Row>
       <ProductList
         key={filterId}
         {...props}
@@ -68,4 +80,4 @@ export const CatalogBrowser = memo(function CatalogBrowser(props: CatalogProps) 
   );
 });
 
-const styles = StyleSheet.create({ filters: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({ filters: { flex: 1 } });

@@ -5,31 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { parseProductQuery } from '@persiana/domain/pos/parseProductQuery';
-import { MessageView, Row, SearchBox, Stack } from '@/components/ui';
+import { MessageView, PillButton, Stack } from '@/components/ui';
 import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
+import { useSearchedText } from '@/hooks/pos/useSearchedText';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { ScanResult } from '@/services/pos/catalogIndex';
-import { setCartQuantity, useCartStore } from '@/stores/useCartStore';
+import { getLineId, setCartQuantity, useCartStore } from '@/stores/useCartStore';
 import { showToast } from '@/stores/useFeedbackStore';
-import { ScanButton } from '../../scanner/ScanButton';
-import { ProductList, type CatalogProps } from './ProductList';
+import { ScanField } from '../../scanner/ScanField';
+import { CUSTOM_LINE_KEY, type ProductSourceProps } from '../counterProps';
+import { ProductList } from './ProductList';
 import { UnknownCodeNotice } from './UnknownCodeNotice';
 
-/** Longer than the gap between a scanner's keystrokes, so that a scan never runs a search. */
-const NUMBER_SEARCH_DELAY_MS = 250;
 const BARCODE_PATTERN = /^\d{6,}$/;
 
 function adjustLastLine(difference: number): void {
   const line = useCartStore.getState().cart.lines.at(-1);
-  if (line) setCartQuantity(line.variantId, line.quantity + difference);
+  if (line) setCartQuantity(getLineId(line), line.quantity + difference);
 }
 
 export function ProductFinder({
   children,
+  onPickCustom,
   ...catalogProps
-}: CatalogProps & { children: ReactNode }) {
+}: ProductSourceProps & { children: ReactNode }) {
   const { catalog, scaleFormat } = catalogProps.data;
   const { t } = useTranslation(['pos', 'common']);
   const isWide = useIsWide();
@@ -39,8 +39,7 @@ export function ProductFinder({
   const [isChoosing, setIsChoosing] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
 
-  const delayedText = useDebouncedValue(text, /^\d+$/.test(text) ? NUMBER_SEARCH_DELAY_MS : 0);
-  const { term, quantity } = parseProductQuery(text && delayedText);
+  const { term, quantity } = parseProductQuery(useSearchedText(text));
   const results = useMemo(() => (term ? catalog.search(term) : null), [catalog, term]);
 
   function changeText(nextText: string): void {
@@ -61,7 +60,11 @@ export function ProductFinder({
     if (result) catalogProps.onPick(result);
   }
 
-  // Takes the field's own text, because a scanner's Enter can arrive before the state catches up.
+  function pickCustom(searchTerm: string): void {
+    changeText('');
+    setUnknownCode(null);
+    onPickCustom(searchTerm);
+  }
   function submitText(submittedText: string): void {
     const query = parseProductQuery(submittedText);
     if (!query.term) return;
@@ -71,27 +74,25 @@ export function ProductFinder({
     // A barcode that merely starts another one must not sell that other product.
     const isBarcode = scanned !== null || (BARCODE_PATTERN.test(query.term) && !isSharedSku);
     const variants = isBarcode ? scanned?.variants : catalog.search(query.term)[activeIndex];
-    const result = variants && { variants, quantity: scanned?.quantity ?? query.quantity };
+    const result = variants && { quantity: query.quantity, ...scanned, variants };
     finishSearch(result ?? null, query.term);
   }
 
-  function submitCameraScan(code: string): void {
+  function submitScan(code: string): void {
     if (catalog.isSharedSku(code)) offerChoice(code);
     else finishSearch(catalog.findByCode(code, scaleFormat), code);
   }
 
-  const focusInput = () => inputRef.current?.focus();
   function moveSelection(step: number): void {
     const resultCount = catalog.search(parseProductQuery(text).term).length;
     setActiveIndex(clamp(activeIndex + step, 0, Math.max(0, resultCount - 1)));
   }
   useMisdirectedScan((barcode) => {
-    focusInput();
+    inputRef.current?.focus();
     submitText(barcode);
   });
   useShortcuts({
-    F2: focusInput,
-    Character: focusInput,
+    [CUSTOM_LINE_KEY]: () => pickCustom(term || (unknownCode ?? '')),
     Escape: () => changeText(''),
     ArrowDown: text !== '' && (() => moveSelection(1)),
     ArrowUp: text !== '' && (() => moveSelection(-1)),
@@ -102,25 +103,20 @@ export function ProductFinder({
 
   return (
     <Stack fill>
-      <Row>
-        <Stack fill>
-          <SearchBox
-            ref={inputRef}
-            label={t('search')}
-            autoFocus={isWide}
-            blurOnSubmit={false}
-            value={text}
-            onChangeText={changeText}
-            onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
-          />
-        </Stack>
-        <ScanButton onScan={submitCameraScan} />
-      </Row>
+      <ScanField
+        inputRef={inputRef}
+        label={t('search')}
+        value={text}
+        onChangeText={changeText}
+        onSubmit={submitText}
+        onScan={submitScan}
+      />
       {unknownCode !== null && !results && (
         <UnknownCodeNotice
           code={unknownCode}
           match={catalog.findByCode(unknownCode, scaleFormat)}
           onPick={(match) => finishSearch(match, unknownCode)}
+          onPickCustom={() => pickCustom(unknownCode)}
           onDismiss={() => setUnknownCode(null)}
         />
       )}
@@ -132,11 +128,13 @@ export function ProductFinder({
             activeIndex={isWide ? activeIndex : undefined}
             onPick={({ variants }) => finishSearch({ variants, quantity }, term)}
             empty={
-              <MessageView
-                icon="search"
-                title={t('common:noResults.title')}
-                body={t('noResults')}
-              />
+              <MessageView icon="search" title={t('common:noResults.title')} body={t('noResults')}>
+                <PillButton
+                  variant="secondary"
+                  label={t('customLine.offer')}
+                  onPress={() => pickCustom(term)}
+                />
+              </MessageView>
             }
           />
         )}

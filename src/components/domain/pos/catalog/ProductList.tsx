@@ -3,19 +3,13 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui';
-import type { CounterData } from '@/hooks/pos/useCounterData';
-import type { ScanResult, VariantGroup } from '@/services/pos/catalogIndex';
+import type { VariantGroup } from '@/services/pos/catalogIndex';
 import { space } from '@/theme';
+import type { CatalogProps } from '../counterProps';
 import { describeVariants } from './describeVariants';
 import { ProductCard } from './ProductCard';
 
 const MIN_TILE_WIDTH = 240;
-
-export interface CatalogProps {
-  data: CounterData;
-  priceListId: string | null;
-  onPick(result: ScanResult): void;
-}
 
 interface ProductListProps extends CatalogProps {
   groups: VariantGroup[];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isGtin } from '@persiana/domain/catalog/barcode';
-import { Notice } from '@/components/ui';
+import { IconAction, Notice, PillButton, Row, Stack } from '@/components/ui';
 import { usePermission } from '@/hooks/useWorkspace';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 
@@ -10,14 +10,15 @@ interface UnknownCodeNoticeProps {
   /** Not null once a product with `code` has reached the device's catalog. */
   match: ScanResult | null;
   onPick(match: ScanResult): void;
+  onPickCustom(): void;
   onDismiss(): void;
 }
 
-/** Offers to create the product of an unknown barcode, and then to add it to the cart. */
-export function UnknownCodeNotice({ code, match, onPick, onDismiss }: UnknownCodeNoticeProps) {
-  const { t } = useTranslation('pos');
+/** Offers to sell an unknown code at a typed price, or to create its product and then add it. */
+export function UnknownCodeNotice(props: UnknownCodeNoticeProps) {
+  const { code, match, onPick, onPickCustom, onDismiss } = props;
+  const { t } = useTranslation(['pos', 'common']);
   const canCreateProduct = usePermission('products.edit') && isGtin(code);
-
   if (match) {
     return (
       <Notice
@@ -27,8 +28,20 @@ export function UnknownCodeNotice({ code, match, onPick, onDismiss }: UnknownCod
       />
     );
   }
-  const action = canCreateProduct
-    ? { label: t('newProduct.create'), onPress: () => router.push(`/products/new?barcode=${code}`) }
-    : { label: t('dismiss'), onPress: onDismiss };
-  return <Notice tone="bad" message={t('notFound', { text: code })} action={action} />;
+  return (
+    <Stack gap="sm">
+      <Notice tone="bad" message={t('notFound', { text: code })} />
+      <Row wrap justify="flex-end">
+        <PillButton label={t('customLine.offer')} onPress={onPickCustom} />
+        {canCreateProduct && (
+          <PillButton
+            variant="secondary"
+            label={t('newProduct.create')}
+            onPress={() => router.push(`/products/new?barcode=${code}`)}
+          />
+        )}
+        <IconAction icon="close" label={t('common:close')} onPress={onDismiss} />
+      </Row>
+    </Stack>
+  );
 }

@@ -4,13 +4,8 @@ import { formatAttributes } from '@persiana/domain/catalog/variantName';
 import { AppText, ListRow, RowPanel, Sheet } from '@/components/ui';
 import { useShortcutLabel } from '@/hooks/pos/useShortcutLabel';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import type { ScanResult } from '@/services/pos/catalogIndex';
+import type { PickerSheetProps } from '../counterProps';
 import { describeVariants } from './describeVariants';
-import type { CatalogProps } from './ProductList';
-
-export interface PickerSheetProps extends CatalogProps, ScanResult {
-  onClose(): void;
-}
 
 export function VariantSheet({
   variants,

@@ -1,33 +1,50 @@
 import { useCallback, useState } from 'react';
 import { isSellableQuantity } from '@persiana/domain/catalog/units';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 import { addToCart } from '@/stores/useCartStore';
 import type { SaleProps } from '../counterProps';
+import { CustomLineSheet } from './CustomLineSheet';
 import { QuantitySheet } from './QuantitySheet';
 import { VariantSheet } from './VariantSheet';
 
-/** Adds a product, first asking for its variant or its weight. The caller renders `pickerSheet`. */
+/** Adds an item, first asking for its variant, weight or price. The caller renders `pickerSheet`. */
 export function useProductPicker({ data, sale }: SaleProps) {
   const [pending, setPending] = useState<ScanResult | null>(null);
+  const [customTerm, setCustomTerm] = useState<string | null>(null);
+  const { priceLists } = data;
+  const priceListId = sale.priceList?.id ?? null;
 
-  const pickProduct = useCallback((result: ScanResult) => {
-    const [{ variantId, unit }, ...otherVariants] = result.variants;
-    const quantity = result.quantity ?? (unit === 'unit' ? ONE_UNIT : 0);
-    const isComplete = otherVariants.length === 0 && isSellableQuantity(quantity, unit);
-    setPending(isComplete ? null : result);
-    if (isComplete) addToCart(variantId, quantity);
-  }, []);
+  const pickProduct = useCallback(
+    (result: ScanResult) => {
+      const [variant, ...otherVariants] = result.variants;
+      const { quantity = variant.unit === 'unit' ? ONE_UNIT : 0, requestedAmount } = result;
+      const isComplete = otherVariants.length === 0 && isSellableQuantity(quantity, variant.unit);
+      setPending(isComplete ? null : result);
+      if (!isComplete) return;
+      const unitPrice = resolveListPrice(variant, priceListId, priceLists);
+      addToCart(variant.variantId, { quantity, requestedAmount }, unitPrice);
+    },
+    [priceListId, priceLists],
+  );
 
   const PickerSheet = pending?.variants.length === 1 ? QuantitySheet : VariantSheet;
-  const pickerSheet = pending && (
-    <PickerSheet
-      {...pending}
-      data={data}
-      priceListId={sale.priceList?.id ?? null}
-      onPick={pickProduct}
-      onClose={() => setPending(null)}
-    />
+  const pickerSheet = (
+    <>
+      {pending && (
+        <PickerSheet
+          {...pending}
+          data={data}
+          priceListId={priceListId}
+          onPick={pickProduct}
+          onClose={() => setPending(null)}
+        />
+      )}
+      {customTerm !== null && (
+        <CustomLineSheet searchTerm={customTerm} onClose={() => setCustomTerm(null)} />
+      )}
+    </>
   );
-  return { pickProduct, pickerSheet };
+  return { pickProduct, pickCustom: setCustomTerm, pickerSheet };
 }

@@ -2,14 +2,10 @@
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { getAvailableCredit } from '@persiana/domain/accounts/creditLimit';
-import { divideRounded, formatFixedPoint } from '@persiana/domain/numbers/fixedPoint';
-import {
-  formatAmount,
-  formatMoney,
-  MONEY_SCALE,
-  type Centavos,
-} from '@persiana/domain/numbers/money';
+import { divideRounded } from '@persiana/domain/numbers/fixedPoint';
+import { formatAmount, formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import { formatRate } from '@persiana/domain/numbers/rate';
+import { formatDenomination } from '@persiana/domain/registers/banknotes';
 import { ChoiceField, MoneyField, TextField } from '@/components/forms';
 import { DetailRow, Notice, PillButton, Row, SwitchRow } from '@/components/ui';
 import type { CounterData } from '@/hooks/pos/useCounterData';
@@ -35,7 +31,7 @@ function CashSuggestions({ payment: { form, amountDue } }: TenderFieldsProps) {
             key={amount}
             fill
             variant="secondary"
-            label={`$ ${formatFixedPoint(amount, MONEY_SCALE)}`}
+            label={formatDenomination(amount)}
             onPress={() => form.setValue('amount', amount, { shouldValidate: true })}
           />
         ))}

@@ -2,7 +2,9 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InputOf } from '@persiana/contracts/core/endpoint';
 import { posApi, type CounterSettings } from '@persiana/contracts/pos';
+import { CASH_ROUNDING_STEPS } from '@persiana/domain/pos/cashRounding';
 import { SCALE_VALUE_KINDS } from '@persiana/domain/pos/scaleLabel';
+import { formatDenomination } from '@persiana/domain/registers/banknotes';
 import {
   ChoiceField,
   FormPage,
@@ -129,6 +131,22 @@ function ScaleSection({ form }: SectionProps) {
   );
 }
 
+function RoundingSection({ form }: SectionProps) {
+  const { t } = useTranslation('pos', { keyPrefix: 'settings.rounding' });
+  const options = CASH_ROUNDING_STEPS.map((value) => ({
+    value,
+    label: value === 0 ? t('none') : formatDenomination(value),
+  }));
+  return (
+    <Section title={t('title')}>
+      <Panel>
+        <AppText color="muted">{t('body')}</AppText>
+        <ChoiceField form={form} name="cashRoundingStep" label={t('step')} options={options} />
+      </Panel>
+    </Section>
+  );
+}
+
 export function CounterSettingsForm({ settings }: { settings: CounterSettings }) {
   const { t } = useTranslation('pos');
   const form = useApiForm(posApi.saveCounterSettings, {
@@ -145,6 +163,7 @@ export function CounterSettingsForm({ settings }: { settings: CounterSettings })
       parent="/settings"
       permission="business.manage"
     >
+      <RoundingSection form={form} />
       <PlanSection form={form} />
       <TerminalSection form={form} />
       <ScaleSection form={form} />

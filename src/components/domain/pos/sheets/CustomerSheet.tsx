@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { normalizeCustomerSearch } from '@persiana/domain/customers/identifiers';
-import { createWordMatcher } from '@/services/pos/catalogIndex';
+import { createWordMatcher } from '@/services/pos/wordSearch';
 import { updateCart } from '@/stores/useCartStore';
 import { useCatalogStore } from '@/stores/useCatalogStore';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';

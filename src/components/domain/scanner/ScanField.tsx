@@ -1,0 +1,42 @@
+/** A search field that also takes codes from the camera and from a hardware scanner. */
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { Row, SearchBox, Stack } from '@/components/ui';
+import { useShortcuts } from '@/hooks/pos/useShortcuts';
+import { useIsWide } from '@/hooks/useIsWide';
+import { HardwareScannerInput } from './HardwareScannerInput';
+import { ScanButton } from './ScanButton';
+
+interface ScanFieldProps {
+  inputRef: RefObject<TextInput | null>;
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  /** Receives the field's own text, because a scanner's Enter can arrive before `value` catches up. */
+  onSubmit(text: string): void;
+  /** Receives a code that was read outside the field. */
+  onScan(code: string): void;
+}
+
+export function ScanField({ inputRef, onSubmit, onScan, ...searchBox }: ScanFieldProps) {
+  const isWide = useIsWide();
+  const focusInput = () => inputRef.current?.focus();
+  useShortcuts({ F2: focusInput, Character: focusInput });
+  return (
+    <Row>
+      <Stack fill>
+        <SearchBox
+          {...searchBox}
+          ref={inputRef}
+          autoFocus={isWide}
+          submitBehavior="submit"
+          // react-native-web reads only this older property.
+          blurOnSubmit={false}
+          onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
+        />
+      </Stack>
+      <ScanButton onScan={onScan} />
+      <HardwareScannerInput onScan={onScan} />
+    </Row>
+  );
+}
