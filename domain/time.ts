@@ -50,6 +50,11 @@ export function formatDateTime(instant: Instant): string {
   return formatInTimeZone(instant, BUSINESS_TIME_ZONE, 'dd/MM/yyyy HH:mm');
 }
 
+/** Adds the slashes that a numeric keypad lacks to a date being typed: "07012" becomes "07/01/2". */
+export function insertDateSeparators(text: string): string {
+  return text.replace(/^(\d{2})(\d+)$/, '$1/$2').replace(/^(\d{2}\/\d{2})(\d+)$/, '$1/$2');
+}
+
 const SEPARATED_DATE = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d{2}|[12]\d{3})$/;
 const DIGITS_ONLY_DATE = /^(\d{2})(\d{2})(\d{2}|[12]\d{3})$/;
 

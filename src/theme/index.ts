@@ -43,10 +43,11 @@ export const radius = { control: 14, tile: 18, card: 22, sheet: 24, pill: 999 } 
 export const metrics = {
   touchTarget: 46,
   controlHeight: 50,
+  compactBreakpoint: 640,
   wideBreakpoint: 1000,
-  tableBreakpoint: { min: 680, perColumn: 150, max: 900 },
+  tableBreakpoint: { min: 680, perColumn: 120 },
   sideMenuWidth: 236,
-  formWidth: 720,
+  formWidth: 768,
   footerActionsWidth: 340,
   pageWidth: 1400,
   maxFontScale: 1.5,
@@ -55,6 +56,12 @@ export const metrics = {
 export const elevation = {
   card: { boxShadow: '0 1px 3px rgba(20, 40, 60, 0.07)' },
   floating: { boxShadow: '0 0 24px rgba(20, 40, 60, 0.10)' },
+} as const;
+
+export const cardSurface = {
+  backgroundColor: palette.card,
+  borderColor: palette.line,
+  borderWidth: 1,
 } as const;
 
 export const fontFamily = {

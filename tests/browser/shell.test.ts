@@ -85,6 +85,21 @@ test('leaving a form asks before typed text is lost', async () => {
   await expect(getField(page, 'Nombre')).toHaveValue('A medio escribir');
 });
 
+test('a money field shows how its text was read once it loses the focus', async () => {
+  const shop = await createShop(server);
+  const page = await browser.openApp(shop.admin, { route: '/products/new' });
+  await getField(page, 'Precio de venta').fill('1234,5');
+  await getField(page, 'Nombre').focus();
+  await expect(getField(page, 'Precio de venta')).toHaveValue('1.234,50');
+});
+
+test('a day picked in the calendar fills its date field', async () => {
+  const shop = await createShop(server);
+  const page = await browser.openApp(shop.admin, { route: '/quotes/new' });
+  await page.getByLabel('Calendario').fill('2099-03-05');
+  await expect(getField(page, 'Válido hasta')).toHaveValue('05/03/2099');
+});
+
 test('the side menu moves between modules and tabs after a reload', async () => {
   const shop = await createShop(server);
   const page = await browser.openApp(shop.admin, { route: '/team', viewport: DESKTOP });

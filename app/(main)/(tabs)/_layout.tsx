@@ -32,6 +32,8 @@ export default function TabsLayout() {
         tabBarActiveTintColor: palette.brand,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
+        // Five enlarged labels would be cut off in a bar of fixed height.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: textStyles.tag,
         tabBarStyle: { borderTopColor: palette.line, height: TAB_BAR_HEIGHT + insets.bottom },
       }}

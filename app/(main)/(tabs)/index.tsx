@@ -1,14 +1,22 @@
 import { dashboardApi } from '@persiana/contracts/dashboard';
 import { DashboardView } from '@/components/domain/dashboard/DashboardView';
-import { Page, QueryView } from '@/components/ui';
+import { AccountButton } from '@/components/shell/AccountButton';
+import { BrandMark, Page, QueryView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
 export default function DashboardScreen() {
   const { business, branch, user } = useWorkspace();
   const query = useApiQuery(dashboardApi.getDashboard, {});
+  const hasSideMenu = useIsWide();
   return (
-    <Page title={business.name} subtitle={`${branch.name} · ${user.name}`}>
+    <Page
+      title={business.name}
+      subtitle={`${branch.name} · ${user.name}`}
+      leading={!hasSideMenu && <BrandMark size={40} />}
+      accessory={!hasSideMenu && <AccountButton />}
+    >
       <QueryView query={query}>{(dashboard) => <DashboardView dashboard={dashboard} />}</QueryView>
     </Page>
   );

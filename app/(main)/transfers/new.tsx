@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { transfersApi, type TransferDraft } from '@persiana/contracts/transfers';
 import { TransferForm } from '@/components/domain/transfers/TransferForm';
-import { MessageView, Page, QueryView } from '@/components/ui';
+import { MessageView, Page, PillButton, QueryView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 
 export default function NewTransferScreen() {
   const { t } = useTranslation('transfers');
   const { branch } = useWorkspace();
+  const canAddBranch = usePermission('business.manage');
   const branchesQuery = useApiQuery(transfersApi.listTransferBranches, {});
   const createTransfer = useSendCommand(transfersApi.createTransfer);
   const otherBranches = branchesQuery.data?.items.filter(({ id }) => id !== branch.id) ?? [];
@@ -28,7 +29,14 @@ export default function NewTransferScreen() {
               icon="business-outline"
               title={t('oneBranch.title')}
               body={t('oneBranch.body')}
-            />
+            >
+              {canAddBranch && (
+                <PillButton
+                  label={t('oneBranch.action')}
+                  onPress={() => router.push('/settings/branches')}
+                />
+              )}
+            </MessageView>
           )}
         </QueryView>
       </Page>

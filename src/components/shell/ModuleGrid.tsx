@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText, Icon, Row, Stack } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { MenuItem } from '@/navigation/menu';
-import { elevation, metrics, palette, radius, space } from '@/theme';
+import { cardSurface, elevation, metrics, radius, space } from '@/theme';
 
 /** Fits the longest one-word name at the default text size. */
 const MIN_COLUMN_WIDTH = 120;
 
 export function ModuleGrid({ items }: { items: MenuItem[] }) {
   const { t } = useTranslation('navigation');
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, metrics.maxFontScale);
+  const { width } = useWindowDimensions();
+  const columnWidth = MIN_COLUMN_WIDTH * useFontScale();
   const columnCount = Math.floor(Math.min(width, metrics.formWidth) / columnWidth);
   // Rounded down, so that a rounding error cannot wrap the last column.
   const columnPercent = Math.floor(1000 / columnCount) / 10;
@@ -45,10 +46,8 @@ const styles = StyleSheet.create({
   cell: { padding: space.xs },
   tile: {
     ...elevation.card,
-    backgroundColor: palette.card,
-    borderColor: palette.line,
+    ...cardSurface,
     borderRadius: radius.tile,
-    borderWidth: 1,
     flexGrow: 1,
     paddingHorizontal: 2,
     paddingVertical: space.md,

@@ -3,12 +3,13 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Divider, TouchableRipple } from 'react-native-paper';
-import { AppText, BrandMark, Icon, ListRow, Row, Sheet } from '@/components/ui';
+import { AppText, BrandMark, Icon, Row } from '@/components/ui';
 import { useUnreadOrderCount } from '@/hooks/orders/useUnreadOrderCount';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { getModulePath, listMenuGroups, openMenuItem, type MenuItem } from '@/navigation/menu';
 import { metrics, palette, radius, space } from '@/theme';
-import { AccountPanel } from './AccountPanel';
+import { AccountButton } from './AccountButton';
 import { MenuScroller } from './MenuScroller';
 
 interface MenuLinkProps {
@@ -42,9 +43,9 @@ function MenuLink({ item, isCurrent, badgeCount }: MenuLinkProps) {
 /** Every module of the user's role, in place of the tabs on a wide screen. */
 export function SideMenu() {
   const { t } = useTranslation(['navigation', 'common']);
-  const { user, business, branch } = useWorkspace();
+  const { branch } = useWorkspace();
   const unreadOrderCount = useUnreadOrderCount();
-  const [showsAccount, setShowsAccount] = useState(false);
+  const bottomInset = useBottomInset();
   const [entryOffsets, setEntryOffsets] = useState<Record<string, number>>({});
   const currentPath = getModulePath(usePathname());
 
@@ -82,12 +83,9 @@ export function SideMenu() {
         ))}
       </MenuScroller>
       <Divider />
-      <ListRow title={branch.name} subtitle={user.name} onPress={() => setShowsAccount(true)} />
-      {showsAccount && (
-        <Sheet title={business.name} onClose={() => setShowsAccount(false)}>
-          <AccountPanel onDone={() => setShowsAccount(false)} />
-        </Sheet>
-      )}
+      <View style={[styles.account, { marginBottom: bottomInset }]}>
+        <AccountButton showsNames />
+      </View>
     </View>
   );
 }
@@ -107,5 +105,6 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     paddingHorizontal: space.md,
   },
+  account: { paddingHorizontal: space.md, paddingVertical: space.sm },
   currentLink: { backgroundColor: palette.tint },
 });

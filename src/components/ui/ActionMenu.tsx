@@ -11,6 +11,8 @@ export interface MenuAction {
   label: string;
   icon: IconName;
   onPress(): unknown;
+  /** A page header shows it only in the menu, never as a button. */
+  isDestructive?: boolean;
 }
 
 interface ActionMenuProps {
@@ -40,6 +42,7 @@ export function ActionMenu({ actions, label }: ActionMenuProps) {
                 key={action.label}
                 icon={action.icon}
                 title={action.label}
+                hidesChevron
                 onPress={() => runAction(action)}
               />
             ))}

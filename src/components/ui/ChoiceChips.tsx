@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useIsWide } from '@/hooks/useIsWide';
-import { metrics, palette, radius } from '@/theme';
+import { metrics, palette, radius, space } from '@/theme';
 import { AppText } from './AppText';
 import { HorizontalScroller } from './HorizontalScroller';
 import { Row } from './layout';
@@ -85,8 +85,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: 280,
     minHeight: metrics.touchTarget,
-    minWidth: metrics.touchTarget,
-    paddingHorizontal: 14,
+    minWidth: 60,
+    paddingHorizontal: space.md,
   },
   selected: { backgroundColor: palette.deep, borderColor: palette.deep },
 });

@@ -1,14 +1,17 @@
 /** A long list: a table where it fits and cards elsewhere. Put it in a `Page` with `scrolls={false}`. */
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { ListQuery } from '@/hooks/useApiQuery';
 import { useFitsTable } from '@/hooks/useFitsTable';
-import { palette, radius, space } from '@/theme';
+import { cardSurface, radius, space } from '@/theme';
 import { Stack } from './layout';
 import { ListRow, type RowContent } from './ListRow';
 import { LoadingView, QueryView } from './QueryView';
 import { TableHeader, TableRow, type Column } from './TableRow';
+
+/** A browser would also blur the search box when new results move the scroll position. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface DataListProps<Item> {
   query: ListQuery<Item>;
@@ -52,6 +55,7 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
             renderItem={({ item, index }) => renderItem(item, index === items.length - 1)}
             onEndReached={query.loadMore}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={KEYBOARD_DISMISS_MODE}
             // Otherwise a record that arrives live is inserted above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
@@ -80,12 +84,7 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.lg },
-  surface: {
-    backgroundColor: palette.card,
-    borderColor: palette.line,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
+  surface: { ...cardSurface, overflow: 'hidden' },
   card: { borderRadius: radius.tile, marginBottom: space.sm },
   tableStart: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   tableRow: { borderTopWidth: 0 },

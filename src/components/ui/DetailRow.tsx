@@ -5,6 +5,8 @@ import type { ColorName, TextVariant } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './layout';
 
+const NUMERIC_VARIANTS: TextVariant[] = ['number', 'amount', 'figure', 'hero'];
+
 interface DetailRowProps {
   label: string;
   value: ReactNode;
@@ -13,11 +15,11 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, variant = 'strong', color }: DetailRowProps) {
-  // A large amount takes the width that it needs, because a number must not wrap.
-  const isLargeAmount = variant === 'figure' || variant === 'hero';
+  // A number must not wrap, so one that does not fit moves below its label.
+  const isNumeric = NUMERIC_VARIANTS.includes(variant);
   return (
-    <Row role="group" aria-label={label} gap="md" justify="space-between">
-      <AppText color="muted" style={styles.label}>
+    <Row role="group" aria-label={label} gap="md" wrap={isNumeric} style={styles.row}>
+      <AppText color="muted" style={[styles.label, isNumeric && styles.numericLabel]}>
         {label}
       </AppText>
       {typeof value === 'string' || typeof value === 'number' ? (
@@ -26,7 +28,7 @@ export function DetailRow({ label, value, variant = 'strong', color }: DetailRow
           color={color}
           align="right"
           selectable
-          style={!isLargeAmount && styles.value}
+          style={!isNumeric && styles.text}
         >
           {value}
         </AppText>
@@ -37,4 +39,9 @@ export function DetailRow({ label, value, variant = 'strong', color }: DetailRow
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1 }, value: { maxWidth: '70%' } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  numericLabel: { flexBasis: 80 },
+  text: { maxWidth: '70%' },
+});

@@ -1,7 +1,7 @@
 /** One figure with its label. Put several in `Columns`. */
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { elevation, palette, radius, type ColorName } from '@/theme';
+import { cardSurface, elevation, radius, space, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { FittedAmount } from './FittedAmount';
 import { Icon, type IconName } from './Icon';
@@ -47,12 +47,10 @@ export function FigureTile({ label, value, caption, icon, color, onPress }: Figu
 const styles = StyleSheet.create({
   tile: {
     ...elevation.card,
-    backgroundColor: palette.card,
-    borderColor: palette.line,
+    ...cardSurface,
     borderRadius: radius.tile,
-    borderWidth: 1,
     flexGrow: 1,
-    padding: 12,
+    padding: space.md,
   },
-  label: { flex: 1, letterSpacing: 0.3 },
+  label: { flex: 1, letterSpacing: 0 },
 });

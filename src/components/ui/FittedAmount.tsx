@@ -3,8 +3,9 @@
  * does nothing in a browser, and the width of monospaced text is known without measuring it.
  */
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
-import { metrics, textStyles, type ColorName } from '@/theme';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
+import { textStyles, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 
 /** The width of a Space Mono character as a fraction of the font size, rounded up. */
@@ -21,7 +22,7 @@ interface FittedAmountProps {
 
 export function FittedAmount({ value, minLength = 1, ...text }: FittedAmountProps) {
   const [availableWidth, setAvailableWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, metrics.maxFontScale);
+  const fontScale = useFontScale();
   const { fontSize, letterSpacing } = textStyles[text.variant];
   const characterWidth = (fontSize * CHARACTER_WIDTH_RATIO + letterSpacing) * fontScale;
   const naturalWidth = Math.max(value.length, minLength) * characterWidth;

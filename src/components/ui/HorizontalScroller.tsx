@@ -1,12 +1,13 @@
-/** One line of options that scrolls out to the edges of the screen and keeps the selected one in view. */
+/** One line of options that keeps the selected one in view. On a phone it reaches the screen's edges. */
 import { Children, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle, type ViewProps } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
 import { Row } from './layout';
 
 interface HorizontalScrollerProps extends ViewProps {
   selectedIndex: number;
-  gap: 'none' | 'sm';
+  gap: 'none' | 'sm' | 'md';
 }
 
 export function HorizontalScroller({
@@ -15,6 +16,7 @@ export function HorizontalScroller({
   style,
   ...row
 }: HorizontalScrollerProps) {
+  const gutter = useIsWide() ? 0 : space.lg;
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [rightEdges, setRightEdges] = useState<Record<number, number>>({});
@@ -38,9 +40,9 @@ export function HorizontalScroller({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-      style={[styles.scroller, style]}
+      style={[styles.scroller, { marginHorizontal: -gutter }, style]}
     >
-      <Row {...row} style={styles.content}>
+      <Row {...row} style={{ paddingHorizontal: gutter }}>
         {Children.map(children, (child, index) => (
           <View onLayout={({ nativeEvent }) => recordRightEdge(index, nativeEvent.layout)}>
             {child}
@@ -51,7 +53,4 @@ export function HorizontalScroller({
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  content: { paddingHorizontal: space.lg },
-});
+const styles = StyleSheet.create({ scroller: { flexGrow: 0, flexShrink: 0 } });

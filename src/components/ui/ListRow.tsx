@@ -26,37 +26,50 @@ export interface RowContent {
 interface ListRowProps extends RowContent {
   onPress?(): unknown;
   isSelected?: boolean;
+  /** For a row that acts or picks, and opens no screen. */
+  hidesChevron?: boolean;
+}
+
+/** What ends the title's line, and what ends the last line of details. */
+function arrangeLineEnds({ value, status, leading, subtitle }: RowContent) {
+  if (!value) return { titleEnd: status, detailEnd: null };
+  const amount = <AppText variant="amount">{value}</AppText>;
+  // Between a picture and an amount, the title would have no room.
+  return leading && subtitle
+    ? { titleEnd: status, detailEnd: amount }
+    : { titleEnd: amount, detailEnd: status };
 }
 
 /** The value and the status each narrow only the line that they share. */
-function RowText({ title, subtitle, value, status }: RowContent) {
+function RowText(row: RowContent) {
+  const { title, subtitle } = row;
+  const { titleEnd, detailEnd } = arrangeLineEnds(row);
   const detailLines = subtitle ? subtitle.split('\n') : [];
-  const lowerStatus = value ? status : null;
-  const fullWidthLines = lowerStatus ? detailLines.slice(0, -1) : detailLines;
+  const fullWidthLines = detailEnd ? detailLines.slice(0, -1) : detailLines;
   return (
     <Stack fill style={styles.lines}>
       <Row wrap style={styles.line}>
         <AppText variant="strong" numberOfLines={3} style={styles.text}>
           {title}
         </AppText>
-        {value ? <AppText variant="amount">{value}</AppText> : status}
+        {titleEnd}
       </Row>
       {fullWidthLines.length > 0 && (
         <AppText variant="caption">{fullWidthLines.join('\n')}</AppText>
       )}
-      {lowerStatus ? (
+      {detailEnd ? (
         <Row wrap style={styles.line}>
           <AppText variant="caption" style={styles.text}>
             {detailLines.at(-1)}
           </AppText>
-          {lowerStatus}
+          {detailEnd}
         </Row>
       ) : null}
     </Stack>
   );
 }
 
-export function ListRow({ onPress, isSelected, ...row }: ListRowProps) {
+export function ListRow({ onPress, isSelected, hidesChevron, ...row }: ListRowProps) {
   const { value, status, icon, leading, trailing } = row;
   const showsIndicator = onPress && !value && !status && !trailing;
   const content = (
@@ -68,7 +81,10 @@ export function ListRow({ onPress, isSelected, ...row }: ListRowProps) {
         </View>
       )}
       <RowText {...row} />
-      {showsIndicator && <Icon name={isSelected ? 'checkmark' : 'chevron-forward'} color="muted" />}
+      {showsIndicator && isSelected && <Icon name="checkmark" />}
+      {showsIndicator && !isSelected && !hidesChevron && (
+        <Icon name="chevron-forward" color="muted" />
+      )}
     </Row>
   );
   return (

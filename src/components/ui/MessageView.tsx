@@ -1,10 +1,11 @@
 /** What fills a screen that is empty, failed or forbidden. Its children are the next steps. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { radius, space, tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Row, Stack } from './layout';
+import { Stack } from './layout';
 
 interface MessageViewProps {
   icon: IconName;
@@ -15,6 +16,7 @@ interface MessageViewProps {
 }
 
 export function MessageView({ icon, title, body, tone = 'info', children }: MessageViewProps) {
+  const isCompact = useIsCompact();
   return (
     <Stack align="center" style={styles.container}>
       <View style={[styles.iconFrame, { backgroundColor: tones[tone].background }]}>
@@ -28,9 +30,9 @@ export function MessageView({ icon, title, body, tone = 'info', children }: Mess
           {body}
         </AppText>
       ) : null}
-      <Row wrap justify="center" style={styles.actions}>
+      <Stack gap="sm" style={[styles.actions, !isCompact && styles.actionRow]}>
         {children}
-      </Row>
+      </Stack>
     </Stack>
   );
 }
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   iconFrame: { borderRadius: radius.sheet, padding: 18 },
-  actions: { alignSelf: 'stretch', paddingTop: space.xs },
+  actions: { maxWidth: '100%', paddingTop: space.xs },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

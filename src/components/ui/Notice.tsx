@@ -7,6 +7,9 @@ import { Row } from './layout';
 import { PillButton } from './PillButton';
 import { TONE_ICONS } from './StatusTag';
 
+/** A longer message takes a phone's whole width, and its action goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 60;
+
 interface NoticeProps {
   message: string;
   tone?: Tone;
@@ -16,9 +19,13 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: NoticeProps) {
   const { color, background } = tones[tone];
+  const isLong = message.length > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <Row wrap justify="flex-end" style={[styles.notice, { backgroundColor: background }]}>
-      <Row role={tone === 'bad' ? 'alert' : 'status'} style={styles.message}>
+      <Row
+        role={tone === 'bad' ? 'alert' : 'status'}
+        style={[styles.message, isLong && styles.longMessage]}
+      >
         <Icon name={icon} color={color} />
         <AppText variant="label" color={color} style={styles.text}>
           {message}
@@ -32,5 +39,6 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.tile, padding: space.md },
   message: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
+  longMessage: { flexBasis: 260 },
   text: { flex: 1 },
 });

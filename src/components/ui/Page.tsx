@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasPermission, type Permission } from '@persiana/domain/access/permissions';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { elevation, metrics, palette, space } from '@/theme';
@@ -49,7 +50,8 @@ export function Page({
 }: PageProps) {
   const { branch } = useWorkspace();
   const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const bottomInset = useBottomInset();
   if (permission && !hasPermission(branch.role, permission)) return <ForbiddenPage {...header} />;
 
   const column = [
@@ -60,11 +62,11 @@ export function Page({
     },
   ];
   // On a tab, the tab bar already clears the home indicator.
-  const bottomInset = { paddingBottom: header.parent || isWide ? insets.bottom : 0 };
+  const bottomPadding = { paddingBottom: header.parent || isWide ? bottomInset : 0 };
   return (
-    <View style={[styles.page, !footer && bottomInset]}>
+    <View style={[styles.page, !footer && bottomPadding]}>
       <View style={[column, isWide ? styles.wideHeader : styles.header]}>
-        <PageHeader {...header} />
+        <PageHeader {...header} hasPrimaryAction={!footer} />
       </View>
       {scrolls ? (
         <ScrollView
@@ -79,9 +81,9 @@ export function Page({
         </Stack>
       )}
       {footer ? (
-        <View style={[styles.footer, bottomInset]}>
+        <View style={[styles.footer, bottomPadding]}>
           <View style={[column, styles.header]}>
-            <Stack gap="sm" style={isWide && styles.wideActions}>
+            <Stack gap="sm" style={!isCompact && styles.trailingActions}>
               {footer}
             </Stack>
           </View>
@@ -97,6 +99,10 @@ const styles = StyleSheet.create({
   header: { paddingVertical: space.md },
   wideHeader: { paddingBottom: space.lg, paddingTop: 20 },
   content: { gap: space.lg, paddingBottom: space.xl },
-  wideActions: { alignSelf: 'flex-end', maxWidth: '100%', minWidth: metrics.footerActionsWidth },
+  trailingActions: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    minWidth: metrics.footerActionsWidth,
+  },
   footer: { ...elevation.floating, backgroundColor: palette.card },
 });

@@ -1,9 +1,10 @@
 /** The back button, the title and the actions of a screen. */
-import { compact } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsWide } from '@/hooks/useIsWide';
 import { goBack } from '@/navigation/goBack';
 import { metrics } from '@/theme';
@@ -24,33 +25,38 @@ export interface PageHeaderProps {
   parent?: Href;
   /** The first is the main one. Those that do not fit go into a menu; false entries are skipped. */
   actions?: (MenuAction | false)[];
+  /** Shown before the title. */
+  leading?: ReactNode;
+  /** Shown before the actions. */
   accessory?: ReactNode;
 }
 
-export function PageHeader({ title, subtitle, parent, actions = [], accessory }: PageHeaderProps) {
+function HeaderButton({ action, isPrimary }: { action: MenuAction; isPrimary: boolean }) {
+  return useIsCompact() ? (
+    <IconAction variant={isPrimary ? 'filled' : 'outlined'} {...action} />
+  ) : (
+    <PillButton variant={isPrimary ? 'primary' : 'secondary'} {...action} />
+  );
+}
+
+/** `hasPrimaryAction` is false when the screen's primary button is in its footer. */
+export function PageHeader(props: PageHeaderProps & { hasPrimaryAction: boolean }) {
+  const { title, subtitle, parent, actions = [], leading, accessory, hasPrimaryAction } = props;
   const { t } = useTranslation();
   const isWide = useIsWide();
   const allActions = compact(actions);
-  const visibleCount = isWide ? 2 : 1;
-  const buttons = allActions
-    .slice(0, visibleCount)
-    .map((action, index) =>
-      isWide ? (
-        <PillButton
-          key={action.label}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          {...action}
-        />
-      ) : (
-        <IconAction key={action.label} variant="filled" {...action} />
-      ),
-    );
+  const buttonCount = isWide ? 2 : 1;
+  const buttonActions = allActions.filter((action) => !action.isDestructive).slice(0, buttonCount);
+  const buttons = buttonActions.map((action, index) => (
+    <HeaderButton key={action.label} action={action} isPrimary={hasPrimaryAction && index === 0} />
+  ));
   return (
     <Row gap="md" style={styles.header}>
       <DocumentTitle title={title} />
       {parent && !(isWide && parent === '/more') ? (
         <IconAction icon="arrow-back" label={t('back')} onPress={() => goBack(parent)} />
       ) : null}
+      {leading}
       <Stack fill gap="none">
         <AppText variant="title" role="heading" aria-level={1} numberOfLines={2}>
           {title}
@@ -63,7 +69,7 @@ export function PageHeader({ title, subtitle, parent, actions = [], accessory }:
       </Stack>
       <Row>
         {accessory}
-        <ActionMenu actions={allActions.slice(visibleCount)} />
+        <ActionMenu actions={difference(allActions, buttonActions)} />
         {buttons.reverse()}
       </Row>
     </Row>

@@ -2,7 +2,7 @@
 import { Children, Fragment, isValidElement, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { elevation, palette, radius, space } from '@/theme';
+import { cardSurface, elevation, radius, space } from '@/theme';
 import { AppText } from './AppText';
 import { Row, Stack } from './layout';
 
@@ -38,7 +38,13 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <Stack gap="sm">
       <Row justify="space-between">
-        <AppText variant="overline" role="heading" aria-level={2} style={styles.title}>
+        <AppText
+          variant="overline"
+          role="heading"
+          aria-level={2}
+          numberOfLines={3}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {action}
@@ -51,10 +57,8 @@ export function Section({ title, action, children }: SectionProps) {
 const styles = StyleSheet.create({
   panel: {
     ...elevation.card,
-    backgroundColor: palette.card,
-    borderColor: palette.line,
+    ...cardSurface,
     borderRadius: radius.card,
-    borderWidth: 1,
     padding: space.lg,
   },
   rows: { padding: 0, overflow: 'hidden' },

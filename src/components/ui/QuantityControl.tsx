@@ -10,9 +10,13 @@ import {
   parseQuantity,
   type Quantity,
 } from '@persiana/domain/numbers/quantity';
+import { useFontScale } from '@/hooks/useFontScale';
 import { metrics, palette, radius, textStyles } from '@/theme';
 import { IconAction } from './IconAction';
 import { Row } from './layout';
+
+/** Fits "12,345" at the default text size. */
+const INPUT_WIDTH = 54;
 
 interface QuantityControlProps {
   /** What is being counted, for the controls' labels. */
@@ -32,6 +36,7 @@ export function QuantityControl({
   allowsZero,
 }: QuantityControlProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const [draft, setDraft] = useState<string | null>(null);
 
   function setQuantity(quantity: Quantity): void {
@@ -69,7 +74,7 @@ export function QuantityControl({
         // This field never groups thousands, so a dot can only be the keypad's decimal key.
         onChangeText={(text) => editDraft(text.replace('.', ','))}
         onBlur={finishEditing}
-        style={styles.input}
+        style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
       />
       <IconAction
         variant="tinted"
@@ -91,6 +96,5 @@ const styles = StyleSheet.create({
     outlineColor: palette.brand,
     padding: 0,
     textAlign: 'center',
-    width: 54,
   },
 });

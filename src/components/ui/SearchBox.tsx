@@ -61,10 +61,10 @@ const styles = StyleSheet.create({
     fontSize: 16,
     minHeight: metrics.controlHeight,
     outlineColor: palette.brand,
-    paddingLeft: metrics.touchTarget,
-    paddingRight: space.md,
+    paddingLeft: 40,
+    paddingRight: space.sm,
   },
   clearable: { paddingRight: metrics.touchTarget },
-  icon: { left: space.lg, pointerEvents: 'none', position: 'absolute' },
+  icon: { left: 14, pointerEvents: 'none', position: 'absolute' },
   clear: { position: 'absolute', right: 2 },
 });

@@ -1,7 +1,7 @@
 /** Picks one of many options in a sheet, with a search when they are numerous. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { normalizeText } from '@persiana/domain/text/search';
 import { metrics, palette, radius } from '@/theme';
@@ -43,6 +43,7 @@ function OptionList<Value>({ options, value, onChange }: Omit<SelectBoxProps<Val
             key={String(option.value)}
             title={option.label}
             subtitle={option.description}
+            hidesChevron
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
@@ -59,11 +60,6 @@ export function SelectBox<Value>(props: SelectBoxProps<Value>) {
   const selected = options.find((option) => option.value === value);
   const text = selected?.label ?? placeholder;
 
-  function openOptions(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectOption(nextValue: Value): void {
     setIsOpen(false);
     onChange(nextValue);
@@ -75,7 +71,7 @@ export function SelectBox<Value>(props: SelectBoxProps<Value>) {
         role="button"
         aria-label={`${frame.label}: ${text}`}
         borderless
-        onPress={openOptions}
+        onPress={() => setIsOpen(true)}
         style={[styles.control, Boolean(frame.error) && styles.invalid]}
       >
         <Row>

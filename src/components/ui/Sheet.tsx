@@ -1,15 +1,17 @@
 /**
- * A modal: a bottom sheet on a phone, a centred dialog on a computer. Render it only while open.
+ * A modal: a bottom sheet on a phone, a centred dialog elsewhere. Render it only while open.
  * The portal delivers new children one commit late, which resets a native text input on each key, so
  * keep an input's state in a component inside the sheet. Form fields already do.
  */
-import { useContext, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused } from 'expo-router';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useEntranceProgress } from '@/hooks/useEntranceProgress';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useModalDismissal } from '@/hooks/useModalDismissal';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
 import { elevation, palette, radius, space } from '@/theme';
@@ -29,29 +31,33 @@ export interface SheetProps {
 
 function SheetOverlay({ title, onClose, children, footer, scrolls = true }: SheetProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
+  const isDialog = !useIsCompact();
+  const paddingTop = useSafeAreaInsets().top + space.lg;
+  const bottomInset = useBottomInset();
   const dialogRef = useModalDismissal(onClose);
+  const opacity = useEntranceProgress();
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] });
   return (
-    <View
-      style={[styles.overlay, isWide && styles.centered, { paddingTop: insets.top + space.lg }]}
-    >
+    <Animated.View style={[styles.overlay, isDialog && styles.centered, { opacity, paddingTop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
-      <View
+      <Animated.View
         ref={dialogRef}
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
-          isWide && styles.dialog,
+          isDialog
+            ? [styles.dialog, { marginBottom: bottomInset + space.lg }]
+            : { paddingBottom: bottomInset + space.sm },
           !scrolls && styles.fixedHeight,
-          { paddingBottom: insets.bottom + space.sm },
+          { transform: [{ translateY }] },
         ]}
       >
         <Row style={styles.header}>
@@ -75,15 +81,19 @@ function SheetOverlay({ title, onClose, children, footer, scrolls = true }: Shee
             {children}
           </Stack>
         )}
-        {footer ? <Stack style={styles.content}>{footer}</Stack> : null}
-      </View>
-    </View>
+        {footer ? <Stack style={[styles.content, styles.footer]}>{footer}</Stack> : null}
+      </Animated.View>
+    </Animated.View>
   );
 }
 
 export function Sheet(props: SheetProps) {
   // A portal renders outside the tree of its screen, where this context is missing.
   const workspace = useContext(WorkspaceContext);
+  // The keyboard belongs to a field behind the sheet. This runs before the sheet's own autoFocus.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   if (!useIsFocused()) return null;
   return (
     <Portal>
@@ -111,9 +121,10 @@ const styles = StyleSheet.create({
     maxWidth: 560,
     width: '100%',
   },
-  dialog: { borderRadius: radius.sheet, marginBottom: space.lg },
+  dialog: { borderRadius: radius.sheet, paddingBottom: space.sm },
   fixedHeight: { height: 680 },
   header: { paddingLeft: 20, paddingRight: space.sm, paddingTop: space.sm },
   title: { flex: 1 },
-  content: { gap: space.md, paddingBottom: space.md, paddingHorizontal: 20, paddingTop: space.xs },
+  content: { gap: space.md, paddingBottom: space.md, paddingHorizontal: 20, paddingTop: space.sm },
+  footer: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.md },
 });

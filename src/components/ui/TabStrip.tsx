@@ -1,6 +1,7 @@
 /** Switches between the views of one screen. Chips are for filters and for form values. */
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { metrics, palette } from '@/theme';
 import { AppText } from './AppText';
 import type { Option } from './ChoiceChips';
@@ -15,12 +16,13 @@ interface TabStripProps<Value> {
 }
 
 export function TabStrip<Value>({ label, options, value, onChange }: TabStripProps<Value>) {
+  const isCompact = useIsCompact();
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <HorizontalScroller
       role="tablist"
       aria-label={label}
-      gap="none"
+      gap={isCompact ? 'none' : 'md'}
       selectedIndex={selectedIndex}
       style={styles.strip}
     >
@@ -45,7 +47,7 @@ export function TabStrip<Value>({ label, options, value, onChange }: TabStripPro
 }
 
 const styles = StyleSheet.create({
-  strip: { borderBottomColor: palette.brandLine, borderBottomWidth: 1, flexGrow: 0, flexShrink: 0 },
+  strip: { borderBottomColor: palette.brandLine, borderBottomWidth: 1 },
   tab: {
     borderBottomColor: 'transparent',
     borderBottomWidth: 3,

@@ -1,4 +1,4 @@
-/** The header and the rows of a table on a wide screen. */
+/** The header and the rows of a table. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -25,13 +25,13 @@ interface CellProps {
 function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps) {
   if (variant === 'number' && typeof children === 'string') {
     return (
-      <View style={{ flex }}>
+      <View style={[styles.cell, { flex }]}>
         <FittedAmount variant="number" align="right" value={children} />
       </View>
     );
   }
   return (
-    <View style={[{ flex }, isNumeric && styles.numericCell]}>
+    <View style={[styles.cell, { flex }, isNumeric && styles.numericCell]}>
       {typeof children === 'string' || typeof children === 'number' ? (
         <AppText variant={variant} align={isNumeric ? 'right' : 'left'} numberOfLines={2}>
           {children}
@@ -45,7 +45,7 @@ function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps)
 
 export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }) {
   return (
-    <Row gap="lg" style={[styles.row, styles.header]}>
+    <Row gap="md" style={[styles.row, styles.header]}>
       {columns.map((column) => (
         <Cell key={column.title} column={column} variant="overline">
           {column.title}
@@ -64,7 +64,7 @@ interface TableRowProps<Item> {
 
 export function TableRow<Item>({ item, columns, onPress, isSelected }: TableRowProps<Item>) {
   const cells = (
-    <Row gap="lg" style={[styles.row, isSelected && styles.selected]}>
+    <Row gap="md" style={[styles.row, isSelected && styles.selected]}>
       {columns.map((column, index) => {
         const textVariant = index === 0 ? 'strong' : 'body';
         return (
@@ -88,8 +88,10 @@ export function TableRow<Item>({ item, columns, onPress, isSelected }: TableRowP
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: metrics.controlHeight, paddingHorizontal: 20, paddingVertical: space.sm },
+  row: { minHeight: metrics.controlHeight, paddingHorizontal: space.lg, paddingVertical: space.sm },
   header: { minHeight: 42 },
+  // Fits a date, which must not break.
+  cell: { minWidth: 96 },
   numericCell: { alignItems: 'flex-end' },
   selected: { backgroundColor: palette.tint },
 });

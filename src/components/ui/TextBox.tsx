@@ -1,5 +1,5 @@
 /** A labelled text input. Forms use it through the fields in `components/forms`. */
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { fontFamily, metrics, palette, radius, space } from '@/theme';
@@ -13,12 +13,13 @@ export interface TextBoxProps
   prefix?: string;
   /** A unit after the text, such as "kg". */
   suffix?: string;
+  /** A button inside the right end of the input. */
+  accessory?: ReactNode;
   isNumeric?: boolean;
 }
 
-export function TextBox(props: TextBoxProps) {
-  const { label, hidesLabel, isOptional, hint, error, prefix, suffix, isNumeric, ref, ...input } =
-    props;
+export function TextBox({ prefix, suffix, accessory, isNumeric, ref, ...props }: TextBoxProps) {
+  const { label, hidesLabel, isOptional, hint, error, ...input } = props;
   return (
     <FieldFrame {...{ label, hidesLabel, isOptional, hint, error }}>
       <View style={styles.frame}>
@@ -29,11 +30,16 @@ export function TextBox(props: TextBoxProps) {
           error={Boolean(error)}
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={metrics.maxFontScale}
+          // iOS moves a multiline input clear of the keyboard only if it has no scrolling of its own.
+          scrollEnabled={!input.multiline}
           outlineStyle={styles.outline}
           style={input.multiline ? styles.multiline : styles.singleLine}
           contentStyle={[
             isNumeric && styles.numeric,
-            { paddingLeft: prefix ? space.xxl : space.lg, paddingRight: suffix ? 38 : space.md },
+            {
+              paddingLeft: prefix ? space.xxl : 14,
+              paddingRight: suffix || accessory ? 38 : space.md,
+            },
           ]}
           {...input}
         />
@@ -47,6 +53,7 @@ export function TextBox(props: TextBoxProps) {
             {suffix}
           </AppText>
         ) : null}
+        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </View>
     </FieldFrame>
   );
@@ -57,8 +64,8 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
   singleLine: { height: metrics.controlHeight },
   multiline: { minHeight: 2 * metrics.controlHeight },
-  numeric: { fontFamily: fontFamily.mono },
-
+  numeric: { fontFamily: fontFamily.mono, letterSpacing: -0.5 },
+  accessory: { position: 'absolute', right: 0 },
   affix: { pointerEvents: 'none', position: 'absolute' },
   prefix: { left: 14 },
   suffix: { right: space.md },

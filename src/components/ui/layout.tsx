@@ -1,6 +1,7 @@
 /** Spacing primitives, so that screens need few styles of their own. */
 import { Children, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { space } from '@/theme';
 
 interface StackProps extends ViewProps {
@@ -34,14 +35,15 @@ interface ColumnsProps extends Pick<StackProps, 'gap' | 'children'> {
   minWidth?: number;
 }
 
-/** Equal columns that wrap when one would be narrower than `minWidth`. */
+/** Equal columns that wrap when one would be narrower than `minWidth` at the default text size. */
 export function Columns({ minWidth = 240, gap = 'md', children }: ColumnsProps) {
+  const flexBasis = minWidth * useFontScale();
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children).map((child, index) => (
         <View
           key={isValidElement(child) ? child.key : index}
-          style={[styles.column, { flexBasis: minWidth }]}
+          style={[styles.column, { flexBasis }]}
         >
           {child}
         </View>

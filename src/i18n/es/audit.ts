@@ -7,7 +7,7 @@ export const audit = {
   activeFilters_other: '{{count}} filtros activos',
   clearFilters: 'Quitar filtros',
   showResults: 'Ver resultados',
-  any: 'Sin filtro',
+  any: 'Sin filtrar',
   user: 'Usuario',
   action: 'Acción',
   entity: 'Tipo',

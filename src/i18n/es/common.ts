@@ -12,6 +12,8 @@ export const common = {
   choose: 'Elegir',
   moreActions: 'Más acciones',
   optional: '{{label}} (opcional)',
+  done: 'Listo',
+  calendar: 'Calendario',
   datePlaceholder: 'dd/mm/aaaa',
   increase: 'Sumar uno a {{name}}',
   decrease: 'Restar uno a {{name}}',

@@ -1,6 +1,7 @@
 export const navigation = {
   menu: 'Menú',
   moreModules: 'Más secciones',
+  account: 'Tu usuario',
   changeBranch: 'Cambiar de sucursal',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',

@@ -19,6 +19,7 @@ export const transfers = {
   oneBranch: {
     title: 'Tenés una sola sucursal',
     body: 'Un administrador puede agregar otra desde Ajustes.',
+    action: 'Ir a sucursales',
   },
   form: { available: 'Hay {{quantity}}' },
   lines: {

@@ -1,5 +1,5 @@
-import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { createCacheFile } from './createCacheFile';
 
 /** Hands a PDF to the system's share sheet, from which it can be saved or sent. */
 export async function savePdfFile({
@@ -9,8 +9,7 @@ export async function savePdfFile({
   name: string;
   base64: string;
 }): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = createCacheFile(name);
   await file.write(base64, { encoding: 'base64' });
   await Sharing.shareAsync(file.uri, {
     dialogTitle: name,

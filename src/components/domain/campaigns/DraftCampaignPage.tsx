@@ -63,7 +63,12 @@ export function DraftCampaignPage({ campaign }: { campaign: CampaignDetail }) {
           icon: 'create-outline',
           onPress: () => router.push(`/campaigns/edit?campaignId=${campaignId}`),
         },
-        { label: t('draft.delete'), icon: 'trash-outline', onPress: confirmDeletion.run },
+        {
+          label: t('draft.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: confirmDeletion.run,
+        },
       ]}
       footer={
         isOnline ? (

@@ -36,7 +36,8 @@ function TaskRow({ task, onPress }: { task: TaskDetail; onPress(): void }) {
       onPress={onPress}
       trailing={
         <IconAction
-          icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
+          variant="plain"
+          icon={isDone ? 'checkbox' : 'square-outline'}
           label={t(isDone ? 'tasks.reopen' : 'tasks.complete', { title })}
           disabled={toggleDone.isPending}
           onPress={toggleDone.run}

@@ -23,7 +23,7 @@ function ConditionsSection({ form }: { form: PromotionForm }) {
   return (
     <Section title={t('form.conditions')}>
       <Panel>
-        <Columns minWidth={140}>
+        <Columns minWidth={150}>
           <DateField form={form} name="startsAt" label={t('form.startsAt')} isOptional />
           <DateField
             form={form}

@@ -68,7 +68,12 @@ export function OrderFormPage({
                 icon: 'link',
                 onPress: () => router.push(`/wholesale/suppliers/${affiliationId}/link`),
               },
-              { label: end.label, icon: 'remove-circle-outline', onPress: () => end.run(supplier) },
+              {
+                label: end.label,
+                icon: 'remove-circle-outline',
+                isDestructive: true,
+                onPress: () => end.run(supplier),
+              },
             ]
           : []
       }
