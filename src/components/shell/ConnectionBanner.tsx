@@ -32,7 +32,7 @@ export function ConnectionBanner() {
         size={16}
         color="caution"
       />
-      <AppText variant="tag" color="caution">
+      <AppText shrinks variant="tag" color="caution">
         {compact(parts).join(' · ')}
       </AppText>
       {opensQueue && <Icon name="chevron-forward" size={16} color="caution" />}

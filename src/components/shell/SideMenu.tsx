@@ -31,7 +31,7 @@ function MenuLink({ item, isCurrent, badgeCount }: MenuLinkProps) {
     >
       <Row gap="md">
         <Icon name={item.icon} color={isCurrent ? 'brand' : 'muted'} />
-        <AppText variant={isCurrent ? 'strong' : 'body'} color={isCurrent ? 'deep' : 'ink'}>
+        <AppText shrinks variant={isCurrent ? 'strong' : 'body'} color={isCurrent ? 'deep' : 'ink'}>
           {t(`items.${item.key}`)}
         </AppText>
         {badgeCount > 0 && <Badge size={24}>{badgeCount}</Badge>}

@@ -6,9 +6,18 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** Wraps inside a `Row`. A browser does so by default, but on a phone the text would overflow. */
+  shrinks?: boolean;
 }
 
-export function AppText({ variant = 'body', color, align, style, ...props }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color,
+  align,
+  shrinks,
+  style,
+  ...props
+}: AppTextProps) {
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'muted' : 'ink';
   return (
     <Text
@@ -16,6 +25,7 @@ export function AppText({ variant = 'body', color, align, style, ...props }: App
       style={[
         textStyles[variant],
         { color: palette[color ?? defaultColor], textAlign: align },
+        shrinks && { flexShrink: 1 },
         style,
       ]}
       {...props}

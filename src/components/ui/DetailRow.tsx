@@ -1,11 +1,13 @@
 /** A label with its value at the other end. */
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ColorName, TextVariant } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './layout';
 
-const NUMERIC_VARIANTS: TextVariant[] = ['number', 'amount', 'figure', 'hero'];
+/** With less room than this for the label, the value moves below it. */
+const MIN_LABEL_WIDTH = 90;
 
 interface DetailRowProps {
   label: string;
@@ -15,21 +17,14 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, variant = 'strong', color }: DetailRowProps) {
-  // A number must not wrap, so one that does not fit moves below its label.
-  const isNumeric = NUMERIC_VARIANTS.includes(variant);
+  const flexBasis = MIN_LABEL_WIDTH * useFontScale();
   return (
-    <Row role="group" aria-label={label} gap="md" wrap={isNumeric} style={styles.row}>
-      <AppText color="muted" style={[styles.label, isNumeric && styles.numericLabel]}>
+    <Row role="group" aria-label={label} gap="md" wrap style={styles.row}>
+      <AppText color="muted" style={[styles.label, { flexBasis }]}>
         {label}
       </AppText>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <AppText
-          variant={variant}
-          color={color}
-          align="right"
-          selectable
-          style={!isNumeric && styles.text}
-        >
+        <AppText variant={variant} color={color} align="right" selectable shrinks>
           {value}
         </AppText>
       ) : (
@@ -42,6 +37,4 @@ export function DetailRow({ label, value, variant = 'strong', color }: DetailRow
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', rowGap: 0 },
   label: { flexGrow: 1, flexShrink: 1 },
-  numericLabel: { flexBasis: 80 },
-  text: { maxWidth: '70%' },
 });

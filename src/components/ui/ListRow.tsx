@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useFontScale } from '@/hooks/useFontScale';
 import { metrics, palette, radius, space } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -43,13 +44,14 @@ function arrangeLineEnds({ value, status, leading, subtitle }: RowContent) {
 /** The value and the status each narrow only the line that they share. */
 function RowText(row: RowContent) {
   const { title, subtitle } = row;
+  const textStyle = [styles.text, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
   const { titleEnd, detailEnd } = arrangeLineEnds(row);
   const detailLines = subtitle ? subtitle.split('\n') : [];
   const fullWidthLines = detailEnd ? detailLines.slice(0, -1) : detailLines;
   return (
     <Stack fill style={styles.lines}>
       <Row wrap style={styles.line}>
-        <AppText variant="strong" numberOfLines={3} style={styles.text}>
+        <AppText variant="strong" numberOfLines={3} style={textStyle}>
           {title}
         </AppText>
         {titleEnd}
@@ -59,7 +61,7 @@ function RowText(row: RowContent) {
       )}
       {detailEnd ? (
         <Row wrap style={styles.line}>
-          <AppText variant="caption" style={styles.text}>
+          <AppText variant="caption" style={textStyle}>
             {detailLines.at(-1)}
           </AppText>
           {detailEnd}
@@ -111,7 +113,7 @@ const styles = StyleSheet.create({
   iconFrame: { backgroundColor: palette.tint, borderRadius: radius.control, padding: 9 },
   lines: { gap: 2 },
   line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 2 },
-  text: { alignSelf: 'center', flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  text: { alignSelf: 'center', flexGrow: 1, flexShrink: 1, minWidth: 0 },
   trailing: { paddingRight: space.md, paddingVertical: space.sm },
   selected: { backgroundColor: palette.tint },
 });

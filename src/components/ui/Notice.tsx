@@ -1,5 +1,6 @@
 /** An inline message, with an optional action. */
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { radius, space, tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,13 +20,11 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: NoticeProps) {
   const { color, background } = tones[tone];
-  const isLong = message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const minMessageWidth = message.length > MAX_INLINE_MESSAGE_LENGTH ? 260 : 150;
+  const flexBasis = minMessageWidth * useFontScale();
   return (
     <Row wrap justify="flex-end" style={[styles.notice, { backgroundColor: background }]}>
-      <Row
-        role={tone === 'bad' ? 'alert' : 'status'}
-        style={[styles.message, isLong && styles.longMessage]}
-      >
+      <Row role={tone === 'bad' ? 'alert' : 'status'} style={[styles.message, { flexBasis }]}>
         <Icon name={icon} color={color} />
         <AppText variant="label" color={color} style={styles.text}>
           {message}
@@ -38,7 +37,6 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.tile, padding: space.md },
-  message: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
-  longMessage: { flexBasis: 260 },
+  message: { flexGrow: 1, flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -58,7 +58,14 @@ export function PageHeader(props: PageHeaderProps & { hasPrimaryAction: boolean 
       ) : null}
       {leading}
       <Stack fill gap="none">
-        <AppText variant="title" role="heading" aria-level={1} numberOfLines={2}>
+        {/* Already large, and an enlarged word would break between the buttons. */}
+        <AppText
+          variant="title"
+          role="heading"
+          aria-level={1}
+          allowFontScaling={false}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -37,7 +37,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Stack gap="sm">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText
           variant="overline"
           role="heading"

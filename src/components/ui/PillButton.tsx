@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 
+/** Above it, the words of two buttons in a row would break on a small phone. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 const VARIANTS = {
   primary: { color: 'onBrand', backgroundColor: palette.brand, borderColor: palette.brand },
   secondary: { color: 'deep', backgroundColor: palette.card, borderColor: palette.brandLine },
@@ -44,7 +47,13 @@ export function PillButton(props: PillButtonProps) {
         ) : (
           icon && <Icon name={icon} color={color} />
         )}
-        <AppText variant="strong" color={color} align="center" style={styles.label}>
+        <AppText
+          variant="strong"
+          color={color}
+          align="center"
+          shrinks
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {label}
         </AppText>
         {shortcut ? (
@@ -71,7 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  label: { flexShrink: 1 },
   shortcut: { borderRadius: 6, borderWidth: 1, paddingHorizontal: space.xs },
   fill: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },

@@ -25,7 +25,9 @@ export function SplitView({ children, detail, detailTitle, onCloseDetail }: Spli
       {isWide && detail ? (
         <Stack style={styles.detail}>
           <Row justify="space-between">
-            <AppText variant="heading">{detailTitle}</AppText>
+            <AppText variant="heading" shrinks numberOfLines={2}>
+              {detailTitle}
+            </AppText>
             <IconAction icon="close" label={t('close')} onPress={onCloseDetail} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

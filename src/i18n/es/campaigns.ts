@@ -61,8 +61,8 @@ export const campaigns = {
     done: 'Segmento guardado',
     empty: 'Todavía no guardaste segmentos',
     emptyBody: 'Armá las condiciones y tocá «Guardar segmento» para volver a usarlas.',
-    delete: 'Borrar «{{name}}»',
-    deleteTitle: '¿Borrar «{{name}}»?',
+    delete: 'Eliminar «{{name}}»',
+    deleteTitle: '¿Eliminar «{{name}}»?',
     deleteBody: 'Las campañas que lo usaron no cambian.',
   },
   message: {
@@ -88,11 +88,11 @@ export const campaigns = {
     sendConfirm: 'Enviar ahora',
     nobody:
       'Nadie de este segmento tiene correo y acepta promociones. Activalo en la ficha de cada cliente.',
-    delete: 'Borrar campaña',
-    deleteTitle: '¿Borrar este borrador?',
+    delete: 'Eliminar campaña',
+    deleteTitle: '¿Eliminar este borrador?',
     deleteBody: 'No se puede recuperar.',
   },
-  deleteConfirm: 'Borrar',
+  deleteConfirm: 'Eliminar',
   progress: {
     sending: 'Enviando la campaña',
     background: 'Podés seguir trabajando: el envío continúa solo.',

@@ -6,7 +6,7 @@ export const purchasing = {
   noSupplier: 'Sin proveedor',
   suppliers: {
     add: 'Agregar proveedor',
-    search: 'Buscá un proveedor',
+    search: 'Nombre del proveedor',
     name: 'Nombre',
     cuit: 'CUIT',
     phone: 'Teléfono',

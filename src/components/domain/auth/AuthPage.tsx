@@ -3,8 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, BrandMark, DocumentTitle, Panel, Row, Stack } from '@/components/ui';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsWide } from '@/hooks/useIsWide';
 import { brandGradient, palette, space } from '@/theme';
 
@@ -37,9 +37,9 @@ function BrandPanel() {
 export function AuthPage({ title, body, children }: AuthPageProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
-    <Row fill gap="none" align="stretch" style={[styles.page, { paddingBottom: insets.bottom }]}>
+    <Row fill gap="none" align="stretch" style={[styles.page, { paddingBottom: bottomInset }]}>
       <DocumentTitle title={title} />
       {isWide && <BrandPanel />}
       <ScrollView

@@ -83,7 +83,7 @@ function SegmentListSheet({ onPick, onClose }: SegmentSheetProps<'onPick'>) {
               body={t('saved.emptyBody')}
             />
           ) : (
-            <RowPanel>
+            <Row wrapPanel>
               {items.map((segment) => (
                 <ListRow
                   key={segment.id}

@@ -29,8 +29,13 @@ export function DocumentFilterSheet({ filters, onChange, onClose }: DocumentFilt
       title={t('filters.open')}
       onClose={onClose}
       footer={
-        <Row>
-          <PillButton variant="text" label={t('filters.clear')} onPress={() => onChange({})} />
+        <Row wrap>
+          <PillButton
+            fill
+            variant="secondary"
+            label={t('filters.clear')}
+            onPress={() => onChange({})}
+          />
           <PillButton fill label={t('filters.apply')} onPress={onClose} />
         </Row>
       }

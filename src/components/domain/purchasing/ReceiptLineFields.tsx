@@ -59,7 +59,7 @@ export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFi
         />
       </Columns>
       {showsLot && (
-        <Columns minWidth={140}>
+        <Columns minWidth={150}>
           <TextField form={form} name={`lines.${index}.batchCode`} label={t('stock:batchCode')} />
           <DateField form={form} name={`lines.${index}.expiry`} label={t('stock:expiry.label')} />
         </Columns>

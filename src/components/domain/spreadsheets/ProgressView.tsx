@@ -14,7 +14,7 @@ export function ProgressView({ label, fraction }: ProgressViewProps) {
   return (
     <Stack gap="sm" style={styles.container}>
       <Row justify="space-between">
-        <AppText variant="strong" role="status">
+        <AppText shrinks variant="strong" role="status">
           {label}
         </AppText>
         {fraction !== undefined && (

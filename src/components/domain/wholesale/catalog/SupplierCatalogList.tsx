@@ -1,13 +1,15 @@
 /** A supplier's variants, each with a control: one line on a computer, and two on a phone. */
 import { FlashList } from '@shopify/flash-list';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import {
   AppText,
   Columns,
+  FittedAmount,
   LoadingView,
   MessageView,
   QueryView,
@@ -16,9 +18,8 @@ import {
   SelectBox,
   Stack,
 } from '@/components/ui';
-import { useIsWide } from '@/hooks/useIsWide';
 import type { SupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
-import { palette, radius, space } from '@/theme';
+import { cardSurface, radius, space } from '@/theme';
 import { Thumbnail } from '../../images/Thumbnail';
 import { describeAvailability } from '../wholesaleText';
 
@@ -29,29 +30,28 @@ interface SupplierCatalogListProps {
 
 function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode }) {
   const { t } = useTranslation('wholesale');
-  const isWide = useIsWide();
+  const details = compact([item.sku, item.isLinked && t('link.linked')]).join(' · ');
   return (
-    <Row gap="md" style={styles.card}>
-      <Thumbnail imageId={item.imageId} />
-      <Stack fill gap="none" style={isWide && styles.wideContent}>
-        <AppText variant="strong" style={isWide && styles.column}>
-          {item.name}
-          {item.sku ? <AppText variant="caption">{` · ${item.sku}`}</AppText> : null}
-          {item.isLinked && (
-            <AppText variant="caption" color="brand">{` · ${t('link.linked')}`}</AppText>
-          )}
-        </AppText>
-        <Row gap="xs" style={isWide && styles.column}>
+    <View style={styles.card}>
+      <Columns gap="sm">
+        <Row gap="md">
+          <Thumbnail imageId={item.imageId} />
           <Stack fill gap="none">
-            <AppText variant="amount">{formatMoney(item.unitPrice)}</AppText>
+            <AppText variant="strong">{item.name}</AppText>
+            {details ? <AppText variant="caption">{details}</AppText> : null}
+          </Stack>
+        </Row>
+        <Row gap="xs">
+          <Stack fill gap="none">
+            <FittedAmount variant="amount" value={formatMoney(item.unitPrice)} />
             <AppText variant="caption" color={item.available > 0 ? 'muted' : 'caution'}>
               {describeAvailability(item)}
             </AppText>
           </Stack>
           {control}
         </Row>
-      </Stack>
-    </Row>
+      </Columns>
+    </View>
   );
 }
 
@@ -104,14 +104,10 @@ export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogL
 
 const styles = StyleSheet.create({
   card: {
-    backgroundColor: palette.card,
-    borderColor: palette.line,
+    ...cardSurface,
     borderRadius: radius.tile,
-    borderWidth: 1,
     marginBottom: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  wideContent: { alignItems: 'center', flexDirection: 'row' },
-  column: { flex: 1 },
 });
