@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AUDIT_ACTIONS, AUDIT_ENTITIES } from '@persiana/domain/audit/auditEvents';
 import { defineEndpoint } from './core/endpoint';
+import { TOPIC_PERMISSIONS, type Topic } from './core/events';
 import { idSchema, timestampSchema } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
 import { periodSchema } from './core/period';
@@ -37,15 +38,6 @@ export const auditApi = {
       cursor: cursorSchema,
     }),
     output: createPageSchema(auditEntrySchema),
-    topics: [
-      'business',
-      'team',
-      'catalog',
-      'stock',
-      'sales',
-      'registers',
-      'documents',
-      'customers',
-    ],
+    topics: Object.keys(TOPIC_PERMISSIONS) as Topic[],
   }),
 };

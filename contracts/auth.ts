@@ -10,6 +10,7 @@ const sessionBranchSchema = z.object({
   address: z.string(),
   posNumber: z.int().describe("The branch's own point of sale, or else the business's"),
   role: z.enum(ROLES).describe("The user's role at this branch"),
+  isArchived: z.boolean().describe('Its history can be read, but nobody works there'),
 });
 
 const sessionSchema = z.object({

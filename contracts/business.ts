@@ -42,7 +42,11 @@ export const branchDetailsSchema = z.object({
   address: createTextSchema(200),
 });
 
-const branchSchema = branchDetailsSchema.extend({ id: idSchema, version: versionSchema });
+const branchSchema = branchDetailsSchema.extend({
+  id: idSchema,
+  isArchived: z.boolean(),
+  version: versionSchema,
+});
 
 export type BranchRecord = z.infer<typeof branchSchema>;
 
@@ -106,6 +110,14 @@ export const businessApi = {
     output: emptySchema,
   }),
 
+  setBranchArchived: defineEndpoint({
+    method: 'PUT',
+    path: '/branches/:branchId/archived',
+    summary: 'Archive a branch that has no stock and no work in progress, or restore one',
+    access: 'business.manage',
+    input: z.object({ branchId: idSchema, isArchived: z.boolean() }),
+    output: emptySchema,
+  }),
   createBranch: defineEndpoint({
     method: 'POST',
     path: '/branches',

@@ -20,7 +20,7 @@ const stageSchema = z.enum(OPPORTUNITY_STAGES);
 export const opportunityFieldsSchema = z.object({
   title: createTextSchema(120),
   customerId: idSchema,
-  value: amountSchema,
+  value: amountSchema.nullish().transform((value) => value ?? 0),
   ownerId: idSchema,
   notes: createOptionalTextSchema(2000),
 });

@@ -19,7 +19,7 @@ export const ATTENTION_KINDS = [
   'overdueCustomers',
 ] as const;
 
-export const FIRST_STEPS = ['products', 'fiscalData', 'register', 'sale'] as const;
+export const FIRST_STEPS = ['products', 'sale', 'fiscalData'] as const;
 
 const salesShape = {
   salesTotal: centavosSchema.describe(
@@ -54,7 +54,7 @@ const dashboardSchema = z.object({
     }),
   ),
   attention: z.array(z.object({ kind: z.enum(ATTENTION_KINDS), count: z.int() })),
-  pendingSteps: z.array(z.enum(FIRST_STEPS)).describe('For an administrator, until the first sale'),
+  pendingSteps: z.array(z.enum(FIRST_STEPS)).describe('Empty except for an administrator'),
 });
 
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -52,6 +52,9 @@ const invitationSchema = z.object({
   expiresAt: timestampSchema,
 });
 
+const ownInvitationSchema = invitationSchema.extend({ businessName: z.string() });
+
+export type OwnInvitation = z.infer<typeof ownInvitationSchema>;
 export type Assignment = z.infer<typeof assignmentSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
 export type Member = z.infer<typeof memberSchema>;
@@ -119,7 +122,7 @@ export const teamApi = {
     summary: "The invitations sent to the user's address",
     access: 'signedIn',
     input: emptySchema,
-    output: z.object({ items: z.array(invitationSchema.extend({ businessName: z.string() })) }),
+    output: z.object({ items: z.array(ownInvitationSchema) }),
   }),
 
   acceptInvitation: defineEndpoint({

@@ -2,6 +2,7 @@ import type { Role } from '@persiana/domain/access/permissions';
 import { generateId } from '@persiana/server/db/model';
 import { runTransaction } from '@persiana/server/db/runTransaction';
 import { createScope } from '@persiana/server/db/scope';
+import { ensureAuthId } from '@persiana/server/modules/auth/index';
 import type { DevServer } from './startDevServer';
 
 interface NewMember {
@@ -13,11 +14,12 @@ interface NewMember {
 }
 
 /** Adds a user to a business directly, with no invitation. */
-export function insertMember(server: DevServer, businessId: string, member: NewMember) {
+export async function insertMember(server: DevServer, businessId: string, member: NewMember) {
   const { email, name, role, branchIds, commissionRate = 0 } = member;
   const userId = generateId();
+  const authId = await ensureAuthId(email);
   return runTransaction(createScope(server.runtime, businessId), async (scope) => {
-    await scope.insert('users', [{ id: userId, email, name, role, commissionRate }]);
+    await scope.insert('users', [{ id: userId, authId, email, name, role, commissionRate }]);
     await scope.insert(
       'branch_assignments',
       branchIds.map((branchId) => ({ id: generateId(), userId, branchId })),

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { WorkspaceShell } from '@/components/shell/WorkspaceShell';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { listActiveBranches } from '@/services/session/listActiveBranches';
 import { useSessionStore } from '@/stores/useSessionStore';
 
 export default function MainLayout() {
@@ -10,7 +11,9 @@ export default function MainLayout() {
   const branchId = useSessionStore((state) => state.branchId);
   const workspace = useMemo(() => {
     const branch = session?.branches.find(({ id }) => id === branchId);
-    return session?.business && branch ? { ...session, business: session.business, branch } : null;
+    if (!session?.business || !branch) return null;
+    const activeBranches = listActiveBranches(session);
+    return { ...session, business: session.business, branch, activeBranches };
   }, [session, branchId]);
 
   if (!workspace || !token) return null;

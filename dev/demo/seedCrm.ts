@@ -1,13 +1,12 @@
-import { sumBy } from 'es-toolkit';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { crmApi } from '@persiana/contracts/crm';
 import { posApi } from '@persiana/contracts/pos';
 import { productsApi } from '@persiana/contracts/products';
-import { registersApi } from '@persiana/contracts/registers';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import type { DemoShop } from './createDemoShop';
 import { findDemoCustomerId } from './seedCustomers';
+import { buildSale, getOpenTill } from './tills';
 
 const OPPORTUNITIES = [
   {
@@ -66,21 +65,11 @@ const TASKS = [
 
 async function seedAccountSale(shop: DemoShop, customerName: string): Promise<void> {
   const { salesperson, mainBranchId: branchId } = shop;
-  const { register } = await salesperson.call(registersApi.getCurrentRegister, { branchId });
-  if (!register) throw new Error("The demo salesperson's register is not open");
   const { items } = await salesperson.call(productsApi.searchVariants, { branchId });
   const basket = items.filter(({ available }) => available > 10 * ONE_UNIT).slice(0, 3);
   await salesperson.call(posApi.confirmSale, {
-    branchId,
-    registerId: register.id,
+    ...buildSale(await getOpenTill(salesperson, branchId), basket, 'account'),
     customerId: await findDemoCustomerId(shop, customerName),
-    soldAt: new Date().toISOString(),
-    lines: basket.map(({ variantId, price }) => ({
-      variantId,
-      quantity: ONE_UNIT,
-      unitPrice: price,
-    })),
-    payments: [{ method: 'account', amount: sumBy(basket, ({ price }) => price) }],
   });
 }
 

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { financeApi } from '@persiana/contracts/finance';
-import { registersApi } from '@persiana/contracts/registers';
 import type { EntryCategory } from '@persiana/domain/finance/entries';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import type { DemoShop } from './createDemoShop';
 import { HISTORY_DAY_COUNT } from './history/planShifts';
+import { getOpenTill } from './tills';
 
 type RecurringExpense = [
   category: EntryCategory,
@@ -63,10 +63,8 @@ export async function seedFinance(shop: DemoShop): Promise<void> {
     date: shiftDate(getBusinessDate(), -2),
     note: 'Envases devueltos',
   });
-  const { register } = await salesperson.call(registersApi.getCurrentRegister, { branchId });
   await manager.call(financeApi.createEntry, {
-    branchId,
-    registerId: register?.id,
+    ...(await getOpenTill(salesperson, branchId)),
     kind: 'expense',
     category: 'maintenance',
     method: 'cash',

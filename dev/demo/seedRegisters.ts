@@ -1,37 +1,22 @@
-import { sumBy } from 'es-toolkit';
 import { overridesApi } from '@persiana/contracts/overrides';
 import { posApi } from '@persiana/contracts/pos';
 import { refundsApi } from '@persiana/contracts/refunds';
 import { registersApi } from '@persiana/contracts/registers';
 import { salesApi } from '@persiana/contracts/sales';
 import { syncApi, type CatalogEntry } from '@persiana/contracts/sync';
-import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import type { ApiClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
+import { buildSale, openTill, type Basket, type DemoPaymentMethod } from './tills';
 
 /** The PIN of the demo's administrator and manager. */
 export const DEMO_PIN = '246810';
 
-const OPENING_FLOAT = 2_000_000;
-
 async function openShift(user: ApiClient, branchId: string) {
-  const { id: registerId } = await user.call(registersApi.openRegister, {
-    branchId,
-    openingFloat: OPENING_FLOAT,
-  });
+  const till = await openTill(user, branchId);
+  const { registerId } = till;
 
-  async function confirmSale(basket: CatalogEntry[], method: 'cash' | 'terminal' | 'transfer') {
-    const { saleId } = await user.call(posApi.confirmSale, {
-      branchId,
-      registerId,
-      soldAt: new Date().toISOString(),
-      lines: basket.map(({ variantId, price }) => ({
-        variantId,
-        quantity: ONE_UNIT,
-        unitPrice: price,
-      })),
-      payments: [{ method, amount: sumBy(basket, (entry) => entry.price) }],
-    });
+  async function confirmSale(basket: Basket, method: DemoPaymentMethod) {
+    const { saleId } = await user.call(posApi.confirmSale, buildSale(till, basket, method));
     return saleId;
   }
 

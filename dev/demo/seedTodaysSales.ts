@@ -1,48 +1,15 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { posApi } from '@persiana/contracts/pos';
-import { registersApi } from '@persiana/contracts/registers';
-import { syncApi, type CatalogEntry } from '@persiana/contracts/sync';
-import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { syncApi } from '@persiana/contracts/sync';
 import type { ApiClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
+import { buildSale, openTill, type Basket, type Till } from './tills';
 
-const OPENING_FLOAT = 2_000_000;
 const METHOD_ROTATION = ['cash', 'terminal', 'cash', 'transfer'] as const;
 const UNAUTHORIZED_DISCOUNT = 30_000;
 
-interface Till {
-  branchId: string;
-  registerId: string;
-}
-
-function buildSale(
-  till: Till,
-  basket: CatalogEntry[],
-  method: (typeof METHOD_ROTATION)[number] = 'cash',
-  discount = 0,
-) {
-  return {
-    ...till,
-    soldAt: new Date().toISOString(),
-    lines: basket.map(({ variantId, price }) => ({
-      variantId,
-      quantity: ONE_UNIT,
-      unitPrice: price,
-    })),
-    payments: [{ method, amount: sumBy(basket, (entry) => entry.price) - discount }],
-  };
-}
-
-async function runShift(
-  user: ApiClient,
-  branchId: string,
-  baskets: CatalogEntry[][],
-): Promise<Till> {
-  const register = await user.call(registersApi.openRegister, {
-    branchId,
-    openingFloat: OPENING_FLOAT,
-  });
-  const till = { branchId, registerId: register.id };
+async function runShift(user: ApiClient, branchId: string, baskets: Basket[]): Promise<Till> {
+  const till = await openTill(user, branchId);
   for (const [index, basket] of baskets.entries()) {
     const method = METHOD_ROTATION[index % METHOD_ROTATION.length];
     await user.call(posApi.confirmSale, buildSale(till, basket, method));

@@ -7,6 +7,8 @@ import { hasPermission, type Permission } from '@persiana/domain/access/permissi
 export interface Workspace extends Session {
   business: BusinessProfile;
   branch: SessionBranch;
+  /** Where new work can go. `branches` also has the archived ones, for their history. */
+  activeBranches: SessionBranch[];
 }
 
 export const WorkspaceContext = createContext<Workspace | null>(null);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { businessApi, type BranchRecord } from '@persiana/contracts/business';
 import { BranchSheet } from '@/components/domain/settings/BranchSheet';
-import { ListRow, Page, QueryView, RowPanel } from '@/components/ui';
+import { ListRow, Page, QueryView, RowPanel, StatusTag } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function BranchesScreen() {
@@ -26,6 +26,11 @@ export default function BranchesScreen() {
                 icon="storefront-outline"
                 title={branch.name}
                 subtitle={branch.address}
+                status={
+                  branch.isArchived && (
+                    <StatusTag tone="neutral" icon="archive" label={t('branches.archived')} />
+                  )
+                }
                 onPress={() => setSheet({ branch })}
               />
             ))}

@@ -47,7 +47,7 @@ export default function BusinessSettingsScreen() {
         <RowPanel>
           <ListRow
             icon="ribbon-outline"
-            title={t('business.planName')}
+            title={business.plan === 'fixed' ? t('business.fixedPlan') : business.plan}
             subtitle={t('business.planHint')}
           />
         </RowPanel>

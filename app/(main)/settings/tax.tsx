@@ -17,7 +17,7 @@ import { showToast } from '@/stores/useFeedbackStore';
 
 export default function TaxSettingsScreen() {
   const { t } = useTranslation('taxSettings');
-  const { business, branches } = useWorkspace();
+  const { business, activeBranches } = useWorkspace();
   const connections = useApiQuery(
     connectionsApi.listConnections,
     {},
@@ -27,7 +27,7 @@ export default function TaxSettingsScreen() {
     defaultValues: {
       ...business,
       cuit: formatCuit(business.cuit),
-      branches: branches.map(({ id, posNumber }) => ({
+      branches: activeBranches.map(({ id, posNumber }) => ({
         id,
         posNumber: posNumber === business.posNumber ? null : posNumber,
       })),
@@ -40,6 +40,9 @@ export default function TaxSettingsScreen() {
   });
   return (
     <FormPage form={form} title={t('title')} parent="/settings" permission="business.manage">
+      <FiscalDataSection form={form} />
+      <PointsOfSaleSection form={form} />
+      <RegulationSection form={form} />
       <Section title={t('connection')}>
         <QueryView query={connections}>
           {({ items }) =>
@@ -51,9 +54,6 @@ export default function TaxSettingsScreen() {
           }
         </QueryView>
       </Section>
-      <RegulationSection form={form} />
-      <FiscalDataSection form={form} />
-      <PointsOfSaleSection form={form} />
     </FormPage>
   );
 }

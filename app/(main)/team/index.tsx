@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { teamApi, type Member } from '@persiana/contracts/team';
@@ -5,11 +6,11 @@ import { InviteSheet } from '@/components/domain/team/InviteSheet';
 import { MemberSheet } from '@/components/domain/team/MemberSheet';
 import { MemberTable } from '@/components/domain/team/MemberTable';
 import { PendingInvitations } from '@/components/domain/team/PendingInvitations';
-import { Notice, Page, QueryView, Section } from '@/components/ui';
+import { ListRow, Notice, Page, QueryView, RowPanel, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 export default function TeamScreen() {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation(['team', 'audit']);
   const query = useApiQuery(teamApi.getTeam, {});
   const [isInviting, setIsInviting] = useState(false);
   const [editedMember, setEditedMember] = useState<Member | null>(null);
@@ -31,6 +32,14 @@ export default function TeamScreen() {
               <MemberTable members={members} onSelect={setEditedMember} />
             </Section>
             <PendingInvitations invitations={invitations} />
+            <RowPanel>
+              <ListRow
+                icon="shield-checkmark-outline"
+                title={t('audit:title')}
+                subtitle={t('audit:subtitle')}
+                onPress={() => router.push('/audit')}
+              />
+            </RowPanel>
           </>
         )}
       </QueryView>

@@ -5,9 +5,8 @@ import type { LotKey } from '@persiana/domain/stock/lots';
 import { generateId } from '@persiana/server/db/model';
 import type { TransactionScope } from '@persiana/server/db/scope';
 import { sql } from '@persiana/server/db/sql';
+import { OPENING_FLOAT } from '../tills';
 import type { PastSale, PastShift } from './planShifts';
-
-const OPENING_FLOAT = 2_000_000;
 
 type Lot = LotKey & { id: string; branchId: string; variantId: string };
 type GetLot = (branchId: string, variantId: string) => Lot;

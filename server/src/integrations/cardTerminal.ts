@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emptySchema } from '@persiana/contracts/core/fields';
 import type { GatewayCall } from './gateway';
 
 export interface ChargeRequest {
@@ -25,13 +26,13 @@ export interface CardTerminal {
   chargeTerminal(request: ChargeRequest): Promise<ChargeResult>;
   getChargeStatus(key: { paymentId: string }): Promise<ChargeResult>;
   /** Refunds the payment or aborts it, and refuses any later charge with its id. Safe to repeat. */
-  refundCharge(key: { paymentId: string }): Promise<void>;
+  refundCharge(key: { paymentId: string }): Promise<unknown>;
 }
 
 export function createCardTerminalClient(call: GatewayCall): CardTerminal {
   return {
     chargeTerminal: (request) => call('chargeTerminal', request, chargeResultSchema),
     getChargeStatus: (key) => call('getChargeStatus', key, chargeResultSchema),
-    refundCharge: async (key) => void (await call('refundCharge', key, z.object({}))),
+    refundCharge: (key) => call('refundCharge', key, emptySchema),
   };
 }

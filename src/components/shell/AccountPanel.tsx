@@ -9,7 +9,7 @@ import { requestConfirmation } from '@/stores/useFeedbackStore';
 /** Who is signed in, the branch switch, and sign-out. */
 export function AccountPanel({ onDone }: { onDone?(): void }) {
   const { t } = useTranslation('navigation');
-  const { user, branch, branches } = useWorkspace();
+  const { user, branch, activeBranches } = useWorkspace();
 
   async function confirmSignOut(): Promise<void> {
     const question = {
@@ -22,9 +22,9 @@ export function AccountPanel({ onDone }: { onDone?(): void }) {
 
   return (
     <>
-      {branches.length > 1 && (
+      {activeBranches.length > 1 && (
         <Section title={t('changeBranch')}>
-          <BranchList branches={branches} currentId={branch.id} onSelected={onDone} />
+          <BranchList branches={activeBranches} currentId={branch.id} onSelected={onDone} />
         </Section>
       )}
       <RowPanel>

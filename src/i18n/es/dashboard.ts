@@ -22,6 +22,7 @@ export const dashboard = {
   registerCash: 'Efectivo en cajas',
   openedAt: '{{branch}} · {{time}}',
   noOpenRegisters: 'No hay cajas abiertas',
+  ownRegisterClosed: 'No tenés una caja abierta',
   openRegister: 'Abrí la tuya para empezar a cobrar.',
   attention: {
     title: 'Para resolver',
@@ -43,8 +44,10 @@ export const dashboard = {
   steps: {
     title: 'Primeros pasos · {{doneCount}} de {{stepCount}}',
     products: { title: 'Cargá tus productos', detail: 'De a uno, o todos desde una planilla.' },
-    fiscalData: { title: 'Completá tus datos fiscales', detail: 'Salen en tus facturas.' },
-    register: { title: 'Abrí tu caja', detail: 'Con el cambio que tengas en el cajón.' },
-    sale: { title: 'Hacé tu primera venta', detail: 'Escaneá o buscá, y cobrá.' },
+    sale: { title: 'Hacé tu primera venta', detail: 'Abrí tu caja, elegí un producto y cobrá.' },
+    fiscalData: {
+      title: 'Completá tus datos fiscales',
+      detail: 'A tus facturas les falta el inicio de actividades.',
+    },
   },
 } as const;

@@ -24,7 +24,7 @@ export const settings = {
     maxDiscountRate: 'Descuento máximo de un vendedor',
     maxDiscountRateHint: 'Por encima de este tope necesita el PIN de un encargado.',
     plan: 'Plan',
-    planName: 'Plan fijo',
+    fixedPlan: 'Plan fijo',
     planHint: 'Sin comisiones: todo lo que vendés es tuyo.',
   },
   branches: {
@@ -32,6 +32,13 @@ export const settings = {
     edit: 'Editar sucursal',
     name: 'Nombre',
     address: 'Dirección',
+    archived: 'Archivada',
+    archive: 'Archivar sucursal',
+    archiveTitle: '¿Archivar {{name}}?',
+    archiveBody:
+      'Nadie va a poder vender ahí. Sus ventas y comprobantes siguen en los reportes, y podés restaurarla cuando quieras.',
+    archiveConfirm: 'Archivar',
+    restore: 'Restaurar sucursal',
   },
   sessions: {
     signedInAt: 'Ingresaste el {{time}}',

@@ -44,8 +44,4 @@ export const team = {
     cancelConfirm: 'Cancelar invitación',
     keep: 'Mantenerla',
   },
-  received: {
-    message: '{{business}} te invitó a su equipo como {{role}}.',
-    accept: 'Aceptar invitación',
-  },
 } as const;

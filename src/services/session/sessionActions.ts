@@ -5,11 +5,13 @@ import { useSessionStore } from '@/stores/useSessionStore';
 import { callApi } from '../api/callApi';
 import { clearQueryCache } from '../api/queryCache';
 import { endSession } from './endSession';
+import { listActiveBranches } from './listActiveBranches';
 
 /** Keeps the chosen branch while the user still has it. A single branch needs no choosing. */
-function resolveBranchId({ user }: Session, preferredId: string | null): string | null {
-  if (preferredId && user.branchIds.includes(preferredId)) return preferredId;
-  return user.branchIds.length === 1 ? (user.branchIds[0] ?? null) : null;
+function resolveBranchId(session: Session, preferredId: string | null): string | null {
+  const branchIds = listActiveBranches(session).map(({ id }) => id);
+  if (preferredId && branchIds.includes(preferredId)) return preferredId;
+  return branchIds.length === 1 ? (branchIds[0] ?? null) : null;
 }
 
 async function applySession(session: Session, preferredBranchId: string | null): Promise<void> {

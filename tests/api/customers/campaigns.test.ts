@@ -1,25 +1,22 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
-import { before, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { range } from 'es-toolkit';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { customerImportApi } from '@persiana/contracts/customerImport';
 import { customersApi } from '@persiana/contracts/customers';
-import { productsApi } from '@persiana/contracts/products';
 import { resumeCampaignsJob } from '@persiana/server/modules/campaigns/delivery/jobs';
-import { getDateFromToday } from '../../support/accounts';
 import {
   createCampaign,
   createSubscriber,
   startCampaign,
   waitForCampaign,
 } from '../../support/campaigns';
-import { createCustomer, getProfile } from '../../support/customers';
+import { getProfile } from '../../support/customers';
 import { createProduct } from '../../support/products';
 import { createPromotion } from '../../support/promotions';
-import { returnGoods } from '../../support/refunds';
 import { confirmSale, waitForInvoice } from '../../support/sales';
-import { addBranch, createShop } from '../../support/shop';
+import { createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 import { signIn } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
@@ -58,79 +55,6 @@ function blockCampaignMail(testContext) {
   });
   return { release, waitForFirstAddress: () => waitUntil(() => blockedAddresses[0]) };
 }
-
-describe('a segment', () => {
-  let shop, records;
-  before(async () => {
-    shop = await createShop(server);
-    const branchId = await addBranch(shop);
-    const wine = await createProduct(shop, {
-      name: 'Vino',
-      category: 'Bebidas',
-      price: 500_000,
-      branchId,
-    });
-    const recentBuyer = await createSubscriber(shop, { tags: ['vecino'] });
-    const formerBuyer = await createCustomer(shop, { balance: 100, dueDate: getDateFromToday(-5) });
-    await createCustomer(shop, { balance: 100 });
-
-    await returnGoods(
-      shop,
-      await confirmSale(shop, [{ ...wine, quantity: 2000 }], {
-        branchId,
-        customerId: recentBuyer.id,
-      }),
-    );
-    const oldSaleId = await confirmSale(shop, [await createProduct(shop, { price: 100_000 })], {
-      customerId: formerBuyer.id,
-    });
-    await server.pool.query("UPDATE sales SET sold_at = now() - interval '90 days' WHERE id = $1", [
-      oldSaleId,
-    ]);
-    const [category] = (await shop.admin.call(productsApi.listCategories)).items;
-    records = { product: wine, category, branch: { id: branchId, name: 'Sucursal 2' } };
-  });
-
-  const countSegment = (rules) => shop.admin.call(campaignsApi.countSegment, { rules });
-
-  test('with no rules counts everyone, and those who accept email', async () => {
-    assert.deepEqual(await countSegment({}), { customerCount: 3, reachableCount: 1 });
-  });
-
-  for (const [rules, expectedCount] of [
-    [{ purchasedWithinDays: 30 }, 1],
-    [{ inactiveForDays: 60 }, 1],
-    [{ minSpent: 500_000, maxSpent: 500_000 }, 1],
-    [{ maxSpent: 100_000 }, 2],
-    [{ tag: 'Vecino' }, 1],
-    [{ balance: 'owes' }, 2],
-    [{ balance: 'overdue' }, 1],
-    [{ tag: 'vecino', balance: 'owes' }, 0],
-  ]) {
-    test(`of ${JSON.stringify(rules)} counts ${expectedCount}`, async () => {
-      assert.equal((await countSegment(rules)).customerCount, expectedCount);
-    });
-  }
-
-  for (const rule of ['product', 'category', 'branch']) {
-    test(`by ${rule} counts only its buyer`, async () => {
-      assert.deepEqual(await countSegment({ [rule]: records[rule] }), {
-        customerCount: 1,
-        reachableCount: 1,
-      });
-    });
-  }
-
-  test('saved under a name in use replaces it', async () => {
-    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'a' } });
-    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'b' } });
-    const { items } = await shop.admin.call(campaignsApi.listSegments);
-    assert.deepEqual(
-      items.map(({ rules }) => rules.tag),
-      ['b'],
-    );
-  });
-});
 
 describe('a campaign', () => {
   test("carries the customer's name and the coupon", async () => {

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import { campaignsApi } from '@persiana/contracts/campaigns';
 import { crmApi } from '@persiana/contracts/crm';
+import { productsApi } from '@persiana/contracts/products';
+import { getDateFromToday } from '../../support/accounts';
+import { createSubscriber } from '../../support/campaigns';
 import { buildTaskInput, createOpportunity, createTask } from '../../support/crm';
+import { createCustomer } from '../../support/customers';
 import { createQuote } from '../../support/documents';
 import { createProduct } from '../../support/products';
+import { returnGoods } from '../../support/refunds';
 import { confirmSale } from '../../support/sales';
-import { addMember, createShop } from '../../support/shop';
+import { addBranch, addMember, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -38,6 +44,11 @@ describe('an opportunity', () => {
     const { stage, value } = await shop.admin.call(crmApi.getOpportunity, { opportunityId: id });
     return [stage, value];
   }
+
+  test('with no estimate is worth zero', async () => {
+    const opportunity = await createOpportunity(shop, { value: null });
+    assert.deepEqual(await getStageAndValue(opportunity), ['lead', 0]);
+  });
 
   test('becomes a proposal worth its quote', async () => {
     const opportunity = await createOpportunity(shop);
@@ -105,5 +116,78 @@ describe('a task', () => {
     const shop = await createShop(server);
     const input = buildTaskInput(shop, { assigneeId: (await addMember(shop, 'cashier')).id });
     assert.equal((await shop.admin.expectRefusal(crmApi.createTask, input)).code, 'not_assignable');
+  });
+});
+
+describe('a segment', () => {
+  let shop, records;
+  before(async () => {
+    shop = await createShop(server);
+    const branchId = await addBranch(shop);
+    const wine = await createProduct(shop, {
+      name: 'Vino',
+      category: 'Bebidas',
+      price: 500_000,
+      branchId,
+    });
+    const recentBuyer = await createSubscriber(shop, { tags: ['vecino'] });
+    const formerBuyer = await createCustomer(shop, { balance: 100, dueDate: getDateFromToday(-5) });
+    await createCustomer(shop, { balance: 100 });
+
+    await returnGoods(
+      shop,
+      await confirmSale(shop, [{ ...wine, quantity: 2000 }], {
+        branchId,
+        customerId: recentBuyer.id,
+      }),
+    );
+    const oldSaleId = await confirmSale(shop, [await createProduct(shop, { price: 100_000 })], {
+      customerId: formerBuyer.id,
+    });
+    await server.pool.query("UPDATE sales SET sold_at = now() - interval '90 days' WHERE id = $1", [
+      oldSaleId,
+    ]);
+    const [category] = (await shop.admin.call(productsApi.listCategories)).items;
+    records = { product: wine, category, branch: { id: branchId, name: 'Sucursal 2' } };
+  });
+
+  const countSegment = (rules) => shop.admin.call(campaignsApi.countSegment, { rules });
+
+  test('with no rules counts everyone, and those who accept email', async () => {
+    assert.deepEqual(await countSegment({}), { customerCount: 3, reachableCount: 1 });
+  });
+
+  for (const [rules, expectedCount] of [
+    [{ purchasedWithinDays: 30 }, 1],
+    [{ inactiveForDays: 60 }, 1],
+    [{ minSpent: 500_000, maxSpent: 500_000 }, 1],
+    [{ maxSpent: 100_000 }, 2],
+    [{ tag: 'Vecino' }, 1],
+    [{ balance: 'owes' }, 2],
+    [{ balance: 'overdue' }, 1],
+    [{ tag: 'vecino', balance: 'owes' }, 0],
+  ]) {
+    test(`of ${JSON.stringify(rules)} counts ${expectedCount}`, async () => {
+      assert.equal((await countSegment(rules)).customerCount, expectedCount);
+    });
+  }
+
+  for (const rule of ['product', 'category', 'branch']) {
+    test(`by ${rule} counts only its buyer`, async () => {
+      assert.deepEqual(await countSegment({ [rule]: records[rule] }), {
+        customerCount: 1,
+        reachableCount: 1,
+      });
+    });
+  }
+
+  test('saved under a name in use replaces it', async () => {
+    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'a' } });
+    await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'b' } });
+    const { items } = await shop.admin.call(campaignsApi.listSegments);
+    assert.deepEqual(
+      items.map(({ rules }) => rules.tag),
+      ['b'],
+    );
   });
 });

@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { pick, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { documentNotesApi } from '@persiana/contracts/documentNotes';
 import { documentsApi } from '@persiana/contracts/documents';
 import { vatBookApi } from '@persiana/contracts/vatBook';
-import { getDateFromToday } from '../../support/accounts';
-import { createCustomer, getBalance } from '../../support/customers';
+import { createCustomer } from '../../support/customers';
+import {
+  buildNote,
+  createMixedRateInvoice,
+  getAuthorityCopy,
+  issueAndWait,
+} from '../../support/documentNotes';
 import {
   createAuthorizedInvoice,
   createRejectedInvoice,
-  getDocument,
   listAuthorityRecords,
   sellProduct,
-  waitForDocument,
 } from '../../support/documents';
 import { createProduct } from '../../support/products';
 import { cancelSale, getSale, returnGoods } from '../../support/refunds';
@@ -25,39 +28,9 @@ const server = setUpTestServer();
 let shop;
 before(async () => (shop = await createShop(server)));
 
-function buildNote(invoice, amount, overrides = {}) {
-  return {
-    invoiceId: invoice.id,
-    amount,
-    reason: 'Diferencia de precio',
-    vatRate: '21',
-    ...overrides,
-  };
-}
-
-async function issueAndWait(issuer, endpoint, input) {
-  return waitForDocument(issuer, (await issuer.admin.call(endpoint, input)).documentId);
-}
-
-async function createMixedRateInvoice(issuer) {
-  const customer = await createCustomer(issuer, {
-    name: 'Ferretería Güemes',
-    cuit: generateCuit(),
-    vatCondition: 'RI',
-  });
-  const products = await Promise.all(
-    ['21', '21', '21', '10.5'].map((vatRate) => createProduct(issuer, { price: 10_000, vatRate })),
-  );
-  return waitForInvoice(issuer, await confirmSale(issuer, products, { customerId: customer.id }));
-}
-
-async function getAuthorityCopy({ cae }) {
-  return (await server.standIns.tax.listAuthorized()).find((record) => record.cae === cae).document;
-}
-
 describe('rounding', () => {
   test('an A of $400 at two rates declares 247.93 + 52.07 and 90.50 + 9.50', async () => {
-    const { total, vatRows } = await getAuthorityCopy(await createMixedRateInvoice(shop));
+    const { total, vatRows } = await getAuthorityCopy(server, await createMixedRateInvoice(shop));
     assert.equal(total, 40_000);
     assert.deepEqual(vatRows, [
       { rateCode: 5, net: 24_793, vat: 5207 },
@@ -80,177 +53,13 @@ describe('rounding', () => {
       const book = await issuer.admin.call(vatBookApi.getVatBookTotals, {
         month: invoice.issueDate.slice(0, 7),
       });
-      const records = [sale.lines[0], sale, invoice, await getAuthorityCopy(invoice), book];
+      const records = [sale.lines[0], sale, invoice, await getAuthorityCopy(server, invoice), book];
       assert.deepEqual(
         records.map((record) => record.total),
         Array(5).fill(total),
       );
     });
   }
-});
-
-describe('notes', () => {
-  test("a whole credit note repeats the invoice's lines", async () => {
-    const invoice = await getDocument(shop, (await createMixedRateInvoice(shop)).id);
-    const note = await issueAndWait(
-      shop,
-      documentNotesApi.createCreditNote,
-      buildNote(invoice, invoice.total),
-    );
-    assert.deepEqual(
-      pick(note, ['letter', 'buyer', 'lines']),
-      pick(invoice, ['letter', 'buyer', 'lines']),
-    );
-  });
-
-  test('a partial credit note takes a share of each VAT rate', async () => {
-    const note = await issueAndWait(
-      shop,
-      documentNotesApi.createCreditNote,
-      buildNote(await createMixedRateInvoice(shop), 4000),
-    );
-    assert.deepEqual(
-      note.lines.map(({ vatRate, total }) => [vatRate, total]),
-      [
-        ['21', 3000],
-        ['10.5', 1000],
-      ],
-    );
-  });
-
-  test('concurrent credit notes never add up to more than the invoice', async () => {
-    const note = buildNote(await createAuthorizedInvoice(shop, { price: 1000 }), 400);
-    const replies = await Promise.all(
-      [1, 2, 3].map(() => shop.admin.request(documentNotesApi.createCreditNote, note)),
-    );
-    assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 200, 422]);
-  });
-
-  test('a cancellation credits only what an earlier note left', async () => {
-    const invoice = await createAuthorizedInvoice(shop, { price: 1000 });
-    await shop.admin.call(documentNotesApi.createCreditNote, buildNote(invoice, 400));
-    await cancelSale(shop, invoice.saleId);
-    assert.deepEqual(
-      (await getDocument(shop, invoice.id)).relatedDocuments.map(({ total }) => total),
-      [400, 600],
-    );
-  });
-
-  test('a debit note names its invoice to the authority', async () => {
-    const invoice = await createAuthorizedInvoice(shop);
-    const { typeCode, relatedInvoice } = await getAuthorityCopy(
-      await issueAndWait(shop, documentNotesApi.createDebitNote, buildNote(invoice, 500)),
-    );
-    assert.deepEqual([typeCode, relatedInvoice.number], [7, invoice.number]);
-  });
-
-  test("notes change the customer's balance when asked to", async () => {
-    const customer = await createCustomer(shop);
-    const invoice = await createAuthorizedInvoice(shop, { customerId: customer.id });
-    await issueAndWait(
-      shop,
-      documentNotesApi.createDebitNote,
-      buildNote(invoice, 500, { postsToAccount: true }),
-    );
-    await issueAndWait(
-      shop,
-      documentNotesApi.createCreditNote,
-      buildNote(invoice, 200, { postsToAccount: true }),
-    );
-    assert.equal(await getBalance(shop, customer), 300);
-  });
-
-  test('discarding a rejected note reverses its account entry', async (context) => {
-    const customer = await createCustomer(shop);
-    const invoice = await createAuthorizedInvoice(shop, { customerId: customer.id });
-    server.standIns.tax.rejection = { code: 10015, message: 'Receptor no válido.' };
-    context.after(() => (server.standIns.tax.rejection = null));
-    const { documentId } = await shop.admin.call(
-      documentNotesApi.createDebitNote,
-      buildNote(invoice, 500, { postsToAccount: true }),
-    );
-    await waitForDocument(shop, documentId, 'rejected');
-    await shop.admin.call(documentsApi.discardDocument, { documentId });
-    assert.equal(await getBalance(shop, customer), 0);
-  });
-
-  test('a note needs an authorized invoice', async () => {
-    const note = buildNote(await createRejectedInvoice(shop), 100);
-    assert.equal(
-      (await shop.admin.expectRefusal(documentNotesApi.createCreditNote, note)).code,
-      'invoice_not_authorized',
-    );
-  });
-
-  test('an authorized invoice cannot be discarded', async () => {
-    const { id } = await createAuthorizedInvoice(shop);
-    assert.equal(
-      (await shop.admin.expectRefusal(documentsApi.discardDocument, { documentId: id })).status,
-      409,
-    );
-  });
-});
-
-describe('notes on a sale on account', () => {
-  /** Two units at 500 centavos on account, and a credit note of `amount` posted to that account. */
-  async function createCreditedSale(issuer, amount) {
-    const customer = await createCustomer(issuer, { creditLimit: 1000 });
-    const invoice = await createAuthorizedInvoice(issuer, {
-      price: 500,
-      quantity: 2000,
-      customerId: customer.id,
-      payments: [{ method: 'account', amount: 1000 }],
-    });
-    const note = buildNote(invoice, amount, { postsToAccount: true });
-    await issuer.admin.call(documentNotesApi.createCreditNote, note);
-    return { customer, invoice };
-  }
-
-  function getNoteTotals(issuer) {
-    const period = { from: getDateFromToday(-1), to: getDateFromToday(1) };
-    return issuer.admin.call(documentNotesApi.getAccountNoteTotals, period);
-  }
-
-  test('a cancellation after a credit note leaves the account at zero', async () => {
-    const { customer, invoice } = await createCreditedSale(shop, 400);
-    await cancelSale(shop, invoice.saleId);
-    assert.equal(await getBalance(shop, customer), 0);
-  });
-
-  test('a return within what is left of the invoice keeps the earlier credit', async () => {
-    const { customer, invoice } = await createCreditedSale(shop, 400);
-    await returnGoods(shop, invoice.saleId);
-    assert.equal(await getBalance(shop, customer), 100);
-  });
-
-  test('two returns charge an earlier credit back only once', async () => {
-    const { customer, invoice } = await createCreditedSale(shop, 700);
-    await returnGoods(shop, invoice.saleId);
-    await returnGoods(shop, invoice.saleId);
-    assert.equal(await getBalance(shop, customer), 0);
-  });
-
-  test('invoicing a wholly credited sale again restores the debt', async () => {
-    const { customer, invoice } = await createCreditedSale(shop, 1000);
-    await shop.admin.call(documentsApi.invoiceSale, { saleId: invoice.saleId });
-    assert.equal(await getBalance(shop, customer), 1000);
-  });
-
-  test('the totals for reports count only the notes posted to an account', async () => {
-    const issuer = await createShop(server);
-    const { invoice } = await createCreditedSale(issuer, 400);
-    const { createDebitNote } = documentNotesApi;
-    await issuer.admin.call(createDebitNote, buildNote(invoice, 50, { postsToAccount: true }));
-    await issuer.admin.call(createDebitNote, buildNote(invoice, 7));
-    assert.deepEqual(await getNoteTotals(issuer), { credited: 400, debited: 50 });
-  });
-
-  test('the totals for reports leave out a credit that was charged back', async () => {
-    const issuer = await createShop(server);
-    const { invoice } = await createCreditedSale(issuer, 400);
-    await cancelSale(issuer, invoice.saleId);
-    assert.deepEqual(await getNoteTotals(issuer), { credited: 0, debited: 0 });
-  });
 });
 
 describe('invoicing a sale later', () => {

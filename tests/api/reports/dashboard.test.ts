@@ -5,7 +5,7 @@ import { dashboardApi } from '@persiana/contracts/dashboard';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { shiftDate } from '@persiana/domain/time';
 import { createCustomer } from '../../support/customers';
-import { createRejectedInvoice } from '../../support/documents';
+import { createRejectedInvoice, updateTaxSettings } from '../../support/documents';
 import { createHeldSale } from '../../support/offlineSales';
 import { createProduct } from '../../support/products';
 import { returnGoods } from '../../support/refunds';
@@ -51,12 +51,19 @@ test('a first step is no longer pending once it is done', async () => {
   const shop = await createShop(server);
   await createProduct(shop);
   const { pendingSteps } = await shop.admin.call(dashboardApi.getDashboard);
-  assert.deepEqual(pendingSteps, ['fiscalData', 'register', 'sale']);
+  assert.deepEqual(pendingSteps, ['sale', 'fiscalData']);
 });
 
-test('the first sale ends the first steps', async () => {
+test('the fiscal data stays pending after the first sale', async () => {
   const shop = await createShop(server);
   await confirmSale(shop, [await createProduct(shop)]);
+  assert.deepEqual((await shop.admin.call(dashboardApi.getDashboard)).pendingSteps, ['fiscalData']);
+});
+
+test('a sale and an activity start date end the first steps', async () => {
+  const shop = await createShop(server);
+  await confirmSale(shop, [await createProduct(shop)]);
+  await updateTaxSettings(shop, { activityStartDate: '2020-03-01' });
   assert.deepEqual((await shop.admin.call(dashboardApi.getDashboard)).pendingSteps, []);
 });
 

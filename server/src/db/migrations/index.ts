@@ -21,3 +21,4 @@ export { m110Wholesale } from './110-wholesale';
 export { m120CashRoundingAndCountBaselines } from './120-cashRoundingAndCountBaselines';
 export { m130BranchServices } from './130-branchServices';
 export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';
+export { m150IdentitiesAndArchivedBranches } from './150-identitiesAndArchivedBranches';

@@ -24,10 +24,10 @@ export async function findSessionByToken(
       SELECT s.id AS session_id, u.id, u.email, u.name, u.role, u.commission_rate,
         to_json(b) AS business,
         (SELECT json_agg(json_build_object(
-            'id', br.id, 'name', br.name, 'address', br.address,
+            'id', br.id, 'name', br.name, 'address', br.address, 'isArchived', br.is_archived,
             'posNumber', coalesce(br.pos_number, b.pos_number),
             'role', CASE WHEN u.role = 'admin' THEN u.role ELSE coalesce(a.role, u.role) END
-          ) ORDER BY br.id)
+          ) ORDER BY br.is_archived, br.id)
           FROM branches br
           LEFT JOIN branch_assignments a ON a.branch_id = br.id AND a.user_id = u.id
           WHERE br.business_id = b.id

@@ -13,6 +13,7 @@ import { listSessions, revokeSession } from './sessions';
 import { signOut } from './signOut';
 import { verifySignInCode } from './verifySignInCode';
 
+export { ensureAuthId } from './ensureAuthId';
 export { findSessionByToken } from './findSessionByToken';
 export { revokeUserSessions } from './sessions';
 

@@ -7,6 +7,19 @@ import {
 } from 'sequelize';
 import { defineModel, generateId } from '../../db/model';
 
+export class AuthIdentity extends Model<
+  InferAttributes<AuthIdentity>,
+  InferCreationAttributes<AuthIdentity>
+> {
+  declare id: CreationOptional<string>;
+  declare email: string;
+}
+
+defineModel(AuthIdentity, 'auth_identities', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: generateId },
+  email: DataTypes.TEXT,
+});
+
 export class SignInCode extends Model<InferAttributes<SignInCode>> {
   declare email: string;
   declare codeHash: string;

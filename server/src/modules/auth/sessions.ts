@@ -12,7 +12,7 @@ function describeDevice(userAgent: string): string {
   if (userAgent.includes('okhttp')) return 'App en Android';
   if (userAgent.includes('CFNetwork')) return 'App en iPhone o iPad';
   const parsed = userAgent ? Bowser.parse(userAgent) : null;
-  return compact([parsed?.browser.name, parsed?.os.name]).join(' en ') || 'Otro equipo';
+  return compact([parsed?.browser.name, parsed?.os.name]).join(' en ') || 'Otro dispositivo';
 }
 
 export async function listSessions({ userId, sessionId }: RequestContext) {

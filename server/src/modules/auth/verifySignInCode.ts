@@ -16,6 +16,7 @@ import {
   MAX_CODE_ATTEMPTS,
   SESSION_LIFETIME_DAYS,
 } from './credentials';
+import { ensureAuthId } from './ensureAuthId';
 import { describeSession, findSessionByToken } from './findSessionByToken';
 import { SignInCode, UserSession } from './models';
 
@@ -47,9 +48,10 @@ export async function verifySignInCode(
   await consumeCode(runtime, email, code);
   await resetRateLimit(runtime, CODES_PER_ADDRESS, email);
 
+  const authId = await ensureAuthId(email);
   const [user] = await User.findCreateFind({
-    where: { email, isActive: true },
-    defaults: { email, name: email, role: 'admin', businessId: null },
+    where: { authId, isActive: true },
+    defaults: { authId, email, name: email, role: 'admin', businessId: null },
   });
   const token = generateToken();
   await UserSession.create({

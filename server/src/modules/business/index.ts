@@ -3,12 +3,15 @@ import { defineCommand, defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { createBranch } from './createBranch';
 import { listBranches } from './listBranches';
+import { setBranchArchived } from './setBranchArchived';
 import { updateBranch } from './updateBranch';
 import { lockBusiness, updateBusiness } from './updateBusiness';
 
 export { createBranch, lockBusiness, updateBusiness };
+export { assertBranchIsActive } from './assertBranchIsActive';
 export { getBusinessProfile, parseBusinessRow } from './getBusinessProfile';
 export { Branch, Business, User } from './models';
+export { saveBranchChanges } from './saveBranchChanges';
 
 export const businessModule: ServerModule = {
   routes: [
@@ -17,5 +20,6 @@ export const businessModule: ServerModule = {
     defineRoute(businessApi.listBranches, listBranches),
     defineCommand(businessApi.updateBranch, updateBranch),
     defineCommand(businessApi.createBranch, createBranch),
+    defineCommand(businessApi.setBranchArchived, setBranchArchived),
   ],
 };

@@ -28,6 +28,7 @@ export class Business extends Model<InferAttributes<Business>, InferCreationAttr
   declare issuesAToMonotributo: boolean | null;
   declare showsVatTransparency: boolean | null;
   declare identificationThreshold: CreationOptional<number>;
+  declare plan: CreationOptional<string>;
   declare allowsNegativeStock: CreationOptional<boolean>;
   declare maxDiscountRate: CreationOptional<number>;
   declare version: CreationOptional<number>;
@@ -47,6 +48,7 @@ defineModel(Business, 'businesses', {
   issuesAToMonotributo: DataTypes.BOOLEAN,
   showsVatTransparency: DataTypes.BOOLEAN,
   identificationThreshold: DataTypes.BIGINT,
+  plan: DataTypes.TEXT,
   allowsNegativeStock: DataTypes.BOOLEAN,
   maxDiscountRate: DataTypes.INTEGER,
   version: DataTypes.INTEGER,
@@ -56,6 +58,7 @@ export class Branch extends BusinessOwnedModel<Branch> {
   declare name: string;
   declare address: string;
   declare posNumber: number | null;
+  declare isArchived: CreationOptional<boolean>;
   declare version: CreationOptional<number>;
 }
 
@@ -63,11 +66,13 @@ defineBusinessOwnedModel(Branch, 'branches', {
   name: DataTypes.TEXT,
   address: DataTypes.TEXT,
   posNumber: DataTypes.INTEGER,
+  isArchived: DataTypes.BOOLEAN,
   version: DataTypes.INTEGER,
 });
 
 export class User extends Model<InferAttributes<User>, InferCreationAttributes<User>> {
   declare id: CreationOptional<string>;
+  declare authId: string;
   declare businessId: string | null;
   declare email: string;
   declare name: string;
@@ -79,6 +84,7 @@ export class User extends Model<InferAttributes<User>, InferCreationAttributes<U
 
 defineModel(User, 'users', {
   id: { type: DataTypes.UUID, primaryKey: true, defaultValue: generateId },
+  authId: DataTypes.UUID,
   businessId: DataTypes.UUID,
   email: DataTypes.TEXT,
   name: DataTypes.TEXT,

@@ -1,5 +1,5 @@
-import { isEqual, pickBy } from 'es-toolkit';
 import type { Attributes } from 'sequelize';
+import { diffFields } from '@persiana/domain/audit/diffFields';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
 import { buildLookupColumns } from './customerRows';
@@ -11,10 +11,11 @@ export async function saveCustomerChanges(
   customer: Customer,
   changes: Partial<Attributes<Customer>>,
 ): Promise<void> {
-  const current = customer.get({ clone: true });
-  const after = pickBy(changes, (value, field) => !isEqual(value, current[field]));
-  if (Object.keys(after).length === 0) return;
-  const before = pickBy(current, (_value, field) => field in after);
+  const current = customer.get();
+  const difference = diffFields(current, changes);
+  if (!difference) return;
+
+  const { before, after } = difference;
 
   await customer.update(
     { ...after, ...buildLookupColumns({ ...current, ...after }), version: current.version + 1 },

@@ -3,7 +3,7 @@ import type { Dashboard } from '@persiana/contracts/dashboard';
 import { listPermittedBranchIds } from '@persiana/domain/access/permissions';
 import { sumFields } from '@persiana/domain/reports/figures';
 import { listDates, type DateRange } from '@persiana/domain/reports/intervals';
-import { getBusinessDate, shiftDate } from '@persiana/domain/time';
+import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time';
 import { sql } from '../../db/sql';
 import { isPermitted, type RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
@@ -26,7 +26,8 @@ function listDailySales(context: RequestContext, period: DateRange) {
     GROUP BY branch_id, date`);
 }
 
-function listBranchStates(context: RequestContext) {
+/** An archived branch is listed only while it has sales or refunds of today. */
+function listBranchStates(context: RequestContext, today: IsoDate) {
   const orderBranchIds = listPermittedBranchIds(context.branches, 'orders.manage');
   return context.query<BranchState>(sql`
     SELECT b.id, b.name,
@@ -36,7 +37,8 @@ function listBranchStates(context: RequestContext) {
       (SELECT count(*) FROM orders
         WHERE branch_id = b.id AND is_unread AND b.id = ANY (${orderBranchIds}::uuid[])
       ) AS unread_order_count
-    FROM branches b WHERE b.id = ANY (${context.branchIds}::uuid[]) ORDER BY b.id`);
+    FROM branches b WHERE b.id = ANY (${context.branchIds}::uuid[]) AND (NOT b.is_archived OR b.id IN (
+      SELECT branch_id FROM ${selectSaleTotals(context.branchIds, { from: today, to: today })} t)) ORDER BY b.id`);
 }
 
 function listOpenRegisters(context: RequestContext) {
@@ -56,7 +58,7 @@ export async function getDashboard(context: RequestContext) {
   const period = { from: shiftDate(today, -7), to: today };
   const [sales, branchStates, openRegisters, attention, pendingSteps] = await Promise.all([
     listDailySales(context, period),
-    listBranchStates(context),
+    listBranchStates(context, today),
     listOpenRegisters(context),
     listAttention(context, today),
     listPendingSteps(context),

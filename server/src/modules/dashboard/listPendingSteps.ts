@@ -7,11 +7,10 @@ export async function listPendingSteps(context: RequestContext): Promise<FirstSt
   // max() reads one index entry per branch, where a plain EXISTS could scan other businesses' sales.
   const [isDone] = await context.query<Record<FirstStep, boolean>>(sql`
     SELECT EXISTS (SELECT FROM products WHERE business_id = ${context.businessId}) AS products,
-      fiscal_address IS NOT NULL AS fiscal_data,
-      EXISTS (SELECT FROM registers WHERE business_id = ${context.businessId}) AS register,
+      activity_start_date IS NOT NULL AS fiscal_data,
       EXISTS (
         SELECT FROM branches b WHERE business_id = ${context.businessId}
           AND (SELECT max(sold_at) FROM sales WHERE branch_id = b.id) IS NOT NULL) AS sale
     FROM businesses WHERE id = ${context.businessId}`);
-  return isDone?.sale ? [] : FIRST_STEPS.filter((step) => !isDone?.[step]);
+  return FIRST_STEPS.filter((step) => !isDone?.[step]);
 }

@@ -4,6 +4,7 @@ import type { registersApi } from '@persiana/contracts/registers';
 import type { CommandContext } from '../../http/context';
 import { createConflictError } from '../../http/errors';
 import { recordAudit } from '../audit';
+import { assertBranchIsActive } from '../business';
 import { Register } from './models';
 import { moveMoney } from './moveMoney';
 
@@ -12,6 +13,7 @@ export async function openRegister(
   { branchId, openingFloat }: ParsedInputOf<typeof registersApi.openRegister>,
 ) {
   const { businessId, userId, transaction } = context;
+  await assertBranchIsActive(context, branchId);
   const { id } = await Register.create(
     { businessId, branchId, userId, openingFloat, status: 'open' },
     { transaction },

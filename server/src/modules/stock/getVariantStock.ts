@@ -20,7 +20,9 @@ export async function getVariantStock(
       SELECT b.id AS branch_id, b.name AS branch_name, m.minimum, m.alerted_at IS NOT NULL AS is_low
       FROM branches b
       LEFT JOIN stock_minimums m ON m.branch_id = b.id AND m.variant_id = ${variantId}
-      WHERE b.id = ${anyBranch} ORDER BY b.id`),
+      WHERE b.id = ${anyBranch} AND (NOT b.is_archived OR EXISTS (
+        SELECT FROM stock_lots WHERE branch_id = b.id AND variant_id = ${variantId} AND quantity <> 0))
+      ORDER BY b.id`),
     context.query<StockLot & { branchId: string }>(sql`
       SELECT max(id::text) AS id, branch_id, batch_code, expiry, ${FIGURE_SUMS}
       FROM ${buildLotFiguresSql(sql`${variantId}`, anyBranch)}

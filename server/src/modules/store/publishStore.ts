@@ -4,6 +4,7 @@ import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { CommandContext } from '../../http/context';
 import { assertVersion } from '../../http/errors';
 import { getCheckoutOptions } from '../../storefront/checkout/checkoutForm';
+import { assertBranchIsActive } from '../business';
 import { ensureStore, getPublishedUrl, recordStoreChange } from './storeRow';
 
 /** Why a shopper could not finish a purchase, in the owner's words, or null when they can. */
@@ -28,6 +29,7 @@ export async function publishStore(context: CommandContext, { version }: { versi
   const { draft } = store;
   const { slug, branchId } = draft;
   assertVersion(store.version, version);
+  for (const id of [branchId, ...draft.pickupBranchIds]) await assertBranchIsActive(context, id);
   const blocker = await findCheckoutBlocker(context, draft);
   if (blocker) throw new RuleViolation('checkout_blocked', blocker);
 

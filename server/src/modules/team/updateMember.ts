@@ -9,10 +9,10 @@ import { revokeUserSessions } from '../auth';
 import { lockBusiness, User } from '../business';
 import { applyMembership, snapshotMember } from './membership';
 
-/** Signing in while deactivated creates an account with no business, which gives way here. */
-async function reclaimAddress({ transaction }: CommandContext, email: string): Promise<void> {
-  await User.destroy({ where: { email, businessId: null }, transaction });
-  if ((await User.count({ where: { email, isActive: true }, transaction })) > 0) {
+/** Signing in while deactivated creates a user with no business, which reactivation deletes. */
+async function reclaimIdentity({ transaction }: CommandContext, authId: string): Promise<void> {
+  await User.destroy({ where: { authId, businessId: null }, transaction });
+  if ((await User.count({ where: { authId, isActive: true }, transaction })) > 0) {
     throw new RuleViolation(
       'address_in_use',
       'Ese correo ahora se usa en otro comercio.',
@@ -42,7 +42,7 @@ export async function updateMember(
   assertVersion(user.version, input.version);
   const before = await snapshotMember(context, user);
 
-  if (input.isActive && !user.isActive) await reclaimAddress(context, user.email);
+  if (input.isActive && !user.isActive) await reclaimIdentity(context, user.authId);
   if (!input.isActive) await revokeUserSessions(context, user.id);
   user.isActive = input.isActive;
   await applyMembership(context, user, input);

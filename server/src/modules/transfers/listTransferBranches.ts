@@ -3,7 +3,7 @@ import { Branch } from '../business';
 
 export async function listTransferBranches({ businessId, transaction }: Scope) {
   const branches = await Branch.findAll({
-    where: { businessId },
+    where: { businessId, isArchived: false },
     order: ['id'],
     transaction,
   });

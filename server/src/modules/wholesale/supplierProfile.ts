@@ -6,7 +6,7 @@ import { generateSupplierCode } from '@persiana/domain/wholesale/supplierCode';
 import type { Scope, TransactionScope } from '../../db/scope';
 import { assertVersion } from '../../http/errors';
 import { recordAudit } from '../audit';
-import { lockBusiness } from '../business';
+import { assertBranchIsActive, lockBusiness } from '../business';
 import { Affiliation, SupplierProfile } from './models';
 import { pick } from 'es-toolkit';
 
@@ -32,6 +32,7 @@ export async function saveSupplierProfile(
 ) {
   const { businessId, transaction } = scope;
   await lockBusiness(scope);
+  await assertBranchIsActive(scope, input.branchId);
   const stored = await findOwnProfile(scope);
   assertVersion(stored?.version ?? 0, input.version);
 

@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { businessApi } from '@persiana/contracts/business';
-import { SELLER_VAT_CONDITIONS, VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
-import { ChoiceField, FormFooter, IntegerField, TextField } from '@/components/forms';
+import { FormFooter, IntegerField, TextField } from '@/components/forms';
 import { Columns } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ApiError } from '@/services/api/ApiError';
 import { callApi } from '@/services/api/callApi';
 import { refreshSession } from '@/services/session/sessionActions';
-
-const VAT_CONDITION_OPTIONS = SELLER_VAT_CONDITIONS.map((value) => ({
-  value,
-  label: VAT_CONDITION_LABELS[value],
-}));
+import { SellerVatConditionField } from '../taxSettings/SellerVatConditionField';
 
 export function BusinessSetupForm() {
   const { t } = useTranslation('auth');
@@ -44,12 +39,7 @@ export function BusinessSetupForm() {
           hint={t('setup.posNumberHint')}
         />
       </Columns>
-      <ChoiceField
-        form={form}
-        name="vatCondition"
-        label={t('setup.vatCondition')}
-        options={VAT_CONDITION_OPTIONS}
-      />
+      <SellerVatConditionField form={form} name="vatCondition" />
       <Columns minWidth={180}>
         <TextField form={form} name="branchName" label={t('setup.branchName')} />
         <TextField

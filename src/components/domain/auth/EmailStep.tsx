@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { authApi } from '@persiana/contracts/auth';
-import { FormFooter, TextField } from '@/components/forms';
+import { EmailField, FormFooter } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useSessionStore } from '@/stores/useSessionStore';
@@ -16,14 +16,11 @@ export function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }) {
   return (
     <AuthPage title={t('signIn.title')} body={t('signIn.body')}>
       {hasExpired && <Notice tone="caution" message={t('signIn.expired')} />}
-      <TextField
+      <EmailField
         form={form}
         name="email"
         label={t('signIn.email')}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         submitsOnEnter
       />
       <FormFooter form={form} submitLabel={t('signIn.submit')} />

@@ -46,7 +46,7 @@ export function OpportunitySheet({ opportunity, customerId, onClose }: Opportuni
         <CustomerField form={form} name="customerId" initialName={original?.customerName} />
       )}
       <TextField form={form} name="title" label={t('opportunity.name')} />
-      <MoneyField form={form} name="value" label={t('opportunity.value')} />
+      <MoneyField form={form} name="value" label={t('opportunity.value')} isOptional />
       <AssigneeField form={form} name="ownerId" />
       <TextField form={form} name="notes" label={t('opportunity.notes')} isOptional multiline />
     </FormSheet>

@@ -19,7 +19,9 @@ interface PipelineViewProps {
 export function PipelineView({ totals, ownerId }: PipelineViewProps) {
   const { t } = useTranslation('crm');
   const isWide = useIsWide();
-  const [selectedStage, setSelectedStage] = useState<OpportunityStage>('lead');
+  const [selectedStage, setSelectedStage] = useState<OpportunityStage>(
+    totals.find(({ count }) => count > 0)?.stage ?? 'lead',
+  );
   const formatHeading = ({ stage, count }: StageTotal) =>
     t('pipeline.stageWithCount', { stage: STAGE_LABELS[stage], total: count });
 

@@ -2,9 +2,11 @@ import type { Dashboard } from '@persiana/contracts/dashboard';
 import { Columns, Stack } from '@/components/ui';
 import { DueTasksSection } from '../crm/DueTasksSection';
 import { AttentionSection } from './AttentionSection';
+import { BranchesSection } from './BranchesSection';
 import { DashboardTiles } from './DashboardTiles';
-import { BranchesSection, RecentDaysSection, RegistersSection } from './figureSections';
 import { FirstStepsSection } from './FirstStepsSection';
+import { RecentDaysSection } from './RecentDaysSection';
+import { RegistersSection } from './RegistersSection';
 import { TodayPanel } from './TodayPanel';
 
 const MIN_COLUMN_WIDTH = 400;

@@ -5,9 +5,8 @@ import { ListRow, RowPanel, Section, type IconName } from '@/components/ui';
 
 const LINKS: Record<FirstStep, { icon: IconName; path: string }> = {
   products: { icon: 'pricetags-outline', path: '/products' },
-  fiscalData: { icon: 'document-text-outline', path: '/settings/tax' },
-  register: { icon: 'cash-outline', path: '/register' },
   sale: { icon: 'cart-outline', path: '/sell' },
+  fiscalData: { icon: 'document-text-outline', path: '/settings/tax' },
 };
 
 export function FirstStepsSection({ pendingSteps }: { pendingSteps: FirstStep[] }) {

@@ -35,10 +35,12 @@ interface NewEntrySheetProps {
 export function NewEntrySheet({ initialBranchId, onClose }: NewEntrySheetProps) {
   const { t } = useTranslation(['finance', 'common']);
   const workspace = useWorkspace();
-  const branches = workspace.branches.filter(({ role }) => hasPermission(role, 'finance.manage'));
+  const branches = workspace.activeBranches.filter(({ role }) =>
+    hasPermission(role, 'finance.manage'),
+  );
   const form = useApiForm(financeApi.createEntry, {
     defaultValues: {
-      branchId: initialBranchId ?? workspace.branch.id,
+      branchId: (branches.find(({ id }) => id === initialBranchId) ?? workspace.branch).id,
       kind: 'expense',
       method: 'cash',
       date: getBusinessDate(),
@@ -86,11 +88,7 @@ export function NewEntrySheet({ initialBranchId, onClose }: NewEntrySheetProps) 
           label: ENTRY_CATEGORY_LABELS[value],
         }))}
       />
-      <TextField
-        form={form}
-        name="note"
-        label={t('common:optional', { label: t('entries.note') })}
-      />
+      <TextField form={form} name="note" label={t('entries.note')} isOptional />
       {branches.length > 1 && (
         <ChoiceField
           form={form}

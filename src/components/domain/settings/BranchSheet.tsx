@@ -3,6 +3,7 @@ import { branchDetailsSchema, businessApi, type BranchRecord } from '@persiana/c
 import { FormSheet, TextField } from '@/components/forms';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
+import { BranchArchiveButton } from './BranchArchiveButton';
 
 /** Edits `branch`, or adds one when there is none. */
 export function BranchSheet({ branch, onClose }: { branch?: BranchRecord; onClose(): void }) {
@@ -21,6 +22,7 @@ export function BranchSheet({ branch, onClose }: { branch?: BranchRecord; onClos
     <FormSheet form={form} title={t(branch ? 'branches.edit' : 'branches.add')} onClose={onClose}>
       <TextField form={form} name="name" label={t('branches.name')} />
       <TextField form={form} name="address" label={t('branches.address')} submitsOnEnter />
+      {branch && <BranchArchiveButton branch={branch} onDone={onClose} />}
     </FormSheet>
   );
 }

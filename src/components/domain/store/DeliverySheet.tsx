@@ -69,7 +69,11 @@ function OwnShippingFields({ form }: { form: AppForm<StoreConfigInput> }) {
 
 export function DeliverySheet(props: StoreSheetProps) {
   const { t } = useTranslation('store');
-  const { branches } = useWorkspace();
+  const { branchId, pickupBranchIds } = props.store.draft;
+  // An archived branch that the draft still names is listed, so that it can be replaced.
+  const branches = useWorkspace().branches.filter(
+    ({ id, isArchived }) => !isArchived || id === branchId || pickupBranchIds.includes(id),
+  );
   const branchOptions = branches.map(({ id, name, address }) => ({
     value: id,
     label: name,

@@ -2,17 +2,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InputOf } from '@persiana/contracts/core/endpoint';
 import { REGULATION_SWITCHES, type taxSettingsApi } from '@persiana/contracts/taxSettings';
-import { SELLER_VAT_CONDITIONS, VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
 import { ChoiceField, DateField, IntegerField, MoneyField, TextField } from '@/components/forms';
 import { Columns, Panel, Section } from '@/components/ui';
 import type { AppForm } from '@/hooks/useSchemaForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { ImagePickerField } from '../images/ImagePickerField';
-
-const VAT_CONDITION_OPTIONS = SELLER_VAT_CONDITIONS.map((value) => ({
-  value,
-  label: VAT_CONDITION_LABELS[value],
-}));
+import { SellerVatConditionField } from './SellerVatConditionField';
 
 interface SectionProps {
   form: AppForm<InputOf<typeof taxSettingsApi.updateTaxSettings>>;
@@ -24,12 +19,7 @@ export function FiscalDataSection({ form }: SectionProps) {
     <Section title={t('fiscalData')}>
       <Panel>
         <TextField form={form} name="cuit" label={t('cuit')} inputMode="numeric" isNumeric />
-        <ChoiceField
-          form={form}
-          name="vatCondition"
-          label={t('vatCondition')}
-          options={VAT_CONDITION_OPTIONS}
-        />
+        <SellerVatConditionField form={form} name="vatCondition" />
         <Columns>
           <TextField
             form={form}

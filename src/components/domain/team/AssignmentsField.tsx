@@ -16,6 +16,9 @@ export function AssignmentsField<Values extends FieldValues>(binding: FieldBindi
   const listOthers = (id: string) => assignments.filter(({ branchId }) => branchId !== id);
   const assignRole = (branchId: string, role: Assignment['role']) =>
     onChange([...listOthers(branchId), { branchId, role }]);
+  const offeredBranches = branches.filter(
+    ({ id, isArchived }) => !isArchived || findAssignment(id),
+  );
   const roleOptions = [
     { value: null, label: t('form.sameRole') },
     ...BRANCH_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] })),
@@ -26,7 +29,7 @@ export function AssignmentsField<Values extends FieldValues>(binding: FieldBindi
     <>
       <FieldFrame label={t('form.branches')} error={error}>
         <Row wrap>
-          {branches.map(({ id, name }) => (
+          {offeredBranches.map(({ id, name }) => (
             <ToggleChip
               key={id}
               label={name}

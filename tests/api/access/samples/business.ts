@@ -24,6 +24,11 @@ export const updateBranch = defineBranchSample(async ({ shop }) => ({
   version: 0,
 }));
 
+export const setBranchArchived = defineBranchSample(({ shop }) => ({
+  branchId: shop.branchId,
+  isArchived: false,
+}));
+
 export const updateBusinessSettings = defineBusinessSample(async ({ shop }) => {
   const { version } = (await shop.admin.call(authApi.getSession)).business;
   return { name: 'Otro nombre', allowsNegativeStock: false, maxDiscountRate: 500, version };

@@ -1,7 +1,8 @@
-import { isEqual, isNull, omit, omitBy, pickBy } from 'es-toolkit';
+import { isNull, omit, omitBy } from 'es-toolkit';
 import type { ImportedCustomer } from '@persiana/contracts/customerImport';
 import type { CustomerDetails } from '@persiana/contracts/customers';
 import { DEFAULT_PAYMENT_TERM_DAYS } from '@persiana/domain/accounts/entries';
+import { diffFields } from '@persiana/domain/audit/diffFields';
 import { createCustomerIndex } from '@persiana/domain/customers/customerIndex';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
 import type { RowIssue } from '@persiana/domain/spreadsheets/rowIssues';
@@ -135,8 +136,8 @@ export function planCustomerImport(
     );
     reasons.forEach(addWarning);
     if (!match) index.add({ ...stored, ...merged });
-    const after = pickBy(merged, (value, field) => !isEqual(value, current[field]));
-    if (Object.keys(after).length === 0) continue;
+    const difference = diffFields(current, merged);
+    if (!difference) continue;
 
     plan[match ? 'updated' : 'created'].push(merged);
     if (merged.balance !== current.balance)
@@ -146,8 +147,8 @@ export function planCustomerImport(
       entity: 'customer',
       entityId: merged.id,
       label: merged.name,
-      before: match ? pickBy(current, (_value, field) => field in after) : null,
-      after,
+      before: match ? difference.before : null,
+      after: difference.after,
     });
   }
   return plan;

@@ -4,11 +4,8 @@ import type { taxSettingsApi } from '@persiana/contracts/taxSettings';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { lockOwnedRow } from '../../../db/model';
 import type { CommandContext } from '../../../http/context';
-import { recordAudit } from '../../audit';
-import { Branch, updateBusiness } from '../../business';
+import { Branch, saveBranchChanges, updateBusiness } from '../../business';
 import { Document } from '../models';
-
-type TaxSettings = ParsedInputOf<typeof taxSettingsApi.updateTaxSettings>;
 
 async function assertCuitCanChange({ businessId, transaction }: CommandContext): Promise<void> {
   const sentDocument = await Document.findOne({
@@ -21,35 +18,14 @@ async function assertCuitCanChange({ businessId, transaction }: CommandContext):
   }
 }
 
-async function setBranchPosNumber(
-  context: CommandContext,
-  { id, posNumber }: TaxSettings['branches'][number],
-): Promise<void> {
-  const branch = await lockOwnedRow(context, Branch, id);
-  if (branch.posNumber === posNumber) return;
-  const change = { before: { posNumber: branch.posNumber }, after: { posNumber } };
-  await branch.update(
-    { posNumber, version: branch.version + 1 },
-    { transaction: context.transaction },
-  );
-  await recordAudit(context, [
-    {
-      action: 'update',
-      entity: 'branch',
-      entityId: id,
-      branchId: id,
-      label: branch.name,
-      ...change,
-    },
-  ]);
-}
-
 export async function updateTaxSettings(
   context: CommandContext,
-  { branches, ...settings }: TaxSettings,
+  { branches, ...settings }: ParsedInputOf<typeof taxSettingsApi.updateTaxSettings>,
 ) {
   if (settings.cuit !== context.business.cuit) await assertCuitCanChange(context);
   await updateBusiness(context, settings);
-  for (const branch of branches) await setBranchPosNumber(context, branch);
+  for (const { id, posNumber } of branches) {
+    await saveBranchChanges(context, await lockOwnedRow(context, Branch, id), { posNumber });
+  }
   return {};
 }

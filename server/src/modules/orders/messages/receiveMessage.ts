@@ -24,7 +24,7 @@ function createEmptyOrder(scope: TransactionScope, branchId: string, contact: Or
 async function getInboxBranchId(scope: Scope): Promise<string> {
   const [branch] = await scope.query<{ id: string }>(sql`
     SELECT b.id FROM branches b LEFT JOIN stores s ON s.business_id = b.business_id
-    WHERE b.business_id = ${scope.businessId}
+    WHERE b.business_id = ${scope.businessId} AND NOT b.is_archived
     ORDER BY b.id = s.branch_id DESC, b.id LIMIT 1`);
   if (!branch) throw new Error(`Business ${scope.businessId} has no active branch`);
   return branch.id;

@@ -63,9 +63,9 @@ function PlanSection({ form }: SectionProps) {
 
 function TerminalSection({ form }: SectionProps) {
   const { t } = useTranslation('pos', { keyPrefix: 'settings.terminals' });
-  const { branch, branches } = useWorkspace();
+  const { branch, activeBranches } = useWorkspace();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'terminals' });
-  const branchOptions = branches.map(({ id, name }) => ({ value: id, label: name }));
+  const branchOptions = activeBranches.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Section title={t('title')}>
       <Panel gap="lg">

@@ -14,7 +14,7 @@ interface ProfileSheetProps {
 
 export function ProfileSheet({ profile, onClose }: ProfileSheetProps) {
   const { t } = useTranslation('wholesale');
-  const { business, branch, branches } = useWorkspace();
+  const { business, branch, activeBranches } = useWorkspace();
   const form = useApiForm(wholesaleApi.saveSupplierProfile, {
     defaultValues: profile ?? {
       version: 0,
@@ -33,12 +33,12 @@ export function ProfileSheet({ profile, onClose }: ProfileSheetProps) {
     <FormSheet form={form} title={t('profile.title')} onClose={onClose}>
       <TextField form={form} name="name" label={t('profile.name')} />
       <TextField form={form} name="description" label={t('profile.description')} isOptional />
-      {branches.length > 1 && (
+      {activeBranches.length > 1 && (
         <SelectField
           form={form}
           name="branchId"
           label={t('profile.branch')}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+          options={activeBranches.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
       <MoneyField
