@@ -83,7 +83,7 @@ function SegmentListSheet({ onPick, onClose }: SegmentSheetProps<'onPick'>) {
               body={t('saved.emptyBody')}
             />
           ) : (
-            <Row wrapPanel>
+            <RowPanel>
               {items.map((segment) => (
                 <ListRow
                   key={segment.id}
@@ -116,7 +116,7 @@ export function SavedSegmentActions({ rules, onPick }: SavedSegmentActionsProps)
   return (
     <>
       <Divider />
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <PillButton
           variant="text"
           icon="bookmarks-outline"
