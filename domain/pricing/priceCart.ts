@@ -1,4 +1,4 @@
-import { maxBy, sortBy, sum, sumBy } from 'es-toolkit';
+import { maxBy, sortBy, sum } from 'es-toolkit';
 import { apportionAmount } from '../numbers/apportionAmount';
 import type { Centavos } from '../numbers/money';
 import type { PaymentMethod } from '../sales/payments';
@@ -10,6 +10,7 @@ import {
 } from './discounts';
 import { computeLineAmount } from './lineAmounts';
 import { coversProduct, findPromotionBlocker, type Promotion } from './promotions';
+import { sumPricedLines } from './sumPricedLines';
 
 export interface Cart<Line extends CartLine> {
   lines: readonly Line[];
@@ -90,13 +91,5 @@ export function priceCart<Line extends CartLine>(cart: Cart<Line>): PricedCart<L
   }
   applySurcharge(lines, cart.surcharge ?? 0);
 
-  return {
-    lines,
-    subtotal: sumBy(lines, (line) => line.subtotal),
-    promotionDiscount: sumBy(lines, (line) => line.promotionDiscount),
-    manualDiscount: sumBy(lines, (line) => line.manualDiscount),
-    couponDiscount: sumBy(lines, (line) => line.couponDiscount),
-    surcharge: sumBy(lines, (line) => line.surcharge),
-    total: sumBy(lines, (line) => line.total),
-  };
+  return sumPricedLines(lines);
 }

@@ -46,6 +46,8 @@ export function formatVatRate(vatRate: VatRate): string {
   return vatRate === 'exempt' ? 'Exento' : `${vatRate.replace('.', ',')}\u00a0%`;
 }
 
+export const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }));
+
 export function removeVat(gross: Centavos, vatRate: VatRate): Centavos {
   return divideRounded([gross, FULL_RATE], FULL_RATE + VAT_BASIS_POINTS[vatRate]);
 }

@@ -1,5 +1,6 @@
 /** The durable queue of stock-count entries: one record each, kept until counted or dismissed. */
 import { sortBy } from 'es-toolkit';
+import type { StockItem } from '@persiana/contracts/stock';
 import type { CountEntryCommand } from '@persiana/contracts/stockCounts';
 import type { KeyValueStorage } from './keyValueStorage';
 
@@ -11,8 +12,7 @@ export type EntryOutcome =
 export type QueuedEntry = EntryOutcome & {
   command: Required<CountEntryCommand>;
   userId: string;
-  /** The product and its quantity, as the user reads them. */
-  description: string;
+  item: Pick<StockItem, 'name' | 'unit'>;
 };
 
 interface CountQueueOptions {

@@ -64,7 +64,7 @@ interface CartState {
   /** The last sale, shown until the next one starts. */
   receipt: Receipt | null;
   /** What the last sale gave back, if it was an exchange for cheaper goods. */
-  refundedSurplus: Centavos;
+  refundedSurplus: { amount: Centavos; method: Exchange['method'] } | null;
 }
 
 export const useCartStore = create<CartState>(() => ({
@@ -74,7 +74,7 @@ export const useCartStore = create<CartState>(() => ({
   isConfirming: false,
   refusalMessage: null,
   receipt: null,
-  refundedSurplus: 0,
+  refundedSurplus: null,
 }));
 
 export function updateCart(changes: Partial<CounterCart>): void {
@@ -120,12 +120,10 @@ export function clearCart(): void {
 }
 
 export function showReceipt(receipt: Receipt): void {
-  useCartStore.setState(({ cart }) => ({
-    cart: EMPTY_CART,
-    refusalMessage: null,
-    receipt,
-    refundedSurplus: (cart.exchange?.credit ?? 0) - receipt.exchangeCredit,
-  }));
+  const { exchange } = useCartStore.getState().cart;
+  const amount = (exchange?.credit ?? 0) - receipt.exchangeCredit;
+  const refundedSurplus = exchange && amount > 0 ? { amount, method: exchange.method } : null;
+  useCartStore.setState({ cart: EMPTY_CART, refusalMessage: null, receipt, refundedSurplus });
 }
 
 export function returnToCart(refusalMessage: string | null): void {

@@ -97,6 +97,16 @@ test('the start of a barcode adds nothing', async () => {
   await expect(page.getByRole('alert')).toContainText('No hay ningún producto con «77903360».');
 });
 
+test('an unknown code keeps its multiplier through later scans', async () => {
+  const page = await openCounter(browser, (await setUpShop(YERBA)).shop);
+  await scanBarcode(page, `3*${SUGAR.barcode}`);
+  await scanBarcode(page, YERBA.barcode);
+  await getButton(page, 'Vender sin cargarlo').click();
+  await getField(page, 'Precio').fill('100');
+  await getButton(page, 'Agregar a la venta').click();
+  await expect(getFigure(page, 'Total')).toContainText('$ 7.800,00');
+});
+
 test('a variant is picked and paid exactly from the keyboard', async () => {
   const { shop } = await setUpShop();
   const stock = [{ branchId: shop.branchId, quantity: 5000 }];

@@ -78,6 +78,20 @@ test('a cashier counts by scanning and a manager approves the difference', async
   assert.equal((await getBranchStock(shop, product)).onHand, 3000);
 });
 
+test('a scale label and a typed weight are counted with no connection', async () => {
+  const shop = await createShop(server);
+  const product = await createProduct(shop, { barcode: '00123', unit: 'kg', stock: 1500 });
+  const countId = await countProduct(shop, product, 0);
+  const page = await browser.openApp(shop.admin, { route: `/stock/counts/${countId}` });
+  await getProductRow(page).waitFor();
+  await page.context().setOffline(true);
+  await getField(page, 'Escaneá o buscá por nombre').pressSequentially('2000123012001\n00123\n');
+  await getField(page, 'Cantidad').fill('0,3');
+  await getButton(page, 'Guardar').click();
+  await page.context().setOffline(false);
+  await expect(getProductRow(page)).toContainText('Coincide');
+});
+
 test('scans made with no connection are counted after reconnecting', async () => {
   const shop = await createShop(server);
   const countId = await countProduct(

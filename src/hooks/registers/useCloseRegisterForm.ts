@@ -11,7 +11,7 @@ import { useSendCommand } from '../useSendCommand';
 
 const countSchema = registersApi.closeRegister.input.pick({ counted: true, note: true });
 
-const NON_CASH_METHODS = ['terminal', 'transfer', 'online'] as const;
+export const NON_CASH_METHODS = ['terminal', 'transfer', 'online'] as const;
 
 export function useCloseRegisterForm(shift: ShiftDetail, onClosed: () => void) {
   const { t } = useTranslation('registers');

@@ -58,7 +58,7 @@ export const pos = {
   exchange: {
     notice: 'Cambio: lo devuelto vale {{credit}}.',
     credit: 'Productos devueltos',
-    surplus: 'A devolver al cliente',
+    surplus: 'A devolver ({{method}})',
   },
   discard: {
     open: 'Vaciar la venta',
@@ -194,7 +194,7 @@ export const pos = {
       title: 'Redondeo en efectivo',
       body: 'Para no dar monedas de vuelto. Si la venta se paga toda en efectivo, el total se redondea a favor del cliente y la diferencia va como descuento.',
       step: 'Redondear a múltiplos de',
-      none: 'No redondear',
+      none: 'Ninguno',
     },
     plans: {
       title: 'Planes de cuotas',

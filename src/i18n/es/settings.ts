@@ -7,7 +7,7 @@ export const settings = {
     business: { title: 'Comercio', hint: 'Nombre, stock negativo, descuentos y plan' },
     branches: { title: 'Sucursales', hint: 'Nombres y direcciones' },
     tax: { title: 'Facturación', hint: 'Datos fiscales, logo y puntos de venta' },
-    counter: { title: 'Mostrador', hint: 'Cuotas, terminales y balanza' },
+    counter: { title: 'Mostrador', hint: 'Redondeo, cuotas, terminales y balanza' },
     connections: { title: 'Conexiones', hint: 'ARCA, cobros, envíos y mensajes' },
     pin: { title: 'PIN de autorización', hint: 'Para autorizar descuentos y devoluciones' },
     sessions: { title: 'Sesiones abiertas', hint: 'Los dispositivos donde ingresaste' },

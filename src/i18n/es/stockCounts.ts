@@ -36,10 +36,9 @@ export const stockCounts = {
   matches: 'Coincide',
   shortfall: 'Faltante {{quantity}}',
   surplus: 'Sobrante {{quantity}}',
-  unsentEntries_one:
-    'Falta enviar {{count}} lectura ({{last}}). Se envía sola cuando vuelva la conexión.',
+  unsentEntries_one: 'Falta enviar {{count}} lectura. Se envía sola cuando vuelva la conexión.',
   unsentEntries_other:
-    'Faltan enviar {{count}} lecturas (la última: {{last}}). Se envían solas cuando vuelva la conexión.',
+    'Faltan enviar {{count}} lecturas. Se envían solas cuando vuelva la conexión.',
   refusedEntries_one: 'No se contó {{count}} lectura. {{reasons}}',
   refusedEntries_other: 'No se contaron {{count}} lecturas. {{reasons}}',
   dismiss: 'Entendido',

@@ -1,6 +1,5 @@
 import type { StockItem } from '@persiana/contracts/stock';
 import { stockCountsApi, type CountEntryCommand } from '@persiana/contracts/stockCounts';
-import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { createCountQueue, type EntryOutcome } from '@/persistence/countQueue';
 import { deviceStorage } from '@/persistence/deviceStorage';
 import { isRefusal } from '@/persistence/saleQueue';
@@ -49,10 +48,9 @@ export async function queueCountEntry(
 ): Promise<void> {
   const countedAt = getCorrectedTime().toISOString();
   const command = { ...entry, commandId: generateId(), variantId, countedAt };
-  const description = `${name}, ${formatQuantityWithUnit(entry.quantity, unit)}`;
   // A device with no room for the record still sends the entry from memory.
   await countQueue
-    .saveEntry({ command, userId, description, status: 'unsent' })
+    .saveEntry({ command, userId, item: { name, unit }, status: 'unsent' })
     .catch(console.warn);
   await requestSend();
 }

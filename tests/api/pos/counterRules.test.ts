@@ -169,6 +169,15 @@ test('an amount cannot buy a gram more than it is worth', async () => {
   assert.equal(await trySale(sale), 'payment_mismatch');
 });
 
+test('goods sold by the unit cannot be sold by amount', async () => {
+  const { product, trySale } = await setUpTill();
+  const line = { ...product, quantity: 1000, unitPrice: 100_000, requestedAmount: 99_950 };
+  assert.equal(
+    await trySale({ lines: [line], payments: buildCashPayments(99_950) }),
+    'unsellable_line',
+  );
+});
+
 const CUSTOM_SALE = {
   lines: [{ variantId: null, name: 'Fotocopia', quantity: 2000, unitPrice: 15_000, vatRate: '21' }],
   payments: buildCashPayments(30_000),

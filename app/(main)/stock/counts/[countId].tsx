@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { CountFooter } from '@/components/domain/stockCounts/CountFooter';
-import { CountLineList } from '@/components/domain/stockCounts/CountLineList';
+import { CountProgress } from '@/components/domain/stockCounts/CountProgress';
 import { CountScanner } from '@/components/domain/stockCounts/CountScanner';
 import { CountStatusTag } from '@/components/domain/stockCounts/CountStatusTag';
-import { QueuedEntryNotices } from '@/components/domain/stockCounts/QueuedEntryNotices';
 import { ActionMenu, Page, QueryView } from '@/components/ui';
 import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { useCountReview } from '@/hooks/stockCounts/useCountReview';
@@ -46,17 +45,9 @@ export default function StockCountScreen() {
     >
       <QueryView query={query}>
         {(count) => {
-          const lines = (
-            <>
-              <QueuedEntryNotices countId={countId} />
-              <CountLineList count={count} />
-            </>
-          );
-          return count.status === 'counting' ? (
-            <CountScanner countId={countId}>{lines}</CountScanner>
-          ) : (
-            lines
-          );
+          const progress = <CountProgress count={count} />;
+          if (count.status !== 'counting') return progress;
+          return <CountScanner countId={countId}>{progress}</CountScanner>;
         }}
       </QueryView>
     </Page>

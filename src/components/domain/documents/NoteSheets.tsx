@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { documentNotesApi } from '@persiana/contracts/documentNotes';
 import type { DocumentDetail } from '@persiana/contracts/documentSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { DEFAULT_VAT_RATE, formatVatRate, VAT_RATES } from '@persiana/domain/tax/vat';
+import { DEFAULT_VAT_RATE, VAT_OPTIONS } from '@persiana/domain/tax/vat';
 import { ChoiceField, FormSheet, MoneyField, SwitchField, TextField } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
-
-const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }));
 
 interface NoteSheetProps {
   invoice: DocumentDetail;

@@ -22,6 +22,7 @@ import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
 import { DocumentPanel } from '../documents/DocumentPanel';
 import { UnsyncedTag } from '../offline/UnsyncedTag';
 import { ReceiptActions } from '../sales/ReceiptActions';
+import { describeSurplus } from './cart/describeSurplus';
 
 const PRINT_KEY = 'F10';
 
@@ -74,12 +75,12 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
             value={formatMoney(change)}
           />
         )}
-        {refundedSurplus > 0 && (
+        {refundedSurplus && (
           <DetailRow
-            label={t('exchange.surplus')}
+            label={describeSurplus(refundedSurplus.method)}
             variant="figure"
             color="caution"
-            value={formatMoney(refundedSurplus)}
+            value={formatMoney(refundedSurplus.amount)}
           />
         )}
       </Panel>

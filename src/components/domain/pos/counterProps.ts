@@ -1,3 +1,4 @@
+import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
 import type { PageHeaderProps } from '@/components/ui';
 import type { CounterData } from '@/hooks/pos/useCounterData';
 import type { ScanResult } from '@/services/pos/catalogIndex';
@@ -24,8 +25,8 @@ export interface CatalogProps {
 }
 
 export interface ProductSourceProps extends CatalogProps {
-  /** Sells an item that is not in the catalog. `searchTerm` is what was looked for, or empty. */
-  onPickCustom(searchTerm: string): void;
+  /** Sells an item that is not in the catalog. `query` is what was looked for, if anything. */
+  onPickCustom(query: ProductQuery): void;
 }
 
 export interface PickerSheetProps extends CatalogProps, ScanResult {

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import type { ShiftDetail } from '@persiana/contracts/registers';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { FormPage, MoneyField, TextField } from '@/components/forms';
 import { Columns, MoneyRow, Notice, Panel, Section } from '@/components/ui';
-import { useCloseRegisterForm } from '@/hooks/registers/useCloseRegisterForm';
+import { NON_CASH_METHODS, useCloseRegisterForm } from '@/hooks/registers/useCloseRegisterForm';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { BanknoteCounter } from './BanknoteCounter';
 import { DifferenceRow } from './shiftTags';
@@ -24,7 +25,7 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
     const expected = shift.expected[method] ?? 0;
     const difference = (counts[method] ?? NaN) - expected;
     return (
-      <Section title={PAYMENT_METHOD_LABELS[method]}>
+      <Section key={method} title={PAYMENT_METHOD_LABELS[method]}>
         <Panel>
           <MoneyRow label={t('expected')} amount={expected} />
           <MoneyField form={form} name={`counted.${method}`} label={t(`close.counted.${method}`)} />
@@ -35,6 +36,20 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
     );
   }
 
+  function renderMethodColumns(methods: (keyof typeof counts)[]) {
+    if (methods.length === 0) return null;
+    return (
+      <Columns minWidth={300} gap="lg">
+        {methods.map(renderMethod)}
+      </Columns>
+    );
+  }
+
+  // Unused methods go last, so that they do not push the note out of view on a phone.
+  const [usedMethods, unusedMethods] = partition(
+    NON_CASH_METHODS,
+    (method) => method in shift.expected,
+  );
   return (
     <FormPage
       form={form}
@@ -47,11 +62,7 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
         <Notice tone="caution" icon="cloud-offline-outline" message={t('close.offline')} />
       )}
       {renderMethod('cash')}
-      <Columns minWidth={300} gap="lg">
-        {renderMethod('terminal')}
-        {renderMethod('transfer')}
-        {shift.expected.online !== undefined && renderMethod('online')}
-      </Columns>
+      {renderMethodColumns(usedMethods)}
       <Panel>
         <TextField
           form={form}
@@ -61,6 +72,7 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
           multiline
         />
       </Panel>
+      {renderMethodColumns(unusedMethods.filter((method) => method !== 'online'))}
     </FormPage>
   );
 }

@@ -4,6 +4,7 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { AppText, DetailRow, Row, Stack } from '@/components/ui';
 import type { SaleProps } from '../counterProps';
+import { describeSurplus } from './describeSurplus';
 
 /** Names everything that takes the amount to charge away from the subtotal. */
 export function CartAdjustments({ data, sale }: SaleProps) {
@@ -24,7 +25,10 @@ export function CartAdjustments({ data, sale }: SaleProps) {
     { label: t('payment.surcharge'), amount: priced.surcharge },
     { label: t('payment.rounding'), amount: charged.total - priced.total },
     { label: t('exchange.credit'), amount: -exchangeCredit },
-    { label: t('exchange.surplus'), amount: (cart.exchange?.credit ?? 0) - exchangeCredit },
+    {
+      label: describeSurplus(cart.exchange?.method ?? 'original'),
+      amount: (cart.exchange?.credit ?? 0) - exchangeCredit,
+    },
   ].filter(({ amount }) => amount !== 0);
 
   if (adjustments.length === 0 || priced.lines.length === 0) return null;

@@ -46,7 +46,7 @@ export const CatalogBrowser = memo(function CatalogBrowser(props: ProductSourceP
           icon="add"
           label={t('customLine.open')}
           shortcut={getShortcutLabel(CUSTOM_LINE_KEY)}
-          onPress={() => props.onPickCustom('')}
+          onPress={() => props.onPickCustom({ term: '' })}
         />
         {filters.length > 1 && (
           <ScrollView

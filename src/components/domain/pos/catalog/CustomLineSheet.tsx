@@ -2,7 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import { customLineSchema } from '@persiana/contracts/pos';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
-import { DEFAULT_VAT_RATE, formatVatRate, VAT_RATES } from '@persiana/domain/tax/vat';
+import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
+import { DEFAULT_VAT_RATE, VAT_OPTIONS } from '@persiana/domain/tax/vat';
 import { FormSheet, MoneyField, SelectField, TextField } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -11,18 +12,19 @@ import { generateId } from '@/services/generateId';
 import { addCustomLine } from '@/stores/useCartStore';
 
 interface CustomLineSheetProps {
-  searchTerm: string;
+  query: ProductQuery;
   onClose(): void;
 }
 
-export function CustomLineSheet({ searchTerm, onClose }: CustomLineSheetProps) {
+export function CustomLineSheet({ query, onClose }: CustomLineSheetProps) {
+  const { term: searchTerm, quantity = ONE_UNIT } = query;
   const { t } = useTranslation('pos');
   const { vatCondition } = useWorkspace().business;
   const canEditPrices = usePermission('prices.edit');
   const hasLetters = /[a-z]/i.test(searchTerm);
   const name = hasLetters ? searchTerm : t('customLine.defaultName', { code: searchTerm }).trim();
   const form = useSchemaForm(customLineSchema, {
-    defaultValues: { variantId: null, name, quantity: ONE_UNIT, vatRate: DEFAULT_VAT_RATE },
+    defaultValues: { variantId: null, name, quantity, vatRate: DEFAULT_VAT_RATE },
     onSubmit(line) {
       addCustomLine(generateId(), line);
       onClose();
@@ -55,7 +57,7 @@ export function CustomLineSheet({ searchTerm, onClose }: CustomLineSheetProps) {
           form={form}
           name="vatRate"
           label={t('customLine.vatRate')}
-          options={VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }))}
+          options={VAT_OPTIONS}
         />
       )}
       <Notice message={t(canEditPrices ? 'customLine.hint' : 'customLine.reviewedHint')} />

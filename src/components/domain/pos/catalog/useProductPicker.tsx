@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { isSellableQuantity } from '@persiana/domain/catalog/units';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import type { ScanResult } from '@/services/pos/catalogIndex';
 import { addToCart } from '@/stores/useCartStore';
@@ -12,7 +13,7 @@ import { VariantSheet } from './VariantSheet';
 /** Adds an item, first asking for its variant, weight or price. The caller renders `pickerSheet`. */
 export function useProductPicker({ data, sale }: SaleProps) {
   const [pending, setPending] = useState<ScanResult | null>(null);
-  const [customTerm, setCustomTerm] = useState<string | null>(null);
+  const [customQuery, setCustomQuery] = useState<ProductQuery | null>(null);
   const { priceLists } = data;
   const priceListId = sale.priceList?.id ?? null;
 
@@ -41,10 +42,8 @@ export function useProductPicker({ data, sale }: SaleProps) {
           onClose={() => setPending(null)}
         />
       )}
-      {customTerm !== null && (
-        <CustomLineSheet searchTerm={customTerm} onClose={() => setCustomTerm(null)} />
-      )}
+      {customQuery && <CustomLineSheet query={customQuery} onClose={() => setCustomQuery(null)} />}
     </>
   );
-  return { pickProduct, pickCustom: setCustomTerm, pickerSheet };
+  return { pickProduct, pickCustom: setCustomQuery, pickerSheet };
 }

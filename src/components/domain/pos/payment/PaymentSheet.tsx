@@ -16,6 +16,8 @@ export function PaymentSheet({ data, sale: { cart }, onClose }: CounterSheetProp
   const { t } = useTranslation('pos');
   const payment = usePaymentForm(cart, data, onClose);
   const { form, sale, tender, addedTenders } = payment;
+  // Returned goods or a discount can cover the whole sale.
+  const needsPayment = sale.amountDue > 0;
 
   function selectMethod(method: CounterMethod | undefined): void {
     if (method) form.reset({ ...form.getValues(), method, amount: null, reference: null });
@@ -24,8 +26,9 @@ export function PaymentSheet({ data, sale: { cart }, onClose }: CounterSheetProp
   const methodIndex = COUNTER_METHODS.indexOf(tender.method);
   useShortcuts(
     {
-      ArrowDown: () => selectMethod(COUNTER_METHODS[methodIndex + 1]),
-      ArrowUp: () => selectMethod(COUNTER_METHODS[methodIndex - 1]),
+      ArrowDown: needsPayment && (() => selectMethod(COUNTER_METHODS[methodIndex + 1])),
+      ArrowUp: needsPayment && (() => selectMethod(COUNTER_METHODS[methodIndex - 1])),
+      Enter: !needsPayment && form.submit,
     },
     { isInSheet: true },
   );
@@ -47,7 +50,7 @@ export function PaymentSheet({ data, sale: { cart }, onClose }: CounterSheetProp
           value={formatMoney(sale.remaining)}
         />
       )}
-      {sale.remaining === 0 && tender.method === 'cash' && (
+      {needsPayment && sale.remaining === 0 && tender.method === 'cash' && (
         <DetailRow
           label={t('payment.change')}
           variant="figure"
@@ -86,12 +89,16 @@ export function PaymentSheet({ data, sale: { cart }, onClose }: CounterSheetProp
             ))}
           </RowPanel>
         )}
-        <MethodPicker value={tender.method} onChange={selectMethod} />
-        <TenderFields
-          key={`${tender.method}.${addedTenders.length}`}
-          data={data}
-          payment={payment}
-        />
+        {needsPayment && (
+          <>
+            <MethodPicker value={tender.method} onChange={selectMethod} />
+            <TenderFields
+              key={`${tender.method}.${addedTenders.length}`}
+              data={data}
+              payment={payment}
+            />
+          </>
+        )}
       </Sheet>
       {payment.overrideSheet}
     </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatVatRate, VAT_RATES } from '@persiana/domain/tax/vat';
+import { VAT_OPTIONS } from '@persiana/domain/tax/vat';
 import {
   DateField,
   MoneyField,
@@ -13,8 +13,6 @@ import { GROUP_KINDS, useProductGroups } from '@/hooks/products/useProductGroups
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { GroupNameField } from './GroupNameField';
 import type { ProductForm } from './productDraft';
-
-const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }));
 
 interface SectionProps {
   form: ProductForm;
