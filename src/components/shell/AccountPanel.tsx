@@ -33,7 +33,12 @@ export function AccountPanel({ onDone }: { onDone?(): void }) {
           title={user.name}
           subtitle={`${ROLE_LABELS[branch.role]} · ${user.email}`}
         />
-        <ListRow icon="log-out-outline" title={t('signOut')} onPress={confirmSignOut} />
+        <ListRow
+          icon="log-out-outline"
+          title={t('signOut')}
+          hidesChevron
+          onPress={confirmSignOut}
+        />
       </RowPanel>
     </>
   );

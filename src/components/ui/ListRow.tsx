@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   iconFrame: { backgroundColor: palette.tint, borderRadius: radius.control, padding: 9 },
-  lines: { gap: 2 },
+  lines: { rowGap: 2 },
   line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 2 },
   text: { alignSelf: 'center', flexGrow: 1, flexShrink: 1, minWidth: 0 },
   trailing: { paddingRight: space.md, paddingVertical: space.sm },

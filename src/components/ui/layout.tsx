@@ -13,8 +13,11 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fill, align, justify, style, ...props }: StackProps) {
+  const gapSize = gap === 'none' ? 0 : space[gap];
   const layout = {
-    gap: gap === 'none' ? 0 : space[gap],
+    // Not the `gap` shorthand, which in a browser would win over a `rowGap` in `style`.
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
   };

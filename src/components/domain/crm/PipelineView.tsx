@@ -60,7 +60,7 @@ export function PipelineView({ totals, ownerId }: PipelineViewProps) {
             <Stack gap="none" style={styles.heading}>
               <Row>
                 <Icon name={icon} size={16} color={tones[tone].color} />
-                <AppText variant="overline" color="deep">
+                <AppText shrinks variant="overline" color="deep">
                   {formatHeading(total)}
                 </AppText>
               </Row>

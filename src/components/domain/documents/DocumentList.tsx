@@ -80,7 +80,7 @@ export function DocumentList({ filters, selectedId, onPressDocument }: DocumentL
       onPressItem={({ id }) => onPressDocument(id)}
       describeItem={describeDocument}
       columns={[
-        { title: t('document'), flex: 2.6, render: (document) => formatDocumentName(document) },
+        { title: t('document'), flex: 3.3, render: (document) => formatDocumentName(document) },
         { title: t('date'), render: formatDocumentDate },
         { title: t('customer'), flex: 2, render: ({ buyer }) => buyer.name },
         {

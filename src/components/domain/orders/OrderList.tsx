@@ -115,7 +115,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
           { title: t('columns.payment'), flex: 0.7, render: describePayment },
           {
             title: t('columns.status'),
-            flex: 1.2,
+            flex: 1.7,
             render: (order) => <AttentionTag order={order} />,
           },
           { title: t('columns.total'), isNumeric: true, render: formatTotal },

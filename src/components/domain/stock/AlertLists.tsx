@@ -37,6 +37,7 @@ export function LowStockList({ branchId, ...selection }: AlertListProps) {
         { title: t('alerts.since'), flex: 1.3, render: (alert) => formatDateTime(alert.alertedAt) },
         {
           title: t('status'),
+          flex: 1.8,
           render: (alert) => <StockLevelTag isLow available={alert.available} />,
         },
         {

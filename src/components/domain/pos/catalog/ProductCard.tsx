@@ -6,7 +6,7 @@ import { formatQuantity } from '@persiana/domain/numbers/quantity';
 import { AppText, Row, Stack } from '@/components/ui';
 import type { VariantGroup } from '@/services/pos/catalogIndex';
 import { getCartQuantity, useCartStore } from '@/stores/useCartStore';
-import { palette, radius, space } from '@/theme';
+import { cardSurface, palette, radius, space } from '@/theme';
 import { Thumbnail } from '../../images/Thumbnail';
 import type { describeVariants } from './describeVariants';
 
@@ -50,11 +50,13 @@ export function ProductCard(props: ProductCardProps) {
             {name}
           </AppText>
           {isTile && priceText}
-          <AppText variant="caption" color={hasStock ? 'muted' : 'caution'}>
-            {detail}
-          </AppText>
+          <Row justify="space-between">
+            <AppText shrinks variant="caption" color={hasStock ? 'muted' : 'caution'}>
+              {detail}
+            </AppText>
+            {!isTile && priceText}
+          </Row>
         </Stack>
-        {!isTile && priceText}
       </Row>
     </TouchableRipple>
   );
@@ -62,10 +64,8 @@ export function ProductCard(props: ProductCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    backgroundColor: palette.card,
-    borderColor: palette.line,
+    ...cardSurface,
     borderRadius: radius.tile,
-    borderWidth: 1,
     flexGrow: 1,
     justifyContent: 'center',
     margin: space.xs,
