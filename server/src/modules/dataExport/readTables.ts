@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { escapeIdentifier } from 'pg';
 import { buildCsvFile, formatCsvRows, type CsvCell } from '@persiana/domain/text/csv';
+import { readAhead } from '../../db/readAhead';
 import type { TransactionScope } from '../../db/scope';
 import { raw, sql } from '../../db/sql';
 
@@ -68,9 +68,7 @@ async function* readRowBatches(scope: TransactionScope, { name, columns }: Expor
 
 export async function* readTableCsv(scope: TransactionScope, table: ExportedTable) {
   yield buildCsvFile(table.name, [table.columns]).content;
-  // The stream reads ahead, so PostgreSQL prepares the next batch while this one is formatted.
-  const batches: AsyncIterable<unknown[][]> = Readable.from(readRowBatches(scope, table), {
-    highWaterMark: 2,
-  });
-  for await (const rows of batches) yield formatCsvRows(rows.map((cells) => cells.map(toCell)));
+  for await (const rows of readAhead(readRowBatches(scope, table))) {
+    yield formatCsvRows(rows.map((cells) => cells.map(toCell)));
+  }
 }

@@ -4,6 +4,7 @@ import type { VatBreakdown } from '@persiana/domain/tax/vat';
 import { buildCsvFile, formatCsvRows } from '@persiana/domain/text/csv';
 import { BUSINESS_TIME_ZONE, shiftDate } from '@persiana/domain/time';
 import { buildPage, buildPageClause } from '../../db/paging';
+import { readAhead } from '../../db/readAhead';
 import { sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 
@@ -50,16 +51,18 @@ export async function listVatBookEntries(
   return buildPage(await selectEntries(context, month, order), (entry) => entry.issueDate);
 }
 
+/** A day at a time, so that a busy month neither fills the heap nor blocks the event loop. */
+async function* readDailyEntries(context: RequestContext, month: string) {
+  for (let date = `${month}-01`; date.startsWith(month); date = shiftDate(date, 1)) {
+    const clause = sql`AND issue_date = ${date} ORDER BY kind DESC, letter, pos_number, number`;
+    yield await selectEntries(context, month, clause);
+  }
+}
+
 export async function exportVatBook(context: RequestContext, { month }: { month: string }) {
   const book = createVatBookBuilder();
   const file = buildCsvFile(`libro-iva-ventas-${month}`, [book.header]);
-  // A day at a time, so that a busy month neither fills the heap nor blocks the event loop.
-  for (let date = `${month}-01`; date.startsWith(month); date = shiftDate(date, 1)) {
-    const entries = await selectEntries(
-      context,
-      month,
-      sql`AND issue_date = ${date} ORDER BY kind DESC, letter, pos_number, number`,
-    );
+  for await (const entries of readAhead(readDailyEntries(context, month))) {
     file.content += formatCsvRows(book.buildEntryRows(entries));
   }
   file.content += formatCsvRows([book.buildTotalsRow()]);

@@ -35,17 +35,23 @@ interface DailyFlow {
 /** The side goes by kind and not by sign, so that voiding an expense is not an inflow. */
 function listDailyFlows(context: RequestContext, filters: CashFlowFilters) {
   const { start, end } = getDateInterval(filters.from, filters.to);
-  const isInflow = sql`m.kind = ANY (${INFLOW_KINDS}::text[])`;
+  const isInflow = sql`kind = ANY (${INFLOW_KINDS}::text[])`;
+  // Summed by hour first, because converting each movement's time zone would double the time.
   return context.query<DailyFlow>(sql`
-    SELECT (m.occurred_at AT TIME ZONE ${BUSINESS_TIME_ZONE})::date AS date, m.method, m.kind, e.category,
-      CASE WHEN ${isInflow} THEN sum(m.amount) ELSE 0 END AS inflow,
-      CASE WHEN ${isInflow} THEN 0 ELSE -sum(m.amount) END AS outflow
-    FROM money_movements m
-    LEFT JOIN finance_entries e ON e.business_id = ${context.businessId} AND e.id = m.reference_id
-    WHERE m.branch_id = ANY (${listReportBranchIds(context, filters)}::uuid[])
-      AND m.occurred_at >= ${start} AND m.occurred_at < ${end}
-      AND m.kind = ANY (${[...INFLOW_KINDS, ...OUTFLOW_KINDS]}::text[])
-    GROUP BY 1, 2, 3, 4 HAVING sum(m.amount) <> 0`);
+    WITH hourly AS (
+      SELECT date_bin('1 hour', m.occurred_at, ${start}) AS started_at, m.method, m.kind, e.category,
+        sum(m.amount) AS amount
+      FROM money_movements m
+      LEFT JOIN finance_entries e ON e.business_id = ${context.businessId} AND e.id = m.reference_id
+      WHERE m.branch_id = ANY (${listReportBranchIds(context, filters)}::uuid[])
+        AND m.occurred_at >= ${start} AND m.occurred_at < ${end}
+        AND m.kind = ANY (${[...INFLOW_KINDS, ...OUTFLOW_KINDS]}::text[])
+      GROUP BY 1, 2, 3, 4
+    )
+    SELECT (started_at AT TIME ZONE ${BUSINESS_TIME_ZONE})::date AS date, method, kind, category,
+      CASE WHEN ${isInflow} THEN sum(amount) ELSE 0 END AS inflow,
+      CASE WHEN ${isInflow} THEN 0 ELSE -sum(amount) END AS outflow
+    FROM hourly GROUP BY 1, 2, 3, 4 HAVING sum(amount) <> 0`);
 }
 
 function sumFlows(flows: DailyFlow[]) {
