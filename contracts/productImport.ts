@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
 import { MAX_VARIANT_COUNT } from '@persiana/domain/catalog/variantGrid';
-import { MAX_PRICE_LIST_COUNT } from '@persiana/domain/pricing/priceLists';
 import {
   MAX_BATCH_BYTES,
   MAX_BATCH_COUNT,
   MAX_BATCH_PRODUCTS,
 } from '@persiana/domain/productImport/batches';
-import { MAX_TEXT_LENGTHS } from '@persiana/domain/productImport/importedProduct';
+import { MAX_TEXT_LENGTHS } from '@persiana/domain/catalog/productLimits';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
 import {
@@ -21,7 +20,7 @@ import {
   queryFlagSchema,
 } from './core/fields';
 import { priceListDefinitionSchema } from './priceLists';
-import { attributesSchema, barcodeSchema } from './productSchemas';
+import { attributesSchema, barcodeSchema, createListPricesSchema } from './productSchemas';
 
 const BULK_TIMEOUT_MS = 10 * 60 * 1000;
 
@@ -29,12 +28,7 @@ const importedVariantSchema = z.object({
   row: z.int32().min(1),
   attrs: attributesSchema,
   price: positiveAmountSchema.optional().describe('Required to create the variant'),
-  listPrices: z
-    .record(priceListDefinitionSchema.shape.name, positiveAmountSchema)
-    .refine(
-      (prices) => Object.keys(prices).length < MAX_PRICE_LIST_COUNT,
-      'Hay demasiadas listas de precios.',
-    )
+  listPrices: createListPricesSchema(priceListDefinitionSchema.shape.name, positiveAmountSchema)
     .optional()
     .describe('Own prices in other lists, by list name. An unknown name creates a list'),
   barcode: barcodeSchema.optional(),

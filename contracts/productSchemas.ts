@@ -1,9 +1,11 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { MAX_TEXT_LENGTHS, VALID_BARCODE } from '@persiana/domain/catalog/productLimits';
 import { UNITS } from '@persiana/domain/catalog/units';
 import { MAX_OPTION_COUNT, MAX_VARIANT_COUNT } from '@persiana/domain/catalog/variantGrid';
 import { getAttributesKey } from '@persiana/domain/catalog/variantName';
 import { PRICE_CHANGE_REASONS } from '@persiana/domain/pricing/priceChanges';
+import { MAX_PRICE_LIST_COUNT } from '@persiana/domain/pricing/priceLists';
 import { DEFAULT_VAT_RATE, VAT_RATES } from '@persiana/domain/tax/vat';
 import {
   allowBlank,
@@ -11,7 +13,6 @@ import {
   centavosSchema,
   createOptionalTextSchema,
   createTextSchema,
-  dateSchema,
   idSchema,
   positiveAmountSchema,
   quantitySchema,
@@ -20,6 +21,7 @@ import {
   timestampSchema,
   versionSchema,
 } from './core/fields';
+import { lotInputShape } from './stock';
 import { catalogEntrySchema } from './sync';
 
 export const MAX_PHOTO_COUNT = 8;
@@ -36,10 +38,10 @@ export const PRODUCT_VIEWS = [
 
 export const barcodeSchema = z
   .string()
-  .regex(/^[!-~]{1,48}$/, 'El código lleva hasta 48 letras o números, sin espacios.');
+  .regex(VALID_BARCODE, 'El código lleva hasta 48 letras o números, sin espacios.');
 
-export const optionNameSchema = createTextSchema(40);
-export const optionValueSchema = createTextSchema(80);
+export const optionNameSchema = createTextSchema(MAX_TEXT_LENGTHS.optionName);
+export const optionValueSchema = createTextSchema(MAX_TEXT_LENGTHS.optionValue);
 
 export const attributesSchema = z
   .record(optionNameSchema, optionValueSchema)
@@ -48,11 +50,22 @@ export const attributesSchema = z
     `Una variante admite hasta ${MAX_OPTION_COUNT} opciones.`,
   );
 
+export function createListPricesSchema<Key extends z.core.$ZodRecordKey, Price extends z.ZodType>(
+  key: Key,
+  price: Price,
+) {
+  return z
+    .record(key, price)
+    .refine(
+      (prices) => Object.keys(prices).length <= MAX_PRICE_LIST_COUNT,
+      'Hay demasiadas listas de precios.',
+    );
+}
+
 const openingStockSchema = z.object({
   branchId: idSchema,
   quantity: quantitySchema.nullable().default(null),
-  batchCode: createOptionalTextSchema(40),
-  expiry: allowBlank(dateSchema),
+  ...lotInputShape,
   minimum: quantitySchema.nullable().default(null),
 });
 
@@ -61,20 +74,19 @@ const variantDefinitionSchema = z.object({
   attrs: attributesSchema.default({}),
   barcode: allowBlank(barcodeSchema),
   price: positiveAmountSchema.describe('Retail price in centavos, VAT included'),
-  listPrices: z
-    .record(idSchema, positiveAmountSchema.nullable().default(null))
+  listPrices: createListPricesSchema(idSchema, positiveAmountSchema.nullable().default(null))
     .default({})
     .describe('Own prices in other lists, by list id'),
   stock: z.array(openingStockSchema).max(100).default([]).describe('Read only for a new variant'),
 });
 
 export const productDefinitionSchema = z.object({
-  name: createTextSchema(200),
-  sku: createOptionalTextSchema(64),
-  description: createOptionalTextSchema(5000),
-  category: createOptionalTextSchema(120),
-  brand: createOptionalTextSchema(120),
-  supplier: createOptionalTextSchema(120),
+  name: createTextSchema(MAX_TEXT_LENGTHS.name),
+  sku: createOptionalTextSchema(MAX_TEXT_LENGTHS.sku),
+  description: createOptionalTextSchema(MAX_TEXT_LENGTHS.description),
+  category: createOptionalTextSchema(MAX_TEXT_LENGTHS.category),
+  brand: createOptionalTextSchema(MAX_TEXT_LENGTHS.brand),
+  supplier: createOptionalTextSchema(MAX_TEXT_LENGTHS.supplier),
   unit: z.enum(UNITS).default('unit'),
   cost: amountSchema.nullable().default(null).describe('Without VAT for an RI seller'),
   vatRate: z.enum(VAT_RATES).default(DEFAULT_VAT_RATE),

@@ -190,7 +190,7 @@ export const purchasingApi = {
     path: '/restock',
     summary: 'What a branch should bring from other branches or buy, lowest stock first',
     access: 'stock.manage',
-    input: z.object({ branchId: idSchema }),
+    input: z.object({ branchId: idSchema, supplierId: idSchema.optional() }),
     output: z.object({ items: z.array(restockItemSchema), isTruncated: z.boolean() }),
     topics: ['stockAlerts', 'transfers', 'purchasing'],
   }),

@@ -39,8 +39,7 @@ export const supplierCatalogEndpoints = {
   listSupplierCatalog: defineEndpoint({
     method: 'GET',
     path: '/wholesale/suppliers/:affiliationId/catalog',
-    summary:
-      "A supplier's variants at the reseller's prices. A page holds those of up to 50 products",
+    summary: "A supplier's variants at the reseller's prices, paged by product",
     access: 'wholesale.manage',
     input: affiliationKeySchema.extend({ ...filterSchema.shape, cursor: cursorSchema }),
     output: createPageSchema(supplierItemSchema),

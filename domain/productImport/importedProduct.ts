@@ -5,17 +5,6 @@ import type { Centavos } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 import type { VatRate } from '../tax/vat';
 
-export const MAX_TEXT_LENGTHS = {
-  name: 200,
-  sku: 64,
-  description: 5000,
-  category: 120,
-  brand: 120,
-  supplier: 120,
-  optionName: 40,
-  optionValue: 80,
-};
-
 /** In an import, an absent value leaves the catalog's value as it is. */
 export interface ProductDetails {
   sku?: string;

@@ -1,4 +1,5 @@
 /** Readers for the cells that a product can do without. An unusable value is left out with a warning. */
+import { MAX_TEXT_LENGTHS, VALID_BARCODE } from '../catalog/productLimits';
 import type { Unit } from '../catalog/units';
 import { MAX_AMOUNT, MONEY_SCALE } from '../numbers/money';
 import { MAX_QUANTITY, QUANTITY_SCALE } from '../numbers/quantity';
@@ -9,7 +10,6 @@ import { quoteValue } from '../spreadsheets/rowIssues';
 import type { TableRecord } from '../spreadsheets/table';
 import { VAT_BASIS_POINTS, VAT_RATES, type VatRate } from '../tax/vat';
 import { normalizeText } from '../text/search';
-import { MAX_TEXT_LENGTHS } from './importedProduct';
 import { getFieldLabel, type ProductField } from './productFields';
 
 export interface ProductRecord extends TableRecord<ProductField> {
@@ -17,7 +17,6 @@ export interface ProductRecord extends TableRecord<ProductField> {
 }
 
 const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
-const VALID_BARCODE = /^[!-~]{1,48}$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 /** A spreadsheet rounds a number of more than 15 digits. */
 const MIN_ROUNDED_NUMBER = 1e15;

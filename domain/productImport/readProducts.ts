@@ -1,4 +1,5 @@
 import { getBarcodeKey } from '../catalog/barcode';
+import { MAX_TEXT_LENGTHS } from '../catalog/productLimits';
 import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
 import { getAttributesKey } from '../catalog/variantName';
 import { isBlankCell } from '../spreadsheets/cells';
@@ -7,7 +8,7 @@ import { createRecord } from '../spreadsheets/table';
 import type { WorksheetRow } from '../spreadsheets/worksheet';
 import { DEFAULT_VAT_RATE } from '../tax/vat';
 import { normalizeText } from '../text/search';
-import { MAX_TEXT_LENGTHS, type ImportedProduct, type ImportedVariant } from './importedProduct';
+import type { ImportedProduct, ImportedVariant } from './importedProduct';
 import { getFieldLabel } from './productFields';
 import { getReadingRules } from './productQuestions';
 import type { ProductRecord } from './readOptionalCells';

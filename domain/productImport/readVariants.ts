@@ -1,10 +1,11 @@
+import { MAX_TEXT_LENGTHS } from '../catalog/productLimits';
 import { MAX_OPTION_COUNT } from '../catalog/variantGrid';
 import type { VariantAttributes } from '../catalog/variantName';
 import { formatQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
 import { isBlankCell } from '../spreadsheets/cells';
 import { quoteValue, RowError } from '../spreadsheets/rowIssues';
 import type { VatRate } from '../tax/vat';
-import { MAX_TEXT_LENGTHS, type ImportedVariant } from './importedProduct';
+import type { ImportedVariant } from './importedProduct';
 import { getFieldLabel, OPTION_NUMBERS } from './productFields';
 import type { ReadingRules } from './productQuestions';
 import { readBarcode, readQuantity, type ProductRecord } from './readOptionalCells';

@@ -14,17 +14,19 @@ import {
 import { getDocument, waitForDocument } from '../support/documents';
 import { getOrder, getStockTotals } from '../support/orders';
 import { changePrice } from '../support/prices';
-import { getLots } from '../support/products';
+import { createProduct, getLots } from '../support/products';
 import { createShop } from '../support/shop';
 import { publishStore } from '../support/store';
 import { setUpTestServer } from '../support/testServer';
 import { generateEmail } from '../support/users';
 import {
   createNetwork,
+  createPaidOrder,
   createSupplier,
   findVariants,
   getRemoteOrder,
   getSoldFigures,
+  linkProduct,
   shipRemoteOrder,
   SHOPPER,
   SUPPLIER_COST,
@@ -146,6 +148,23 @@ test("two businesses go from a request to a delivered dropship order from the re
   await expect(shopperPage.getByText('Seguimiento TRK-77')).toBeVisible();
   await assertSupplierBooks(supplier, reseller);
   await assertResellerBooks(reseller);
+});
+
+test("a mixed order asks for the reseller's part once the supplier has shipped", async () => {
+  const network = await createNetwork(server);
+  const { reseller } = network;
+  const orderId = await createPaidOrder(reseller, [
+    await linkProduct(network),
+    await createProduct(reseller),
+  ]);
+  const page = await openApp(reseller.admin, { route: `/orders/${orderId}` });
+
+  await getButton(page, 'Pedir a Distribuidora Sur').click();
+  await getButton(page, 'Enviar al proveedor').click();
+  await expect(getText(page, 'Cuando el proveedor despache su parte')).toBeVisible();
+  await shipRemoteOrder(network);
+
+  await expect(getText(page, 'Falta que envíes la tuya')).toBeVisible();
 });
 
 test('a reseller orders, receives, applies a new price and repeats the order', async () => {

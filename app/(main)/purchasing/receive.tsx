@@ -7,10 +7,10 @@ import { FormLoader } from '@/components/forms';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
-function RestockReceiptPage({ groupKey }: { groupKey: string }) {
+function RestockReceiptPage({ groupKey, supplierId }: { groupKey: string; supplierId?: string }) {
   const { t } = useTranslation('purchasing');
   const { branch } = useWorkspace();
-  const query = useApiQuery(purchasingApi.listRestockItems, { branchId: branch.id });
+  const query = useApiQuery(purchasingApi.listRestockItems, { branchId: branch.id, supplierId });
   return (
     <FormLoader query={query} title={t('receive')} parent="/purchasing" permission="stock.manage">
       {({ items }) => <ReceiptFormPage restockLines={groupPurchases(items)[groupKey]} />}
@@ -19,6 +19,10 @@ function RestockReceiptPage({ groupKey }: { groupKey: string }) {
 }
 
 export default function ReceiveGoodsScreen() {
-  const { restockGroup } = useLocalSearchParams<{ restockGroup?: string }>();
-  return restockGroup ? <RestockReceiptPage groupKey={restockGroup} /> : <ReceiptFormPage />;
+  const { restockGroup, supplierId } = useLocalSearchParams<{
+    restockGroup?: string;
+    supplierId?: string;
+  }>();
+  if (!restockGroup) return <ReceiptFormPage />;
+  return <RestockReceiptPage groupKey={restockGroup} supplierId={supplierId} />;
 }

@@ -51,7 +51,8 @@ export const purchasing = {
     intro:
       'Lo que {{branch}} necesita para al menos {{coverageDays}} días, según tus mínimos y lo vendido en los últimos {{salesDays}}.',
     truncated:
-      'Estos son los {{count}} productos con menos stock. A medida que los repongas aparecen los demás.',
+      'Estos son los {{count}} productos con menos stock. Los demás aparecen al elegir un proveedor o a medida que repongas.',
+    anySupplier: 'Todos los proveedores',
     transferFrom: 'Traer de {{branch}}',
     transfer: 'Transferir',
     buyFrom: 'Comprar a {{supplier}}',

@@ -25,7 +25,7 @@ export const wholesale = {
     end: {
       label: 'Terminar afiliación',
       title: '¿Terminar la afiliación con {{name}}?',
-      body: 'No va a haber pedidos nuevos. Los que están en curso siguen, y los anteriores se pueden consultar.',
+      body: 'No va a haber pedidos nuevos, y los productos vinculados dejan de seguir el precio y el stock del proveedor. Los pedidos en curso y la deuda siguen vigentes.',
     },
     decline: {
       label: 'Rechazar solicitud',
@@ -243,6 +243,9 @@ export const wholesale = {
     automatic:
       'Cuando el proveedor despache, el pedido se factura y tu cliente recibe el seguimiento.',
     mixed: 'Cuando el proveedor despache su parte, despachá la tuya para facturar todo junto.',
+    ownPartDue: 'El proveedor ya despachó su parte. Falta que envíes la tuya.',
+    unavailable:
+      'Ningún proveedor puede enviar ya estos productos. Usá tu stock o cancelá el pedido.',
     forward: 'Pedir a {{name}}',
     ownStock: 'Usar mi stock',
     ownStockDone: 'Stock propio reservado',

@@ -73,6 +73,7 @@ for (const [barcode, search] of [
     const shop = await createShop(server);
     await createProduct(shop, { name: 'Joystick', barcode });
     assert.deepEqual(await listNames(shop, { search }), ['Joystick']);
+    assert.equal((await shop.admin.call(stockApi.listStock, { search })).items.length, 1);
   });
 }
 

@@ -139,6 +139,22 @@ test("restocking does not reveal the stock of a branch that is not the user's", 
   assert.deepEqual(item.transfers, []);
 });
 
+test("the restock list can be limited to one supplier's products", async () => {
+  const { id: supplierId } = await shop.admin.call(purchasingApi.createSupplier, {
+    name: 'Bulonera',
+  });
+  await createProduct(shop, { name: 'Bulón', stock: 0, minimum: 1000, supplier: 'Bulonera' });
+  await createProduct(shop, { name: 'Pincel', stock: 0, minimum: 1000 });
+  const { items } = await shop.admin.call(purchasingApi.listRestockItems, {
+    branchId: shop.branchId,
+    supplierId,
+  });
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ['Bulón'],
+  );
+});
+
 test('a restock item has the SKU to order it by', async () => {
   const product = await createProduct(shop, { stock: 1000, sku: '608906' });
   await confirmSale(shop, [product]);

@@ -181,6 +181,20 @@ describe('a mixed order', () => {
     assert.deepEqual(await getLots(reseller, variant), []);
   });
 
+  test("has a delivery note with only the reseller's own line", async () => {
+    const dropship = await createForwardedOrder({ isMixed: true });
+    const { reseller, orderId, ownProduct } = dropship;
+    await shipRemoteOrder(dropship);
+    await reseller.admin.call(ordersApi.fulfilOrder, {
+      orderId,
+      status: 'shipped',
+      issuesDeliveryNote: true,
+    });
+    const { deliveryNoteId } = await getOrder(reseller, orderId);
+    const { lines } = await getDocument(reseller, deliveryNoteId);
+    expect(lines).toMatchObject([{ variantId: ownProduct.variantId }]);
+  });
+
   test('cannot be cancelled by the supplier once the reseller has invoiced it', async () => {
     const dropship = await createForwardedOrder({ isMixed: true });
     const { supplier, reseller, orderId, remoteOrderId } = dropship;

@@ -1,7 +1,6 @@
 import type { ProductDefinition } from '@persiana/contracts/products';
-import { isSellableQuantity } from '@persiana/domain/catalog/units';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
-import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { assertWholeUnits } from '@persiana/domain/stock/assertWholeUnits';
 import { assertBranchAccess, type CommandContext } from '../../http/context';
 import { moveStock, setMinimums } from '../stock';
 
@@ -24,12 +23,7 @@ export async function addOpeningStock(
   });
   for (const { branchId, name, quantity } of entries) {
     assertBranchAccess(context, branchId);
-    if (quantity > 0 && !isSellableQuantity(quantity, product.unit)) {
-      throw new RuleViolation(
-        'fractional_stock',
-        `${name} se vende por unidad: su stock no lleva decimales.`,
-      );
-    }
+    assertWholeUnits({ name, unit: product.unit }, quantity, 'unit');
   }
   await moveStock(context, { reason: 'initial', referenceId: product.id }, entries);
   await setMinimums(

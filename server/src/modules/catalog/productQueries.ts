@@ -1,8 +1,8 @@
 /** SQL fragments over `products p` and `variants v`. */
 import { stripGtinPadding } from '@persiana/domain/catalog/barcode';
-import { getBusinessDate } from '@persiana/domain/time';
 import { buildPageClause } from '../../db/paging';
 import { buildSearchFilter, sql, type Sql } from '../../db/sql';
+import { buildAvailableSql } from '../stock';
 
 export const PRODUCT_SORT_KEY = sql`left(p.search_text, 100)`;
 
@@ -23,8 +23,5 @@ export function buildProductSearchFilter(search = ''): Sql {
 
 /** The variant's sellable quantity: neither reserved nor expired. */
 export function buildAvailableQuantity(branchId: string): Sql {
-  return sql`
-    (SELECT coalesce(sum(quantity - reserved), 0) FROM stock_lots
-      WHERE variant_id = v.id AND branch_id = ${branchId}
-        AND (expiry IS NULL OR expiry >= ${getBusinessDate()}))`;
+  return buildAvailableSql(sql`${branchId}::uuid`, sql`v.id`);
 }

@@ -93,15 +93,16 @@ export async function recordOrderSale(
   // A dropship parcel travels with a delivery note in its recipient's name, never with the invoice.
   const { recipient } = order.delivery;
   const addressee = recipient ? { ...FINAL_CONSUMER, name: recipient.name } : buyer;
+  const ownLines = order.lines.filter((line) => !line.isDropship);
   const deliveryNoteId =
-    issuesDeliveryNote || recipient
+    (issuesDeliveryNote || recipient) && ownLines.length > 0
       ? await issueDeliveryNote(scope, {
           source: { kind: 'order', id: order.id },
           branchId: order.branchId,
           saleId,
           customerId,
           buyer: { ...addressee, address: formatDeliveryAddress(order.delivery) ?? buyer.address },
-          lines: order.lines,
+          lines: ownLines,
           showsPrices: false,
         })
       : null;

@@ -20,21 +20,22 @@ import { applyStock } from './applyStock';
 import type { PriceListResolver } from './createPriceListResolver';
 import type { ProductImport } from './findImport';
 
+// Spreads come last here: V8 is several times slower at adding properties after one.
 function buildNewVariant(product: { id: string; name: string }, variant: PricedVariant) {
   return {
-    ...variant,
     id: generateId(),
     productId: product.id,
     name: formatVariantName(product.name, variant.attrs),
-    barcode: variant.barcode ?? null,
+    barcode: null,
+    ...variant,
   };
 }
 
 function buildNewProduct(product: PricedProduct) {
-  const { name, sku = null, cost = null, unit = 'unit', vatRate = DEFAULT_VAT_RATE } = product;
+  const { name, unit = 'unit', vatRate = DEFAULT_VAT_RATE } = product;
   const id = generateId();
   const variants = product.variants.map((variant) => buildNewVariant({ id, name }, variant));
-  return { ...product, id, sku, cost, unit, vatRate, variants };
+  return { id, sku: null, cost: null, unit, vatRate, ...product, variants };
 }
 
 async function buildListPriceUpdates(

@@ -23,7 +23,7 @@ export async function applyStock(
   const lotChanges = variants.flatMap(({ id, name, stock }) => {
     if (stock === undefined) return [];
     const changes = planStockChange(lotsByVariant[id] ?? [], stock);
-    return changes.map((change) => ({ ...change, branchId, variantId: id, name }));
+    return changes.map((change) => ({ branchId, variantId: id, name, ...change }));
   });
   await moveStock(scope, { reason: 'import', referenceId: importId }, lotChanges);
   await setMinimums(

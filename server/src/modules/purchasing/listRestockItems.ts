@@ -9,10 +9,11 @@ import {
   type StockPosition,
 } from '@persiana/domain/purchasing/planRestock';
 import { getBusinessDate, getDateInterval, shiftDate } from '@persiana/domain/time';
-import { sql, type Sql } from '../../db/sql';
+import { buildFilter, sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import { buildAnyBranchSql, buildAvailableSql, queryVariantRows } from '../stock';
 
+type RestockFilter = ParsedInputOf<typeof purchasingApi.listRestockItems>;
 type Candidate = StockPosition & Omit<RestockItem, 'transfers' | 'purchase'>;
 
 /** The lots `l` with their movements `m` that count as recent sales. */
@@ -58,7 +59,7 @@ function buildReorderQuery(branchId: string): Sql {
 }
 
 /** The most urgent variants, and one more than fits the list if there is one. */
-function listCandidates(context: RequestContext, branchId: string) {
+function listCandidates(context: RequestContext, { branchId, supplierId }: RestockFilter) {
   return queryVariantRows<Candidate>(
     context,
     sql`
@@ -70,16 +71,15 @@ function listCandidates(context: RequestContext, branchId: string) {
     ${buildPositionJoin()}
     WHERE p.business_id = ${context.businessId} AND NOT p.is_archived AND NOT v.is_archived
       AND v.id = ANY (ARRAY(${buildReorderQuery(branchId)}))
+      ${buildFilter(supplierId, sql`p.supplier_id = ${supplierId}`)}
     ORDER BY pos.available + pos.incoming, pos.sold DESC, v.id
     LIMIT ${MAX_LINE_COUNT + 1}`,
   );
 }
 
-export async function listRestockItems(
-  context: RequestContext,
-  { branchId }: ParsedInputOf<typeof purchasingApi.listRestockItems>,
-) {
-  const candidates = await listCandidates(context, branchId);
+export async function listRestockItems(context: RequestContext, filter: RestockFilter) {
+  const { branchId } = filter;
+  const candidates = await listCandidates(context, filter);
   const otherPositions = await context.query<StockPosition & { variantId: string }>(sql`
     SELECT pos.* FROM variants v CROSS JOIN branches b ${buildPositionJoin()}
     WHERE v.id = ANY (${candidates.map(({ variantId }) => variantId)}::uuid[])

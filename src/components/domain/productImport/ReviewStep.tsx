@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_TEXT_LENGTHS } from '@persiana/domain/productImport/importedProduct';
+import { MAX_TEXT_LENGTHS } from '@persiana/domain/catalog/productLimits';
 import type { ProductField } from '@persiana/domain/productImport/productFields';
 import type { ProductReading } from '@persiana/domain/productImport/readProducts';
 import { MessageView, Notice, Panel, PillButton, Stack, TextBox } from '@/components/ui';

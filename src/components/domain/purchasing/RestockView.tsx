@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { purchasingApi, type RestockItem } from '@persiana/contracts/purchasing';
 import { transfersApi } from '@persiana/contracts/transfers';
@@ -6,7 +7,17 @@ import { UNIT_LABELS } from '@persiana/domain/catalog/units';
 import { COVERAGE_DAYS, SALES_WINDOW_DAYS } from '@persiana/domain/purchasing/planRestock';
 import { buildCsvFile } from '@persiana/domain/text/csv';
 import { getBusinessDate } from '@persiana/domain/time';
-import { AppText, MessageView, Notice, PillButton, QueryView, Row, Section } from '@/components/ui';
+import {
+  AppText,
+  MessageView,
+  Notice,
+  PillButton,
+  QueryView,
+  Row,
+  Section,
+  SelectBox,
+} from '@/components/ui';
+import { useProductGroups } from '@/hooks/products/useProductGroups';
 import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -58,7 +69,7 @@ function TransferSection({
   );
 }
 
-function PurchaseSection({ groupKey, lines }: { groupKey: string; lines: RestockLine[] }) {
+function PurchaseSection({ lines, onReceive }: { lines: RestockLine[]; onReceive(): void }) {
   const { t } = useTranslation('purchasing');
   const supplier = lines[0]?.supplierName;
 
@@ -89,7 +100,7 @@ function PurchaseSection({ groupKey, lines }: { groupKey: string; lines: Restock
           variant="secondary"
           icon="bag-add-outline"
           label={t('restock.receive')}
-          onPress={() => router.push(`/purchasing/receive?restockGroup=${groupKey}`)}
+          onPress={onReceive}
         />
       </Row>
       <RestockTable lines={lines} />
@@ -100,37 +111,62 @@ function PurchaseSection({ groupKey, lines }: { groupKey: string; lines: Restock
 export function RestockView() {
   const { t } = useTranslation('purchasing');
   const { branch, branches } = useWorkspace();
-  const query = useApiQuery(purchasingApi.listRestockItems, { branchId: branch.id });
+  const { suppliers } = useProductGroups();
+  const [supplierId, setSupplierId] = useState<string | null>(null);
+  const filter = supplierId ? { supplierId } : {};
+  const query = useApiQuery(purchasingApi.listRestockItems, { branchId: branch.id, ...filter });
+
+  function openReceiptForm(restockGroup: string): void {
+    router.push({ pathname: '/purchasing/receive', params: { restockGroup, ...filter } });
+  }
 
   return (
-    <QueryView query={query}>
-      {({ items, isTruncated }) =>
-        items.length === 0 ? (
-          <MessageView
-            tone="good"
-            icon="checkmark-done"
-            title={t('restock.empty.title', { branch: branch.name })}
-            body={t('restock.empty.body')}
-          />
-        ) : (
-          <>
-            <AppText color="muted">
-              {t('restock.intro', {
-                branch: branch.name,
-                coverageDays: COVERAGE_DAYS,
-                salesDays: SALES_WINDOW_DAYS,
-              })}
-            </AppText>
-            {isTruncated && <Notice message={t('restock.truncated', { count: items.length })} />}
-            {branches.map((source) => (
-              <TransferSection key={source.id} source={source} items={items} />
-            ))}
-            {Object.entries(groupPurchases(items)).map(([groupKey, lines]) => (
-              <PurchaseSection key={groupKey} groupKey={groupKey} lines={lines} />
-            ))}
-          </>
-        )
-      }
-    </QueryView>
+    <>
+      {suppliers.length > 1 && (
+        <SelectBox<string | null>
+          hidesLabel
+          label={t('supplier')}
+          options={[
+            { value: null, label: t('restock.anySupplier') },
+            ...suppliers.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={supplierId}
+          onChange={setSupplierId}
+        />
+      )}
+      <QueryView query={query}>
+        {({ items, isTruncated }) =>
+          items.length === 0 ? (
+            <MessageView
+              tone="good"
+              icon="checkmark-done"
+              title={t('restock.empty.title', { branch: branch.name })}
+              body={t('restock.empty.body')}
+            />
+          ) : (
+            <>
+              <AppText color="muted">
+                {t('restock.intro', {
+                  branch: branch.name,
+                  coverageDays: COVERAGE_DAYS,
+                  salesDays: SALES_WINDOW_DAYS,
+                })}
+              </AppText>
+              {isTruncated && <Notice message={t('restock.truncated', { count: items.length })} />}
+              {branches.map((source) => (
+                <TransferSection key={source.id} source={source} items={items} />
+              ))}
+              {Object.entries(groupPurchases(items)).map(([groupKey, lines]) => (
+                <PurchaseSection
+                  key={groupKey}
+                  lines={lines}
+                  onReceive={() => openReceiptForm(groupKey)}
+                />
+              ))}
+            </>
+          )
+        }
+      </QueryView>
+    </>
   );
 }

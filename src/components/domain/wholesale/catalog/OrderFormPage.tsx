@@ -32,7 +32,8 @@ export function OrderFormPage({
   const [isReviewing, setIsReviewing] = useState(false);
   const [isEdited, setIsEdited] = useState(false);
   const isFinished = useRef(false);
-  useDiscardGuard(() => !isFinished.current && isEdited && draft.length > 0);
+  const canOrder = supplier?.status === 'active' && draft.length > 0;
+  useDiscardGuard(() => !isFinished.current && isEdited && canOrder);
   const end = useEndAffiliation('end', () => {
     isFinished.current = true;
     router.dismissTo('/wholesale');
@@ -86,7 +87,7 @@ export function OrderFormPage({
           />
           <PillButton
             label={t('catalog.reviewOrder')}
-            disabled={draft.length === 0}
+            disabled={!canOrder}
             onPress={() => setIsReviewing(true)}
           />
         </>

@@ -17,33 +17,38 @@ import { showToast } from '@/stores/useFeedbackStore';
 import { SupplierOrderTag } from '../statusTags';
 import { ForwardSheet } from './ForwardSheet';
 
+const NEXT_STEP_TONES = {
+  refused: 'bad',
+  unavailable: 'bad',
+  unpaid: 'caution',
+  unsent: 'caution',
+  unpaidShipment: 'caution',
+  ownPartDue: 'caution',
+  mixed: 'info',
+  automatic: 'info',
+} as const;
+
 function isPaymentDue(order: OrderDetail): boolean {
-  return !order.isPaid && order.paymentOption !== 'account';
+  return order.total > 0 && !order.isPaid && order.paymentOption !== 'account';
 }
 
-function NextStepNotice({ order, plan }: { order: OrderDetail; plan: DropshipPlan }) {
-  const { t } = useTranslation('wholesale');
-  if (plan.hasUnsentLines) {
-    const wasRefused = plan.supplierOrders.at(-1)?.status === 'cancelled';
-    if (wasRefused) return <Notice tone="bad" message={t('dropship.refused')} />;
-    return (
-      <Notice
-        tone="caution"
-        message={t(isPaymentDue(order) ? 'dropship.unpaid' : 'dropship.unsent')}
-      />
-    );
-  }
-  const isWaiting = plan.supplierOrders.some(
-    (sent) => sent.status !== 'cancelled' && !hasShipped(sent),
-  );
-  if (isWaiting && isPaymentDue(order))
-    return <Notice tone="caution" message={t('dropship.unpaidShipment')} />;
+function findNextStep(
+  order: OrderDetail,
+  { hasUnsentLines, supplierOrders, offers }: DropshipPlan,
+): keyof typeof NEXT_STEP_TONES | null {
   const isMixed = order.lines.some((line) => !line.isDropship);
-  return (
-    isWaiting && (
-      <Notice tone="info" message={t(isMixed ? 'dropship.mixed' : 'dropship.automatic')} />
-    )
-  );
+  if (hasUnsentLines) {
+    if (supplierOrders.at(-1)?.status === 'cancelled') return 'refused';
+    if (offers.length === 0) return 'unavailable';
+    return isPaymentDue(order) ? 'unpaid' : 'unsent';
+  }
+  if (order.isAwaitingSupplier) {
+    if (isPaymentDue(order)) return 'unpaidShipment';
+    return isMixed ? 'mixed' : 'automatic';
+  }
+  const isOpen = order.status !== 'cancelled' && !hasShipped(order);
+  if (isOpen && isMixed && supplierOrders.some(hasShipped)) return 'ownPartDue';
+  return offers.length > 0 && isPaymentDue(order) ? 'unpaid' : null;
 }
 
 export function DropshipSection({ order }: { order: OrderDetail }) {
@@ -67,10 +72,11 @@ export function DropshipSection({ order }: { order: OrderDetail }) {
   if (!plan || (plan.offers.length + plan.supplierOrders.length === 0 && !plan.hasUnsentLines))
     return null;
 
+  const nextStep = findNextStep(order, plan);
   const openOffer = plan.offers.find((offer) => offer.affiliationId === affiliationId);
   return (
     <Section title={t('dropship.title')}>
-      <NextStepNotice order={order} plan={plan} />
+      {nextStep && <Notice tone={NEXT_STEP_TONES[nextStep]} message={t(`dropship.${nextStep}`)} />}
       {plan.supplierOrders.length > 0 && (
         <RowPanel>
           {plan.supplierOrders.map((sent) => (
@@ -88,10 +94,10 @@ export function DropshipSection({ order }: { order: OrderDetail }) {
       {plan.offers.map((offer) => (
         <PillButton
           key={offer.affiliationId}
-          variant={plan.hasUnsentLines ? 'primary' : 'secondary'}
+          variant={offer.lines.some((line) => line.isSuggested) ? 'primary' : 'secondary'}
           icon="paper-plane-outline"
           label={t('dropship.forward', { name: offer.supplierName })}
-          disabled={plan.hasUnsentLines && isPaymentDue(order)}
+          disabled={isPaymentDue(order)}
           onPress={() => setAffiliationId(offer.affiliationId)}
         />
       ))}

@@ -92,7 +92,7 @@ export function ResellerList({ profile }: { profile: SupplierProfileDetail }) {
           status: <AffiliationTag status={reseller.status} />,
         })}
       />
-      {openReseller && (
+      {openReseller && priceLists.length > 0 && (
         <ResellerSheet
           reseller={openReseller}
           priceListId={findPriceList(openReseller)?.id ?? null}
