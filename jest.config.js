@@ -2,6 +2,13 @@
 const UNTRANSFORMED_PACKAGES_PATTERN =
   '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|uuid))';
 
+/**
+ * Babel is several times slower than esbuild, so it gets only what needs it: React Native's Flow
+ * source, and the files whose `jest.mock` calls must be hoisted.
+ */
+const BABEL_PATHS = '/node_modules/(react-native/|@react-native|jest-expo/)|/tests/native/';
+const ESBUILD_FILES_PATTERN = `^(?!.*(${BABEL_PATHS})).*\\.[jt]sx?$`;
+
 module.exports = {
   testTimeout: 600_000,
   // Both platforms sign in as the same users, and a new code replaces the previous one.
@@ -15,6 +22,12 @@ module.exports = {
     setupFiles: ['<rootDir>/tests/native/support/mockNativeModules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+    transform: {
+      [ESBUILD_FILES_PATTERN]: [
+        '<rootDir>/tests/native/support/esbuildTransformer.js',
+        { platform },
+      ],
+    },
     transformIgnorePatterns: [UNTRANSFORMED_PACKAGES_PATTERN],
   })),
 };

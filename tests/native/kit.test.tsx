@@ -1,0 +1,64 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { CalendarButton } from '@/components/ui/CalendarButton';
+import { Sheet } from '@/components/ui/Sheet';
+import '@/i18n';
+import { space } from '@/theme';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('@/hooks/useIsCompact', () => ({ useIsCompact: () => true }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.useFakeTimers();
+
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible');
+afterEach(() => void isKeyboardVisible.mockReturnValue(false));
+
+function renderOnPhone(element) {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Portal.Host>{element}</Portal.Host>
+    </SafeAreaInsetsContext>,
+  );
+}
+
+function renderSheet() {
+  renderOnPhone(<Sheet title="Filtros" onClose={jest.fn()} />);
+  return screen.getByLabelText('Filtros');
+}
+
+/** Android's calendar is a dialog that a call opens, and that of iOS is a view. */
+function getCalendarProps() {
+  return Platform.OS === 'android'
+    ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+    : screen.UNSAFE_getByType(DateTimePicker).props;
+}
+
+test('a sheet clears the home indicator', () => {
+  expect(renderSheet()).toHaveStyle({ paddingBottom: INSETS.bottom + space.sm });
+});
+
+test('a sheet leaves no gap above the keyboard', () => {
+  isKeyboardVisible.mockReturnValue(true);
+  expect(renderSheet()).toHaveStyle({ paddingBottom: space.sm });
+});
+
+test('a sheet hides the keyboard of the field behind it', () => {
+  isKeyboardVisible.mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderSheet();
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test("the calendar reports the device's day, also late at night", () => {
+  const onChange = jest.fn();
+  renderOnPhone(<CalendarButton value={null} onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText('Calendario'));
+  getCalendarProps().onValueChange({}, new Date(2027, 2, 5, 23, 30));
+  expect(onChange).toHaveBeenCalledWith('2027-03-05');
+});
