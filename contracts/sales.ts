@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { UNITS } from '@persiana/domain/catalog/units';
 import { REFUND_KINDS } from '@persiana/domain/refunds/refund';
-import {
-  EXCHANGE_GROUP,
-  OFF_CATALOG_GROUP,
-  UNASSIGNED_KEY,
-} from '@persiana/domain/reports/groupings';
+import { OFF_CATALOG_GROUP, UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
 import { SALE_CHANNELS } from '@persiana/domain/sales/channels';
-import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHODS, SETTLEMENT_METHODS } from '@persiana/domain/sales/payments';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
 import {
@@ -66,7 +62,7 @@ export const saleHeaderSchema = z.object({
 
 const saleSummarySchema = saleHeaderSchema.extend({
   customerName: z.string().nullable(),
-  methods: z.array(z.enum(PAYMENT_METHODS)),
+  methods: z.array(z.enum(SETTLEMENT_METHODS)),
 });
 
 const saleRefundSchema = z.object({
@@ -88,6 +84,7 @@ const saleSchema = saleHeaderSchema.extend({
   customerId: idSchema.nullable(),
   customerEmail: z.string().nullable(),
   orderId: idSchema.nullable().describe('The order that became this sale'),
+  isSwap: z.boolean().describe('It replaced goods with another size or colour'),
   buyer: buyerSchema,
   lines: z.array(saleLineSchema),
   payments: z.array(salePaymentSchema),
@@ -109,7 +106,7 @@ export const saleFiltersSchema = z
     branchId: idSchema,
     registerId: idSchema,
     channel: z.enum(SALE_CHANNELS),
-    method: z.enum([...PAYMENT_METHODS, EXCHANGE_GROUP.key]),
+    method: z.enum(SETTLEMENT_METHODS),
     status: z.enum(SALE_STATUS_FILTERS),
     sellerId: groupIdSchema,
     customerId: idSchema,

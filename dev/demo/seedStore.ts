@@ -100,7 +100,7 @@ function buildSections(giftCategoryId: string | null): StoreSection[] {
   ];
 }
 
-async function publishStore({ admin, mainBranchId }: DemoShop): Promise<string> {
+async function publishStore({ admin, mainBranchId, secondBranchId }: DemoShop): Promise<string> {
   const { items: categories } = await admin.call(productsApi.listCategories);
   const { version, draft } = await admin.call(storeApi.getStore);
   const saved = await admin.call(storeApi.saveStoreDraft, {
@@ -115,6 +115,7 @@ async function publishStore({ admin, mainBranchId }: DemoShop): Promise<string> 
       backgroundColor: '#F6F7F1',
       sections: buildSections(categories.find(({ name }) => name === 'Regalería')?.id ?? null),
       branchId: mainBranchId,
+      pickupBranchIds: [mainBranchId, secondBranchId],
       transfer: { isEnabled: true, account: 'demo.no.transferir', holder: 'Marta Giménez' },
       acceptsOnlinePayment: true,
       offersCarrier: true,
@@ -140,7 +141,7 @@ async function placeOrder(
     if (!variant) throw new Error(`No demo product matches "${search}"`);
     await shopper.addToCart(variant, quantity);
   }
-  await shopper.checkOut(order.details);
+  await shopper.checkOut({ ...order.details, pickupBranchId: branchId });
 }
 
 async function advanceOrder({ salesperson }: DemoShop, { details, status }: DemoOrder) {

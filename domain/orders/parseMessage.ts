@@ -26,8 +26,22 @@ const ITEM_SEPARATOR =
 
 const NUMBER_WORDS = new Map(
   Object.entries({
-    ...{ un: 1, una: 1, uno: 1, dos: 2, tres: 3, cuatro: 4, cinco: 5, seis: 6, siete: 7 },
-    ...{ ocho: 8, nueve: 9, diez: 10, once: 11, doce: 12, quince: 15, veinte: 20 },
+    un: 1,
+    una: 1,
+    uno: 1,
+    dos: 2,
+    tres: 3,
+    cuatro: 4,
+    cinco: 5,
+    seis: 6,
+    siete: 7,
+    ocho: 8,
+    nueve: 9,
+    diez: 10,
+    once: 11,
+    doce: 12,
+    quince: 15,
+    veinte: 20,
   }),
 );
 

@@ -1,4 +1,4 @@
-import { sumPayments, type MethodAmount } from '../sales/payments';
+import type { MethodAmount } from '../sales/payments';
 
 /** A swap is an even exchange for another variant of the same product. */
 export const REFUND_KINDS = ['return', 'exchange', 'swap', 'cancellation'] as const;
@@ -22,8 +22,9 @@ interface PaidSale {
 
 /** The methods that the counter offers. Only its provider can give an online payment back. */
 export function listRefundMethods({ customerId, payments }: PaidSale): RefundMethod[] {
+  const hasOwnPayment = payments.some(({ method, amount }) => amount > 0 && method !== 'online');
   return REFUND_METHODS.filter((method) => {
-    if (method === 'original') return payments.length > 0 && sumPayments(payments, 'online') === 0;
+    if (method === 'original') return hasOwnPayment;
     return method !== 'account' || customerId !== null;
   });
 }

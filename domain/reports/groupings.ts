@@ -47,9 +47,6 @@ export const UNASSIGNED_LABELS = {
 /** The lines with no product, such as shipping, in a grouping by category, size or colour. */
 export const OFF_CATALOG_GROUP = { key: 'offCatalog', label: 'Envíos y varios' } as const;
 
-/** What returned goods paid for, in a grouping by payment method. */
-export const EXCHANGE_GROUP = { key: 'exchange', label: 'Cambio de mercadería' } as const;
-
 export function isInterval(grouping: SaleGrouping): grouping is Interval {
   return grouping in INTERVAL_LABELS;
 }

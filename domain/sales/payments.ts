@@ -13,6 +13,10 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   online: 'Pago online',
 };
 
+/** Lists and reports also show returned goods as a way in which a sale was paid. */
+export const SETTLEMENT_METHODS = [...PAYMENT_METHODS, 'exchange'] as const;
+export const SETTLEMENT_METHOD_LABELS = { ...PAYMENT_METHOD_LABELS, exchange: 'Cambio' };
+
 export interface MethodAmount {
   method: PaymentMethod;
   amount: Centavos;

@@ -71,6 +71,7 @@ test('a store is published, sells on its own host name with no JavaScript, and d
   const page = await openApp(shop.admin, { viewport: DESKTOP });
   await openMenuItem(page, 'Tienda online');
   await getButton(page, 'Publicar tienda').click();
+  await getButton(page, 'Abrir tienda').waitFor();
   await getText(page, 'Dominio propio').click();
   await getField(page, 'Dominio').fill('ceibo.localhost');
   await getButton(page, 'Agregar dominio').click();
@@ -105,6 +106,10 @@ test('a message arrives live, and its proposed lines are confirmed and delivered
   const page = await openApp(shop.admin, { route: '/orders' });
   await expect(getText(page, 'Todavía no hay pedidos')).toBeVisible();
   await page.evaluate(RECORD_NOTIFICATIONS);
+  // The app announces no order that is in its first count of unread ones.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.endsWith('/orders/unread')),
+  );
   await sendInboundMessage(shop, { text: 'Hola! 2 yerba playadito 1kg' });
 
   await expect.poll(() => page.evaluate('window.notificationTitle')).toBe('Nuevo pedido #1');

@@ -5,14 +5,13 @@ import { productsApi } from '@persiana/contracts/products';
 import { SALE_STATUS_FILTERS, type SaleFilters } from '@persiana/contracts/sales';
 import { teamApi } from '@persiana/contracts/team';
 import {
-  EXCHANGE_GROUP,
   SALE_GROUPING_LABELS,
   UNASSIGNED_KEY,
   UNASSIGNED_LABELS,
   type VariantOption,
 } from '@persiana/domain/reports/groupings';
 import { SALE_CHANNEL_LABELS, SALE_CHANNELS } from '@persiana/domain/sales/channels';
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { SETTLEMENT_METHOD_LABELS, SETTLEMENT_METHODS } from '@persiana/domain/sales/payments';
 import type { Option } from '@/components/ui';
 import { useApiQuery } from '../useApiQuery';
 import { useWorkspace } from '../useWorkspace';
@@ -77,10 +76,7 @@ export function useSaleFilterOptions({
     branchId: toOptions(branches),
     status: SALE_STATUS_FILTERS.map((value) => ({ value, label: t(`status.${value}`) })),
     channel: SALE_CHANNELS.map((value) => ({ value, label: SALE_CHANNEL_LABELS[value] })),
-    method: [
-      ...PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] })),
-      { value: EXCHANGE_GROUP.key, label: EXCHANGE_GROUP.label },
-    ],
+    method: SETTLEMENT_METHODS.map((value) => ({ value, label: SETTLEMENT_METHOD_LABELS[value] })),
     sellerId: [
       ...toOptions(sellers?.items),
       { value: UNASSIGNED_KEY, label: UNASSIGNED_LABELS.seller },

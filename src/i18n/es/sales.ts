@@ -108,6 +108,7 @@ export const sales = {
     outOfStock: 'Sin stock en esta sucursal',
     quantity: 'De {{quantity}}, cambia',
     hint: 'El cliente no paga ni recibe nada, aunque haya subido el precio o terminado la promoción. Si el talle que quiere cuesta más, hacé un cambio de producto.',
+    difference: 'Diferencia',
     submit: 'Confirmar cambio',
     done: 'Registramos el cambio. Este es el ticket nuevo.',
   },

@@ -88,6 +88,7 @@ export const stock = {
     title: 'Productos',
     add: 'Agregar producto',
     remove: 'Quitar {{name}}',
+    added: 'Agregaste {{name}}.',
     unknownBarcode: 'Ningún producto tiene el código {{barcode}}.',
   },
   counts: { title: 'Recuentos' },

@@ -172,6 +172,22 @@ describe('a swap of size at another branch', () => {
     assert.equal(refunds[0].exchangeSaleId, null);
   });
 
+  test('is listed as paid with returned goods', async () => {
+    const sale = await createSale();
+    await swapAfterPriceRise(sale);
+    const [{ methods }] = (await sale.manager.call(salesApi.listSales)).items;
+    assert.deepEqual(methods, ['exchange']);
+  });
+
+  test('cannot be cancelled', async () => {
+    const sale = await createSale();
+    const cancellation = { saleId: await swapAfterPriceRise(sale), reason: 'Error de carga' };
+    assert.equal(
+      (await sale.manager.expectRefusal(refundsApi.cancelSale, cancellation)).code,
+      'swap_sale',
+    );
+  });
+
   test('is refused for a dearer size', async () => {
     const sale = await createSale();
     await changePrice(sale.shop, sale.medium, 100_001);

@@ -269,6 +269,13 @@ describe('pickup at two branches', () => {
     assert.match(body, /Buzo no tiene stock para envío/);
   });
 
+  test('a cart that no one branch can fulfil says what to order apart', async () => {
+    const store = await createPickupStore();
+    await store.shopper.addToCart(store.product);
+    await store.shopper.addToCart(await createProduct(store, { isStoreVisible: true }));
+    assert.match((await store.shopper.request('/carrito')).body, /comprá en otro pedido: Buzo\./);
+  });
+
   test("a sale of a pickup branch's last unit shows on the next request", async () => {
     const store = await createPickupStore();
     await store.shopper.request('/');

@@ -191,6 +191,14 @@ describe('publishing', () => {
     assert.equal(message, 'Activá al menos una forma de pago.');
   });
 
+  test('a store that offers online payment with no provider is refused', async (context) => {
+    context.mock.method(server.runtime.services.connectors, 'payments', () => null);
+    const { message } = await expectPublishingRefusal(await createShop(server), {
+      acceptsOnlinePayment: true,
+    });
+    assert.match(message, /^Conectá el pago online/);
+  });
+
   test('a paused store serves only its tracking pages', async () => {
     const store = await createStore(server);
     const { pageUrl } = await placeWebOrder(store);

@@ -17,9 +17,26 @@ import { getAvailableStock } from './orderStock';
 import { renderOrderText } from './renderOrderMessage';
 
 const STORED_FIELDS = [
-  ...['id', 'branchId', 'number', 'channel', 'status', 'version', 'activityAt', 'isUnread'],
-  ...['hasWithdrawal', 'contact', 'customerId', 'note', 'total', 'couponCode', 'paymentOption'],
-  ...['delivery', 'trackingCode', 'carrierStatus', 'saleId', 'deliveryNoteId'],
+  'id',
+  'branchId',
+  'number',
+  'channel',
+  'status',
+  'version',
+  'activityAt',
+  'isUnread',
+  'hasWithdrawal',
+  'contact',
+  'customerId',
+  'note',
+  'total',
+  'couponCode',
+  'paymentOption',
+  'delivery',
+  'trackingCode',
+  'carrierStatus',
+  'saleId',
+  'deliveryNoteId',
 ] as const;
 
 async function listLines(scope: Scope, order: Order): Promise<OrderDetail['lines']> {

@@ -36,7 +36,7 @@ export { notifyShopper } from './notifyShopper';
 export { observeOrders } from './observers';
 export { getPermittedOrder, withLockedOrder } from './orderAccess';
 export { getAvailableStock } from './orderStock';
-export { findReceivedPayment } from './payments/findReceivedPayment';
+export { findReceivedPayment, isPaymentDue } from './payments/findReceivedPayment';
 export { reassignOrderLines } from './reassignOrderLines';
 export { markOrderUnread, recordOrderEvent } from './recordOrderEvent';
 export { requestWithdrawal } from './requestWithdrawal';

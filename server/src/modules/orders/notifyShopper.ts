@@ -11,7 +11,7 @@ import { enqueueJob, type JobHandler } from '../../jobs/job';
 import { Branch } from '../business';
 import { connectIntegration } from '../connections';
 import type { Order } from './models';
-import { findReceivedPayment } from './payments/findReceivedPayment';
+import { isPaymentDue } from './payments/findReceivedPayment';
 import { renderOrderMail, renderOrderText, type OrderMessage } from './renderOrderMessage';
 
 export const mailShopperJob: JobHandler<MailMessage> = {
@@ -41,8 +41,7 @@ export async function buildOrderMessage(
     SELECT coalesce(s.published->>'name', b.name) AS name, s.published->>'email' AS email
     FROM businesses b LEFT JOIN stores s ON s.business_id = b.id WHERE b.id = ${scope.businessId}`);
   if (!seller) throw new Error(`Business ${scope.businessId} does not exist`);
-  const isPaymentDue = order.status !== 'cancelled' && !(await findReceivedPayment(scope, order));
-  return { order, notice, seller, isPaymentDue };
+  return { order, notice, seller, isPaymentDue: await isPaymentDue(scope, order) };
 }
 
 export async function notifyShopper(scope: TransactionScope, order: Order, notice: ShopperNotice) {

@@ -7,7 +7,7 @@ import type { RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
 import type { Reply } from '../../http/route';
-import { SALE_CODE, SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from '../sales';
+import { listSaleLines, SALE_CODE, SALE_HEADER_COLUMNS } from '../sales';
 import { listSwapOptions } from './listSwapOptions';
 
 const LOOKUPS_PER_USER: RateLimit = { name: 'receiptLookup', maxAttempts: 120, windowSeconds: 60 };
@@ -29,9 +29,7 @@ export async function getReturnableSale(
   if (!sale) throw createNotFoundError('No encontramos una venta con ese código.');
 
   const [lines, refunds, swapOptions] = await Promise.all([
-    context.query<ReturnableSale['lines'][number]>(
-      sql`SELECT ${SALE_LINE_COLUMNS} FROM sale_lines l WHERE l.sale_id = ${sale.id} ORDER BY l.id`,
-    ),
+    listSaleLines(context, sale.id),
     context.query<ReturnableSale['refunds'][number]>(
       sql`SELECT payments FROM refunds WHERE sale_id = ${sale.id}`,
     ),

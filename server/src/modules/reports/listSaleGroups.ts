@@ -1,6 +1,5 @@
 import type { ReportFilters, SalesRow } from '@persiana/contracts/reports';
 import {
-  EXCHANGE_GROUP,
   isVariantOption,
   OFF_CATALOG_GROUP,
   UNASSIGNED_KEY,
@@ -8,14 +7,12 @@ import {
   type SaleDimension,
 } from '@persiana/domain/reports/groupings';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { SETTLEMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import { buildOptionSql } from '../sales';
 import { listReportBranchIds } from './reportScope';
 import { selectPaymentTotals, selectProductTotals, selectSaleTotals } from './totals/selectTotals';
-
-const METHOD_LABELS = { ...PAYMENT_METHOD_LABELS, [EXCHANGE_GROUP.key]: EXCHANGE_GROUP.label };
 
 function buildGoodsLabel(name: Sql, unassignedLabel: string): Sql {
   return sql`CASE key WHEN ${OFF_CATALOG_GROUP.key} THEN ${OFF_CATALOG_GROUP.label}
@@ -26,7 +23,7 @@ const LABELS: Record<SaleDimension, Sql> = {
   hour: sql`key || ' h'`,
   branch: sql`(SELECT name FROM branches WHERE id = key)`,
   channel: sql`${JSON.stringify(SALE_CHANNEL_LABELS)}::json ->> key`,
-  method: sql`${JSON.stringify(METHOD_LABELS)}::json ->> key`,
+  method: sql`${JSON.stringify(SETTLEMENT_METHOD_LABELS)}::json ->> key`,
   seller: sql`coalesce((SELECT name FROM users WHERE id = key), ${UNASSIGNED_LABELS.seller})`,
   category: buildGoodsLabel(
     sql`(SELECT name FROM categories WHERE id = key::uuid)`,

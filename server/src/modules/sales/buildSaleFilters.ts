@@ -1,5 +1,5 @@
 import type { SaleFilters } from '@persiana/contracts/sales';
-import { EXCHANGE_GROUP, UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
+import { UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
 import { parseSaleCode } from '@persiana/domain/sales/saleCode';
 import { BUSINESS_TIME_ZONE, getDateInterval } from '@persiana/domain/time';
 import type { Scope } from '../../db/scope';
@@ -24,7 +24,7 @@ function buildGroupFilter(column: Sql, key: string | undefined): Sql {
 }
 
 function buildMethodFilter({ method }: SaleFilters): Sql {
-  if (method === EXCHANGE_GROUP.key) return sql`AND s.exchange_credit > 0`;
+  if (method === 'exchange') return sql`AND s.exchange_credit > 0`;
   return buildFilter(method, sql`s.payments @> ${JSON.stringify([{ method }])}::jsonb`);
 }
 

@@ -4,7 +4,8 @@ import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import type { Reply } from '../../http/route';
 import { findSaleInvoice, getBuyer } from '../documents';
-import { SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleSql';
+import { listSaleLines } from './listSaleLines';
+import { IS_SWAP, SALE_HEADER_COLUMNS } from './saleSql';
 
 type SaleRow = Reply<Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice'>>;
 
@@ -24,6 +25,7 @@ function listRefunds(context: RequestContext, saleId: string) {
 export async function getSale(context: RequestContext, { saleId }: { saleId: string }) {
   const [sale] = await context.query<SaleRow>(sql`
     SELECT ${SALE_HEADER_COLUMNS}, s.payments, s.exchange_credit, s.seller_id, s.customer_id,
+      ${IS_SWAP} AS is_swap,
       (SELECT email FROM customers WHERE id = s.customer_id) AS customer_email,
       (SELECT id FROM orders WHERE sale_id = s.id) AS order_id
     FROM sales s WHERE s.business_id = ${context.businessId} AND s.id = ${saleId}`);
@@ -31,9 +33,7 @@ export async function getSale(context: RequestContext, { saleId }: { saleId: str
   assertBranchAccess(context, sale.branchId);
 
   const [lines, refunds, invoice] = await Promise.all([
-    context.query<SaleDetail['lines'][number]>(
-      sql`SELECT ${SALE_LINE_COLUMNS} FROM sale_lines l WHERE l.sale_id = ${saleId} ORDER BY l.id`,
-    ),
+    listSaleLines(context, saleId),
     listRefunds(context, saleId),
     findSaleInvoice(context, saleId),
   ]);

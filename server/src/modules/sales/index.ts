@@ -8,10 +8,11 @@ import { getSalesTotals } from './getSalesTotals';
 import { listSales } from './listSales';
 
 export { acceptHeldSale } from './acceptHeldSale';
+export { listSaleLines } from './listSaleLines';
 export { lockSale, type LockedSale, type StoredSaleLine } from './lockSale';
 export { markSaleCancelled } from './markSaleCancelled';
 export { recordSale, type NewSale } from './recordSale';
-export { buildOptionSql, SALE_CODE, SALE_HEADER_COLUMNS, SALE_LINE_COLUMNS } from './saleSql';
+export { buildOptionSql, IS_SWAP, SALE_CODE, SALE_HEADER_COLUMNS } from './saleSql';
 
 export const salesModule: ServerModule = {
   routes: [

@@ -5,7 +5,7 @@ import { sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
 import { buildSaleFilters } from './buildSaleFilters';
-import { SALE_HEADER_COLUMNS } from './saleSql';
+import { SALE_HEADER_COLUMNS, SALE_METHODS } from './saleSql';
 
 export async function listSales(
   context: RequestContext,
@@ -21,8 +21,7 @@ export async function listSales(
   const rows = await context.query<Reply<SaleSummary>>(sql`
     SELECT ${SALE_HEADER_COLUMNS},
       (SELECT name FROM customers WHERE id = s.customer_id) AS customer_name,
-      ARRAY(SELECT DISTINCT method FROM jsonb_to_recordset(s.payments) AS (method text)
-        ORDER BY method) AS methods
+      ARRAY ${SALE_METHODS} AS methods
     FROM unnest(${branchIds}::uuid[]) AS branch (id), LATERAL (
       SELECT * FROM sales s
       WHERE s.branch_id = branch.id ${await buildSaleFilters(context, filters)} ${pageClause}

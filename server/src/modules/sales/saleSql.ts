@@ -5,6 +5,15 @@ import { raw, sql, type Sql } from '../../db/sql';
 /** What `parseSaleCode` gives, for the sale `s`. The length is a literal, to match the index. */
 export const SALE_CODE = sql`right(s.id::text, ${raw(String(SALE_CODE_LENGTH))})`;
 
+/** Whether `s` is the new sale of a swap: the only exchange that is made with no register. */
+export const IS_SWAP = sql`(s.exchange_credit > 0 AND s.register_id IS NULL)`;
+
+/** How the sale `s` was paid, as rows of `(method)`. Returned goods count as a method. */
+export const SALE_METHODS = sql`(
+  SELECT method FROM jsonb_to_recordset(s.payments) AS (method text, amount bigint) WHERE amount > 0
+  UNION SELECT 'exchange' WHERE s.exchange_credit > 0
+  ORDER BY method)`;
+
 /** The properties of a `SaleHeader`, for the sale `s`. */
 export const SALE_HEADER_COLUMNS = sql`
   s.id, s.branch_id, s.channel, s.status, s.is_held, s.sold_at, s.total,

@@ -13,6 +13,13 @@ async function findCheckoutBlocker(
   draft: StoreConfig,
 ): Promise<string | null> {
   const { paymentOptions, deliveryKinds } = await getCheckoutOptions(context, draft);
+  // The store's pages would advertise what its checkout cannot offer.
+  if (draft.acceptsOnlinePayment && !paymentOptions.includes('online')) {
+    return 'Conectá el pago online en Ajustes › Conexiones, o desactivalo.';
+  }
+  if (draft.offersCarrier && !deliveryKinds.includes('shipping')) {
+    return 'Conectá el envío por correo en Ajustes › Conexiones, o desactivalo.';
+  }
   if (deliveryKinds.length === 0) return 'Activá al menos una forma de entrega.';
   if (paymentOptions.length === 0) return 'Activá al menos una forma de pago.';
   if (

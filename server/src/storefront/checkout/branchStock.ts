@@ -1,10 +1,12 @@
 /** A cart can hold the stock of several branches, but one branch must fulfil its order. */
+import { minBy } from 'es-toolkit';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { StoreVariant } from '../catalog';
-import type { Storefront } from '../storefront';
+import { offersShipping, type Storefront } from '../storefront';
 
-interface Selection {
+export interface Selection {
   variant: StoreVariant;
+  name: string;
   quantity: Quantity;
 }
 
@@ -19,12 +21,34 @@ export function findSource(
   return business.allowsNegativeStock ? 'branch' : null;
 }
 
-/** Why the items cannot be picked up at `branchId`, in the shopper's words, or null when they can. */
-export function findPickupRefusal(
-  storefront: Storefront,
-  branchId: string,
-  items: (Selection & { name: string })[],
-): string | null {
-  const missingItem = items.find((item) => findSource(storefront, branchId, item) !== 'branch');
-  return missingItem ? `${missingItem.name} no tiene stock suficiente en este local.` : null;
+function listMissingForPickup(storefront: Storefront, branchId: string, items: Selection[]) {
+  return items.filter((item) => findSource(storefront, branchId, item) !== 'branch');
+}
+
+function listMissingForShipping(storefront: Storefront, items: Selection[]) {
+  return items.filter((item) => findSource(storefront, storefront.branch.id, item) === null);
+}
+
+/** Each refusal is in the shopper's words, and is null when there is no cause for one. */
+export function findPickupRefusal(storefront: Storefront, branchId: string, items: Selection[]) {
+  const [item] = listMissingForPickup(storefront, branchId, items);
+  return item ? `${item.name} no tiene stock suficiente en este local.` : null;
+}
+
+export function findShippingRefusal(storefront: Storefront, items: Selection[]) {
+  const [item] = listMissingForShipping(storefront, items);
+  return item ? `${item.name} no tiene stock para envío.` : null;
+}
+
+/** When no branch has every item, names the fewest that must go in another order. */
+export function findSplitRefusal(storefront: Storefront, items: Selection[]) {
+  const { config } = storefront;
+  const missingLists = config.pickupBranchIds.map((id) =>
+    listMissingForPickup(storefront, id, items),
+  );
+  if (offersShipping(config)) missingLists.push(listMissingForShipping(storefront, items));
+  const missingItems = minBy(missingLists, (list) => list.length) ?? [];
+  if (missingItems.length === 0) return null;
+  const names = missingItems.map(({ name }) => name).join(', ');
+  return `Estos productos están en locales distintos. Quitá y comprá en otro pedido: ${names}.`;
 }

@@ -5,7 +5,7 @@ import { findOwnShippingCost } from '@persiana/domain/store/shippingZones';
 import { describeParcel } from '../../integrations/shippingCarrier';
 import { attemptServiceCall } from '../../modules/orders';
 import type { Storefront } from '../storefront';
-import { findPickupRefusal, findSource } from './branchStock';
+import { findPickupRefusal, findShippingRefusal } from './branchStock';
 import type { CheckoutDetails } from './checkoutForm';
 import type { ShopperCart } from './priceStoredCart';
 
@@ -38,13 +38,8 @@ export async function listDeliveries(
     if (refusal) throw new RuleViolation('no_pickup', refusal, 'deliveryKind');
     return [PICKUP];
   }
-  const pickupOnlyItem = cart.items.find(
-    (item) => !findSource(storefront, storefront.branch.id, item),
-  );
-  if (pickupOnlyItem) {
-    const message = `${pickupOnlyItem.name} no tiene stock para envío. Retiralo en un local o quitalo del carrito.`;
-    throw new RuleViolation('pickup_only', message, 'deliveryKind');
-  }
+  const shippingRefusal = findShippingRefusal(storefront, cart.items);
+  if (shippingRefusal) throw new RuleViolation('pickup_only', shippingRefusal, 'deliveryKind');
   const { ownShipping } = storefront.config;
   const { postalCode } = details;
   const destination = { address: `${details.street}, ${details.city}`, postalCode };

@@ -2,21 +2,17 @@ import { sumBy, zipWith } from 'es-toolkit';
 import { formatQuantityWithUnit, isSellableQuantity } from '@persiana/domain/catalog/units';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import type { Centavos } from '@persiana/domain/numbers/money';
-import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { OrderLine, PaymentOption } from '@persiana/domain/orders/order';
 import { listPromisedMethods, priceOrderLines } from '@persiana/domain/orders/priceOrderLines';
 import { findCouponRefusal, type Coupon } from '@persiana/domain/promotions/coupons';
 import { findCoupon } from '../../modules/promotions';
-import { listProductsOfVariants, type StoreProduct, type StoreVariant } from '../catalog';
+import { listProductsOfVariants, type StoreProduct } from '../catalog';
 import type { Storefront } from '../storefront';
-import { findSource } from './branchStock';
+import { findSource, findSplitRefusal, type Selection } from './branchStock';
 import type { StoredCart } from './cartCookie';
 
-export interface CartItem {
+export interface CartItem extends Selection {
   product: StoreProduct;
-  variant: StoreVariant;
-  name: string;
-  quantity: Quantity;
   line: OrderLine;
 }
 
@@ -33,6 +29,8 @@ export interface ShopperCart {
   /** Null also when the cart's coupon was refused. */
   coupon: Coupon | null;
   couponRefusal: string | null;
+  /** Why the items cannot be bought in one order, or null when they can. */
+  stockRefusal: string | null;
   total: Centavos;
 }
 
@@ -44,8 +42,13 @@ export function describeShortage({ variant: { available }, line }: CartItem): st
     : 'Nos quedamos sin stock.';
 }
 
-export function canCheckOut({ items }: ShopperCart): boolean {
-  return items.length > 0 && !items.some(describeShortage);
+function findStockRefusal(storefront: Storefront, items: CartItem[]): string | null {
+  if (items.some(describeShortage)) return 'Ajustá las cantidades marcadas para continuar.';
+  return findSplitRefusal(storefront, items);
+}
+
+export function canCheckOut({ items, stockRefusal }: ShopperCart): boolean {
+  return items.length > 0 && stockRefusal === null;
 }
 
 /** What the store no longer offers is left out. */
@@ -83,7 +86,7 @@ export async function priceStoredCart(
     name,
     unitPrice: variant.price,
     quantity,
-    isDropship: findSource(storefront, branchId, { variant, quantity }) === 'supplier',
+    isDropship: findSource(storefront, branchId, { variant, name, quantity }) === 'supplier',
   }));
 
   const found = stored.coupon && (await findCoupon(storefront.scope, stored.coupon.code));
@@ -100,5 +103,12 @@ export async function priceStoredCart(
     paymentOption,
   });
   const items = zipWith(selections, lines, (selection, line) => ({ ...selection, line }));
-  return { items, lines, coupon, couponRefusal, total: sumBy(lines, (line) => line.total) };
+  return {
+    items,
+    lines,
+    coupon,
+    couponRefusal,
+    stockRefusal: findStockRefusal(storefront, items),
+    total: sumBy(lines, (line) => line.total),
+  };
 }

@@ -8,7 +8,7 @@ import type { Scope } from '../../db/scope';
 import { createNotFoundError } from '../../http/errors';
 import { Branch } from '../../modules/business';
 import {
-  findReceivedPayment,
+  isPaymentDue,
   Order,
   requestWithdrawal,
   startOnlinePayment,
@@ -45,12 +45,6 @@ async function getOrderByToken({ businessId }: Scope, request: Request): Promise
   });
   if (!order) throw createNotFoundError('Revisá el enlace que te enviamos por correo.');
   return order;
-}
-
-async function isPaymentDue(scope: Scope, order: Order): Promise<boolean> {
-  return (
-    order.status !== 'cancelled' && order.total > 0 && !(await findReceivedPayment(scope, order))
-  );
 }
 
 async function sendOrderPage(

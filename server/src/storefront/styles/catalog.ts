@@ -108,7 +108,7 @@ export const CATALOG_STYLES = css`
   .product {
     align-items: start;
     display: grid;
-    gap: 12px 56px;
+    gap: 12px clamp(24px, 4vw, 56px);
   }
   .product .offer {
     align-items: center;
@@ -121,6 +121,7 @@ export const CATALOG_STYLES = css`
   }
   .product .services {
     border-top: 1px solid var(--line);
+    grid-template-columns: 1fr;
     margin-top: 8px;
     padding-top: 24px;
   }
@@ -153,7 +154,6 @@ export const CATALOG_STYLES = css`
     display: grid;
     gap: 8px;
     grid-template-columns: repeat(auto-fill, minmax(150px, 1fr));
-    margin-top: 6px;
   }
   .purchase-row {
     align-items: end;
@@ -161,7 +161,7 @@ export const CATALOG_STYLES = css`
     gap: 12px;
     grid-template-columns: 112px 1fr;
   }
-  @media (min-width: 800px) {
+  @media (min-width: 720px) {
     .grid {
       grid-template-columns: repeat(4, 1fr);
     }

@@ -56,6 +56,9 @@ export const CHECKOUT_STYLES = css`
     gap: 10px;
     grid-template-columns: 1fr auto;
   }
+  .coupon label {
+    white-space: nowrap;
+  }
   .coupon .button {
     align-self: start;
     margin-top: 28px;
@@ -86,7 +89,7 @@ export const CHECKOUT_STYLES = css`
   }
   .progress {
     display: flex;
-    font-size: 0.75rem;
+    font-size: clamp(0.75rem, 1.5vw, 0.95rem);
     gap: 4px;
     text-align: center;
   }
@@ -110,16 +113,13 @@ export const CHECKOUT_STYLES = css`
   .progress [aria-current='step'] ~ li::before {
     background: var(--line);
   }
-  @media (min-width: 800px) {
+  @media (min-width: 720px) {
     .checkout {
-      grid-template-columns: 1fr minmax(0, 390px);
+      grid-template-columns: 1fr min(40vw, 390px);
     }
     .summary {
       position: sticky;
       top: 96px;
-    }
-    .progress {
-      font-size: 0.95rem;
     }
   }
 `;

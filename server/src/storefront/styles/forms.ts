@@ -15,6 +15,10 @@ export const FORM_STYLES = css`
     font-size: 0.92rem;
     font-weight: 600;
   }
+  legend {
+    margin-bottom: 6px;
+    padding: 0;
+  }
   .field-row {
     display: grid;
     gap: 16px;

@@ -125,8 +125,8 @@ export const FRAME_STYLES = css`
   }
   footer .container {
     display: grid;
-    gap: 32px 48px;
-    grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
+    gap: 32px clamp(24px, 3vw, 48px);
+    grid-template-columns: repeat(auto-fit, minmax(210px, 1fr));
     padding-block: 40px;
   }
   footer section {
@@ -144,14 +144,14 @@ export const FRAME_STYLES = css`
   footer .button {
     margin-top: 14px;
   }
-  @media (min-width: 800px) {
+  @media (min-width: 720px) {
     header {
       position: sticky;
       top: 0;
       z-index: 1;
     }
     .masthead {
-      grid-template: 'name search cart' auto / 1fr minmax(0, 460px) auto;
+      grid-template: 'name search cart' auto / 1fr min(42vw, 460px) auto;
       padding-block: 14px 10px;
     }
     .store-name {

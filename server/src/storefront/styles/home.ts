@@ -84,7 +84,7 @@ export const HOME_STYLES = css`
   .services {
     display: grid;
     gap: 14px 24px;
-    grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(min(210px, 100%), 1fr));
   }
   .services li {
     align-items: center;
@@ -99,7 +99,7 @@ export const HOME_STYLES = css`
     gap: 16px 48px;
     padding-top: clamp(28px, 5vw, 48px);
   }
-  @media (min-width: 800px) {
+  @media (min-width: 720px) {
     .banner {
       grid-auto-columns: 1fr;
       grid-auto-flow: column;

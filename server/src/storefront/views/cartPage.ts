@@ -1,12 +1,7 @@
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatQuantity, formatQuantityInput, ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { html } from '@persiana/domain/text/html';
-import {
-  canCheckOut,
-  describeShortage,
-  type CartItem,
-  type ShopperCart,
-} from '../checkout/priceStoredCart';
+import { describeShortage, type CartItem, type ShopperCart } from '../checkout/priceStoredCart';
 import { getProductPath, PATHS } from '../paths';
 import type { Storefront, Visit } from '../storefront';
 import { renderHiddenFields, renderTextField, type FormState } from './formFields';
@@ -121,11 +116,11 @@ export function renderCartPage(visit: Visit, page: CartPage): string {
         ${renderTotals({ lines: cart.lines, couponCode: cart.coupon?.code })}
         ${renderFreeShippingHint(storefront, cart)}
         ${
-          canCheckOut(cart)
+          cart.stockRefusal === null
             ? html`<a class="button" href="${storefront.basePath}${PATHS.checkout}"
                 >Iniciar compra</a
               >`
-            : renderAlert('Ajustá las cantidades marcadas para continuar.')
+            : renderAlert(cart.stockRefusal)
         }
         <a class="link" href="${storefront.basePath}${PATHS.products}">Seguir comprando</a>
       </section>

@@ -1,6 +1,6 @@
 import { VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
 import { html } from '@persiana/domain/text/html';
-import { findPickupRefusal } from '../checkout/branchStock';
+import { findPickupRefusal, findShippingRefusal } from '../checkout/branchStock';
 import type { CheckoutOptions, StorePaymentOption } from '../checkout/checkoutForm';
 import type { ShopperCart } from '../checkout/priceStoredCart';
 import { PATHS } from '../paths';
@@ -54,11 +54,14 @@ function renderShopperSection(form: FormState) {
   </section>`;
 }
 
-function renderPickupBranches(storefront: Storefront, { cart, form }: CheckoutPage) {
-  const choices = storefront.pickupBranches.map(({ id, name, address }) => {
+function listBranchChoices(storefront: Storefront, cart: ShopperCart): Choice[] {
+  return storefront.pickupBranches.map(({ id, name, address }) => {
     const refusal = findPickupRefusal(storefront, id, cart.items);
     return { value: id, label: name, detail: refusal ?? address, isDisabled: refusal !== null };
   });
+}
+
+function renderBranchChoices(form: FormState, choices: Choice[]) {
   const label = '¿En qué local retirás?';
   return html`<fieldset class="pickup-branches">
     <legend>${label}</legend>
@@ -66,13 +69,22 @@ function renderPickupBranches(storefront: Storefront, { cart, form }: CheckoutPa
   </fieldset>`;
 }
 
-function renderDeliverySection(storefront: Storefront, page: CheckoutPage) {
-  const { options, form } = page;
+function renderDeliverySection(storefront: Storefront, { cart, options, form }: CheckoutPage) {
+  const branchChoices = listBranchChoices(storefront, cart);
+  const canPickUp = branchChoices.some((choice) => !choice.isDisabled);
+  const shippingRefusal = findShippingRefusal(storefront, cart.items);
   const choices = {
-    pickup: { label: 'Retiro en el local', detail: `Gratis, en ${describePickup(storefront)}.` },
+    pickup: {
+      label: 'Retiro en el local',
+      detail: canPickUp
+        ? `Gratis, en ${describePickup(storefront)}.`
+        : 'Esta compra solo tiene envío a domicilio.',
+      isDisabled: !canPickUp,
+    },
     shipping: {
       label: 'Envío a domicilio',
-      detail: 'En el próximo paso ves las opciones y el costo.',
+      detail: shippingRefusal ?? 'En el próximo paso ves las opciones y el costo.',
+      isDisabled: shippingRefusal !== null,
     },
   };
   return html`<section class="panel">
@@ -82,7 +94,7 @@ function renderDeliverySection(storefront: Storefront, page: CheckoutPage) {
       { name: 'deliveryKind', label: 'Entrega' },
       options.deliveryKinds.map((value) => ({ value, ...choices[value] })),
     )}
-    ${storefront.pickupBranches.length > 1 && renderPickupBranches(storefront, page)}
+    ${branchChoices.length > 1 && renderBranchChoices(form, branchChoices)}
     <div class="stack shipping-address">
       ${renderTextField(form, { name: 'street', label: 'Calle, número y departamento', autocomplete: 'street-address' })}
       <div class="field-row">

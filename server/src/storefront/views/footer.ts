@@ -4,14 +4,14 @@ import { html } from '@persiana/domain/text/html';
 import { PATHS } from '../paths';
 import type { Storefront } from '../storefront';
 
-export function renderFooter({ config, business, branch, basePath }: Storefront) {
+export function renderFooter({ config, business, branch, pickupBranches, basePath }: Storefront) {
   const { name, description, phone, email } = config;
   return html`<footer>
     <div class="container">
       <section>
         <h2>${name}</h2>
         ${description && html`<p>${description}</p>`}
-        <p>${branch.address}</p>
+        ${pickupBranches.map(({ address }) => html`<p>${address}</p>`)}
         ${phone && html`<a class="link" href="tel:${phone.replace(/[^\d+]/g, '')}">${phone}</a>`}
         ${email && html`<a class="link" href="mailto:${email}">${email}</a>`}
       </section>

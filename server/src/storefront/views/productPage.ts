@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 import { getImagePath } from '@persiana/contracts/images';
 import { formatQuantityWithUnit, UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
@@ -63,7 +64,7 @@ function renderVariantChoice(
       describeAvailability(product, offeredVariant),
     ];
     return html`${renderHiddenFields({ variantId: offeredVariant.id })}
-      <p class="good">${description.filter(Boolean).join(' · ')}</p>`;
+      <p class="good">${compact(description).join(' · ')}</p>`;
   }
   // None is preselected, so that nobody buys a size by default.
   const options = product.variants.map(

@@ -41,10 +41,16 @@ function NewOrderActions({ order }: { order: OrderDetail }) {
   );
 }
 
+/** Shipping makes the sale, so an order that is paid at the door goes straight to delivered. */
+function getFulfilmentStatus({ delivery, paymentOption, isPaid }: OrderDetail) {
+  const isPaidAtDoor = delivery.method === 'own' && paymentOption === 'onDelivery' && !isPaid;
+  return delivery.method === 'pickup' || isPaidAtDoor ? 'delivered' : 'shipped';
+}
+
 function ReservedOrderActions({ order }: { order: OrderDetail }) {
   const { t } = useTranslation('orders');
   const [sheet, setSheet] = useState<'picking' | 'fulfilment' | null>(null);
-  const isPickup = order.delivery.method === 'pickup';
+  const status = getFulfilmentStatus(order);
   const needsPicking = order.status === 'accepted';
   const closeSheet = () => setSheet(null);
   return (
@@ -52,7 +58,7 @@ function ReservedOrderActions({ order }: { order: OrderDetail }) {
       <PillButton
         fill
         variant={needsPicking ? 'secondary' : 'primary'}
-        label={t(isPickup ? 'actions.deliver' : 'actions.ship')}
+        label={t(status === 'delivered' ? 'actions.deliver' : 'actions.ship')}
         disabled={order.isAwaitingSupplier}
         onPress={() => setSheet('fulfilment')}
       />
@@ -65,7 +71,7 @@ function ReservedOrderActions({ order }: { order: OrderDetail }) {
           // A payment that arrives while the sheet is open starts its form again.
           key={String(order.isPaid)}
           order={order}
-          status={isPickup ? 'delivered' : 'shipped'}
+          status={status}
           onClose={closeSheet}
         />
       )}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +64,7 @@ function HistorySection({ events }: Pick<OrderDetail, 'events'>) {
             <AppText variant="strong">{ORDER_EVENT_LABELS[kind]}</AppText>
             {note && kind !== 'message' ? <AppText>{note}</AppText> : null}
             <AppText variant="caption">
-              {[formatDateTime(occurredAt), userName].filter(Boolean).join(' · ')}
+              {compact([formatDateTime(occurredAt), userName]).join(' · ')}
             </AppText>
           </Stack>
         ))}

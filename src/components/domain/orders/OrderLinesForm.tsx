@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ordersApi, type LineProposal, type OrderDetail } from '@persiana/contracts/orders';
-import { formatMoney } from '@persiana/domain/numbers/money';
 import { multiplyByQuantity } from '@persiana/domain/numbers/quantity';
 import {
   DELIVERY_METHOD_LABELS,
@@ -14,7 +13,7 @@ import {
 } from '@persiana/domain/orders/order';
 import { CustomerPickerSheet } from '@/components/domain/customers/CustomerPickerSheet';
 import { ChoiceField, FormPage, MoneyField, TextField } from '@/components/forms';
-import { Columns, DetailRow, ListRow, Notice, Panel, RowPanel, Section } from '@/components/ui';
+import { Columns, ListRow, MoneyRow, Notice, Panel, RowPanel, Section } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { buildDraftLines, DraftLineList, type DraftLine } from './DraftLineList';
 import { OrderMessages } from './OrderMessages';
@@ -89,9 +88,7 @@ export function OrderLinesForm({ order, proposals }: OrderLinesFormProps) {
       parent={`/orders/${order.id}`}
       permission="orders.manage"
       submitLabel={t('lines.submit')}
-      footer={
-        <DetailRow label={t('lines.estimate')} variant="figure" value={formatMoney(estimate)} />
-      }
+      footer={<MoneyRow label={t('lines.estimate')} variant="figure" amount={estimate} />}
     >
       <OrderMessages
         title={t('lines.message', { name: order.contact.name })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { OrderDetail } from '@persiana/contracts/orders';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { DetailRow, ListRow, Panel, RowPanel, Section, StatusTag } from '@/components/ui';
+import { ListRow, MoneyRow, Panel, RowPanel, Section, StatusTag } from '@/components/ui';
 
 function LineTag({ order, line }: { order: OrderDetail; line: OrderDetail['lines'][number] }) {
   const { t } = useTranslation('orders');
@@ -31,21 +31,16 @@ export function OrderLinesSection({ order }: { order: OrderDetail }) {
       </RowPanel>
       <Panel gap="sm">
         {discount > 0 && (
-          <DetailRow
+          <MoneyRow
             label={code ? t('detail.couponDiscount', { code }) : t('detail.discount')}
             variant="amount"
-            color="good"
-            value={formatMoney(discount)}
+            amount={discount}
           />
         )}
         {delivery.cost > 0 && (
-          <DetailRow
-            label={t('detail.deliveryCost')}
-            variant="amount"
-            value={formatMoney(delivery.cost)}
-          />
+          <MoneyRow label={t('detail.deliveryCost')} variant="amount" amount={delivery.cost} />
         )}
-        <DetailRow label={t('detail.total')} variant="figure" value={formatMoney(order.total)} />
+        <MoneyRow label={t('detail.total')} variant="figure" amount={order.total} />
       </Panel>
     </Section>
   );

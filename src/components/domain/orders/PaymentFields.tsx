@@ -1,10 +1,10 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RECEIVABLE_METHODS, type OrderDetail } from '@persiana/contracts/orders';
-import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
+import type { Centavos } from '@persiana/domain/numbers/money';
 import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, TextField } from '@/components/forms';
-import { DetailRow } from '@/components/ui';
+import { MoneyRow } from '@/components/ui';
 import type { AppForm } from '@/hooks/useSchemaForm';
 
 const METHOD_OPTIONS = RECEIVABLE_METHODS.map((value) => ({
@@ -28,7 +28,7 @@ export function PaymentFields<Values extends FieldValues>(props: PaymentFieldsPr
   const { t } = useTranslation('orders');
   return (
     <>
-      <DetailRow label={t('payment.amount')} variant="figure" value={formatMoney(amount)} />
+      <MoneyRow label={t('payment.amount')} variant="figure" amount={amount} />
       <ChoiceField
         form={form}
         name={methodName}

@@ -25,7 +25,7 @@ export function RefundActions({ sale }: { sale: SaleDetail }) {
         label={t('refund.title')}
         onPress={() => router.push(`/sales/refund?saleId=${sale.id}`)}
       />
-      {sale.channel === 'pos' && (
+      {sale.channel === 'pos' && !sale.isSwap && (
         <PillButton
           fill
           variant="danger"

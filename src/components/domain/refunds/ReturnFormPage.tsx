@@ -67,7 +67,8 @@ export function ReturnFormPage({
 
   function changeLines(nextLines: RequestedLine[]): void {
     setLines(nextLines);
-    form.setValue('lines', nextLines, { shouldValidate: form.formState.isSubmitted });
+    form.setValue('lines', nextLines);
+    form.clearErrors('lines');
   }
 
   return (

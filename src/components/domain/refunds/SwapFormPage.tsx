@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { refundsApi, type ReturnableSale, type SwapLine } from '@persiana/contracts/refunds';
 import { computeRefundTotal, listRemainingParts } from '@persiana/domain/refunds/refundLines';
 import { FormPage } from '@/components/forms';
-import { AppText, Section } from '@/components/ui';
+import { AppText, MoneyRow, Section } from '@/components/ui';
 import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendCommand } from '@/hooks/useSendCommand';
@@ -52,13 +52,17 @@ export function SwapFormPage({ sale, header, children }: RefundFormProps) {
 
   function changeLine(saleLineId: string, line: SwapLine | undefined): void {
     const otherLines = lines.filter((other) => other.saleLineId !== saleLineId);
-    form.setValue('lines', compact([...otherLines, line]), {
-      shouldValidate: form.formState.isSubmitted,
-    });
+    form.setValue('lines', compact([...otherLines, line]));
+    form.clearErrors('lines');
   }
 
   return (
-    <FormPage {...header} form={form} submitLabel={t('swap.submit')}>
+    <FormPage
+      {...header}
+      form={form}
+      submitLabel={t('swap.submit')}
+      footer={<MoneyRow label={t('swap.difference')} variant="figure" amount={0} />}
+    >
       {children}
       <Section title={t('swap.lines')}>
         {listSwappableParts(sale).map(({ part, options }) => (
@@ -70,8 +74,8 @@ export function SwapFormPage({ sale, header, children }: RefundFormProps) {
             onChange={(line) => changeLine(part.line.id, line)}
           />
         ))}
-      </Section>
-      <AppText color="muted">{t('swap.hint')}</AppText>
+      </Section>{' '}
+      <AppText variant="caption">{t('swap.hint')}</AppText>
       {overrideSheet}
     </FormPage>
   );

@@ -71,7 +71,8 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
           row.saleCount !== null && t('saleCount', { count: row.saleCount }),
           row.quantity !== null && t('sales.quantity', { quantity: formatQuantity(row.quantity) }),
           row.refunded > 0 && t('sales.refundedAmount', { amount: formatMoney(row.refunded) }),
-          t('sales.previousAmount', { amount: formatMoney(row.previousTotal) }),
+          row.previousTotal !== 0 &&
+            t('sales.previousAmount', { amount: formatMoney(row.previousTotal) }),
         ]).join('\n'),
         value: formatMoney(row.total),
         status: renderChange(row),

@@ -7,7 +7,6 @@ import { formatDateTime } from '@persiana/domain/time';
 import { LoadingView, MessageView, PillButton } from '@/components/ui';
 import { useReturnableSale } from '@/hooks/refunds/useReturnableSale';
 import { REMOVABLE_FILTERS } from '@/hooks/sales/useSaleFilterOptions';
-import { SaleStatusTag } from './SaleStatusTag';
 
 function ReceiptLookupView({ search }: { search: string }) {
   const { t } = useTranslation(['sales', 'common']);
@@ -24,7 +23,6 @@ function ReceiptLookupView({ search }: { search: string }) {
       title={t('lookup.title', { branch: sale.branchName })}
       body={`${formatDateTime(sale.soldAt)} · ${formatMoney(sale.total)}`}
     >
-      <SaleStatusTag sale={sale} />
       <PillButton
         label={t('refund.title')}
         onPress={() => router.push(`/sales/refund?saleId=${sale.id}`)}

@@ -4,7 +4,7 @@ import { salesApi, type SaleFilters, type SaleSummary } from '@persiana/contract
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { SETTLEMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { formatDateTime, formatTime } from '@persiana/domain/time';
 import { DataList } from '@/components/ui';
@@ -21,7 +21,7 @@ interface SaleListProps {
 
 const formatCustomer = (sale: SaleSummary) => sale.customerName ?? FINAL_CONSUMER.name;
 const formatMethods = (sale: SaleSummary) =>
-  sale.methods.map((method) => PAYMENT_METHOD_LABELS[method]).join(' + ');
+  sale.methods.map((method) => SETTLEMENT_METHOD_LABELS[method]).join(' + ');
 
 export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
   const { t } = useTranslation('sales');
@@ -36,8 +36,8 @@ export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
       selectedId={selectedId}
       onPressItem={(sale) => onSelect(sale.id)}
       columns={[
-        { title: t('code'), flex: 1.4, render: (sale) => formatSaleCode(sale.id) },
-        { title: t('date'), flex: 1.3, render: (sale) => formatDateTime(sale.soldAt) },
+        { title: t('code'), flex: 1.7, render: (sale) => formatSaleCode(sale.id) },
+        { title: t('date'), flex: 1.45, render: (sale) => formatDateTime(sale.soldAt) },
         { title: t('filters.customerId'), flex: 1.6, render: formatCustomer },
         { title: t('filters.branchId'), render: (sale) => sale.branchName },
         { title: t('payment'), flex: 1.3, render: formatMethods },

@@ -2,11 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { SaleHeader } from '@persiana/contracts/sales';
 import { StatusTag } from '@/components/ui';
 
-export function SaleStatusTag({
-  sale,
-}: {
-  sale: Pick<SaleHeader, 'status' | 'isHeld' | 'refundedTotal'>;
-}) {
+export function SaleStatusTag({ sale }: { sale: SaleHeader }) {
   const { t } = useTranslation('sales');
   if (sale.status === 'cancelled') {
     return <StatusTag tone="bad" icon="close-circle" label={t('status.cancelled')} />;

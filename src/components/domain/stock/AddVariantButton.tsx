@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
+import { formatAttributes } from '@persiana/domain/catalog/variantName';
 import { PillButton, Row } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { callApi } from '@/services/api/callApi';
@@ -28,8 +29,10 @@ export function AddVariantButton({ branchId, onPick }: AddVariantButtonProps) {
   });
 
   function pickSearched(variant: VariantMatch): void {
-    setIsSearching(false);
     onPick(variant);
+    // Sizes and colours are added several at a time, so the search stays open after one.
+    if (formatAttributes(variant.attrs)) showToast(t('lines.added', { name: variant.name }));
+    else setIsSearching(false);
   }
 
   return (

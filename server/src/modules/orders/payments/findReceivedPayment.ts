@@ -5,3 +5,8 @@ import { OrderPayment, type Order } from '../models';
 export function findReceivedPayment({ transaction }: Scope, order: Order) {
   return OrderPayment.findOne({ where: { orderId: order.id, status: 'received' }, transaction });
 }
+
+export async function isPaymentDue(scope: Scope, order: Order): Promise<boolean> {
+  if (order.status === 'cancelled' || order.total === 0) return false;
+  return (await findReceivedPayment(scope, order)) === null;
+}

@@ -1,6 +1,5 @@
 /** How each table of totals is derived. Reads, the folding job and the checks all use these. */
 import { SPAN_DAY_COUNTS, SPAN_ORIGIN } from '@persiana/domain/reports/dateSpans';
-import { EXCHANGE_GROUP } from '@persiana/domain/reports/groupings';
 import { BUSINESS_TIME_ZONE } from '@persiana/domain/time';
 import { sql, type Sql } from '../../../db/sql';
 
@@ -83,7 +82,7 @@ export const PAYMENT_TOTALS: TotalsTable = {
       ${selectSold(PAYMENT_AMOUNT)} AS sold, ${selectRefunded(PAYMENT_AMOUNT)} AS refunded
     FROM ${joinEvents(source)}, LATERAL (
       SELECT * FROM jsonb_to_recordset(coalesce(r.payments, s.payments)) AS (method text, amount bigint)
-      UNION ALL SELECT ${EXCHANGE_GROUP.key}::text, coalesce(r.exchange_credit, s.exchange_credit)
+      UNION ALL SELECT 'exchange', coalesce(r.exchange_credit, s.exchange_credit)
     ) p
     WHERE p.amount <> 0`,
 };
