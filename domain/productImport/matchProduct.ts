@@ -12,7 +12,7 @@ export interface MatchState {
   matchedIds: Set<string>;
 }
 
-export type Match =
+type Match =
   | { kind: 'new' | 'ambiguous' }
   /** `renamed`: only the SKU is equal, so the user decides whether it is the same product. */
   | { kind: 'same' | 'renamed'; current: CatalogProduct };

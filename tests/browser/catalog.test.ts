@@ -118,20 +118,6 @@ test('a previewed raise is applied and then undone', async () => {
   await expect(getText(page, 'Se restauró 1 precio.')).toBeVisible();
 });
 
-test("the restock list fills in a supplier's goods receipt", async () => {
-  const shop = await createShop(server);
-  const lowStock = { stock: 1000, minimum: 3000, cost: 50_000 };
-  await createProduct(shop, { ...lowStock, name: 'Café', supplier: 'Tostadero' });
-  await createProduct(shop, { ...lowStock, name: 'Yerba', supplier: 'Molino Sur' });
-  const page = await browser.openApp(shop.admin, { route: '/purchasing' });
-
-  await getButton(page, 'Ingresar').last().click();
-  await getButton(page, 'Confirmar ingreso').click();
-
-  await expect(getFigure(page, 'Proveedor')).toContainText('Molino Sur');
-  await expect(getFigure(page, 'Total al costo')).toContainText('2.500,00');
-});
-
 test('a product with no barcode gets one on its way to the label printer', async () => {
   const shop = await createShop(server);
   const product = await createProduct(shop);

@@ -137,6 +137,20 @@ test('goods received at a higher cost lead to new prices', async () => {
   await expect(getText(page, 'Precios actualizados')).toBeVisible();
 });
 
+test("the restock list fills in a supplier's goods receipt", async () => {
+  const shop = await createShop(server);
+  const lowStock = { stock: 1000, minimum: 3000, cost: 50_000 };
+  await createProduct(shop, { ...lowStock, name: 'Café', supplier: 'Tostadero' });
+  await createProduct(shop, { ...lowStock, name: 'Yerba', supplier: 'Molino Sur' });
+  const page = await browser.openApp(shop.admin, { route: '/purchasing' });
+
+  await getButton(page, 'Ingresar').last().click();
+  await getButton(page, 'Confirmar ingreso').click();
+
+  await expect(getFigure(page, 'Proveedor')).toContainText('Molino Sur');
+  await expect(getFigure(page, 'Total al costo')).toContainText('2.500,00');
+});
+
 test('the restock list drafts a transfer, which can be edited', async () => {
   const shop = await createTwoBranchShop(server);
   await createProduct(shop, {

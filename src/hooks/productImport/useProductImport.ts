@@ -14,7 +14,7 @@ import { useWorkspace } from '../useWorkspace';
 
 const PROGRESS_POLL_INTERVAL_MS = 700;
 
-export interface ImportProgress {
+interface ImportProgress {
   phase: 'uploading' | 'comparing' | 'committing';
   /** From 0 to 1. Absent when it is not known. */
   fraction?: number;

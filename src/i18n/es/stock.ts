@@ -81,6 +81,7 @@ export const stock = {
     lowStock: '{{name}}: hay {{quantity}} en {{branch}}.',
     severalLow_one: '{{name}} y otro producto llegaron al mínimo.',
     severalLow_other: '{{name}} y otros {{count}} productos llegaron al mínimo.',
+    manyLow: '{{name}} y al menos otros {{count}} productos llegaron al mínimo.',
     expiry_one: 'Tenés un lote vencido o por vencer.',
     expiry_other: 'Tenés {{count}} lotes vencidos o por vencer.',
   },

@@ -11,19 +11,21 @@ import { areNotificationsAllowed, notifyUser } from '../notifications/notificati
 async function notifyLowStock(userId: string): Promise<void> {
   const storageKey = `stockAlerts.${userId}.lastAlertedAt`;
   const lastAlertedAt = (await deviceStorage.getItem(storageKey)) ?? '';
-  const { items } = await callApi(stockApi.listLowStockAlerts, {});
+  const { items, nextCursor } = await callApi(stockApi.listLowStockAlerts, {});
   const [latest, ...others] = items.filter((alert) => alert.alertedAt > lastAlertedAt);
   if (!latest) return;
 
   await deviceStorage.setItem(storageKey, latest.alertedAt);
   const { name, branchName: branch } = latest;
   const quantity = formatQuantityWithUnit(latest.available, latest.unit);
+  const exceedsPage = nextCursor !== null && others.length === items.length - 1;
+  const summaryKey = exceedsPage ? 'manyLow' : 'severalLow';
   await notifyUser({
     title: i18n.t('stock:level.low'),
     body:
       others.length === 0
         ? i18n.t('stock:notifications.lowStock', { name, branch, quantity })
-        : i18n.t('stock:notifications.severalLow', { name, count: others.length }),
+        : i18n.t(`stock:notifications.${summaryKey}`, { name, count: others.length }),
     href: '/stock/alerts',
   });
 }
