@@ -18,7 +18,7 @@ export function isPrepared({ strings: [start = ''] }: Sql): boolean {
   return start.startsWith(PREPARED_PREFIX);
 }
 
-/** `ANY (ids)` for a prepared statement. PostgreSQL would plan again for each array that it can count. */
+/** `ANY (ids)` with the count hidden from the planner, which then keeps one plan: a look-up by index. */
 export function buildAnyId(ids: readonly string[]): Sql {
   return sql`ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
 }

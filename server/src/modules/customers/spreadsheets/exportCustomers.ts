@@ -4,6 +4,7 @@ import { formatCuit } from '@persiana/domain/tax/cuit';
 import { VAT_CONDITION_LABELS } from '@persiana/domain/tax/vatCondition';
 import { buildCsvFile, formatCsvRows, type CsvCell } from '@persiana/domain/text/csv';
 import { formatDate, getBusinessDate, type IsoDate } from '@persiana/domain/time';
+import { buildAnyId } from '../../../db/preparedStatements';
 import { readAhead } from '../../../db/readAhead';
 import { sql } from '../../../db/sql';
 import type { RequestContext } from '../../../http/context';
@@ -46,7 +47,7 @@ async function* readCustomerBatches(context: RequestContext) {
         credit_limit, payment_term_days, balance,
         (SELECT min(due_date) FROM open_charges WHERE customer_id = c.id) AS due_date,
         (SELECT name FROM price_lists WHERE id = c.price_list_id AND NOT is_archived) AS price_list_name
-      FROM customers c WHERE id = ANY (${batch.map(({ id }) => id)}) ORDER BY name_key, id`);
+      FROM customers c WHERE id = ${buildAnyId(batch.map(({ id }) => id))} ORDER BY name_key, id`);
   }
 }
 
