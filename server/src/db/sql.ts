@@ -40,5 +40,7 @@ export function buildSearchFilter(column: Sql, search: string | undefined): Sql 
   const words = tokenizeText(search ?? '');
   if (words.length === 0) return empty;
   const query = words.map((word) => `${word}:*`).join(' & ');
-  return sql`AND search_vector(${column}) @@ ${query}::tsquery`;
+  // The subquery hides the words from the planner, which takes any prefix for a common one and
+  // would then read the whole table for a rare word or a code.
+  return sql`AND search_vector(${column}) @@ (SELECT ${query}::tsquery)`;
 }

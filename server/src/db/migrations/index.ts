@@ -22,3 +22,4 @@ export { m120CashRoundingAndCountBaselines } from './120-cashRoundingAndCountBas
 export { m130BranchServices } from './130-branchServices';
 export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';
 export { m150IdentitiesAndArchivedBranches } from './150-identitiesAndArchivedBranches';
+export { m160SearchCost } from './160-searchCost';

@@ -23,6 +23,7 @@ import { exportCustomers } from './spreadsheets/exportCustomers';
 import { importCustomers } from './spreadsheets/importCustomers';
 import { updateCustomer } from './updateCustomer';
 
+export { buildAnyMatchingCustomer } from './buildAnyMatchingCustomer';
 export { setAccountTerms };
 export { postAccountEntry } from './accounts/postAccountEntry';
 export { toBuyer } from './customerRows';

@@ -1,13 +1,13 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { documentsApi, StatusFilter } from '@persiana/contracts/documents';
 import type { DocumentSummary } from '@persiana/contracts/documentSchemas';
-import { normalizeCustomerSearch } from '@persiana/domain/customers/identifiers';
 import { parseDocumentNumber } from '@persiana/domain/documents/document';
 import { getDateInterval } from '@persiana/domain/time';
 import { buildPage, buildPageClause } from '../../db/paging';
-import { buildFilter, buildSearchFilter, empty, sql, type Sql } from '../../db/sql';
+import { buildFilter, empty, sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
+import { buildAnyMatchingCustomer } from '../customers';
 import { NEEDS_ATTENTION, SUMMARY_COLUMNS } from './documentSql';
 
 /** A shorter number would match the start of many customers' CUITs and phones. */
@@ -30,9 +30,7 @@ function buildDocumentSearch(businessId: string, search: string | undefined): Sq
   return sql`AND (
     ${matchesNumber}
     OR d.cae = ${search}
-    OR d.customer_id = ANY (ARRAY(
-      SELECT id FROM customers WHERE business_id = ${businessId}
-        ${buildSearchFilter(sql`search_text`, normalizeCustomerSearch(search) || search)})))`;
+    OR d.customer_id = ${buildAnyMatchingCustomer(businessId, search)})`;
 }
 
 export async function listDocuments(

@@ -3,7 +3,8 @@ import { UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
 import { parseSaleCode } from '@persiana/domain/sales/saleCode';
 import { BUSINESS_TIME_ZONE, getDateInterval } from '@persiana/domain/time';
 import type { Scope } from '../../db/scope';
-import { buildFilter, buildSearchFilter, empty, sql, type Sql } from '../../db/sql';
+import { buildFilter, empty, sql, type Sql } from '../../db/sql';
+import { buildAnyMatchingCustomer } from '../customers';
 import { buildOptionSql, SALE_CODE } from './saleSql';
 
 const STATUS_CONDITIONS = {
@@ -47,9 +48,7 @@ function buildCodeOrCustomerFilter(businessId: string, search: string | undefine
   if (!search) return empty;
   const code = parseSaleCode(search);
   if (code) return sql`AND ${SALE_CODE} = ${code}`;
-  return sql`AND s.customer_id IN (
-    SELECT id FROM customers
-    WHERE business_id = ${businessId} ${buildSearchFilter(sql`search_text`, search)})`;
+  return sql`AND s.customer_id = ${buildAnyMatchingCustomer(businessId, search)}`;
 }
 
 /** `AND …` conditions on the sale `s`. The caller limits the branches. */
