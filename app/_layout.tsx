@@ -15,7 +15,7 @@ export { CrashView as ErrorBoundary } from '@/components/shell/CrashView';
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout() {
+export default function AppLayout() {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isRestored = useSessionStore((state) => state.isRestored);
   const isSignedIn = useSessionStore((state) => state.session !== null);

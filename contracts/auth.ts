@@ -92,7 +92,7 @@ export const authApi = {
     output: emptySchema,
   }),
 
-  signOut: defineEndpoint({
+  signOutUser: defineEndpoint({
     method: 'DELETE',
     path: '/auth/session',
     summary: 'Revoke the token of this request',

@@ -8,7 +8,7 @@ import {
   PAYMENT_OPTIONS,
 } from '@persiana/domain/orders/order';
 import { ORDER_EVENT_KINDS, ORDER_STATUSES } from '@persiana/domain/orders/orderStatus';
-import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHOD_CODES } from '@persiana/domain/sales/payments';
 import {
   centavosSchema,
   dateSchema,
@@ -85,7 +85,7 @@ export const orderSchema = orderSummarySchema.extend({
   payments: z.array(
     z.object({
       id: idSchema,
-      method: z.enum(PAYMENT_METHODS),
+      method: z.enum(PAYMENT_METHOD_CODES),
       amount: centavosSchema,
       reference: z.string().nullable(),
       status: z.enum(ORDER_PAYMENT_STATUSES),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { normalizeCouponCode } from '@persiana/domain/promotions/coupons';
-import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHOD_CODES } from '@persiana/domain/sales/payments';
 import { defineEndpoint } from './core/endpoint';
 import {
   createTextSchema,
@@ -47,7 +47,10 @@ const ruleFields = {
   productIds: z.array(idSchema).max(500).default([]),
   categoryIds: z.array(idSchema).max(200).default([]),
   weekdays: z.array(z.int().min(0).max(6)).max(7).default([]).describe('0 is Sunday'),
-  paymentMethods: z.array(z.enum(PAYMENT_METHODS)).max(PAYMENT_METHODS.length).default([]),
+  paymentMethods: z
+    .array(z.enum(PAYMENT_METHOD_CODES))
+    .max(PAYMENT_METHOD_CODES.length)
+    .default([]),
 };
 
 const definitionFields = {

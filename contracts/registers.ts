@@ -5,7 +5,7 @@ import {
   MONEY_MOVEMENT_KINDS,
 } from '@persiana/domain/registers/moneyMovements';
 import { SHIFT_STATUSES } from '@persiana/domain/registers/shiftStatus';
-import { PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHOD_CODES } from '@persiana/domain/sales/payments';
 import { defineEndpoint } from './core/endpoint';
 import {
   amountSchema,
@@ -20,7 +20,7 @@ import {
 } from './core/fields';
 import { createPageSchema, cursorSchema } from './core/paging';
 
-const amountsByMethodSchema = z.partialRecord(z.enum(PAYMENT_METHODS), centavosSchema);
+const amountsByMethodSchema = z.partialRecord(z.enum(PAYMENT_METHOD_CODES), centavosSchema);
 
 /** Negative when a shift refunded more by a method than it charged. Blank counts as zero. */
 const netAmountSchema = centavosSchema
@@ -56,7 +56,7 @@ const shiftDetailSchema = shiftSchema.extend({
   totals: z.array(
     z.object({
       kind: z.enum(MONEY_MOVEMENT_KINDS),
-      method: z.enum(PAYMENT_METHODS),
+      method: z.enum(PAYMENT_METHOD_CODES),
       amount: centavosSchema,
     }),
   ),

@@ -8,7 +8,7 @@ export interface RegisteredEndpoint {
   endpoint: Endpoint;
 }
 
-export const ENDPOINTS: RegisteredEndpoint[] = Object.entries<Record<string, Endpoint>>({
+export const REGISTERED_ENDPOINTS: RegisteredEndpoint[] = Object.entries<Record<string, Endpoint>>({
   ...areas,
 }).flatMap(([exportName, endpoints]) =>
   Object.entries(endpoints).map(([name, endpoint]) => ({

@@ -3,7 +3,7 @@ import { UNITS } from '@persiana/domain/catalog/units';
 import { REFUND_KINDS } from '@persiana/domain/refunds/refund';
 import { OFF_CATALOG_GROUP, UNASSIGNED_KEY } from '@persiana/domain/reports/groupings';
 import { SALE_CHANNELS } from '@persiana/domain/sales/channels';
-import { PAYMENT_METHODS, SETTLEMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHOD_CODES, SETTLEMENT_METHODS } from '@persiana/domain/sales/payments';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
 import {
@@ -21,7 +21,7 @@ import { createPageSchema, cursorSchema } from './core/paging';
 import { buyerSchema, documentSummarySchema } from './documentSchemas';
 
 export const methodAmountSchema = z.object({
-  method: z.enum(PAYMENT_METHODS),
+  method: z.enum(PAYMENT_METHOD_CODES),
   amount: centavosSchema,
 });
 

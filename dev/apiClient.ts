@@ -12,10 +12,10 @@ import type { DevServer } from './startDevServer';
 
 type CallInput<E extends Endpoint> = Omit<InputOf<E>, 'commandId'> & { commandId?: string };
 
-export type ApiClient = ReturnType<typeof createApiClient>;
+export type ContractClient = ReturnType<typeof createContractClient>;
 
 /** Calls the API by its contracts. A command gets a new `commandId` unless the input has one. */
-export function createApiClient(baseUrl: string, headers: Record<string, string> = {}) {
+export function createContractClient(baseUrl: string, headers: Record<string, string> = {}) {
   const http = axios.create({ baseURL: baseUrl, headers, proxy: false, validateStatus: null });
 
   /** Resolves with the reply, whatever its status. */
@@ -45,7 +45,7 @@ export async function requestSession(
   email: string,
   headers: Record<string, string> = {},
 ) {
-  const client = createApiClient(server.url, headers);
+  const client = createContractClient(server.url, headers);
   await client.call(authApi.requestSignInCode, { email });
   const code = readSignInCode(server.standIns.mailbox, email);
   return client.call(authApi.verifySignInCode, { email, code });

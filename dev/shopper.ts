@@ -46,7 +46,7 @@ export function createShopper(storeUrl: string, headers: Form = {}) {
     addToCart: ({ variantId }: { variantId: string }, quantity = '1') =>
       request('/carrito/agregar', { variantId, quantity }),
     /** Reviews and confirms the cart. */
-    async checkOut(details: Form) {
+    async submitCheckout(details: Form) {
       const review = await request('/comprar/revisar', details);
       if (review.status !== 200)
         throw new Error(`The review page answered with status ${review.status}`);

@@ -4,7 +4,7 @@ import { BranchList } from '@/components/domain/auth/BranchList';
 import { Notice, PillButton } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { listActiveBranches } from '@/services/session/listActiveBranches';
-import { refreshSession, signOut } from '@/services/session/sessionActions';
+import { refreshSession, signOutUser } from '@/services/session/sessionActions';
 import { useSessionStore } from '@/stores/useSessionStore';
 
 export default function BranchScreen() {
@@ -27,7 +27,7 @@ export default function BranchScreen() {
           />
         </>
       )}
-      <PillButton variant="text" label={t('code.changeEmail')} onPress={signOut} />
+      <PillButton variant="text" label={t('code.changeEmail')} onPress={signOutUser} />
     </AuthPage>
   );
 }

@@ -6,14 +6,14 @@ import { BusinessSetupForm } from '@/components/domain/auth/BusinessSetupForm';
 import { ReceivedInvitation } from '@/components/domain/team/ReceivedInvitation';
 import { PillButton, Stack } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { signOut } from '@/services/session/sessionActions';
+import { signOutUser } from '@/services/session/sessionActions';
 
 export default function SetupScreen() {
   const { t } = useTranslation('auth');
   const invitations = useApiQuery(teamApi.listOwnInvitations, {}).data?.items ?? [];
   const [isCreatingBusiness, setIsCreatingBusiness] = useState(false);
   const changeEmailButton = (
-    <PillButton variant="text" label={t('code.changeEmail')} onPress={signOut} />
+    <PillButton variant="text" label={t('code.changeEmail')} onPress={signOutUser} />
   );
 
   // An account that creates a business can no longer join one, so invitations come before the form.

@@ -1,7 +1,7 @@
 /** Field schemas shared by every contract, and through them by the app's forms. */
 import { z } from 'zod';
 import { formatMoney, MAX_AMOUNT } from '@persiana/domain/numbers/money';
-import { formatQuantity, MAX_QUANTITY } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue, MAX_QUANTITY } from '@persiana/domain/numbers/quantity';
 import { FULL_RATE } from '@persiana/domain/numbers/rate';
 import { findCuitError, normalizeCuit } from '@persiana/domain/tax/cuit';
 import './validationMessages';
@@ -31,7 +31,7 @@ export const thousandthsSchema = z.int().describe('Thousandths of a unit');
 
 export const quantitySchema = thousandthsSchema
   .min(0, 'La cantidad no puede ser negativa.')
-  .max(MAX_QUANTITY, `La cantidad no puede superar ${formatQuantity(MAX_QUANTITY)}.`);
+  .max(MAX_QUANTITY, `La cantidad no puede superar ${formatQuantityValue(MAX_QUANTITY)}.`);
 
 export const positiveQuantitySchema = quantitySchema.min(
   1,

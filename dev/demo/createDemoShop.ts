@@ -1,6 +1,6 @@
 import { authApi } from '@persiana/contracts/auth';
 import { businessApi } from '@persiana/contracts/business';
-import { createApiClient, requestSession } from '../apiClient';
+import { createContractClient, requestSession } from '../apiClient';
 import { insertMember } from '../insertMember';
 import type { DevServer } from '../startDevServer';
 import { DEMO_LOGINS } from './logins';
@@ -9,7 +9,7 @@ export type DemoShop = Awaited<ReturnType<typeof createDemoShop>>;
 
 export async function signInDemoUser(server: DevServer, email: string) {
   const { token, user } = await requestSession(server, email);
-  return { id: user.id, ...createApiClient(server.url, { Authorization: `Bearer ${token}` }) };
+  return { id: user.id, ...createContractClient(server.url, { Authorization: `Bearer ${token}` }) };
 }
 
 export async function createDemoShop(server: DevServer) {

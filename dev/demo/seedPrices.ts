@@ -2,11 +2,11 @@ import type { InputOf } from '@persiana/contracts/core/endpoint';
 import { priceListsApi } from '@persiana/contracts/priceLists';
 import { productsApi } from '@persiana/contracts/products';
 import { repricingsApi } from '@persiana/contracts/repricings';
-import type { ApiClient } from '../apiClient';
+import type { ContractClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
 
 export async function applyRepricing(
-  user: ApiClient,
+  user: ContractClient,
   request: InputOf<typeof repricingsApi.previewRepricing>,
 ) {
   const { checksum } = await user.call(repricingsApi.previewRepricing, request);

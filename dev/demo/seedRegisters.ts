@@ -4,14 +4,14 @@ import { refundsApi } from '@persiana/contracts/refunds';
 import { registersApi } from '@persiana/contracts/registers';
 import { salesApi } from '@persiana/contracts/sales';
 import { syncApi, type CatalogEntry } from '@persiana/contracts/sync';
-import type { ApiClient } from '../apiClient';
+import type { ContractClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
 import { buildSale, openTill, type Basket, type DemoPaymentMethod } from './tills';
 
 /** The PIN of the demo's administrator and manager. */
 export const DEMO_PIN = '246810';
 
-async function openShift(user: ApiClient, branchId: string) {
+async function openShift(user: ContractClient, branchId: string) {
   const till = await openTill(user, branchId);
   const { registerId } = till;
 

@@ -141,7 +141,7 @@ async function placeOrder(
     if (!variant) throw new Error(`No demo product matches "${search}"`);
     await shopper.addToCart(variant, quantity);
   }
-  await shopper.checkOut({ ...order.details, pickupBranchId: branchId });
+  await shopper.submitCheckout({ ...order.details, pickupBranchId: branchId });
 }
 
 async function advanceOrder({ salesperson }: DemoShop, { details, status }: DemoOrder) {

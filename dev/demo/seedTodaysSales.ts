@@ -1,14 +1,14 @@
 import { chunk } from 'es-toolkit';
 import { posApi } from '@persiana/contracts/pos';
 import { syncApi } from '@persiana/contracts/sync';
-import type { ApiClient } from '../apiClient';
+import type { ContractClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
 import { buildSale, openTill, type Basket, type Till } from './tills';
 
 const METHOD_ROTATION = ['cash', 'terminal', 'cash', 'transfer'] as const;
 const UNAUTHORIZED_DISCOUNT = 30_000;
 
-async function runShift(user: ApiClient, branchId: string, baskets: Basket[]): Promise<Till> {
+async function runShift(user: ContractClient, branchId: string, baskets: Basket[]): Promise<Till> {
   const till = await openTill(user, branchId);
   for (const [index, basket] of baskets.entries()) {
     const method = METHOD_ROTATION[index % METHOD_ROTATION.length];

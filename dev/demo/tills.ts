@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { registersApi } from '@persiana/contracts/registers';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
-import type { ApiClient } from '../apiClient';
+import type { ContractClient } from '../apiClient';
 
 export const OPENING_FLOAT = 2_000_000;
 
@@ -13,7 +13,7 @@ export interface Till {
 export type Basket = { variantId: string; price: number }[];
 export type DemoPaymentMethod = 'cash' | 'terminal' | 'transfer' | 'account';
 
-export async function openTill(user: ApiClient, branchId: string): Promise<Till> {
+export async function openTill(user: ContractClient, branchId: string): Promise<Till> {
   const { id } = await user.call(registersApi.openRegister, {
     branchId,
     openingFloat: OPENING_FLOAT,
@@ -21,7 +21,7 @@ export async function openTill(user: ApiClient, branchId: string): Promise<Till>
   return { branchId, registerId: id };
 }
 
-export async function getOpenTill(user: ApiClient, branchId: string): Promise<Till> {
+export async function getOpenTill(user: ContractClient, branchId: string): Promise<Till> {
   const { register } = await user.call(registersApi.getCurrentRegister, { branchId });
   if (!register) throw new Error(`The demo user has no open register at branch ${branchId}`);
   return { branchId, registerId: register.id };

@@ -5,7 +5,7 @@ import { formatMoney, type Centavos } from '../numbers/money';
 import { describeSeller } from '../printouts/describePrintout';
 import { renderAmountRow, renderParagraphs, type Printout } from '../printouts/printout';
 import { buildTicket, type TicketWidth } from '../printouts/renderTicket';
-import { PAYMENT_METHOD_LABELS } from '../sales/payments';
+import { PAYMENT_LABELS } from '../sales/payments';
 import { html } from '../text/html';
 import { formatDateTime } from '../time';
 import { describeBalance, formatReceiptTitle, type CollectionMethod } from './entries';
@@ -49,7 +49,7 @@ export function renderCollectionReceipt(
       <div class="total">
         ${renderAmountRow({ label: 'Total', value: formatMoney(receipt.amount) })}
       </div>
-      ${renderParagraphs([PAYMENT_METHOD_LABELS[method], reference])}
+      ${renderParagraphs([PAYMENT_LABELS[method], reference])}
     </section>
     <section>${renderAmountRow(describeBalance(receipt.balanceAfter))}</section>
   `;

@@ -9,7 +9,7 @@ import { ORDER_STATUS_LABELS } from '../orders/orderStatus';
 import { REVIEW_STATUS_LABELS } from '../pos/saleReview';
 import { SHIFT_STATUS_LABELS } from '../registers/shiftStatus';
 import { SALE_CHANNEL_LABELS } from '../sales/channels';
-import { PAYMENT_METHOD_LABELS } from '../sales/payments';
+import { PAYMENT_LABELS } from '../sales/payments';
 import { STOCK_MOVEMENT_REASON_LABELS } from '../stock/movementReasons';
 import { COUNT_STATUS_LABELS } from '../stockCounts/countStatus';
 import { formatCuit } from '../tax/cuit';
@@ -146,7 +146,7 @@ const GOODS_FIELDS = {
 const MONEY_FIELDS = {
   total: defineMoneyField('Total'),
   amount: defineMoneyField('Importe'),
-  method: defineEnumField('Medio de pago', PAYMENT_METHOD_LABELS),
+  method: defineEnumField('Medio de pago', PAYMENT_LABELS),
   payments: defineListField('Pagos', formatPayment),
   reference: defineField('Referencia'),
   channel: defineEnumField('Canal', SALE_CHANNEL_LABELS),

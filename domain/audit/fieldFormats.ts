@@ -1,8 +1,8 @@
 /** Builders for the fields of the audit log. A value's type is fixed by the field that holds it. */
 import { formatMoney, type Centavos } from '../numbers/money';
-import { formatQuantity } from '../numbers/quantity';
+import { formatQuantityValue } from '../numbers/quantity';
 import { formatRate } from '../numbers/rate';
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type PaymentMethod } from '../sales/payments';
+import { PAYMENT_LABELS, PAYMENT_METHOD_CODES, type PaymentMethod } from '../sales/payments';
 import { formatDate } from '../time';
 
 export interface AuditField {
@@ -18,7 +18,7 @@ export function defineField<Value>(
 }
 
 export const defineMoneyField = (label: string) => defineField(label, formatMoney);
-export const defineQuantityField = (label: string) => defineField(label, formatQuantity);
+export const defineQuantityField = (label: string) => defineField(label, formatQuantityValue);
 export const defineRateField = (label: string) => defineField(label, formatRate);
 export const defineDateField = (label: string) => defineField(label, formatDate);
 export const defineFlagField = (label: string) =>
@@ -33,11 +33,11 @@ export function defineListField<Item>(label: string, formatItem: (item: Item) =>
 }
 
 export function formatPayment({ method, amount }: { method: PaymentMethod; amount: Centavos }) {
-  return `${PAYMENT_METHOD_LABELS[method]} ${formatMoney(amount)}`;
+  return `${PAYMENT_LABELS[method]} ${formatMoney(amount)}`;
 }
 
 export function formatMethodAmounts(amounts: Partial<Record<PaymentMethod, Centavos>>): string {
-  return PAYMENT_METHODS.filter((method) => method === 'cash' || amounts[method])
+  return PAYMENT_METHOD_CODES.filter((method) => method === 'cash' || amounts[method])
     .map((method) => formatPayment({ method, amount: amounts[method] ?? 0 }))
     .join(', ');
 }

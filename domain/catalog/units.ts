@@ -1,4 +1,4 @@
-import { formatQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, ONE_UNIT, type Quantity } from '../numbers/quantity';
 
 export const UNITS = ['unit', 'kg', 'm', 'l'] as const;
 export type Unit = (typeof UNITS)[number];
@@ -13,7 +13,7 @@ export const UNIT_LABELS: Record<Unit, string> = {
 export const UNIT_SYMBOLS: Record<Unit, string> = { unit: 'u.', kg: 'kg', m: 'm', l: 'l' };
 
 export function formatQuantityWithUnit(quantity: Quantity, unit: Unit): string {
-  return `${formatQuantity(quantity)}\u00a0${UNIT_SYMBOLS[unit]}`;
+  return `${formatQuantityValue(quantity)}\u00a0${UNIT_SYMBOLS[unit]}`;
 }
 
 /** Only goods sold by weight, length or volume can be sold in fractions. */

@@ -8,13 +8,13 @@ export const QUANTITY_SCALE = 3;
 export const ONE_UNIT: Quantity = 1000;
 export const MAX_QUANTITY: Quantity = 10_000_000 * ONE_UNIT;
 
-export function formatQuantity(quantity: Quantity): string {
+export function formatQuantityValue(quantity: Quantity): string {
   return formatFixedPoint(quantity, QUANTITY_SCALE);
 }
 
 /** With no thousands separator, so that `parseQuantity` reads it back. */
 export function formatQuantityInput(quantity: Quantity): string {
-  return formatQuantity(quantity).replaceAll('.', '');
+  return formatQuantityValue(quantity).replaceAll('.', '');
 }
 
 /** "1.250" is 1250 units to one person and 1.25 kg to another. */

@@ -1,5 +1,5 @@
 import { formatMoney, type Centavos } from '../numbers/money';
-import { formatQuantity, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, type Quantity } from '../numbers/quantity';
 import { DEFAULT_VAT_RATE, formatVatRate, type VatRate } from '../tax/vat';
 
 /** An item that is not in the catalog, with the description and price that the cashier typed. */
@@ -27,5 +27,5 @@ export function expandCustomLine<Line extends CustomLine>(line: Line) {
 /** "2 × Fotocopia a $ 150,00". The VAT rate is named only when it is not the default. */
 export function describeCustomLine({ name, quantity, unitPrice, vatRate }: CustomLine): string {
   const vatNote = vatRate === DEFAULT_VAT_RATE ? '' : ` (IVA: ${formatVatRate(vatRate)})`;
-  return `${formatQuantity(quantity)} × ${name} a ${formatMoney(unitPrice)}${vatNote}`;
+  return `${formatQuantityValue(quantity)} × ${name} a ${formatMoney(unitPrice)}${vatNote}`;
 }

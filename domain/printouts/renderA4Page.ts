@@ -74,7 +74,7 @@ export function renderHeader(text: HeaderText, logoUrl?: string | null) {
   </header>`;
 }
 
-function renderLines({ columns, lines }: PrintoutText) {
+function renderLineTable({ columns, lines }: PrintoutText) {
   return html`<table>
     <thead>
       <tr>
@@ -122,7 +122,7 @@ export function renderA4Page(content: PrintContent): Printout {
       <div><strong>${text.buyer.name}</strong>${renderParagraphs(text.buyer.rows)}</div>
       <div>${renderParagraphs(text.details)}</div>
     </div>
-    ${renderLines(text)} ${renderFooter(text)}
+    ${renderLineTable(text)} ${renderFooter(text)}
   `;
   return buildA4Page({ title: text.name, body });
 }

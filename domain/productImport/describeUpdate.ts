@@ -1,7 +1,7 @@
 import { UNIT_LABELS } from '../catalog/units';
 import { formatAttributes } from '../catalog/variantName';
 import { formatMoney } from '../numbers/money';
-import { formatQuantity } from '../numbers/quantity';
+import { formatQuantityValue } from '../numbers/quantity';
 import { quoteValue } from '../spreadsheets/rowIssues';
 import { formatVatRate } from '../tax/vat';
 import type { ProductUpdate, VariantUpdate } from './planUpdate';
@@ -21,8 +21,8 @@ const FORMATTERS: { [Key in Field]: (value: Values[Key]) => string } = {
   supplier: quoteValue,
   price: formatMoney,
   cost: formatMoney,
-  stock: formatQuantity,
-  minimum: formatQuantity,
+  stock: formatQuantityValue,
+  minimum: formatQuantityValue,
   unit: (unit) => UNIT_LABELS[unit],
   vatRate: formatVatRate,
   isStoreVisible: formatFlag,

@@ -3,7 +3,7 @@ import { getBarcodeKey } from '../catalog/barcode';
 import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
 import { getAttributesKey } from '../catalog/variantName';
 import type { Centavos } from '../numbers/money';
-import { formatQuantity } from '../numbers/quantity';
+import { formatQuantityValue } from '../numbers/quantity';
 import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { normalizeText } from '../text/search';
 import type { CatalogProduct, CatalogVariant } from './catalogProduct';
@@ -93,7 +93,7 @@ function assertVariantCanBeAdded(
 function assertReservationsAreKept({ stock }: ImportedVariant, current: CatalogVariant): void {
   if (stock === undefined || stock >= Math.min(current.stock, current.reserved)) return;
   throw new RowError(
-    `El stock no puede ser menor que lo reservado para pedidos (${formatQuantity(current.reserved)}).`,
+    `El stock no puede ser menor que lo reservado para pedidos (${formatQuantityValue(current.reserved)}).`,
   );
 }
 

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTHS } from '../catalog/productLimits';
 import { MAX_OPTION_COUNT } from '../catalog/variantGrid';
 import type { VariantAttributes } from '../catalog/variantName';
-import { formatQuantity, ONE_UNIT, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, ONE_UNIT, type Quantity } from '../numbers/quantity';
 import { isBlankCell } from '../spreadsheets/cells';
 import { quoteValue, RowError } from '../spreadsheets/rowIssues';
 import type { VatRate } from '../tax/vat';
@@ -58,13 +58,13 @@ function readStockPerSize(
   const stock = readQuantity(record, 'stock');
   if (stock && stock % ONE_UNIT !== 0 && record.getText('unit') === '') {
     record.addWarning(
-      `El stock (${formatQuantity(stock)}) tiene decimales. Si se vende suelto, revisá su unidad.`,
+      `El stock (${formatQuantityValue(stock)}) tiene decimales. Si se vende suelto, revisá su unidad.`,
     );
   }
   if (!stock || sizeCount === 1 || sizeStock === 'perSize') return stock;
   if (sizeStock === 'total' && stock === sizeCount * ONE_UNIT) return ONE_UNIT;
   record.addWarning(
-    `El stock (${formatQuantity(stock)}) no dice cuánto hay de cada uno de los ${sizeCount} talles. Se importa sin ese dato: cargalo con un recuento.`,
+    `El stock (${formatQuantityValue(stock)}) no dice cuánto hay de cada uno de los ${sizeCount} talles. Se importa sin ese dato: cargalo con un recuento.`,
   );
   return undefined;
 }

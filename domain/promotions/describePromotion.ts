@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { formatMoney } from '../numbers/money';
 import { formatRate } from '../numbers/rate';
 import type { Promotion, PromotionBenefit } from '../pricing/promotions';
-import { PAYMENT_METHOD_LABELS, type PaymentMethod } from '../sales/payments';
+import { PAYMENT_LABELS, type PaymentMethod } from '../sales/payments';
 import { formatDate, getBusinessDate } from '../time';
 
 /** Indexed by weekday, where 0 is Sunday. */
@@ -33,7 +33,7 @@ export function describeWeekdays(weekdays: readonly number[]): string {
 
 export function describePaymentMethods(methods: readonly PaymentMethod[]): string {
   return joinWords(
-    methods.map((method) => PAYMENT_METHOD_LABELS[method].toLowerCase()),
+    methods.map((method) => PAYMENT_LABELS[method].toLowerCase()),
     'o',
   );
 }

@@ -3,7 +3,7 @@ import { isSellableQuantity } from '../catalog/units';
 import { toDocumentLine, type DocumentLine } from '../documents/documentLine';
 import { divideRounded } from '../numbers/fixedPoint';
 import type { Centavos } from '../numbers/money';
-import { formatQuantity, multiplyByQuantity, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, multiplyByQuantity, type Quantity } from '../numbers/quantity';
 import type { PricedAmounts } from '../pricing/cart';
 import { RuleViolation } from '../RuleViolation';
 import type { LotAllocation } from '../stock/lots';
@@ -32,7 +32,7 @@ function getReturnableQuantity(line: RefundableLine): Quantity {
 function assertReturnable({ line, quantity }: ReturnedPart): void {
   const returnable = getReturnableQuantity(line);
   if (quantity > returnable) {
-    const message = `De ${line.name} quedan ${formatQuantity(returnable)} para devolver.`;
+    const message = `De ${line.name} quedan ${formatQuantityValue(returnable)} para devolver.`;
     throw new RuleViolation('exceeds_sold_quantity', message);
   }
   if (!isSellableQuantity(quantity, line.unit)) {

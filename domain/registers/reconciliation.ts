@@ -1,6 +1,6 @@
 import { formatMoney, type Centavos } from '../numbers/money';
 import { RuleViolation } from '../RuleViolation';
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type PaymentMethod } from '../sales/payments';
+import { PAYMENT_LABELS, PAYMENT_METHOD_CODES, type PaymentMethod } from '../sales/payments';
 
 export type AmountsByMethod = Partial<Record<PaymentMethod, Centavos>>;
 
@@ -17,7 +17,7 @@ export function reconcileCount(
   expectedAmounts: AmountsByMethod,
   countedAmounts: AmountsByMethod,
 ): MethodReconciliation[] {
-  return PAYMENT_METHODS.map((method) => {
+  return PAYMENT_METHOD_CODES.map((method) => {
     const expected = expectedAmounts[method] ?? 0;
     const counted = countedAmounts[method] ?? 0;
     return { method, expected, counted, difference: counted - expected };
@@ -37,7 +37,7 @@ export function assertDifferenceIsExplained(
 ): void {
   const unbalanced = rows.find((row) => row.difference !== 0);
   if (!unbalanced || note) return;
-  const method = PAYMENT_METHOD_LABELS[unbalanced.method].toLowerCase();
+  const method = PAYMENT_LABELS[unbalanced.method].toLowerCase();
   const message = `Hay una diferencia de ${formatDifference(unbalanced.difference)} en ${method}. Escribí una nota para poder cerrar.`;
   throw new RuleViolation('note_required', message, 'note');
 }

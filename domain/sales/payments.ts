@@ -2,10 +2,10 @@ import { sumBy } from 'es-toolkit';
 import { formatMoney, type Centavos } from '../numbers/money';
 import { RuleViolation } from '../RuleViolation';
 
-export const PAYMENT_METHODS = ['cash', 'terminal', 'transfer', 'account', 'online'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export const PAYMENT_METHOD_CODES = ['cash', 'terminal', 'transfer', 'account', 'online'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHOD_CODES)[number];
 
-export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+export const PAYMENT_LABELS: Record<PaymentMethod, string> = {
   cash: 'Efectivo',
   terminal: 'Tarjeta',
   transfer: 'Transferencia',
@@ -14,8 +14,8 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
 };
 
 /** Lists and reports also show returned goods as a way in which a sale was paid. */
-export const SETTLEMENT_METHODS = [...PAYMENT_METHODS, 'exchange'] as const;
-export const SETTLEMENT_METHOD_LABELS = { ...PAYMENT_METHOD_LABELS, exchange: 'Cambio' };
+export const SETTLEMENT_METHODS = [...PAYMENT_METHOD_CODES, 'exchange'] as const;
+export const SETTLEMENT_METHOD_LABELS = { ...PAYMENT_LABELS, exchange: 'Cambio' };
 
 export interface MethodAmount {
   method: PaymentMethod;
@@ -36,7 +36,7 @@ export interface Payment {
 export function formatPaymentLabel({ method, installmentCount, reference }: Payment): string {
   const installments =
     installmentCount && installmentCount > 1 ? ` en ${installmentCount} cuotas` : '';
-  return `${PAYMENT_METHOD_LABELS[method]}${installments}${reference ? ` · ${reference}` : ''}`;
+  return `${PAYMENT_LABELS[method]}${installments}${reference ? ` · ${reference}` : ''}`;
 }
 
 export function sumPayments(payments: readonly MethodAmount[], method: PaymentMethod): Centavos {

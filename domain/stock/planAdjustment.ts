@@ -1,4 +1,4 @@
-import { formatQuantity, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, type Quantity } from '../numbers/quantity';
 import { RuleViolation } from '../RuleViolation';
 import type { AdjustmentReason } from './movementReasons';
 
@@ -20,7 +20,7 @@ export function planAdjustment(
   if (quantity <= lot.available) return -quantity;
   const message =
     quantity <= lot.quantity
-      ? `Hay ${formatQuantity(lot.quantity - lot.available)} en reserva para pedidos. Cancelá esos pedidos o restá menos.`
-      : `No podés restar ${formatQuantity(quantity)}: hay ${formatQuantity(lot.quantity)}.`;
+      ? `Hay ${formatQuantityValue(lot.quantity - lot.available)} en reserva para pedidos. Cancelá esos pedidos o restá menos.`
+      : `No podés restar ${formatQuantityValue(quantity)}: hay ${formatQuantityValue(lot.quantity)}.`;
   throw new RuleViolation('insufficient_stock', message, 'quantity');
 }

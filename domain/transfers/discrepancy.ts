@@ -1,5 +1,5 @@
 /** The destination takes in no more than was sent. Any difference waits for a manager. */
-import { formatQuantity, type Quantity } from '../numbers/quantity';
+import { formatQuantityValue, type Quantity } from '../numbers/quantity';
 import { RuleViolation } from '../RuleViolation';
 
 export const DISCREPANCY_OUTCOMES = ['arrived', 'returned', 'lost'] as const;
@@ -31,7 +31,7 @@ export function assertResolutionIsValid(
 ): void {
   const openQuantity = Math.abs(getOpenDifference(line));
   if (quantity > openQuantity) {
-    const message = `La diferencia sin resolver es de ${formatQuantity(openQuantity)}.`;
+    const message = `La diferencia sin resolver es de ${formatQuantityValue(openQuantity)}.`;
     throw new RuleViolation('exceeds_difference', message, 'quantity');
   }
   if (!listOutcomes(line).includes(outcome)) {

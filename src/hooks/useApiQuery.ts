@@ -19,6 +19,9 @@ import { callApi } from '@/services/api/callApi';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 
+/** The pause in typing after which a search is sent. */
+export const SEARCH_DEBOUNCE_MS = 150;
+
 export interface ApiQuery<Data> {
   data: Data | undefined;
   error: Error | null;

@@ -94,7 +94,7 @@ test('a queued sale survives a restart and an expired token', async () => {
   await expect(getFigure(page, 'Total')).toContainText('$ 0,00');
   await expect(getText(page, '1 venta sin sincronizar')).toBeVisible();
 
-  await cashier.call(authApi.signOut);
+  await cashier.call(authApi.signOutUser);
   await page.context().setOffline(false);
   await expect(getField(page, 'Correo electrónico')).toBeVisible();
   await expect(getText(page, '1 venta sin sincronizar')).toBeVisible();
@@ -199,7 +199,7 @@ test('a manager sends the queue of a cashier who signed out', async () => {
   const page = await openCounter(browser, shop, { user: cashier });
   await goOffline(page);
   await sellInCash(page);
-  await cashier.call(authApi.signOut);
+  await cashier.call(authApi.signOutUser);
   await page.context().setOffline(false);
   await signInThroughScreens(server, page, shop.admin.email);
 

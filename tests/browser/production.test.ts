@@ -8,7 +8,7 @@ import { authApi } from '@persiana/contracts/auth';
 import { posApi } from '@persiana/contracts/pos';
 import { taxSettingsApi } from '@persiana/contracts/taxSettings';
 import { CHECKS_PER_IP } from '@persiana/server/modules/auth/credentials';
-import { createApiClient } from '../../dev/apiClient';
+import { createContractClient } from '../../dev/apiClient';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { getField, setUpBrowser, signInThroughScreens } from '../support/browser';
@@ -67,7 +67,7 @@ async function interruptSale(shop, interrupt) {
 }
 
 async function isRateLimited({ url }, forwardedFor) {
-  const client = createApiClient(url, { 'X-Forwarded-For': forwardedFor });
+  const client = createContractClient(url, { 'X-Forwarded-For': forwardedFor });
   const input = { email: generateEmail(), code: '000000' };
   return (await client.request(authApi.verifySignInCode, input)).status === 429;
 }

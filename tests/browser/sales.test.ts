@@ -26,14 +26,14 @@ const browser = setUpBrowser(server);
 const BARCODE = '7790336060924';
 
 /** A cash sale of two units of "Yerba" at $1000. */
-async function createSale(shop, user = shop.admin) {
+async function recordTestSale(shop, user = shop.admin) {
   const product = await createProduct(shop, { name: 'Yerba', price: 100_000 });
   return confirmSale(shop, [{ ...product, quantity: 2000 }], { user });
 }
 
 test("the history applies a link's valid filters until they are removed", async () => {
   const shop = await createShop(server);
-  await createSale(shop);
+  await recordTestSale(shop);
   const thermos = await createProduct(shop, { name: 'Termo', price: 700_000 });
   await confirmSale(shop, [thermos]);
   const route = `/sales?from=2020-01-01&productId=${thermos.id}&hour=99`;
@@ -46,7 +46,7 @@ test("the history applies a link's valid filters until they are removed", async 
 
 test('a receipt is reprinted with its CAE within a 58 mm roll', async () => {
   const shop = await createShop(server);
-  const saleId = await createSale(shop);
+  const saleId = await recordTestSale(shop);
   const { cae } = await waitForInvoice(shop, saleId);
   const page = await browser.openApp(shop.admin, { route: `/sales/${saleId}` });
   await page.getByRole('radio', { name: '58 mm' }).click();
@@ -61,7 +61,7 @@ test('a receipt is reprinted with its CAE within a 58 mm roll', async () => {
 test('a cashier returns a unit with the PIN that a manager has just set', async () => {
   const shop = await createShop(server);
   const cashier = await addMember(shop, 'cashier');
-  const saleId = await createSale(shop, cashier);
+  const saleId = await recordTestSale(shop, cashier);
   const managerPage = await browser.openApp(shop.admin, { route: '/settings/pin' });
   await getButton(managerPage, 'Crear PIN').click();
   await getField(managerPage, 'PIN nuevo').fill(TEST_PIN);
@@ -81,7 +81,7 @@ test('a cashier returns a unit with the PIN that a manager has just set', async 
 
 test("an exchange charges only the difference, under the original sale's seller", async () => {
   const shop = await createShop(server);
-  const saleId = await createSale(shop, await addMember(shop, 'salesperson', { name: 'Luz' }));
+  const saleId = await recordTestSale(shop, await addMember(shop, 'salesperson', { name: 'Luz' }));
   await ensureRegister(shop.admin, shop.branchId);
   await createProduct(shop, { name: 'Termo', barcode: BARCODE, price: 150_000 });
   const page = await browser.openApp(shop.admin, { route: `/sales/refund?saleId=${saleId}` });
@@ -115,7 +115,7 @@ test("a size is swapped at another branch, found by the receipt's code", async (
 
 test('a manager cancels a sale from the history', async () => {
   const shop = await createShop(server);
-  await createSale(shop);
+  await recordTestSale(shop);
   const page = await browser.openApp(shop.admin, {
     route: '/sales?from=2020-01-01',
     viewport: DESKTOP,

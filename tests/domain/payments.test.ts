@@ -5,13 +5,13 @@ import fc from 'fast-check';
 import {
   assertPaymentsCoverTotal,
   computeChange,
-  PAYMENT_METHODS,
+  PAYMENT_METHOD_CODES,
 } from '@persiana/domain/sales/payments';
 import { assertProperty } from '../support/assertProperty';
 
 const anyAmount = fc.integer({ min: 0, max: 1_000_000_000 });
 const anyPayment = fc
-  .tuple(fc.constantFrom(...PAYMENT_METHODS), anyAmount, anyAmount)
+  .tuple(fc.constantFrom(...PAYMENT_METHOD_CODES), anyAmount, anyAmount)
   .map(([method, amount, change]) => ({
     method,
     amount,

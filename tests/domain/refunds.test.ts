@@ -13,13 +13,13 @@ import {
   toCreditLine,
 } from '@persiana/domain/refunds/refundLines';
 
-import { PAYMENT_METHODS, sumPayments } from '@persiana/domain/sales/payments';
+import { PAYMENT_METHOD_CODES, sumPayments } from '@persiana/domain/sales/payments';
 import { assertProperty } from '../support/assertProperty';
 
 const anyAmount = fc.integer({ min: 0, max: 1_000_000_000 });
 const anyQuantities = fc.array(fc.integer({ min: 1, max: 50_000 }), { minLength: 1, maxLength: 8 });
 const anyPayments = fc.array(
-  fc.record({ method: fc.constantFrom(...PAYMENT_METHODS), amount: anyAmount }),
+  fc.record({ method: fc.constantFrom(...PAYMENT_METHOD_CODES), amount: anyAmount }),
   { maxLength: 6 },
 );
 
@@ -131,7 +131,7 @@ test('refunding a whole sale in parts gives each method back what it paid', () =
       )) {
         refunded.push(...planRefundPayments(amount, 'original', { paid, refunded }));
       }
-      for (const method of PAYMENT_METHODS) {
+      for (const method of PAYMENT_METHOD_CODES) {
         assert.equal(sumPayments(refunded, method), sumPayments(paid, method));
       }
     }),

@@ -70,7 +70,7 @@ export function buildShippingDetails(postalCode) {
 export async function placeWebOrder(store, overrides = {}, quantity = '1') {
   const details = buildShopperDetails(overrides);
   await store.shopper.addToCart(store.product, quantity);
-  assert.equal((await store.shopper.checkOut(details)).status, 303);
+  assert.equal((await store.shopper.submitCheckout(details)).status, 303);
   const { rows } = await store.server.pool.query(
     'SELECT id, page_url FROM orders WHERE business_id = $1 ORDER BY number DESC LIMIT 1',
     [store.businessId],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
-import { createApiClient, requestSession } from '../../dev/apiClient';
+import { createContractClient, requestSession } from '../../dev/apiClient';
 
 export function generateEmail() {
   return `${randomUUID()}@example.test`;
@@ -14,7 +14,7 @@ export function generateClientHeaders() {
 /** An API client that also checks every successful reply against its contract, extra keys included. */
 export function createCheckedClient(server, token?) {
   const authorization = token ? { Authorization: `Bearer ${token}` } : {};
-  const client = createApiClient(server.url, { ...generateClientHeaders(), ...authorization });
+  const client = createContractClient(server.url, { ...generateClientHeaders(), ...authorization });
 
   async function request(endpoint, input?) {
     const reply = await client.request(endpoint, input);

@@ -17,7 +17,7 @@ const TABS = [
   { route: 'more', key: 'more', icon: 'grid' },
 ] as const;
 
-export default function TabsLayout() {
+export default function TabNavigator() {
   const { t } = useTranslation('navigation');
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();

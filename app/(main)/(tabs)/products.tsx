@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { ProductView } from '@/components/domain/products/detail/ProductView';
 import {
   ProductFilterBar,
@@ -9,8 +10,8 @@ import {
 import { ProductList } from '@/components/domain/products/list/ProductList';
 import { VisibilitySheet } from '@/components/domain/products/list/VisibilitySheet';
 import { Page, SplitView } from '@/components/ui';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/useApiQuery';
 import { useProductExport } from '@/hooks/productImport/useProductExport';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 
@@ -25,10 +26,11 @@ export default function ProductsScreen() {
   const [listFilter, setListFilter] = useState<ListFilter>({ view: 'all', search: '' });
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isVisibilityOpen, setIsVisibilityOpen] = useState(false);
+  const [search] = useDebounce(listFilter.search.trim(), SEARCH_DEBOUNCE_MS);
   const filter = {
     ...listFilter,
     branchId: branch.id,
-    search: useDebouncedValue(listFilter.search.trim()),
+    search,
   };
   return (
     <Page

@@ -19,7 +19,7 @@ import {
 } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 
-export default function TasksScreen() {
+export default function TaskListScreen() {
   const { t } = useTranslation('crm');
   const [assigneeId, setAssigneeId] = useState<string>();
   const [isDone, setIsDone] = useState(false);

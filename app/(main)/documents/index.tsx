@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { STATUS_FILTERS } from '@persiana/contracts/documents';
 import { DOCUMENT_KINDS } from '@persiana/domain/documents/document';
 import { ActiveFiltersNotice } from '@/components/domain/documents/ActiveFiltersNotice';
@@ -12,7 +13,7 @@ import {
 import { DocumentList } from '@/components/domain/documents/DocumentList';
 import { DocumentView } from '@/components/domain/documents/DocumentView';
 import { ChoiceChips, IconAction, Page, Row, SearchBox, SplitView, Stack } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/useApiQuery';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/hooks/useWorkspace';
 
@@ -30,7 +31,7 @@ export default function DocumentsScreen() {
   const [isFiltering, setIsFiltering] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const { period, ...otherFilters } = filters;
 
   return (

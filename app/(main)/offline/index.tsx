@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { formatDateTime } from '@persiana/domain/time';
-import { QueueSummary } from '@/components/domain/offline/QueueSummary';
+import { SaleQueueOverview } from '@/components/domain/offline/SaleQueueOverview';
 import { UnsyncedTag } from '@/components/domain/offline/UnsyncedTag';
 import { DataList, MessageView, Page, PillButton } from '@/components/ui';
 import { useSendableSales } from '@/hooks/pos/useSendableSales';
@@ -55,7 +55,7 @@ export default function SaleQueueScreen() {
     >
       <DataList
         query={{ data: sales, error: null, staleSince: null, isFetching: false, refetch: send.run }}
-        header={<QueueSummary />}
+        header={<SaleQueueOverview />}
         empty={otherCount > 0 ? <></> : allSentView}
         columns={[
           { title: t('columns.sale'), render: ({ id }) => formatSaleCode(id) },

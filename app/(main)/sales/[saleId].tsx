@@ -4,7 +4,7 @@ import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { SaleDetailView } from '@/components/domain/sales/SaleDetailView';
 import { Page } from '@/components/ui';
 
-export default function SaleScreen() {
+export default function SaleDetailScreen() {
   const { t } = useTranslation('sales');
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
   return (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { stockApi, type StockSummary } from '@persiana/contracts/stock';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { BranchFilter } from '@/components/domain/filters/BranchFilter';
@@ -12,8 +13,7 @@ import { StockLevelTag } from '@/components/domain/stock/StockLevelTag';
 import { StockSplitView } from '@/components/domain/stock/StockSplitView';
 import { STOCK_FIGURES } from '@/components/domain/stock/stockText';
 import { DataList, MessageView, Page, Row, SearchBox, Stack, type Column } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 
 export default function StockScreen() {
@@ -21,7 +21,7 @@ export default function StockScreen() {
   const canManage = usePermission('stock.manage');
   const [branchId, setBranchId] = useState<string | undefined>(useWorkspace().branch.id);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(stockApi.listStock, { branchId, search });
 
   const columns: Column<StockSummary>[] = [

@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { ListedSupplier } from '@persiana/contracts/wholesaleSchemas';
 import { RequestSheet } from '@/components/domain/wholesale/suppliers/RequestSheet';
 import { DataList, MessageView, Page, PillButton, SearchBox } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 
 export default function SupplierDirectoryScreen() {
   const { t } = useTranslation('wholesale');
   const [searchText, setSearchText] = useState('');
   const [request, setRequest] = useState<{ supplier?: ListedSupplier }>();
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(wholesaleApi.searchListedSuppliers, {
-    search: useDebouncedValue(searchText),
+    search,
   });
   return (
     <Page

@@ -3,7 +3,7 @@ import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { listPathParameters } from '@persiana/contracts/core/endpoint';
 import { errorBodySchema } from '@persiana/contracts/core/errors';
-import { ENDPOINTS, type RegisteredEndpoint } from '@persiana/contracts/registry';
+import { REGISTERED_ENDPOINTS, type RegisteredEndpoint } from '@persiana/contracts/registry';
 import { version } from '../../package.json';
 
 function describeJson(description: string, schema: z.ZodType) {
@@ -41,7 +41,10 @@ export function buildOpenApiDocument(): object {
       name: 'bearer',
       component: { type: 'http', scheme: 'bearer' },
     },
-    ...ENDPOINTS.map((entry) => ({ type: 'route' as const, route: describeRoute(entry) })),
+    ...REGISTERED_ENDPOINTS.map((entry) => ({
+      type: 'route' as const,
+      route: describeRoute(entry),
+    })),
   ]);
   return generator.generateDocument({ openapi: '3.1.0', info: { title: 'Persiana', version } });
 }

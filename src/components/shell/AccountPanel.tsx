@@ -3,7 +3,7 @@ import { ROLE_LABELS } from '@persiana/domain/access/permissions';
 import { BranchList } from '@/components/domain/auth/BranchList';
 import { ListRow, RowPanel, Section } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { signOut } from '@/services/session/sessionActions';
+import { signOutUser } from '@/services/session/sessionActions';
 import { requestConfirmation } from '@/stores/useFeedbackStore';
 
 /** Who is signed in, the branch switch, and sign-out. */
@@ -17,7 +17,7 @@ export function AccountPanel({ onDone }: { onDone?(): void }) {
       message: t('signOutBody'),
       confirmLabel: t('signOut'),
     };
-    if (await requestConfirmation(question)) await signOut();
+    if (await requestConfirmation(question)) await signOutUser();
   }
 
   return (

@@ -4,7 +4,7 @@ import { renderAmountRow, type Printout } from '@persiana/domain/printouts/print
 import { buildTicket, type TicketWidth } from '@persiana/domain/printouts/renderTicket';
 import { formatDifference } from '@persiana/domain/registers/reconciliation';
 import { SHIFT_STATUS_LABELS } from '@persiana/domain/registers/shiftStatus';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { html } from '@persiana/domain/text/html';
 import { formatDateTime } from '@persiana/domain/time';
 import { i18n } from '@/i18n';
@@ -20,7 +20,7 @@ function renderMethods(shift: ShiftDetail) {
   return listMethodSummaries(shift).map(
     ({ method, movements, expected, counted, difference }) => html`
       <section>
-        <h2>${PAYMENT_METHOD_LABELS[method]}</h2>
+        <h2>${PAYMENT_LABELS[method]}</h2>
         ${movements.map(({ label, amount }) => renderRow(label, formatMoney(amount)))}
         <strong>
           ${renderRow(t('expected'), formatMoney(expected))}

@@ -51,8 +51,8 @@ export async function selectBranch(branchId: string): Promise<void> {
   if (session) await applySession(session, branchId);
 }
 
-export async function signOut(): Promise<void> {
+export async function signOutUser(): Promise<void> {
   // With no connection the token cannot be revoked, but it is still erased from this device.
-  void callApi(authApi.signOut, {}).catch(noop);
+  void callApi(authApi.signOutUser, {}).catch(noop);
   await endSession({ hasExpired: false });
 }

@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 import { uniq } from 'es-toolkit';
-import { ENDPOINTS } from '@persiana/contracts/registry';
+import { REGISTERED_ENDPOINTS } from '@persiana/contracts/registry';
 import { addBranch, createShop } from '../../support/shop';
 
-const loadModule = createRequire(__filename);
+const importSamples = createRequire(__filename);
 
 export async function createTwoBranchShop(server) {
   const shop = await createShop(server);
@@ -12,13 +12,16 @@ export async function createTwoBranchShop(server) {
 
 /** Each area's endpoints with their samples. `ACCESS_AREAS=pos,sales` limits a run to those areas. */
 export function listSampledAreas() {
-  const areas = process.env.ACCESS_AREAS?.split(',') ?? uniq(ENDPOINTS.map(({ area }) => area));
+  const areas =
+    process.env.ACCESS_AREAS?.split(',') ?? uniq(REGISTERED_ENDPOINTS.map(({ area }) => area));
   return areas.map((area) => {
-    const samples = loadModule(`./samples/${area}`);
-    const entries = ENDPOINTS.filter((entry) => entry.area === area).map(({ name, endpoint }) => {
-      if (!samples[name]) throw new Error(`samples/${area}.ts must export "${name}"`);
-      return { name, endpoint, sample: samples[name] };
-    });
+    const samples = importSamples(`./samples/${area}`);
+    const entries = REGISTERED_ENDPOINTS.filter((entry) => entry.area === area).map(
+      ({ name, endpoint }) => {
+        if (!samples[name]) throw new Error(`samples/${area}.ts must export "${name}"`);
+        return { name, endpoint, sample: samples[name] };
+      },
+    );
     return { area, entries };
   });
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { authApi } from '@persiana/contracts/auth';
 import { businessApi } from '@persiana/contracts/business';
-import { ENDPOINTS } from '@persiana/contracts/registry';
+import { REGISTERED_ENDPOINTS } from '@persiana/contracts/registry';
 import { buildBusinessInput, createShop } from '../../support/shop';
 import { createStore } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
@@ -26,7 +26,10 @@ test('/openapi.json has one operation per contract', async () => {
   const operationIds = Object.values(paths).flatMap((methods) =>
     Object.values(methods).map((operation) => operation.operationId),
   );
-  assert.deepEqual([...new Set(operationIds)].sort(), ENDPOINTS.map(({ name }) => name).sort());
+  assert.deepEqual(
+    [...new Set(operationIds)].sort(),
+    REGISTERED_ENDPOINTS.map(({ name }) => name).sort(),
+  );
 });
 
 test('invalid input gives a 422 with a Spanish message per field', async () => {

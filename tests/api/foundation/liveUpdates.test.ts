@@ -38,7 +38,7 @@ test("a stream carries only the sales of its user's branches", async () => {
 test('signing out ends the stream of that token', async () => {
   const { admin } = await createShop(server);
   const stream = await openEventStream(server, admin);
-  await admin.call(authApi.signOut);
+  await admin.call(authApi.signOutUser);
   assert.ok(await waitUntil(() => stream.isClosed));
 });
 

@@ -82,7 +82,7 @@ test('a mail failure is reported instead of pretending that the code was sent', 
 
 test('signing out revokes the token', async () => {
   const user = await signIn(server);
-  await user.call(authApi.signOut);
+  await user.call(authApi.signOutUser);
   assert.equal((await user.expectRefusal(authApi.getSession)).status, 401);
 });
 

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { auditApi } from '@persiana/contracts/audit';
 import { overridesApi } from '@persiana/contracts/overrides';
 import { refundsApi } from '@persiana/contracts/refunds';
-import { ENDPOINTS } from '@persiana/contracts/registry';
+import { REGISTERED_ENDPOINTS } from '@persiana/contracts/registry';
 import { getPresetPeriod } from '@persiana/domain/periods';
 import { grantOverride, setPin, TEST_PIN } from '../../support/overrides';
 import { createProduct } from '../../support/products';
@@ -135,7 +135,7 @@ test('two managers with the same PIN store different hashes', async () => {
 });
 
 test('no idempotent command takes a PIN, since its input is hashed and may be queued', () => {
-  const offenders = ENDPOINTS.filter(({ endpoint }) => {
+  const offenders = REGISTERED_ENDPOINTS.filter(({ endpoint }) => {
     const { commandId, pin } = endpoint.input.shape;
     return commandId && pin;
   });

@@ -24,7 +24,7 @@ import { setUpTestServer } from '../../support/testServer';
 const server = setUpTestServer();
 
 /** Branch 1 sold a $1000 shirt in size S for $900. `manager` works only at branch 2, `branchId`. */
-async function createSale() {
+async function recordTestSale() {
   const shop = await createTwoBranchShop(server);
   const branchId = shop.secondBranchId;
   const { small, medium } = await createShirts(shop, [shop.branchId, branchId]);
@@ -51,7 +51,7 @@ function readReport({ shop }, endpoint, filters = {}) {
 
 describe("finding another branch's sale", () => {
   test("the receipt's code finds it", async () => {
-    const { manager, branchId, saleId } = await createSale();
+    const { manager, branchId, saleId } = await recordTestSale();
     const sale = await manager.call(refundsApi.getReturnableSale, {
       branchId,
       code: formatSaleCode(saleId),
@@ -60,20 +60,20 @@ describe("finding another branch's sale", () => {
   });
 
   test('part of the code does not', async () => {
-    const { manager, branchId, saleId } = await createSale();
+    const { manager, branchId, saleId } = await recordTestSale();
     const lookup = { branchId, code: formatSaleCode(saleId).slice(1) };
     assert.equal((await manager.expectRefusal(refundsApi.getReturnableSale, lookup)).status, 404);
   });
 
   test('the code finds nothing in another business', async () => {
-    const { saleId } = await createSale();
+    const { saleId } = await recordTestSale();
     const { admin, branchId } = await createShop(server);
     const lookup = { branchId, code: formatSaleCode(saleId) };
     assert.equal((await admin.expectRefusal(refundsApi.getReturnableSale, lookup)).status, 404);
   });
 
   test('the history does not list it, even by its code', async () => {
-    const { manager, saleId } = await createSale();
+    const { manager, saleId } = await recordTestSale();
     assert.deepEqual(
       (await manager.call(salesApi.listSales, { search: formatSaleCode(saleId) })).items,
       [],
@@ -83,7 +83,7 @@ describe("finding another branch's sale", () => {
 
 describe('a return at another branch', () => {
   async function createReturn() {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     const { shop, manager, saleId, branchId } = sale;
     await manager.call(refundsApi.returnGoods, await buildReturn(shop, saleId, { branchId }));
     return sale;
@@ -110,7 +110,7 @@ describe('a return at another branch', () => {
   });
 
   test('pays for other goods there', async () => {
-    const { shop, manager, saleId, branchId } = await createSale();
+    const { shop, manager, saleId, branchId } = await recordTestSale();
     const jacket = await createProduct(shop, { name: 'Campera', price: 150_000, branchId });
     const command = await buildSaleCommand(shop, [jacket], {
       user: manager,
@@ -138,26 +138,26 @@ describe('a swap of size at another branch', () => {
   }
 
   test('costs what was paid, with no payment', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     const { total, payments } = await getSale(sale.shop, await swapAfterPriceRise(sale));
     assert.deepEqual({ total, payments }, { total: 90_000, payments: [] });
   });
 
   test("moves that branch's stock of both sizes", async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     await swapAfterPriceRise(sale);
     assert.deepEqual(await listBranchStocks(sale, sale.small), [4000, 6000]);
     assert.deepEqual(await listBranchStocks(sale, sale.medium), [5000, 4000]);
   });
 
   test('invoices the new size at the price paid', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     assert.equal((await waitForInvoice(sale.shop, await swapAfterPriceRise(sale))).total, 90_000);
   });
 
   for (const name of ['getSalesReport', 'listCommissions']) {
     test(`changes nothing in ${name}`, async () => {
-      const sale = await createSale();
+      const sale = await recordTestSale();
       const expected = await readReport(sale, reportsApi[name]);
       assert.ok(await swapAfterPriceRise(sale));
       assert.deepEqual(await readReport(sale, reportsApi[name]), expected);
@@ -165,7 +165,7 @@ describe('a swap of size at another branch', () => {
   }
 
   test('does not show the new sale to the branch that sold', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     await swapAfterPriceRise(sale);
     const cashier = await addMember(sale.shop, 'cashier');
     const { refunds } = await cashier.call(salesApi.getSale, { saleId: sale.saleId });
@@ -173,14 +173,14 @@ describe('a swap of size at another branch', () => {
   });
 
   test('is listed as paid with returned goods', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     await swapAfterPriceRise(sale);
     const [{ methods }] = (await sale.manager.call(salesApi.listSales)).items;
     assert.deepEqual(methods, ['exchange']);
   });
 
   test('cannot be cancelled', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     const cancellation = { saleId: await swapAfterPriceRise(sale), reason: 'Error de carga' };
     assert.equal(
       (await sale.manager.expectRefusal(refundsApi.cancelSale, cancellation)).code,
@@ -189,13 +189,13 @@ describe('a swap of size at another branch', () => {
   });
 
   test('is refused for a dearer size', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     await changePrice(sale.shop, sale.medium, 100_001);
     assert.equal((await requestSwap(sale, sale.medium)).body.error.code, 'uneven_swap');
   });
 
   test('is refused for another product', async () => {
-    const sale = await createSale();
+    const sale = await recordTestSale();
     assert.equal(
       (await requestSwap(sale, await createProduct(sale.shop))).body.error.code,
       'uneven_swap',
@@ -203,7 +203,7 @@ describe('a swap of size at another branch', () => {
   });
 
   test("is refused to a cashier without a manager's authorization", async () => {
-    const { shop, saleId, branchId, medium } = await createSale();
+    const { shop, saleId, branchId, medium } = await recordTestSale();
     const cashier = await addMember(shop, 'cashier', { branchIds: [branchId] });
     const swap = await buildSwap(shop, saleId, medium, { branchId });
     assert.equal(

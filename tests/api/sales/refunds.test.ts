@@ -27,7 +27,7 @@ const server = setUpTestServer();
 const CREDIT_NOTE_B = 8;
 
 /** A cash sale of three units at $1000, out of a stock of ten. */
-async function createSale(productOptions = {}) {
+async function recordTestSale(productOptions = {}) {
   const shop = await createShop(server);
   const product = await createProduct(shop, { price: 100_000, stock: 10_000, ...productOptions });
   return { shop, product, saleId: await confirmSale(shop, [{ ...product, quantity: 3000 }]) };
@@ -73,14 +73,14 @@ test('scenario: a return refunds what was paid after a coupon, not the new price
 });
 
 test('a return takes its cash from the register', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await returnGoods(shop, saleId);
   assert.equal(await getExpectedCash(shop.admin, shop.branchId), 200_000);
 });
 
 test('returned goods go back to the lots they came from', async () => {
   const today = getBusinessDate();
-  const { shop, product, saleId } = await createSale({
+  const { shop, product, saleId } = await recordTestSale({
     lots: [
       { batchCode: 'L1', expiry: shiftDate(today, 30), quantity: 2000 },
       { batchCode: 'L2', expiry: shiftDate(today, 300), quantity: 5000 },
@@ -93,14 +93,14 @@ test('returned goods go back to the lots they came from', async () => {
 });
 
 test('a repeated return is applied once', async () => {
-  const { shop, product, saleId } = await createSale();
+  const { shop, product, saleId } = await recordTestSale();
   const options = { commandId: randomUUID() };
   await Promise.all([returnGoods(shop, saleId, options), returnGoods(shop, saleId, options)]);
   assert.equal(await getAvailableStock(shop, product), 8000);
 });
 
 test('two managers cannot return the same units at once', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   const managers = [shop.admin, await addMember(shop, 'manager')];
   const command = await buildReturn(shop, saleId, { quantity: 2000, method: 'transfer' });
   const replies = await Promise.all(
@@ -127,25 +127,25 @@ async function getRefusalCode(shop, saleId, options = {}) {
 }
 
 test('a final consumer cannot be refunded on account', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   assert.equal(await getRefusalCode(shop, saleId, { method: 'account' }), 'customer_required');
 });
 
 test('a cash refund needs an open register', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await closeRegister(shop.admin, shop.branchId);
   assert.equal(await getRefusalCode(shop, saleId), 'register_closed');
 });
 
 test('a cash refund cannot exceed what the register holds', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await closeRegister(shop.admin, shop.branchId);
   await ensureRegister(shop.admin, shop.branchId, 99_999);
   assert.equal(await getRefusalCode(shop, saleId), 'insufficient_cash');
 });
 
 test('a cancellation reverses only what was not returned before', async () => {
-  const { shop, product, saleId } = await createSale();
+  const { shop, product, saleId } = await recordTestSale();
   await returnGoods(shop, saleId);
   assert.equal((await cancelSale(shop, saleId)).total, 200_000);
   assert.equal(await getAvailableStock(shop, product), 10_000);
@@ -153,13 +153,13 @@ test('a cancellation reverses only what was not returned before', async () => {
 });
 
 test('a cancelled sale takes no return', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await cancelSale(shop, saleId);
   assert.equal(await getRefusalCode(shop, saleId), 'invalid_transition');
 });
 
 test('cancelling a sale with an authorized invoice issues a credit note', async () => {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await waitForInvoice(shop, saleId);
   await cancelSale(shop, saleId);
   assert.equal((await waitForCreditNote(shop)).total, 300_000);
@@ -167,7 +167,7 @@ test('cancelling a sale with an authorized invoice issues a credit note', async 
 
 test('cancelling a sale voids its unsent invoice', async () => {
   server.standIns.switches.tax.mode = 'fail';
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   await cancelSale(shop, saleId);
   assert.equal((await getSale(shop, saleId)).invoice.status, 'voided');
 });
@@ -197,13 +197,13 @@ async function requestExchange(
 }
 
 test('an exchange for dearer goods charges only the difference', async () => {
-  const sale = await createSale();
+  const sale = await recordTestSale();
   await requestExchange(sale, { price: 150_000, payments: [{ method: 'cash', amount: 50_000 }] });
   assert.equal(await getExpectedCash(sale.shop.admin, sale.shop.branchId), 350_000);
 });
 
 test('an exchange for cheaper goods refunds the difference', async () => {
-  const sale = await createSale();
+  const sale = await recordTestSale();
   await requestExchange(sale, { price: 70_000 });
   assert.equal(await getExpectedCash(sale.shop.admin, sale.shop.branchId), 270_000);
 });
@@ -217,14 +217,14 @@ async function sendQueuedExchange(shop, exchange, { price = 150_000, user = shop
 
 /** A queued exchange whose original sale was cancelled before it arrived. */
 async function createRefusedExchange(options = {}) {
-  const { shop, saleId } = await createSale();
+  const { shop, saleId } = await recordTestSale();
   const exchange = await buildReturn(shop, saleId, { credit: 100_000 });
   await cancelSale(shop, saleId);
   return { shop, saleId: await sendQueuedExchange(shop, exchange, options) };
 }
 
 test('a queued exchange restocks the returned goods once', async () => {
-  const { shop, product, saleId } = await createSale();
+  const { shop, product, saleId } = await recordTestSale();
   await sendQueuedExchange(shop, await buildReturn(shop, saleId, { credit: 100_000 }));
   assert.equal(await getAvailableStock(shop, product), 8000);
 });
@@ -245,20 +245,23 @@ for (const status of ['accepted', 'reversed']) {
 }
 
 test("a queued exchange without a manager's authorization returns nothing", async () => {
-  const { shop, product, saleId } = await createSale();
+  const { shop, product, saleId } = await recordTestSale();
   const exchange = await buildReturn(shop, saleId, { credit: 100_000 });
   await sendQueuedExchange(shop, exchange, { user: await addMember(shop, 'cashier') });
   assert.equal(await getAvailableStock(shop, product), 7000);
 });
 
 test('an exchange whose new sale is refused returns nothing', async () => {
-  const sale = await createSale();
+  const sale = await recordTestSale();
   const { body } = await requestExchange(sale, { price: 100_000, stock: 0 });
   assert.equal(body.error.code, 'insufficient_stock');
   assert.deepEqual((await getSale(sale.shop, sale.saleId)).refunds, []);
 });
 
 test('an exchange cannot claim more credit than the goods are worth', async () => {
-  const { body } = await requestExchange(await createSale(), { price: 200_000, credit: 200_000 });
+  const { body } = await requestExchange(await recordTestSale(), {
+    price: 200_000,
+    credit: 200_000,
+  });
   assert.equal(body.error.code, 'credit_changed');
 });

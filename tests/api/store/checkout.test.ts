@@ -93,7 +93,7 @@ describe('checkout', () => {
     const store = await createStore(server);
     for (let count = 0; count < 10; count += 1) await placeWebOrder(store);
     await store.shopper.addToCart(store.product);
-    assert.equal((await store.shopper.checkOut(buildShopperDetails())).status, 429);
+    assert.equal((await store.shopper.submitCheckout(buildShopperDetails())).status, 429);
   });
 
   test('a single-use coupon discounts one order', async () => {

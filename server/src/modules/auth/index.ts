@@ -10,7 +10,7 @@ import { describeSession } from './findSessionByToken';
 import { purgeExpiredCredentialsJob } from './purgeExpiredCredentials';
 import { requestSignInCode } from './requestSignInCode';
 import { listSessions, revokeSession } from './sessions';
-import { signOut } from './signOut';
+import { signOutUser } from './signOutUser';
 import { verifySignInCode } from './verifySignInCode';
 
 export { ensureAuthId } from './ensureAuthId';
@@ -22,7 +22,7 @@ export const authModule: ServerModule = {
     definePublicRoute(authApi.requestSignInCode, requestSignInCode),
     definePublicRoute(authApi.verifySignInCode, verifySignInCode),
     defineSignedInRoute(authApi.getSession, async ({ session }) => describeSession(session)),
-    defineSignedInRoute(authApi.signOut, signOut),
+    defineSignedInRoute(authApi.signOutUser, signOutUser),
     defineRoute(authApi.listSessions, listSessions),
     defineCommand(authApi.revokeSession, revokeSession),
   ],

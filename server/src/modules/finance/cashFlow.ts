@@ -8,7 +8,7 @@ import {
 import { formatIntervalLabel } from '@persiana/domain/reports/dateLabels';
 import { sumFields } from '@persiana/domain/reports/figures';
 import { includesDate, splitPeriod, type DateRange } from '@persiana/domain/reports/intervals';
-import { PAYMENT_METHOD_LABELS, type PaymentMethod } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS, type PaymentMethod } from '@persiana/domain/sales/payments';
 import {
   BUSINESS_TIME_ZONE,
   formatDate,
@@ -69,7 +69,7 @@ function groupFlows(flows: DailyFlow[], getLabel: (flow: DailyFlow) => string): 
 }
 
 function getMethodLabel({ method }: DailyFlow): string {
-  return PAYMENT_METHOD_LABELS[method];
+  return PAYMENT_LABELS[method];
 }
 
 function getConceptLabel({ kind, category }: DailyFlow): string {

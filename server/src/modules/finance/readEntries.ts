@@ -5,7 +5,7 @@ import {
   ENTRY_KIND_LABELS,
   getSignedAmount,
 } from '@persiana/domain/finance/entries';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { formatDate, getBusinessDate, getDateInterval } from '@persiana/domain/time';
 import { buildPage, buildPageClause } from '../../db/paging';
 import { sql, type Sql } from '../../db/sql';
@@ -50,7 +50,7 @@ export async function exportEntries(context: RequestContext, filters: ReportFilt
       ENTRY_KIND_LABELS[entry.kind],
       ENTRY_CATEGORY_LABELS[entry.category],
       entry.note,
-      PAYMENT_METHOD_LABELS[entry.method],
+      PAYMENT_LABELS[entry.method],
       { money: getSignedAmount(entry) },
       entry.userName,
     ]),

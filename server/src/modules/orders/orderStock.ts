@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { formatQuantity, type Quantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue, type Quantity } from '@persiana/domain/numbers/quantity';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import { buildAvailableSql } from '../stock';
@@ -23,7 +23,7 @@ export async function describeShortages(scope: Scope, order: Order): Promise<str
       const requested = sumBy(lines, (line) => line.quantity);
       const available = Math.max(0, stock.get(variantId) ?? 0);
       if (requested <= available) return [];
-      return `${lines[0]?.name} (piden ${formatQuantity(requested)}, hay ${formatQuantity(available)})`;
+      return `${lines[0]?.name} (piden ${formatQuantityValue(requested)}, hay ${formatQuantityValue(available)})`;
     },
   );
 }

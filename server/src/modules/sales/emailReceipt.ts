@@ -2,7 +2,7 @@ import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { salesApi } from '@persiana/contracts/sales';
 import { toSeller } from '@persiana/domain/documents/seller';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { renderReceipt } from '@persiana/domain/sales/renderReceipt';
 import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
@@ -25,7 +25,7 @@ export async function emailReceipt(
   const text = [
     `${business.name} · ${title}`,
     ...sale.lines.map(
-      (line) => `${formatQuantity(line.quantity)} × ${line.name}: ${formatMoney(line.total)}`,
+      (line) => `${formatQuantityValue(line.quantity)} × ${line.name}: ${formatMoney(line.total)}`,
     ),
     `Total: ${formatMoney(sale.total)}`,
   ].join('\n');

@@ -1,5 +1,9 @@
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatQuantity, formatQuantityInput, ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import {
+  formatQuantityValue,
+  formatQuantityInput,
+  ONE_UNIT,
+} from '@persiana/domain/numbers/quantity';
 import { html } from '@persiana/domain/text/html';
 import { describeShortage, type CartItem, type ShopperCart } from '../checkout/priceStoredCart';
 import { getProductPath, PATHS } from '../paths';
@@ -37,7 +41,9 @@ function renderQuantityForm({ basePath }: Storefront, { line, variant }: CartIte
       >
         ${renderIcon('minus')}
       </button>
-      <b>${unit === 'unit' ? formatQuantity(quantity) : formatQuantityWithUnit(quantity, unit)}</b>
+      <b
+        >${unit === 'unit' ? formatQuantityValue(quantity) : formatQuantityWithUnit(quantity, unit)}</b
+      >
       <button
         name="quantity"
         value="${formatQuantityInput(higher)}"

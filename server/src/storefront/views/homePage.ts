@@ -71,7 +71,7 @@ async function renderGridSection(visit: Visit, section: SectionOf<'productGrid'>
   </section>`;
 }
 
-async function renderSection(
+async function renderStoreSection(
   visit: Visit,
   section: StoreSection,
   index: number,
@@ -87,7 +87,7 @@ async function renderSection(
 export async function renderHomePage(visit: Visit): Promise<string> {
   const { name, sections } = visit.storefront.config;
   const [firstSection, ...otherSections] = await Promise.all(
-    sections.map((section, index) => renderSection(visit, section, index)),
+    sections.map((section, index) => renderStoreSection(visit, section, index)),
   );
   return renderPage(visit, {
     canonicalPath: PATHS.home,

@@ -10,7 +10,7 @@ import {
   requiresRegister,
 } from '@persiana/domain/accounts/entries';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, FormSheet, MoneyField, TextField } from '@/components/forms';
 import { DetailRow, Notice, Panel } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -19,7 +19,7 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 
 const METHOD_OPTIONS = COLLECTION_METHODS.map((value) => ({
   value,
-  label: PAYMENT_METHOD_LABELS[value],
+  label: PAYMENT_LABELS[value],
 }));
 
 interface CollectPaymentSheetProps {

@@ -4,7 +4,7 @@ import { describeBalance, formatReceiptTitle } from '@persiana/domain/accounts/e
 import { renderCollectionReceipt } from '@persiana/domain/accounts/renderCollectionReceipt';
 import { toSeller } from '@persiana/domain/documents/seller';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { formatDateTime } from '@persiana/domain/time';
 import {
   DetailRow,
@@ -73,10 +73,7 @@ function ReceiptView({ collection }: ReceiptProps) {
       <Panel gap="sm">
         <DetailRow label={t('customer')} value={collection.customer.name} />
         <DetailRow label={t('ledger.date')} value={formatDateTime(collection.collectedAt)} />
-        <DetailRow
-          label={t('collection.method')}
-          value={PAYMENT_METHOD_LABELS[collection.method]}
-        />
+        <DetailRow label={t('collection.method')} value={PAYMENT_LABELS[collection.method]} />
         {collection.reference ? (
           <DetailRow label={t('receipt.reference')} value={collection.reference} />
         ) : null}

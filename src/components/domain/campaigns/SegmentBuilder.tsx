@@ -3,10 +3,10 @@ import { isNotNil, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { campaignsApi, segmentRulesSchema, type SegmentRules } from '@persiana/contracts/campaigns';
 import { AppText, Columns, Panel, Row, Section, ToggleChip } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { CampaignForm } from './campaignForm';
 import { RuleField } from './RuleField';
 import { SavedSegmentActions } from './SavedSegmentActions';
@@ -34,7 +34,8 @@ export function SegmentBuilder({ form }: { form: CampaignForm }) {
   const { t } = useTranslation('campaigns');
   const typedRules = useWatch({ control: form.control, name: 'rules' });
   const [openGroups, setOpenGroups] = useState(() => listUsedGroups(typedRules));
-  const counted = segmentRulesSchema.safeParse(useDebouncedValue(typedRules, COUNT_DEBOUNCE_MS));
+  const [debouncedRules] = useDebounce(typedRules, COUNT_DEBOUNCE_MS);
+  const counted = segmentRulesSchema.safeParse(debouncedRules);
   const countQuery = useApiQuery(
     campaignsApi.countSegment,
     { rules: counted.data ?? {} },

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
 import { formatTaxIdentity } from '@persiana/domain/customers/identifiers';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { ChoiceChips, DataList, MessageView, PillButton, SearchBox } from '@/components/ui';
 import type { CustomerSelection } from '@/hooks/customers/useCustomerSelection';
-import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
 import { DebtTiles } from '../accounts/DebtTiles';
 import { describeCustomer } from './describeCustomer';
@@ -28,7 +28,7 @@ export function CustomerList({ selection, onAdd }: CustomerListProps) {
   const canImport = usePermission('accounts.manage');
   const [filter, setFilter] = useState(ALL);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const tags = useApiQuery(customersApi.listCustomerTags, {}).data?.tags ?? [];
   const query = usePagedQuery(customersApi.listCustomers, {
     search,

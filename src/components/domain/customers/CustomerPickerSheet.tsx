@@ -1,6 +1,7 @@
 /** Finds a customer, or adds one, without leaving the screen. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
 import {
   DataList,
@@ -11,8 +12,7 @@ import {
   SearchBox,
   Sheet,
 } from '@/components/ui';
-import { usePagedQuery, type ListQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery, type ListQuery } from '@/hooks/useApiQuery';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useFeedbackStore';
@@ -38,7 +38,7 @@ function CustomerSearch(props: CustomerSearchProps) {
   const isWide = useIsWide();
   const isOnline = useConnectionStore((state) => state.isOnline);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const offlineMatches = isOnline ? undefined : searchOffline?.(search);
   const serverQuery = usePagedQuery(
     customersApi.listCustomers,

@@ -1,11 +1,11 @@
 /** Warns, without blocking, that what is being typed belongs to another customer. */
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import type { InputOf } from '@persiana/contracts/core/endpoint';
 import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
 import { Notice } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 const DEBOUNCE_MS = 400;
 
@@ -20,7 +20,7 @@ export function DuplicateWarning({ identifiers, editedId, onPick }: DuplicateWar
   const { t } = useTranslation('customers');
   const { name, cuit, dni, email, phone } = identifiers;
   const typed = useMemo(() => ({ name, cuit, dni, email, phone }), [name, cuit, dni, email, phone]);
-  const input = useDebouncedValue(typed, DEBOUNCE_MS);
+  const [input] = useDebounce(typed, DEBOUNCE_MS);
   const { data } = useApiQuery(customersApi.listDuplicateCustomers, input, {
     enabled: Object.values(input).some(Boolean),
   });

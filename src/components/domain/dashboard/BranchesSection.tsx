@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '@persiana/contracts/dashboard';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { AppText, ListRow, RowPanel, Section } from '@/components/ui';
 import { openSales } from '../reports/reportParts';
 
@@ -14,7 +14,7 @@ export function BranchesSection({ dashboard: { branches } }: { dashboard: Dashbo
           <ListRow
             key={id}
             title={name}
-            subtitle={`${t('sales', { count: ticketCount })} · ${t('branchStock', { quantity: formatQuantity(stockQuantity) })}`}
+            subtitle={`${t('sales', { count: ticketCount })} · ${t('branchStock', { quantity: formatQuantityValue(stockQuantity) })}`}
             value={formatMoney(salesTotal)}
             status={
               profit ? (

@@ -11,7 +11,7 @@ import {
   ENTRY_KINDS,
   ENTRY_METHODS,
 } from '@persiana/domain/finance/entries';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { getBusinessDate } from '@persiana/domain/time';
 import {
   ChoiceField,
@@ -101,7 +101,7 @@ export function NewEntrySheet({ initialBranchId, onClose }: NewEntrySheetProps) 
         form={form}
         name="method"
         label={t('entries.method')}
-        options={ENTRY_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }))}
+        options={ENTRY_METHODS.map((value) => ({ value, label: PAYMENT_LABELS[value] }))}
       />
       {method === 'cash' && (
         <ChoiceField

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { FinanceEntry } from '@persiana/contracts/finance';
 import { ENTRY_CATEGORY_LABELS, getSignedAmount } from '@persiana/domain/finance/entries';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { formatDate, getBusinessDate } from '@persiana/domain/time';
 import { StatusTag, type RowContent } from '@/components/ui';
 import { i18n } from '@/i18n';
@@ -12,7 +12,7 @@ export function formatEntryDate({ occurredAt }: FinanceEntry): string {
 }
 
 export function formatEntryMethod({ method, registerId }: FinanceEntry): string {
-  return registerId ? i18n.t('finance:entries.registerCash') : PAYMENT_METHOD_LABELS[method];
+  return registerId ? i18n.t('finance:entries.registerCash') : PAYMENT_LABELS[method];
 }
 
 export function renderVoidedTag({ isVoided }: FinanceEntry) {

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { ordersApi, type OrderDetail } from '@persiana/contracts/orders';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { FormSheet, TextField } from '@/components/forms';
 import { AppText, Notice } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -39,7 +39,7 @@ export function CancelOrderSheet({ order, onClose }: { order: OrderDetail; onClo
             payment.method === 'online' ? 'cancel.refundsOnline' : 'cancel.refundsManually',
             {
               amount: formatMoney(payment.amount - order.returnedAmount),
-              method: PAYMENT_METHOD_LABELS[payment.method].toLowerCase(),
+              method: PAYMENT_LABELS[payment.method].toLowerCase(),
             },
           )}
         />

@@ -23,7 +23,7 @@ import { generateId } from '@/services/generateId';
 
 type Candidate = LineProposal['candidates'][number];
 
-export interface DraftLine {
+export interface OrderDraftLine {
   id: string;
   variant: Candidate;
   /** Missing on a line that a person added, or confirmed earlier. */
@@ -31,17 +31,17 @@ export interface DraftLine {
 }
 
 interface DraftLineCardProps {
-  line: DraftLine;
+  line: OrderDraftLine;
   onChange(variant: Candidate): void;
 }
 
 interface DraftLineListProps {
   branchId: string;
-  lines: DraftLine[];
-  onChange(lines: DraftLine[]): void;
+  lines: OrderDraftLine[];
+  onChange(lines: OrderDraftLine[]): void;
 }
 
-export function buildDraftLines(order: OrderDetail, proposals: LineProposal[]): DraftLine[] {
+export function buildDraftLines(order: OrderDetail, proposals: LineProposal[]): OrderDraftLine[] {
   const confirmedLines = order.lines.map((variant) => ({ id: generateId(), variant }));
   const proposedLines = proposals.flatMap((proposal) => {
     const [variant] = proposal.candidates;
@@ -114,7 +114,7 @@ export function DraftLineList({ branchId, lines, onChange }: DraftLineListProps)
     onChange(nextLines.filter((line) => line.variant.quantity > 0));
   }
 
-  function addLine(match: VariantMatch): void {
+  function appendLine(match: VariantMatch): void {
     const variant = { ...match, unitPrice: match.price, quantity: ONE_UNIT };
     onChange([...lines, { id: generateId(), variant }]);
     setIsSearching(false);
@@ -139,7 +139,7 @@ export function DraftLineList({ branchId, lines, onChange }: DraftLineListProps)
       {isSearching && (
         <VariantSearchSheet
           branchId={branchId}
-          onPick={addLine}
+          onPick={appendLine}
           onClose={() => setIsSearching(false)}
         />
       )}

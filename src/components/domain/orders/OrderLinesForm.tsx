@@ -15,7 +15,7 @@ import { CustomerPickerSheet } from '@/components/domain/customers/CustomerPicke
 import { ChoiceField, FormPage, MoneyField, TextField } from '@/components/forms';
 import { Columns, ListRow, MoneyRow, Notice, Panel, RowPanel, Section } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
-import { buildDraftLines, DraftLineList, type DraftLine } from './DraftLineList';
+import { buildDraftLines, DraftLineList, type OrderDraftLine } from './DraftLineList';
 import { OrderMessages } from './OrderMessages';
 
 const { deliveryMethod, paymentOption } = ordersApi.confirmOrderLines.input.shape;
@@ -33,7 +33,7 @@ interface OrderLinesFormProps {
   proposals: LineProposal[];
 }
 
-function toInputLines(lines: DraftLine[]) {
+function toInputLines(lines: OrderDraftLine[]) {
   return lines.map(({ variant }) => ({ variantId: variant.variantId, quantity: variant.quantity }));
 }
 
@@ -67,7 +67,7 @@ export function OrderLinesForm({ order, proposals }: OrderLinesFormProps) {
     .filter(({ candidates }) => candidates.length === 0)
     .map(({ text }) => `«${text}»`);
 
-  function changeLines(nextLines: DraftLine[]): void {
+  function changeLines(nextLines: OrderDraftLine[]): void {
     setLines(nextLines);
     form.setValue('lines', toInputLines(nextLines), { shouldDirty: true });
     form.clearErrors('lines');

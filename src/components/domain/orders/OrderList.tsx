@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { ordersApi, type OrderListItem } from '@persiana/contracts/orders';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
@@ -18,8 +19,7 @@ import {
   Stack,
   StatusTag,
 } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 import { ChannelBadge } from './ChannelBadge';
 import { OrderFilters, type OrderFilter } from './OrderFilters';
@@ -64,7 +64,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
   const { branches } = useWorkspace();
   const [filter, setFilter] = useState<OrderFilter>({});
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(ordersApi.listOrders, { ...filter, search });
   const noResults = (
     <MessageView

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ordersApi, type OrderDetail } from '@persiana/contracts/orders';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { PAYMENT_OPTION_LABELS, type OrderPaymentStatus } from '@persiana/domain/orders/order';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { FormSheet } from '@/components/forms';
 import { ListRow, PillButton, RowPanel, Section, StatusTag } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -54,7 +54,7 @@ export function OrderPaymentSection({ order }: { order: OrderDetail }) {
         {order.payments.map(({ id, method, amount, reference, status }) => (
           <ListRow
             key={id}
-            title={PAYMENT_METHOD_LABELS[method]}
+            title={PAYMENT_LABELS[method]}
             subtitle={reference}
             value={formatMoney(amount)}
             status={

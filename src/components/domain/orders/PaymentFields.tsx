@@ -2,14 +2,14 @@ import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RECEIVABLE_METHODS, type OrderDetail } from '@persiana/contracts/orders';
 import type { Centavos } from '@persiana/domain/numbers/money';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, TextField } from '@/components/forms';
 import { MoneyRow } from '@/components/ui';
 import type { AppForm } from '@/hooks/useSchemaForm';
 
 const METHOD_OPTIONS = RECEIVABLE_METHODS.map((value) => ({
   value,
-  label: PAYMENT_METHOD_LABELS[value],
+  label: PAYMENT_LABELS[value],
 }));
 
 interface PaymentFieldsProps<Values extends FieldValues> {

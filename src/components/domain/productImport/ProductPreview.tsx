@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatVariantName } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import type { ImportedProduct } from '@persiana/domain/productImport/importedProduct';
 import { AppText, Stack } from '@/components/ui';
 import { PreviewSection } from '../spreadsheets';
@@ -35,7 +35,7 @@ export function ProductPreview({ products }: { products: ImportedProduct[] }) {
           title: t('columns.stock'),
           flex: 0.6,
           isNumeric: true,
-          render: ({ stock }) => (stock === undefined ? '–' : formatQuantity(stock)),
+          render: ({ stock }) => (stock === undefined ? '–' : formatQuantityValue(stock)),
         },
         {
           title: t('columns.price'),
@@ -57,7 +57,7 @@ export function ProductPreview({ products }: { products: ImportedProduct[] }) {
         title: name,
         subtitle: compact([
           code,
-          stock !== undefined && t('review.stock', { quantity: formatQuantity(stock) }),
+          stock !== undefined && t('review.stock', { quantity: formatQuantityValue(stock) }),
           ...listPrices,
         ]).join(' · '),
         value: price,

@@ -2,6 +2,7 @@
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { describeAttributes } from '@persiana/domain/catalog/variantName';
@@ -11,8 +12,7 @@ import { normalizeText } from '@persiana/domain/text/search';
 import { DataList, MessageView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { useAction } from '@/hooks/useAction';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { callApi } from '@/services/api/callApi';
 import { Thumbnail } from '../images/Thumbnail';
@@ -35,9 +35,10 @@ function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>
   const { onPick, branchId = branch.id, priceListId = null } = props;
   const priceLists = usePriceLists();
   const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(productsApi.searchVariants, {
     branchId,
-    search: useDebouncedValue(searchText),
+    search,
   });
 
   // A scanner submits before the debounced list has caught up, so this asks the server itself.

@@ -5,7 +5,7 @@ import {
   type PromotionDetail,
 } from '@persiana/contracts/promotions';
 import { WEEKDAYS_FROM_MONDAY } from '@persiana/domain/promotions/describePromotion';
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS, PAYMENT_METHOD_CODES } from '@persiana/domain/sales/payments';
 import { DateField, FormPage, MultiChoiceField, SwitchField, TextField } from '@/components/forms';
 import { Columns, Panel, PillButton, Section } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
@@ -50,7 +50,7 @@ function ConditionsSection({ form }: { form: PromotionForm }) {
           label={t('form.paymentMethods')}
           hint={t('form.paymentMethodsHint')}
           isOptional
-          options={PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }))}
+          options={PAYMENT_METHOD_CODES.map((value) => ({ value, label: PAYMENT_LABELS[value] }))}
         />
       </Panel>
     </Section>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { AppText, ShortTable } from '@/components/ui';
 import { joinDetails } from '../stock/stockText';
 import type { RestockLine } from './restockLines';
@@ -14,7 +14,7 @@ export function RestockTable({ lines }: { lines: RestockLine[] }) {
     const figures = FIGURES.filter((figure) => figure === 'available' || line[figure]);
     return joinDetails(
       figures.map(
-        (figure) => `${t(`restock.figures.${figure}`)} ${formatQuantity(line[figure] ?? 0)}`,
+        (figure) => `${t(`restock.figures.${figure}`)} ${formatQuantityValue(line[figure] ?? 0)}`,
       ),
     );
   }
@@ -28,7 +28,7 @@ export function RestockTable({ lines }: { lines: RestockLine[] }) {
           title: t(`restock.figures.${figure}`),
           isNumeric: true,
           render: (line: RestockLine) =>
-            line[figure] === null ? '–' : formatQuantity(line[figure]),
+            line[figure] === null ? '–' : formatQuantityValue(line[figure]),
         })),
         {
           title: t('restock.suggested'),

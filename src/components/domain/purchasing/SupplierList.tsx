@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { purchasingApi, type SupplierRecord } from '@persiana/contracts/purchasing';
 import { formatCuit } from '@persiana/domain/tax/cuit';
 import {
@@ -10,8 +11,7 @@ import {
   StatusTag,
   type MenuAction,
 } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { joinDetails } from '../stock/stockText';
 import { SupplierSheet } from './SupplierSheet';
 
@@ -19,7 +19,7 @@ export function SupplierList({ addAction }: { addAction: MenuAction }) {
   const { t } = useTranslation(['purchasing', 'stock', 'common']);
   const [searchText, setSearchText] = useState('');
   const [editedSupplier, setEditedSupplier] = useState<SupplierRecord>();
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(purchasingApi.listSuppliers, { search });
   const archivedTag = <StatusTag tone="neutral" icon="archive" label={t('suppliers.archived')} />;
   return (

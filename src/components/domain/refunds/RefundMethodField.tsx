@@ -5,7 +5,7 @@ import type { ReturnableSale } from '@persiana/contracts/refunds';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
 import { listRefundMethods } from '@persiana/domain/refunds/refund';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, type FieldBinding } from '@/components/forms';
 import { MoneyRow, Notice } from '@/components/ui';
 
@@ -25,7 +25,7 @@ export function RefundMethodField<Values extends FieldValues>(
   });
   const options = listRefundMethods(sale).map((value) => ({
     value,
-    label: value === 'original' ? t('refund.original') : PAYMENT_METHOD_LABELS[value],
+    label: value === 'original' ? t('refund.original') : PAYMENT_LABELS[value],
   }));
   const isPaidElsewhere = payments.some(
     ({ method }) => method === 'terminal' || method === 'transfer',
@@ -36,7 +36,7 @@ export function RefundMethodField<Values extends FieldValues>(
       {payments.map((payment) => (
         <MoneyRow
           key={payment.method}
-          label={PAYMENT_METHOD_LABELS[payment.method]}
+          label={PAYMENT_LABELS[payment.method]}
           amount={payment.amount}
         />
       ))}

@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { SaleRefund } from '@persiana/contracts/sales';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { REFUND_KIND_LABELS } from '@persiana/domain/refunds/refund';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { formatDateTime } from '@persiana/domain/time';
 import { AppText, MoneyRow, Panel, PillButton, Stack } from '@/components/ui';
 
@@ -22,12 +22,12 @@ export function RefundPanel({ refund }: { refund: SaleRefund }) {
       </Stack>
       <AppText>
         {refund.lines
-          .map(({ quantity, name }) => `${formatQuantity(quantity)} × ${name}`)
+          .map(({ quantity, name }) => `${formatQuantityValue(quantity)} × ${name}`)
           .join('\n')}
       </AppText>
       {exchangeCredit > 0 && <MoneyRow label={t('exchangeCredit')} amount={-exchangeCredit} />}
       {refund.payments.map(({ method, amount }) => (
-        <MoneyRow key={method} label={PAYMENT_METHOD_LABELS[method]} amount={-amount} />
+        <MoneyRow key={method} label={PAYMENT_LABELS[method]} amount={-amount} />
       ))}
       {exchangeSaleId ? (
         <PillButton

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ShiftDetail } from '@persiana/contracts/registers';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { FormPage, MoneyField, TextField } from '@/components/forms';
 import { Columns, MoneyRow, Notice, Panel, Section } from '@/components/ui';
 import { NON_CASH_METHODS, useCloseRegisterForm } from '@/hooks/registers/useCloseRegisterForm';
@@ -25,7 +25,7 @@ export function CloseRegisterPage({ shift }: { shift: ShiftDetail }) {
     const expected = shift.expected[method] ?? 0;
     const difference = (counts[method] ?? NaN) - expected;
     return (
-      <Section key={method} title={PAYMENT_METHOD_LABELS[method]}>
+      <Section key={method} title={PAYMENT_LABELS[method]}>
         <Panel>
           <MoneyRow label={t('expected')} amount={expected} />
           <MoneyField form={form} name={`counted.${method}`} label={t(`close.counted.${method}`)} />

@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 import type { ShiftDetail } from '@persiana/contracts/registers';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatDifference } from '@persiana/domain/registers/reconciliation';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { formatTime } from '@persiana/domain/time';
 import {
   Columns,
@@ -31,7 +31,7 @@ function MethodSections({ shift }: { shift: ShiftDetail }) {
   return (
     <Columns minWidth={300} gap="lg">
       {listMethodSummaries(shift).map(({ method, movements, expected, counted, difference }) => (
-        <Section key={method} title={PAYMENT_METHOD_LABELS[method]}>
+        <Section key={method} title={PAYMENT_LABELS[method]}>
           <Panel>
             {movements.map((movement) => (
               <MoneyRow key={movement.label} {...movement} />

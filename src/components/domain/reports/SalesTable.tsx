@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SalesFilters, SalesRow } from '@persiana/contracts/reports';
 import type { SaleFilters } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import {
   isInterval,
   isVariantOption,
@@ -58,7 +58,7 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
           flex: 0.6,
           isNumeric: true,
           render: ({ quantity }: SalesRow) =>
-            quantity === null ? NO_VALUE : formatQuantity(quantity),
+            quantity === null ? NO_VALUE : formatQuantityValue(quantity),
         },
         buildMoneyColumn<SalesRow>(t('sales.refunded'), (row) => row.refunded || null),
         buildMoneyColumn<SalesRow>(t('sales.total'), (row) => row.total),
@@ -69,7 +69,8 @@ export function SalesTable({ rows, filters }: { rows: SalesRow[]; filters: Sales
         title: row.label,
         subtitle: compact([
           row.saleCount !== null && t('saleCount', { count: row.saleCount }),
-          row.quantity !== null && t('sales.quantity', { quantity: formatQuantity(row.quantity) }),
+          row.quantity !== null &&
+            t('sales.quantity', { quantity: formatQuantityValue(row.quantity) }),
           row.refunded > 0 && t('sales.refundedAmount', { amount: formatMoney(row.refunded) }),
           row.previousTotal !== 0 &&
             t('sales.previousAmount', { amount: formatMoney(row.previousTotal) }),

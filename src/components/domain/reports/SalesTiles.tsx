@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ReportFilters, SalesReport } from '@persiana/contracts/reports';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity, ONE_UNIT } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue, ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { computeAverage } from '@persiana/domain/reports/figures';
 import { Columns, FigureTile } from '@/components/ui';
 import { openSales } from './reportParts';
@@ -13,7 +13,7 @@ const FIGURES = [
   { name: 'total', format: formatMoney, getValue: ({ total }: Totals) => total },
   {
     name: 'count',
-    format: (count: number) => formatQuantity(count * ONE_UNIT),
+    format: (count: number) => formatQuantityValue(count * ONE_UNIT),
     getValue: ({ saleCount }: Totals) => saleCount,
   },
   {

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import type { RefundableLine } from '@persiana/domain/refunds/refundLines';
 import { ListRow, StatusTag } from '@/components/ui';
 
@@ -13,7 +13,9 @@ export function SaleLineRow({ line }: { line: RefundableLine }) {
     line.discount > 0 && t('discount', { amount: formatMoney(line.discount) }),
     line.surcharge > 0 && t('surcharge', { amount: formatMoney(line.surcharge) }),
   ]);
-  const returnedLabel = t('returnedQuantity', { quantity: formatQuantity(line.refundedQuantity) });
+  const returnedLabel = t('returnedQuantity', {
+    quantity: formatQuantityValue(line.refundedQuantity),
+  });
   return (
     <ListRow
       title={line.name}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { stockApi, type ExpiryAlert, type LowStockAlert } from '@persiana/contracts/stock';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { EXPIRY_WARNING_DAYS } from '@persiana/domain/stock/expiry';
 import { formatLot } from '@persiana/domain/stock/formatLot';
 import { formatDateTime } from '@persiana/domain/time';
@@ -55,7 +55,7 @@ export function LowStockList({ branchId, ...selection }: AlertListProps) {
         title: alert.name,
         subtitle: joinDetails([
           alert.branchName,
-          `${t('minimum.short')} ${formatQuantity(alert.minimum)}`,
+          `${t('minimum.short')} ${formatQuantityValue(alert.minimum)}`,
         ]),
         value: formatQuantityWithUnit(alert.available, alert.unit),
         status: <StockLevelTag isLow available={alert.available} />,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BranchStock, StockItem } from '@persiana/contracts/stock';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { AppText, ListRow, PillButton, Row, RowPanel, Section, Stack } from '@/components/ui';
 import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { space } from '@/theme';
@@ -32,7 +32,7 @@ export function BranchStockPanel({ item, stock }: { item: StockItem; stock: Bran
             <Stack key={figure} gap="none" role="group" aria-label={t(`figures.${figure}`)}>
               <AppText variant="caption">{t(`figures.${figure}`)}</AppText>
               <AppText variant="figure" color={figure === 'available' ? 'brand' : 'ink'}>
-                {formatQuantity(stock[figure])}
+                {formatQuantityValue(stock[figure])}
               </AppText>
             </Stack>
           ))}

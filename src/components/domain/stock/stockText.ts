@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { StockFigures } from '@persiana/contracts/stock';
 import { formatQuantityWithUnit, type Unit } from '@persiana/domain/catalog/units';
-import { formatQuantity, type Quantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue, type Quantity } from '@persiana/domain/numbers/quantity';
 import { formatLot } from '@persiana/domain/stock/formatLot';
 import type { LotKey } from '@persiana/domain/stock/lots';
 import { i18n } from '@/i18n';
@@ -25,6 +25,6 @@ export function describeFigures(figures: StockFigures, names: (keyof StockFigure
   return joinDetails(
     names
       .filter((name) => figures[name] !== 0)
-      .map((name) => `${i18n.t(`stock:figures.${name}`)} ${formatQuantity(figures[name])}`),
+      .map((name) => `${i18n.t(`stock:figures.${name}`)} ${formatQuantityValue(figures[name])}`),
   );
 }

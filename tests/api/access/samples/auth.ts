@@ -13,7 +13,7 @@ export const verifySignInCode = defineBusinessSample(async ({ shop: { server } }
 
 export const getSession = defineBusinessSample();
 
-export const signOut = defineBusinessSample(undefined, {
+export const signOutUser = defineBusinessSample(undefined, {
   createUser: (shop) => signIn(shop.server),
 });
 

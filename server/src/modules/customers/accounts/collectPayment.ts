@@ -1,7 +1,7 @@
 import type { accountsApi } from '@persiana/contracts/accounts';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import { formatReceiptTitle } from '@persiana/domain/accounts/entries';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import type { IsoDate } from '@persiana/domain/time';
 import { generateId, lockOwnedRow } from '../../../db/model';
 import { sql } from '../../../db/sql';
@@ -46,7 +46,7 @@ export async function collectPayment(
     amount: -amount,
     branchId,
     referenceId: money.id,
-    note: `${formatReceiptTitle(number)} · ${PAYMENT_METHOD_LABELS[method]}`,
+    note: `${formatReceiptTitle(number)} · ${PAYMENT_LABELS[method]}`,
   });
   const receipt = {
     number,

@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { formatDocumentName } from '@persiana/domain/documents/document';
 import type { PrintContent } from '@persiana/domain/printouts/describePrintout';
-import { PAYMENT_METHOD_LABELS, type Payment } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS, type Payment } from '@persiana/domain/sales/payments';
 import { formatDate } from '@persiana/domain/time';
 import type { Scope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
@@ -22,7 +22,7 @@ async function describeSaleTerms(scope: Scope, saleId: string | null): Promise<s
   const [sale] = await scope.query<{ payments: Payment[] }>(
     sql`SELECT payments FROM sales WHERE business_id = ${scope.businessId} AND id = ${saleId}`,
   );
-  const methods = uniq((sale?.payments ?? []).map(({ method }) => PAYMENT_METHOD_LABELS[method]));
+  const methods = uniq((sale?.payments ?? []).map(({ method }) => PAYMENT_LABELS[method]));
   return `Condición de venta: ${methods.join(', ') || 'Contado'}`;
 }
 

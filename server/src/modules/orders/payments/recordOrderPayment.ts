@@ -1,6 +1,6 @@
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import type { TransactionScope } from '../../../db/scope';
 import { OrderPayment, type Order } from '../models';
 import { notifyShopper } from '../notifyShopper';
@@ -15,7 +15,7 @@ export async function insertPayment(scope: TransactionScope, order: Order, field
   const { businessId, transaction } = scope;
   const { method, amount } = fields;
   await moveOrderMoney(scope, order, method, amount);
-  const note = `${PAYMENT_METHOD_LABELS[method]} · ${formatMoney(amount)}`;
+  const note = `${PAYMENT_LABELS[method]} · ${formatMoney(amount)}`;
   await recordOrderEvent(scope, order, { kind: 'paid', note });
   return OrderPayment.create({ businessId, orderId: order.id, ...fields }, { transaction });
 }

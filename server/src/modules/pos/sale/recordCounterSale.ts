@@ -1,6 +1,6 @@
 import type { SaleCommand } from '@persiana/contracts/pos';
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
 import { findQuotedPrice } from '@persiana/domain/pos/quoteTerms';
 import { requiresHold } from '@persiana/domain/pos/saleReview';
@@ -102,7 +102,7 @@ export async function recordCounterSale(scope: SaleScope, command: SaleCommand):
   const recordExchange = command.isHandedOver ? recordHandedOverExchange : exchangeSale;
   const result = await (exchange ? recordExchange(scope, exchange, sale) : recordSale(scope, sale));
   for (const { name, shortage } of scope.business.allowsNegativeStock ? [] : result.shortages) {
-    const message = `Se vendió ${name} sin stock suficiente. Faltante: ${formatQuantity(shortage)}.`;
+    const message = `Se vendió ${name} sin stock suficiente. Faltante: ${formatQuantityValue(shortage)}.`;
     scope.reportFinding('insufficient_stock', message);
   }
   if (result.exceedsCreditLimit && !command.allowsCreditExcess) {

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { Exchange } from '@persiana/contracts/refunds';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
-import { PAYMENT_METHOD_LABELS, type MethodAmount } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS, type MethodAmount } from '@persiana/domain/sales/payments';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { exchangeSale, findExchangeRefusal } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
@@ -10,7 +10,7 @@ import { recordExchangePayout } from '../reviews/refusedExchangePayout';
 import type { SaleScope } from './saleScope';
 
 function describePayout({ method, amount }: MethodAmount): string {
-  return `Se le devolvieron ${formatMoney(amount)} (${PAYMENT_METHOD_LABELS[method].toLowerCase()}), ya descontados de la caja.`;
+  return `Se le devolvieron ${formatMoney(amount)} (${PAYMENT_LABELS[method].toLowerCase()}), ya descontados de la caja.`;
 }
 
 /**

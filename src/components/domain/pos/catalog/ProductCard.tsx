@@ -2,7 +2,7 @@
 import { sumBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { formatQuantity } from '@persiana/domain/numbers/quantity';
+import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
 import { AppText, Row, Stack } from '@/components/ui';
 import type { VariantGroup } from '@/services/pos/catalogIndex';
 import { getCartQuantity, useCartStore } from '@/stores/useCartStore';
@@ -41,7 +41,7 @@ export function ProductCard(props: ProductCardProps) {
           <Thumbnail imageId={variants[0].imageId} size={isTile ? TILE_PHOTO_SIZE : undefined} />
           {cartQuantity > 0 && (
             <AppText variant="tag" color="onBrand" numberOfLines={1} style={styles.badge}>
-              {formatQuantity(cartQuantity)}
+              {formatQuantityValue(cartQuantity)}
             </AppText>
           )}
         </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { COUNTER_METHODS, type CounterMethod } from '@persiana/domain/pos/tenders';
-import { PAYMENT_METHOD_LABELS } from '@persiana/domain/sales/payments';
+import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { AppText, Icon, Row, Stack, type IconName } from '@/components/ui';
 import { useShortcutLabel } from '@/hooks/pos/useShortcutLabel';
 import { metrics, palette, radius, space } from '@/theme';
@@ -39,7 +39,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
               <Row justify="center">
                 <Icon name={METHOD_ICONS[method]} color={color} />
                 <AppText variant="label" color={color} style={styles.label}>
-                  {PAYMENT_METHOD_LABELS[method]}
+                  {PAYMENT_LABELS[method]}
                 </AppText>
               </Row>
             </TouchableRipple>

@@ -12,7 +12,7 @@ import { useSendCommand } from '@/hooks/useSendCommand';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/useFeedbackStore';
 import { describeAvailability, describePricedQuantity } from '../wholesaleText';
-import { repriceDraft, sumLines, type DraftLine } from './orderDraft';
+import { repriceDraft, sumLines, type OrderDraftLine } from './orderDraft';
 import { ShopperFields } from './ShopperFields';
 
 const checkoutSchema = wholesaleApi.placeSupplierOrder.input.pick({
@@ -24,7 +24,7 @@ const DESTINATION_KINDS = ['branch', 'pickup', 'customer'] as const;
 
 interface CheckoutSheetProps {
   supplier: AffiliatedSupplier;
-  draft: DraftLine[];
+  draft: OrderDraftLine[];
   onPlaced(placement: PlacedSupplierOrder): void;
   onClose(): void;
 }

@@ -10,12 +10,12 @@ import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
 import { useSupplierCatalog } from '@/hooks/wholesale/useSupplierCatalog';
 import { describeMinimumOrder } from '../wholesaleText';
 import { CheckoutSheet } from './CheckoutSheet';
-import { sumLines, type DraftLine } from './orderDraft';
+import { sumLines, type OrderDraftLine } from './orderDraft';
 import { SupplierCatalogList } from './SupplierCatalogList';
 
 interface OrderFormPageProps {
   affiliationId: string;
-  initialDraft?: DraftLine[];
+  initialDraft?: OrderDraftLine[];
   /** How many lines of a repeated order are no longer offered. */
   droppedLineCount?: number;
 }

@@ -3,13 +3,13 @@ import type { SupplierItem } from '@persiana/contracts/wholesaleSchemas';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { multiplyByQuantity, type Quantity } from '@persiana/domain/numbers/quantity';
 
-export type DraftLine = SupplierItem & { quantity: Quantity };
+export type OrderDraftLine = SupplierItem & { quantity: Quantity };
 
 /** The quantities of `lines` at the prices of `items`. What is no longer offered is left out. */
 export function repriceDraft(
-  lines: readonly Pick<DraftLine, 'variantId' | 'quantity'>[],
+  lines: readonly Pick<OrderDraftLine, 'variantId' | 'quantity'>[],
   items: readonly SupplierItem[],
-): DraftLine[] {
+): OrderDraftLine[] {
   const itemsById = keyBy(items, (item) => item.variantId);
   return lines.flatMap(({ variantId, quantity }) => {
     const item = itemsById[variantId];
@@ -17,6 +17,8 @@ export function repriceDraft(
   });
 }
 
-export function sumLines(lines: readonly Pick<DraftLine, 'unitPrice' | 'quantity'>[]): Centavos {
+export function sumLines(
+  lines: readonly Pick<OrderDraftLine, 'unitPrice' | 'quantity'>[],
+): Centavos {
   return sumBy(lines, (line) => multiplyByQuantity(line.unitPrice, line.quantity));
 }

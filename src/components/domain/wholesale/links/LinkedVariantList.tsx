@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { LinkedVariant } from '@persiana/contracts/wholesaleSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatRate } from '@persiana/domain/numbers/rate';
 import { DataList, MessageView, PillButton, SearchBox, StatusTag } from '@/components/ui';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { Thumbnail } from '../../images/Thumbnail';
 import { LinkedVariantSheet } from './LinkedVariantSheet';
 
@@ -15,7 +15,7 @@ export function LinkedVariantList() {
   const { t } = useTranslation(['wholesale', 'common']);
   const [searchText, setSearchText] = useState('');
   const [openLink, setOpenLink] = useState<LinkedVariant>();
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(wholesaleApi.listLinkedVariants, { search });
   const dropshipTag = <StatusTag tone="info" icon="paper-plane" label={t('links.dropship')} />;
   const emptyText = search ? 'common:noResults' : 'links.empty';

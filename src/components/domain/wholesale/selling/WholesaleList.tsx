@@ -2,12 +2,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { Columns, DataList, MessageView, PillButton, SearchBox, SelectBox } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
-import { usePagedQuery } from '@/hooks/useApiQuery';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { Thumbnail } from '../../images/Thumbnail';
 
 export function WholesaleList() {
@@ -15,7 +15,7 @@ export function WholesaleList() {
   const priceLists = usePriceLists();
   const [chosenListId, setChosenListId] = useState<string>();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const defaultList = priceLists.find(({ kind }) => kind === 'wholesale') ?? priceLists[0];
   const priceListId = chosenListId ?? defaultList?.id;
   const query = usePagedQuery(wholesaleApi.previewWholesaleList, { priceListId, search });

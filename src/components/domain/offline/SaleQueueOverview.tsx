@@ -8,7 +8,7 @@ import { usePermission } from '@/hooks/useWorkspace';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
 
-export function QueueSummary() {
+export function SaleQueueOverview() {
   const { t } = useTranslation(['offline', 'common']);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const unreadableCount = useSaleQueueStore((state) => state.unreadableCount);
