@@ -3,14 +3,21 @@ import { before, test } from 'node:test';
 import { authApi } from '@persiana/contracts/auth';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { seedDemo } from '../../dev/demo/seedDemo';
-import { createAppNavigator } from '../support/appNavigator';
-import { DESKTOP, getText, setUpBrowser, signInThroughScreens } from '../support/browser';
+import { createAppNavigator, suspendEventStream } from '../support/appNavigator';
+import {
+  DESKTOP,
+  getText,
+  setUpBrowser,
+  signInThroughScreens,
+  storeSession,
+} from '../support/browser';
 import { listRoutes, resolveRoutePath } from '../support/routes';
 import { ensureRegister } from '../support/sales';
 import {
   findAccessibilityViolations,
   findHorizontalOverflow,
   findRawText,
+  findWrappedNumbers,
   injectAxe,
   readScreenText,
 } from '../support/screenDefects';
@@ -37,7 +44,11 @@ before(async () => {
 
 async function findDefects(page) {
   const lines = await readScreenText(page);
-  const defects = [...findRawText(lines), ...(await findHorizontalOverflow(page))];
+  const defects = [
+    ...findRawText(lines),
+    ...(await findHorizontalOverflow(page)),
+    ...(await findWrappedNumbers(page)),
+  ];
   if (lines.includes('No pudimos cargar esto')) defects.push('a read failed');
   if (lines.includes('¿Descartar los cambios?')) defects.push('an untouched form blocks leaving');
 
@@ -62,8 +73,11 @@ for (const [role, viewport] of Object.entries(ROLE_VIEWPORTS)) {
     const viewer = { businessId: business.id, branchId: branches[0].id, userId: user.id };
     // Without an open register, the counter shows only the form that opens one.
     await ensureRegister(user, viewer.branchId);
-    const page = await browser.openApp(user, { viewport });
+    const page = await browser.openPage({ viewport });
     const appNavigator = createAppNavigator(page);
+    await storeSession(server, page, user);
+    await suspendEventStream(page);
+    await page.goto(`${server.url}/app/`);
     await injectAxe(page);
     await appNavigator.waitForScreen();
 

@@ -1,4 +1,5 @@
 /** Moves between routes without reloading the app, and waits for each screen's data. */
+import { EVENT_STREAM_PATH } from '@persiana/contracts/core/events';
 import { expect } from './browser';
 
 const POLL_INTERVALS_MS = [20];
@@ -21,6 +22,20 @@ async function isScreenPainted() {
     (spinner) => spinner.checkVisibility() && spinner.getBoundingClientRect().top < innerHeight,
   );
   return hasTitle && !showsSpinner;
+}
+
+/**
+ * Leaves the event stream pending, from the next page load on. `openPath` remounts the workspace, and each
+ * new stream would make the app fetch all of its data a second time.
+ */
+export function suspendEventStream(page) {
+  return page.addInitScript((streamPath) => {
+    window.fetch = new Proxy(window.fetch, {
+      apply(fetch, _receiver, [url, options]) {
+        return String(url).endsWith(streamPath) ? new Promise(() => {}) : fetch(url, options);
+      },
+    });
+  }, EVENT_STREAM_PATH);
 }
 
 export function createAppNavigator(page) {

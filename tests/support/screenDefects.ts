@@ -1,5 +1,6 @@
 /** Checks that apply to any screen. Each returns a description of every defect that it finds. */
 import axe from 'axe-core';
+
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 const RAW_TEXT_PATTERNS = {
@@ -42,6 +43,20 @@ export function findHorizontalOverflow(page) {
       .filter((element) => !scrollingRows.some((row) => row.contains(element)))
       .map((element) => `overflow: <${element.localName}> ${element.textContent.slice(0, 60)}`);
   });
+}
+
+/** Amounts and dates that are broken over two lines. */
+export function findWrappedNumbers(page) {
+  return page.evaluate(() =>
+    Array.from(document.querySelectorAll('#root [dir]:not(:has(*))'))
+      .filter((element) => /^(−?\$\s[\d.,]+|\d{2}\/\d{2}\/\d{4})$/.test(element.textContent))
+      .filter((element) => {
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        return new Set(Array.from(range.getClientRects(), ({ top }) => top)).size > 1;
+      })
+      .map((element) => `wrapped number: ${element.textContent}`),
+  );
 }
 
 /** AxeBuilder would evaluate axe again for each screen, which costs more than the analysis. */
