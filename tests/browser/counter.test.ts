@@ -85,6 +85,7 @@ test('a scan typed into a quantity field is added as a product', async () => {
   await scanBarcode(page, YERBA.barcode);
   await getField(page, 'Cantidad de Yerba').fill('3');
   await pauseClock(page);
+  await page.clock.runFor(1000);
   await page.keyboard.type(`${SUGAR.barcode}\n`);
   await expect(getField(page, 'Cantidad de Azúcar')).toHaveValue('1');
   await expect(getField(page, 'Cantidad de Yerba')).toHaveValue('3');

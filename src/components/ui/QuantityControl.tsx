@@ -2,7 +2,7 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import {
   formatQuantityInput,
   MAX_QUANTITY,
@@ -26,6 +26,7 @@ interface QuantityControlProps {
   max?: Quantity;
   /** Applies a typed zero at once. For a line that stays on screen at zero. */
   allowsZero?: boolean;
+  inputProps?: Pick<TextInputProps, 'onFocus' | 'onChange' | 'onSubmitEditing'>;
 }
 
 export function QuantityControl({
@@ -34,6 +35,7 @@ export function QuantityControl({
   onChange,
   max = MAX_QUANTITY,
   allowsZero,
+  inputProps,
 }: QuantityControlProps) {
   const { t } = useTranslation();
   const fontScale = useFontScale();
@@ -66,6 +68,7 @@ export function QuantityControl({
         onPress={() => setQuantity(value - ONE_UNIT)}
       />
       <TextInput
+        {...inputProps}
         aria-label={t('quantityOf', { name })}
         inputMode="decimal"
         selectTextOnFocus

@@ -8,6 +8,7 @@ import { formatQuantityWithUnit, UNIT_SYMBOLS } from '@persiana/domain/catalog/u
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
 import { AppText, MessageView, QuantityControl, Row, Stack, StatusTag } from '@/components/ui';
+import { useScanDetection } from '@/hooks/pos/useMisdirectedScan';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { CounterLine } from '@/services/pos/priceCounterCart';
 import { setCartQuantity } from '@/stores/useCartStore';
@@ -27,6 +28,7 @@ const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps) {
   const { t } = useTranslation('pos');
   const { id, name, quantity, unit, unitPrice, subtotal, promotionDiscount } = line;
+  const scanHandlers = useScanDetection();
   const stockLabel =
     sellableStock > 0
       ? t('stock.onlyLeft', { quantity: formatQuantityWithUnit(sellableStock, unit) })
@@ -52,6 +54,7 @@ const CartLineRow = memo(function CartLineRow({
         name={name}
         value={quantity}
         onChange={(next) => setCartQuantity(id, next)}
+        inputProps={scanHandlers}
       />
     </Row>
   );

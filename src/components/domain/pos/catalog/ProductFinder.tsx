@@ -34,7 +34,8 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
   }
 
   useMisdirectedScan((barcode) => {
-    inputRef.current?.focus();
+    // On a phone, focusing the search field would keep the soft keyboard over the cart.
+    if (isWide) inputRef.current?.focus();
     search.submitText(barcode);
   });
   useShortcuts({
