@@ -47,6 +47,22 @@ const countLineSchema = z.object({
   countedAt: timestampSchema,
 });
 
+const MAX_OVERLAP_DECISIONS = 2000;
+
+const countOverlapSchema = countLineSchema.omit({ id: true, countedAt: true }).extend({
+  lineId: idSchema,
+  onHand: thousandthsSchema,
+  manualChange: thousandthsSchema.describe('Signed total of the movements entered since counting'),
+});
+
+const overlapDecisionSchema = countOverlapSchema.pick({ lineId: true, manualChange: true }).extend({
+  isSameDifference: z
+    .boolean('Elegí una opción.')
+    .describe('The movements recorded what the count found, so it is not applied again'),
+});
+
+export type CountOverlap = z.infer<typeof countOverlapSchema>;
+export type OverlapDecision = z.infer<typeof overlapDecisionSchema>;
 export type CountEntryCommand = z.infer<typeof countEntrySchema>;
 export type CountSummary = z.infer<typeof countSummarySchema>;
 export type CountDetail = z.infer<typeof countDetailSchema>;
@@ -85,6 +101,17 @@ export const stockCountsApi = {
     }),
     output: createPageSchema(countLineSchema),
     topics: ['stockCounts'],
+  }),
+
+  listCountOverlaps: defineEndpoint({
+    method: 'GET',
+    path: '/stock-counts/:countId/overlaps',
+    summary:
+      'The differences that a later adjustment, receipt, transfer or import may have recorded',
+    access: 'stock.manage',
+    input: z.object({ countId: idSchema }),
+    output: z.object({ items: z.array(countOverlapSchema) }),
+    topics: ['stockCounts', 'stock'],
   }),
 
   startStockCount: defineEndpoint({
@@ -130,7 +157,14 @@ export const stockCountsApi = {
     path: '/stock-counts/:countId/review',
     summary: 'Approve a count and apply its differences, send it back to counting, or cancel it',
     access: 'stock.manage',
-    input: countCommandSchema.extend({ status: z.enum(['approved', 'counting', 'cancelled']) }),
+    input: countCommandSchema.extend({
+      status: z.enum(['approved', 'counting', 'cancelled']),
+      decisions: z
+        .array(overlapDecisionSchema)
+        .max(MAX_OVERLAP_DECISIONS)
+        .default([])
+        .describe('An approval needs one for each overlap'),
+    }),
     output: emptySchema,
   }),
 };

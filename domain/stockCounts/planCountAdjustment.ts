@@ -28,3 +28,19 @@ export function planCountAdjustment(
   }
   return changes;
 }
+
+/** Puts `quantity` back into the lots that a count reduced, the last one first. The rest is a surplus. */
+export function planCountReversal(
+  removedLots: readonly LotAllocation[],
+  quantity: Quantity,
+): LotAllocation[] {
+  const changes: LotAllocation[] = [];
+  let remaining = quantity;
+  for (const lot of sortBy(removedLots, [getExpirySortKey]).reverse()) {
+    const restored = Math.min(remaining, lot.quantity);
+    if (restored > 0) changes.push({ ...lot, quantity: restored });
+    remaining -= restored;
+  }
+  if (remaining > 0) changes.push({ ...DEFAULT_LOT, quantity: remaining });
+  return changes;
+}

@@ -66,6 +66,15 @@ export const stockCounts = {
     confirm: 'Aprobar y ajustar',
     done: 'Aprobado por {{name}} el {{time}}.',
   },
+  overlap: {
+    title: 'Antes de aprobar',
+    body: 'Estos productos tuvieron un ajuste, un ingreso o una transferencia después de contarlos. Si era la misma diferencia, no se aplica dos veces.',
+    removed: 'Faltante del recuento: {{difference}}\nRestado después: {{change}}',
+    added: 'Sobrante del recuento: {{difference}}\nSumado después: {{change}}',
+    question: '¿Es la misma diferencia?',
+    same: 'Sí, dejar {{stock}}',
+    separate: 'No, dejar {{stock}}',
+  },
   cancelled: {
     done: 'Este recuento no cambió el stock.',
     label: 'Descartar recuento',

@@ -5,6 +5,7 @@ import type { StockCount } from './models';
 /**
  * Sets `expected` to the quantity on hand at `baseline_at`, in every line or in that of `variantId`.
  * A sale counts from when it was rung up, which for an offline till precedes its stock movement.
+ * A movement of an earlier count corrects the past, so it is always part of the baseline.
  */
 export async function refreshBaselines(
   scope: TransactionScope,
@@ -16,7 +17,7 @@ export async function refreshBaselines(
       SELECT coalesce(sum(lot.quantity - later.quantity), 0)
       FROM stock_lots lot, LATERAL (
         SELECT coalesce(sum(m.quantity), 0) AS quantity FROM stock_movements m
-        WHERE m.lot_id = lot.id AND m.occurred_at > line.baseline_at AND NOT EXISTS (
+        WHERE m.lot_id = lot.id AND m.occurred_at > line.baseline_at AND m.reason <> 'count' AND NOT EXISTS (
           SELECT FROM sales s
           WHERE m.reason = 'sale' AND s.id = m.reference_id AND s.sold_at < line.baseline_at)
       ) later

@@ -6,6 +6,7 @@ import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { lockLots, moveStock, queryVariantRows } from '../stock';
 import { changeCountStatus, lockCount } from './countLifecycle';
+import { resolveOverlaps } from './countOverlaps';
 import type { StockCount } from './models';
 import { refreshBaselines } from './refreshBaselines';
 
@@ -47,12 +48,13 @@ async function applyDifferences(
 
 export async function reviewStockCount(
   context: CommandContext,
-  { countId, status }: ParsedInputOf<typeof stockCountsApi.reviewStockCount>,
+  { countId, status, decisions }: ParsedInputOf<typeof stockCountsApi.reviewStockCount>,
 ) {
   const count = await lockCount(context, countId);
   await changeCountStatus(context, count, status);
   if (status === 'approved') {
     await refreshBaselines(context, count);
+    await resolveOverlaps(context, count, decisions);
     await applyDifferences(context, count);
     await count.update(
       { approvedBy: context.userId, approvedAt: new Date() },

@@ -8,12 +8,13 @@ import { useManagedBranchIds } from '@/hooks/stock/useManagedBranchIds';
 import { useCountReview } from '@/hooks/stockCounts/useCountReview';
 import { useQueuedEntries } from '@/hooks/stockCounts/useQueuedEntries';
 import { FinishCountSheet } from './FinishCountSheet';
+import { OverlapSheet } from './OverlapSheet';
 
 export function CountFooter({ count }: { count: CountDetail }) {
   const { t } = useTranslation('stockCounts');
   const canReview = useManagedBranchIds().includes(count.branchId);
   const hasUnsentEntries = useQueuedEntries(count.id).some(({ status }) => status === 'unsent');
-  const { approve, reopen } = useCountReview(count.id);
+  const { approve, reopen, overlaps, dismissOverlaps } = useCountReview(count.id);
   const [isFinishing, setIsFinishing] = useState(false);
 
   if (count.status === 'counting') {
@@ -60,6 +61,9 @@ export function CountFooter({ count }: { count: CountDetail }) {
           onPress={approve.run}
         />
       </Row>
+      {overlaps.length > 0 && (
+        <OverlapSheet countId={count.id} overlaps={overlaps} onClose={dismissOverlaps} />
+      )}
     </>
   );
 }

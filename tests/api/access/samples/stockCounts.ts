@@ -20,6 +20,7 @@ export const listStockCounts = defineBusinessSample();
 export const startStockCount = defineBranchSample();
 export const getStockCount = defineCountSample();
 export const listCountLines = defineCountSample();
+export const listCountOverlaps = defineCountSample();
 export const submitStockCount = defineCountSample();
 export const reviewStockCount = defineCountSample(() => ({ status: 'cancelled' }));
 export const recordCountedQuantity = defineCountSample(({ variantId }) => ({

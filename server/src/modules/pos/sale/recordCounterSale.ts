@@ -13,7 +13,7 @@ import { verifyOverride } from '../../overrides';
 import { convertQuote } from '../../quotes';
 import { exchangeSale } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
-
+import { correctCountsForLateSale } from '../../stockCounts';
 import { getStaffMember } from '../listStaff';
 import { checkCashRounding } from './checkCashRounding';
 import { checkSurcharges } from './checkSurcharges';
@@ -29,14 +29,14 @@ async function convertSaleQuote(scope: SaleScope, { quoteId, commandId }: SaleCo
   return reportRefusal(scope, 'quote_unavailable', () => convertQuote(scope, conversion));
 }
 
-async function getSeller(
-  scope: SaleScope,
-  sellerId: string | null | undefined,
-  isHandedOver: boolean,
-) {
+async function getSeller(scope: SaleScope, command: SaleCommand, quoteSellerId?: string | null) {
+  const sellerId = command.sellerId ?? quoteSellerId;
   if (!sellerId || sellerId === scope.userId) return scope.user;
   const seller = await getStaffMember(scope, scope.branch.id, sellerId);
-  if (!seller.hasAccess && !isHandedOver) {
+  if (seller.hasAccess) return seller;
+  // The cashier did not choose the quote's author, who may work at another branch.
+  if (!command.sellerId) return scope.user;
+  if (!command.isHandedOver) {
     throw new RuleViolation('unknown_seller', `${seller.name} no trabaja en esta sucursal.`);
   }
   return seller;
@@ -85,7 +85,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
     channel: 'pos',
     customerId,
     buyer: customer ? toBuyer(customer) : FINAL_CONSUMER,
-    seller: await getSeller(scope, command.sellerId ?? quote?.sellerId, isHandedOver),
+    seller: await getSeller(scope, command, quote?.sellerId),
     soldAt,
     cart,
     payments: command.payments.map(({ surcharge: _surcharge, ...payment }) => payment),
@@ -99,6 +99,10 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
 export async function recordCounterSale(scope: SaleScope, command: SaleCommand): Promise<void> {
   const { exchange } = command;
   const sale = await buildSale(scope, command);
+  if (command.isHandedOver) {
+    const { branch, soldAt, cart } = sale;
+    await correctCountsForLateSale(scope, { branchId: branch.id, soldAt, lines: cart.lines });
+  }
   const recordExchange = command.isHandedOver ? recordHandedOverExchange : exchangeSale;
   const result = await (exchange ? recordExchange(scope, exchange, sale) : recordSale(scope, sale));
   for (const { name, shortage } of scope.business.allowsNegativeStock ? [] : result.shortages) {
