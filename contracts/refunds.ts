@@ -11,7 +11,12 @@ import {
   thousandthsSchema,
 } from './core/fields';
 import { overrideIdSchema } from './overrides';
-import { methodAmountSchema, saleHeaderSchema, saleLineSchema } from './sales';
+import {
+  methodAmountSchema,
+  paymentHistorySchema,
+  saleHeaderSchema,
+  saleLineSchema,
+} from './sales';
 
 const MAX_RETURNED_LINES = 500;
 
@@ -42,8 +47,7 @@ const returnableSaleSchema = saleHeaderSchema.omit({ branchId: true }).extend({
   customerId: idSchema.nullable(),
   sellerId: idSchema.nullable(),
   lines: z.array(saleLineSchema),
-  payments: z.array(methodAmountSchema),
-  refunds: z.array(z.object({ payments: z.array(methodAmountSchema) })),
+  paymentHistory: paymentHistorySchema,
   swapOptions: z.array(swapOptionSchema),
 });
 

@@ -25,6 +25,10 @@ export const methodAmountSchema = z.object({
   amount: centavosSchema,
 });
 
+export const paymentHistorySchema = z
+  .object({ paid: z.array(methodAmountSchema), refunded: z.array(methodAmountSchema) })
+  .describe('By method. An exchange credit counts as the payments of the goods that came back');
+
 export const salePaymentSchema = methodAmountSchema.extend({
   tendered: centavosSchema.nullable().default(null),
   reference: z.string().nullable().default(null),
@@ -88,6 +92,7 @@ const saleSchema = saleHeaderSchema.extend({
   buyer: buyerSchema,
   lines: z.array(saleLineSchema),
   payments: z.array(salePaymentSchema),
+  paymentHistory: paymentHistorySchema,
   exchangeCredit: centavosSchema.describe('The part of the total that returned goods covered'),
   refunds: z.array(saleRefundSchema),
   invoice: documentSummarySchema.nullable(),

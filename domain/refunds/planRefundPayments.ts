@@ -1,14 +1,9 @@
 import type { Centavos } from '../numbers/money';
 import { sumPayments, type MethodAmount, type PaymentMethod } from '../sales/payments';
-import type { RefundMethod } from './refund';
+import type { PaymentHistory, RefundMethod } from './refund';
 
 /** Debt is reduced before any money is handed back, and cash leaves the drawer last. */
 const NON_CASH_REFUND_ORDER: PaymentMethod[] = ['account', 'online', 'terminal', 'transfer'];
-
-interface PaymentHistory {
-  paid: readonly MethodAmount[];
-  refunded: readonly MethodAmount[];
-}
 
 /** Splits a refund over payment methods. The amounts add up to `amount`. */
 export function planRefundPayments(

@@ -102,7 +102,9 @@ export function toCreditLine(part: ReturnedPart): DocumentLine {
 
 /** What was paid for `part`, as the amounts of a new line that replaces it. */
 export function toPaidAmounts(part: ReturnedPart): PricedAmounts {
-  const { discount, surcharge, total } = toCreditLine(part);
+  const { discount, total } = toCreditLine(part);
+  // A credit line's surcharge also holds the rounding of a sale by amount, which earns commission.
+  const surcharge = prorateAmount(part.line.surcharge, part);
   const discounts = { promotionDiscount: 0, manualDiscount: discount, couponDiscount: 0 };
   return { subtotal: total + discount - surcharge, ...discounts, surcharge, total };
 }

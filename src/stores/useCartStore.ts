@@ -8,6 +8,9 @@ import type { QuoteTerms } from '@persiana/domain/pos/quoteTerms';
 import type { ManualDiscount } from '@persiana/domain/pricing/cart';
 import { mergePortions, type Portion } from '@persiana/domain/pricing/lineAmounts';
 import type { Coupon } from '@persiana/domain/promotions/coupons';
+import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
+import type { PaymentHistory } from '@persiana/domain/refunds/refund';
+import type { MethodAmount } from '@persiana/domain/sales/payments';
 import type { Receipt } from '@persiana/domain/sales/receipt';
 
 export interface PendingCharge {
@@ -29,6 +32,8 @@ export interface CounterCart {
   coupon: Coupon | null;
   issuesInvoice: boolean;
   exchange: Exchange | null;
+  /** How the sale whose goods come back in `exchange` was paid. */
+  exchangePayments: PaymentHistory;
   quote: (QuoteTerms & { quoteId: string; title: string }) | null;
   /** Stored with the cart, so that a restart follows up the charge instead of starting another. */
   pendingCharge: PendingCharge | null;
@@ -49,6 +54,7 @@ export const EMPTY_CART: CounterCart = {
   coupon: null,
   issuesInvoice: true,
   exchange: null,
+  exchangePayments: { paid: [], refunded: [] },
   quote: null,
   pendingCharge: null,
 };
@@ -64,7 +70,7 @@ interface CartState {
   /** The last sale, shown until the next one starts. */
   receipt: Receipt | null;
   /** What the last sale gave back, if it was an exchange for cheaper goods. */
-  refundedSurplus: { amount: Centavos; method: Exchange['method'] } | null;
+  surplusPayments: MethodAmount[];
 }
 
 export const useCartStore = create<CartState>(() => ({
@@ -74,7 +80,7 @@ export const useCartStore = create<CartState>(() => ({
   isConfirming: false,
   refusalMessage: null,
   receipt: null,
-  refundedSurplus: null,
+  surplusPayments: [],
 }));
 
 export function updateCart(changes: Partial<CounterCart>): void {
@@ -119,11 +125,18 @@ export function clearCart(): void {
   updateCart(EMPTY_CART);
 }
 
+/** How an exchange gives back what its returned goods are worth beyond `usedCredit`. */
+export function listSurplusPayments(
+  { exchange, exchangePayments }: CounterCart,
+  usedCredit: Centavos,
+): MethodAmount[] {
+  if (!exchange) return [];
+  return planRefundPayments(exchange.credit - usedCredit, exchange.method, exchangePayments);
+}
+
 export function showReceipt(receipt: Receipt): void {
-  const { exchange } = useCartStore.getState().cart;
-  const amount = (exchange?.credit ?? 0) - receipt.exchangeCredit;
-  const refundedSurplus = exchange && amount > 0 ? { amount, method: exchange.method } : null;
-  useCartStore.setState({ cart: EMPTY_CART, refusalMessage: null, receipt, refundedSurplus });
+  const surplusPayments = listSurplusPayments(useCartStore.getState().cart, receipt.exchangeCredit);
+  useCartStore.setState({ cart: EMPTY_CART, refusalMessage: null, receipt, surplusPayments });
 }
 
 export function returnToCart(refusalMessage: string | null): void {

@@ -5,12 +5,13 @@ import fc from 'fast-check';
 import { apportionAmount } from '@persiana/domain/numbers/apportionAmount';
 import { multiplyByQuantity } from '@persiana/domain/numbers/quantity';
 import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
-import { REFUND_METHODS } from '@persiana/domain/refunds/refund';
+import { getDefaultRefundMethod, REFUND_METHODS } from '@persiana/domain/refunds/refund';
 import {
   listReturnedLots,
   prorateAmount,
   selectRequestedParts,
   toCreditLine,
+  toPaidAmounts,
 } from '@persiana/domain/refunds/refundLines';
 
 import { PAYMENT_METHOD_CODES, sumPayments } from '@persiana/domain/sales/payments';
@@ -147,6 +148,16 @@ test('a refund reduces the debt before it hands back cash', () => {
     { method: 'account', amount: 5000 },
     { method: 'cash', amount: 1000 },
   ]);
+});
+
+test('an online payment is refunded by transfer by default', () => {
+  const paymentHistory = { paid: [{ method: 'online', amount: 5000 }], refunded: [] };
+  assert.equal(getDefaultRefundMethod({ customerId: null, paymentHistory }), 'transfer');
+});
+
+test('a swap of goods sold by amount adds no surcharge', () => {
+  const [part] = buildParts([112], { unitPrice: 890_000, total: 100_000 });
+  assert.equal(toPaidAmounts(part).surcharge, 0);
 });
 
 const ONE_UNIT_OF_LINE = { saleLineId: 'line', quantity: 1000 };

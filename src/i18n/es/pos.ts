@@ -59,6 +59,7 @@ export const pos = {
     notice: 'Cambio: lo devuelto vale {{credit}}.',
     credit: 'Productos devueltos',
     surplus: 'A devolver ({{method}})',
+    accountSurplus: 'Se acredita en su cuenta',
   },
   discard: {
     open: 'Vaciar la venta',

@@ -23,3 +23,4 @@ export { m130BranchServices } from './130-branchServices';
 export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';
 export { m150IdentitiesAndArchivedBranches } from './150-identitiesAndArchivedBranches';
 export { m160SearchCost } from './160-searchCost';
+export { m170ExchangeCreditPayments } from './170-exchangeCreditPayments';

@@ -41,6 +41,16 @@ export const REFUND_CHECKS: IntegrityCheck[] = [
       WHERE s.exchange_credit <> coalesce(r.exchange_credit, 0)`,
   },
   {
+    name: 'exchange credits equal the payments behind them',
+    mismatches: sql`
+      SELECT r.id, r.exchange_credit, p.total AS payment_total
+      FROM refunds r, LATERAL (
+        SELECT coalesce(sum(amount), 0) AS total
+        FROM jsonb_to_recordset(r.credit_payments) AS (amount bigint)
+      ) p
+      WHERE r.exchange_credit <> p.total`,
+  },
+  {
     name: 'swaps have the total of their new sales',
     mismatches: sql`
       SELECT r.id, r.total, s.total AS sale_total

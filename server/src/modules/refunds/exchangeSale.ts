@@ -1,6 +1,7 @@
 import type { Exchange } from '@persiana/contracts/refunds';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
+import { sumPayments } from '@persiana/domain/sales/payments';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordSale, type NewSale } from '../sales';
@@ -8,7 +9,7 @@ import { assertCashWasAvailable } from './assertCashWasAvailable';
 import { refundSale } from './refundSale';
 
 async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
-  const { total, payments } = await refundSale(scope, {
+  const { total, payments, creditPayments, customerId } = await refundSale(scope, {
     ...exchange,
     id: generateId(),
     kind: 'exchange',
@@ -19,6 +20,12 @@ async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, 
   if (total !== exchange.credit) {
     const message = `Lo que se devuelve vale ${formatMoney(total)}. Empezá el cambio de nuevo.`;
     throw new RuleViolation('credit_changed', message);
+  }
+  // A later return of the new sale credits the account of that sale's customer.
+  if (sumPayments(creditPayments, 'account') > 0 && newSale.customerId !== customerId) {
+    const message =
+      'Lo que vuelve se compró en cuenta corriente. Hacé el cambio a nombre del mismo cliente.';
+    throw new RuleViolation('customer_changed', message);
   }
   await assertCashWasAvailable(scope, newSale.registerId, payments);
 }

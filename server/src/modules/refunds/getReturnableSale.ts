@@ -1,4 +1,4 @@
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { refundsApi, ReturnableSale } from '@persiana/contracts/refunds';
 import { parseSaleCode } from '@persiana/domain/sales/saleCode';
@@ -7,12 +7,12 @@ import type { RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit';
 import type { Reply } from '../../http/route';
-import { listSaleLines, SALE_CODE, SALE_HEADER_COLUMNS } from '../sales';
+import { getPaymentHistory, listSaleLines, SALE_CODE, SALE_HEADER_COLUMNS } from '../sales';
 import { listSwapOptions } from './listSwapOptions';
 
 const LOOKUPS_PER_USER: RateLimit = { name: 'receiptLookup', maxAttempts: 120, windowSeconds: 60 };
 
-type SaleRow = Reply<Omit<ReturnableSale, 'lines' | 'refunds' | 'swapOptions'>> & {
+type SaleRow = Reply<Omit<ReturnableSale, 'lines' | 'paymentHistory' | 'swapOptions'>> & {
   branchId: string;
 };
 
@@ -24,17 +24,14 @@ export async function getReturnableSale(
   await consumeRateLimit(context.runtime, LOOKUPS_PER_USER, context.userId);
   const [sale] = await context.query<SaleRow>(sql`
     SELECT ${SALE_HEADER_COLUMNS}, s.branch_id <> ${branchId} AS is_from_other_branch,
-      s.customer_id, s.seller_id, s.payments
+      s.customer_id, s.seller_id
     FROM sales s WHERE s.business_id = ${context.businessId} AND ${SALE_CODE} = ${parseSaleCode(code)}`);
   if (!sale) throw createNotFoundError('No encontramos una venta con ese código.');
 
-  const [lines, refunds, swapOptions] = await Promise.all([
+  const [lines, paymentHistory, swapOptions] = await Promise.all([
     listSaleLines(context, sale.id),
-    context.query<ReturnableSale['refunds'][number]>(
-      sql`SELECT payments FROM refunds WHERE sale_id = ${sale.id}`,
-    ),
+    getPaymentHistory(context, sale.id),
     listSwapOptions(context, sale.id, branchId),
   ]);
-  const payments = sale.payments.map((payment) => pick(payment, ['method', 'amount']));
-  return { ...omit(sale, ['branchId']), payments, lines, refunds, swapOptions };
+  return { ...omit(sale, ['branchId']), lines, paymentHistory, swapOptions };
 }

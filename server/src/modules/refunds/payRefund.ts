@@ -4,10 +4,9 @@ import type { RefundMethod } from '@persiana/domain/refunds/refund';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { sumPayments, type MethodAmount } from '@persiana/domain/sales/payments';
 import type { TransactionScope } from '../../db/scope';
-import { sql } from '../../db/sql';
 import { postAccountEntry } from '../customers';
 import { moveMoney } from '../registers';
-import type { LockedSale } from '../sales';
+import { getPaymentHistory, type LockedSale } from '../sales';
 
 export interface RefundPayout {
   id: string;
@@ -41,7 +40,10 @@ async function creditAccount(
   });
 }
 
-/** Gives `amount` back through the money ledger and the customer's account, and returns how. */
+/**
+ * Gives `total` less `exchangeCredit` back through the money ledger and the customer's account.
+ * Returns those `payments`, and the `creditPayments` that the new sale of an exchange inherits.
+ */
 export async function payRefund(
   scope: TransactionScope,
   sale: LockedSale,
@@ -52,14 +54,13 @@ export async function payRefund(
     registerId,
     movesMoney = true,
   }: RefundPayout,
-  amount: Centavos,
-): Promise<MethodAmount[]> {
-  const earlierRefunds = await scope.query<{ payments: MethodAmount[] }>(
-    sql`SELECT payments FROM refunds WHERE sale_id = ${sale.id}`,
-  );
-  const payments = planRefundPayments(amount, method, {
-    paid: sale.payments,
-    refunded: earlierRefunds.flatMap((refund) => refund.payments),
+  { total, exchangeCredit }: { total: Centavos; exchangeCredit: Centavos },
+): Promise<{ payments: MethodAmount[]; creditPayments: MethodAmount[] }> {
+  const { paid, refunded } = await getPaymentHistory(scope, sale.id);
+  const payments = planRefundPayments(total - exchangeCredit, method, { paid, refunded });
+  const creditPayments = planRefundPayments(exchangeCredit, 'original', {
+    paid,
+    refunded: [...refunded, ...payments],
   });
 
   if (movesMoney && sumPayments(payments, 'online') > 0) {
@@ -75,5 +76,5 @@ export async function payRefund(
       payments.map((payment) => ({ ...payment, amount: -payment.amount })),
     );
   }
-  return payments;
+  return { payments, creditPayments };
 }

@@ -87,7 +87,10 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
   }
   const restocks = parts.flatMap((part) => listRestocks(branchId, part));
   await moveStock(scope, { reason: 'return', referenceId: saleId, note: reason }, restocks);
-  const payments = await payRefund(scope, sale, refund, total - exchangeCredit);
+  const { payments, creditPayments } = await payRefund(scope, sale, refund, {
+    total,
+    exchangeCredit,
+  });
   const isInvoiceVoided = isCancellation && (await voidInvoice(scope, saleId));
   const creditNoteId = isInvoiceVoided
     ? null
@@ -95,7 +98,13 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
 
   const refundedAt = new Date();
   const origin = { branchId, registerId, userId: scope.userId, refundedAt };
-  const settlement = { total, payments, exchangeCredit, exchangeSaleId: exchangeSale?.id };
+  const settlement = {
+    total,
+    payments,
+    exchangeCredit,
+    creditPayments,
+    exchangeSaleId: exchangeSale?.id,
+  };
   await Promise.all([
     scope.insert('refunds', [{ id, saleId, kind, reason, ...origin, ...settlement }]),
     scope.insert('refund_lines', lines),
@@ -118,5 +127,12 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
   ]);
   scope.publish('sales', branchId);
   scope.publish('sales', sale.branchId);
-  return { total, payments, refundedAt, hasCreditNote: creditNoteId !== null };
+  return {
+    total,
+    payments,
+    creditPayments,
+    customerId: sale.customerId,
+    refundedAt,
+    hasCreditNote: creditNoteId !== null,
+  };
 }

@@ -4,10 +4,13 @@ import { assertBranchAccess, type RequestContext } from '../../http/context';
 import { createNotFoundError } from '../../http/errors';
 import type { Reply } from '../../http/route';
 import { findSaleInvoice, getBuyer } from '../documents';
+import { getPaymentHistory } from './getPaymentHistory';
 import { listSaleLines } from './listSaleLines';
 import { IS_SWAP, SALE_HEADER_COLUMNS } from './saleSql';
 
-type SaleRow = Reply<Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice'>>;
+type SaleRow = Reply<
+  Omit<SaleDetail, 'buyer' | 'lines' | 'refunds' | 'invoice' | 'paymentHistory'>
+>;
 
 function listRefunds(context: RequestContext, saleId: string) {
   return context.query<Reply<SaleRefund>>(sql`
@@ -32,12 +35,13 @@ export async function getSale(context: RequestContext, { saleId }: { saleId: str
   if (!sale) throw createNotFoundError('No encontramos esa venta.');
   assertBranchAccess(context, sale.branchId);
 
-  const [lines, refunds, invoice] = await Promise.all([
+  const [paymentHistory, lines, refunds, invoice] = await Promise.all([
+    getPaymentHistory(context, saleId),
     listSaleLines(context, saleId),
     listRefunds(context, saleId),
     findSaleInvoice(context, saleId),
   ]);
   const payments = sale.payments.map((payment) => salePaymentSchema.parse(payment));
   const buyer = invoice?.buyer ?? (await getBuyer(context, sale.customerId));
-  return { ...sale, payments, buyer, lines, refunds, invoice };
+  return { ...sale, payments, paymentHistory, buyer, lines, refunds, invoice };
 }

@@ -8,6 +8,7 @@ import { getSalesTotals } from './getSalesTotals';
 import { listSales } from './listSales';
 
 export { acceptHeldSale } from './acceptHeldSale';
+export { getPaymentHistory } from './getPaymentHistory';
 export { listSaleLines } from './listSaleLines';
 export { lockSale, type LockedSale, type StoredSaleLine } from './lockSale';
 export { markSaleCancelled } from './markSaleCancelled';

@@ -5,8 +5,9 @@ import { raw, sql, type Sql } from '../../db/sql';
 /** What `parseSaleCode` gives, for the sale `s`. The length is a literal, to match the index. */
 export const SALE_CODE = sql`right(s.id::text, ${raw(String(SALE_CODE_LENGTH))})`;
 
-/** Whether `s` is the new sale of a swap: the only exchange that is made with no register. */
-export const IS_SWAP = sql`(s.exchange_credit > 0 AND s.register_id IS NULL)`;
+/** Whether `s` is the new sale of a swap. Its total is zero if the swapped goods were free. */
+export const IS_SWAP = sql`(s.exchange_credit = s.total AND EXISTS (
+  SELECT FROM refunds swap WHERE swap.exchange_sale_id = s.id AND swap.kind = 'swap'))`;
 
 /** How the sale `s` was paid, as rows of `(method)`. Returned goods count as a method. */
 export const SALE_METHODS = sql`(

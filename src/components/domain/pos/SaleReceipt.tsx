@@ -28,7 +28,7 @@ const PRINT_KEY = 'F10';
 
 export function SaleReceipt({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('pos');
-  const refundedSurplus = useCartStore((state) => state.refundedSurplus);
+  const surplusPayments = useCartStore((state) => state.surplusPayments);
   const isUnsynced = useSaleQueueStore(({ sales }) =>
     sales.some(({ command }) => command.commandId === receipt.id),
   );
@@ -75,14 +75,15 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
             value={formatMoney(change)}
           />
         )}
-        {refundedSurplus && (
+        {surplusPayments.map(({ method, amount }) => (
           <DetailRow
-            label={describeSurplus(refundedSurplus.method)}
+            key={method}
+            label={describeSurplus(method)}
             variant="figure"
             color="caution"
-            value={formatMoney(refundedSurplus.amount)}
+            value={formatMoney(amount)}
           />
-        )}
+        ))}
       </Panel>
       {isUnsynced && (
         <Notice

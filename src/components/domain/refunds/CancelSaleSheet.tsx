@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { refundsApi } from '@persiana/contracts/refunds';
 import type { SaleDetail } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { listRefundMethods } from '@persiana/domain/refunds/refund';
+import { getDefaultRefundMethod } from '@persiana/domain/refunds/refund';
 import { FormSheet, TextField } from '@/components/forms';
 import { AppText } from '@/components/ui';
 import { useRefundOverride } from '@/hooks/refunds/useRefundOverride';
@@ -24,7 +24,7 @@ export function CancelSaleSheet({ sale, onClose }: { sale: SaleDetail; onClose()
   });
   const cancelSale = useSendCommand(refundsApi.cancelSale);
   const form = useSchemaForm(cancellationSchema, {
-    defaultValues: { reason: '', method: listRefundMethods(sale)[0] },
+    defaultValues: { reason: '', method: getDefaultRefundMethod(sale) },
     async onSubmit(cancellation) {
       const override = await requestOverride();
       if (!override) return;

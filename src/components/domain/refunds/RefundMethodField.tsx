@@ -1,16 +1,15 @@
 /** How a refund is paid, with the split that the server will make. */
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ReturnableSale } from '@persiana/contracts/refunds';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
-import { listRefundMethods } from '@persiana/domain/refunds/refund';
+import { listRefundMethods, type PaidSale } from '@persiana/domain/refunds/refund';
 import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import { ChoiceField, type FieldBinding } from '@/components/forms';
 import { MoneyRow, Notice } from '@/components/ui';
 
 interface RefundMethodFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
-  sale: Pick<ReturnableSale, 'customerId' | 'payments' | 'refunds'>;
+  sale: PaidSale;
   amount: Centavos;
 }
 
@@ -19,10 +18,8 @@ export function RefundMethodField<Values extends FieldValues>(
 ) {
   const { t } = useTranslation('sales');
   const { form, name, sale, amount } = props;
-  const payments = planRefundPayments(amount, useWatch({ control: form.control, name }), {
-    paid: sale.payments,
-    refunded: sale.refunds.flatMap((refund) => refund.payments),
-  });
+  const refundMethod = useWatch({ control: form.control, name });
+  const payments = planRefundPayments(amount, refundMethod, sale.paymentHistory);
   const options = listRefundMethods(sale).map((value) => ({
     value,
     label: value === 'original' ? t('refund.original') : PAYMENT_LABELS[value],

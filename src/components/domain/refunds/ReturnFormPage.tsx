@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refundsApi, returnSchema, type ReturnRequest } from '@persiana/contracts/refunds';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { listRefundMethods } from '@persiana/domain/refunds/refund';
+import { getDefaultRefundMethod } from '@persiana/domain/refunds/refund';
 import {
   computeRefundTotal,
   listRemainingParts,
@@ -61,7 +61,7 @@ export function ReturnFormPage({
   }
 
   const form = useSchemaForm(returnSchema, {
-    defaultValues: { saleId: sale.id, lines: [], method: listRefundMethods(sale)[0], reason: '' },
+    defaultValues: { saleId: sale.id, lines: [], method: getDefaultRefundMethod(sale), reason: '' },
     onSubmit: isExchange ? submitExchange : submitReturn,
   });
 

@@ -74,7 +74,7 @@ export function SwapFormPage({ sale, header, children }: RefundFormProps) {
             onChange={(line) => changeLine(part.line.id, line)}
           />
         ))}
-      </Section>{' '}
+      </Section>
       <AppText variant="caption">{t('swap.hint')}</AppText>
       {overrideSheet}
     </FormPage>

@@ -8,7 +8,7 @@ import type { MethodAmount } from '@persiana/domain/sales/payments';
 import type { TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import { moveMoney } from '../../registers';
-import { lockSale, type NewSale } from '../../sales';
+import { getPaymentHistory, lockSale, type NewSale } from '../../sales';
 
 interface HeldSale {
   id: string;
@@ -33,7 +33,8 @@ export async function recordExchangePayout(
 ): Promise<MethodAmount[]> {
   const surplus = exchange.credit - sale.cart.total;
   if (surplus <= 0) return [];
-  const { payments: paid } = await lockSale(scope, exchange.saleId);
+  const returnedSale = await lockSale(scope, exchange.saleId);
+  const { paid } = await getPaymentHistory(scope, returnedSale.id);
   const payouts = planRefundPayments(surplus, exchange.method, { paid, refunded: [] }).filter(
     ({ method }) => method !== 'account' && method !== 'online',
   );

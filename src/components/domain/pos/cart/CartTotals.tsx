@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { AppText, DetailRow, Row, Stack } from '@/components/ui';
+import { listSurplusPayments } from '@/stores/useCartStore';
 import type { SaleProps } from '../counterProps';
 import { describeSurplus } from './describeSurplus';
 
@@ -25,10 +26,10 @@ export function CartAdjustments({ data, sale }: SaleProps) {
     { label: t('payment.surcharge'), amount: priced.surcharge },
     { label: t('payment.rounding'), amount: charged.total - priced.total },
     { label: t('exchange.credit'), amount: -exchangeCredit },
-    {
-      label: describeSurplus(cart.exchange?.method ?? 'original'),
-      amount: (cart.exchange?.credit ?? 0) - exchangeCredit,
-    },
+    ...listSurplusPayments(cart, exchangeCredit).map(({ method, amount }) => ({
+      label: describeSurplus(method),
+      amount,
+    })),
   ].filter(({ amount }) => amount !== 0);
 
   if (adjustments.length === 0 || priced.lines.length === 0) return null;
