@@ -122,13 +122,29 @@ export const teamApi = {
     summary: "The invitations sent to the user's address",
     access: 'signedIn',
     input: emptySchema,
-    output: z.object({ items: z.array(ownInvitationSchema) }),
+    output: z.object({
+      items: z.array(ownInvitationSchema),
+      refusal: z
+        .string()
+        .nullable()
+        .describe('Why the user cannot leave their business to accept one'),
+    }),
+    topics: ['team'],
   }),
 
   acceptInvitation: defineEndpoint({
     method: 'POST',
     path: '/invitations/:invitationId/accept',
-    summary: 'Join the business that sent an invitation',
+    summary: 'Join the business that sent an invitation, abandoning an unused one of their own',
+    access: 'signedIn',
+    input: z.object({ invitationId: idSchema }),
+    output: emptySchema,
+  }),
+
+  declineInvitation: defineEndpoint({
+    method: 'DELETE',
+    path: '/invitations/:invitationId',
+    summary: "Decline an invitation sent to the user's address",
     access: 'signedIn',
     input: z.object({ invitationId: idSchema }),
     output: emptySchema,

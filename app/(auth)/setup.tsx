@@ -16,7 +16,7 @@ export default function SetupScreen() {
     <PillButton variant="text" label={t('code.changeEmail')} onPress={signOutUser} />
   );
 
-  // An account that creates a business can no longer join one, so invitations come before the form.
+  // Invitations come before the form, so that an employee does not create a business by mistake.
   if (invitations.length > 0 && !isCreatingBusiness) {
     return (
       <AuthPage title={t('invited.title')} body={t('invited.body')}>

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { teamApi } from '@persiana/contracts/team';
 import {
   DESKTOP,
   expect,
@@ -11,6 +12,7 @@ import {
   signInThroughScreens,
 } from '../support/browser';
 import { addMember, createShop } from '../support/shop';
+import { buildInvitation } from '../support/team';
 import { setUpTestServer } from '../support/testServer';
 import { generateEmail, signIn } from '../support/users';
 
@@ -31,6 +33,19 @@ test('an invited cashier joins from the setup screen', async () => {
   await signInThroughScreens(server, page, email);
   await getButton(page, 'Aceptar invitación').click();
   await expect(getText(page, 'Sucursal 1 · Luz')).toBeVisible();
+});
+
+test("an employee leaves a business created by mistake for their employer's", async () => {
+  const employer = await createShop(server);
+  const { admin: employee } = await createShop(server, { name: 'Comercio equivocado' });
+  await employer.admin.call(
+    teamApi.inviteMember,
+    buildInvitation(employer, { email: employee.email }),
+  );
+  const page = await browser.openApp(employee);
+  await getButton(page, 'Aceptar invitación').click();
+  await getButton(page, 'Dejarlo y aceptar').click();
+  await expect(getText(page, 'Sucursal 1 · Luz Invitada')).toBeVisible();
 });
 
 test('a change of role shows in the audit log with before and after', async () => {

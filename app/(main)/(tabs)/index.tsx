@@ -1,5 +1,6 @@
 import { dashboardApi } from '@persiana/contracts/dashboard';
 import { DashboardView } from '@/components/domain/dashboard/DashboardView';
+import { InvitationOffers } from '@/components/domain/team/InvitationOffers';
 import { AccountButton } from '@/components/shell/AccountButton';
 import { BrandMark, Page, QueryView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -17,6 +18,7 @@ export default function DashboardScreen() {
       leading={!hasSideMenu && <BrandMark size={40} />}
       accessory={!hasSideMenu && <AccountButton />}
     >
+      <InvitationOffers />
       <QueryView query={query}>{(dashboard) => <DashboardView dashboard={dashboard} />}</QueryView>
     </Page>
   );

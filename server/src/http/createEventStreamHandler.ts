@@ -37,6 +37,8 @@ export function createEventStreamHandler(
       if (changes.some(({ topic }) => topic === 'team' || topic === 'business')) {
         session = await authenticateRequest(runtime, findSession, request);
       }
+      // A session that has accepted an invitation must reconnect to its new business.
+      if (session.business?.id !== businessId) response.end();
       const visibleChanges = changes.filter((change) => isVisible(session, change));
       if (visibleChanges.length > 0) sendChanges(visibleChanges);
     }

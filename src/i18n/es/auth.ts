@@ -35,6 +35,13 @@ export const auth = {
     body: 'Aceptá la invitación y empezá a trabajar. No hace falta cargar nada más.',
     accept: 'Aceptar invitación',
     createOwn: 'Prefiero crear mi propio comercio',
+    offer: 'Te invitaron a {{inviting}} como {{role}}',
+    offerHint: 'Un correo trabaja en un solo comercio. Si aceptás, dejás «{{current}}».',
+    decline: 'Rechazar',
+    leaveTitle: '¿Dejar «{{current}}»?',
+    leaveBody:
+      'Pasás al equipo de {{inviting}}. No vas a poder volver a «{{current}}» ni recuperar los productos, clientes y demás datos que cargaste ahí.',
+    leaveConfirm: 'Dejarlo y aceptar',
   },
   branch: {
     title: '¿En qué sucursal estás?',

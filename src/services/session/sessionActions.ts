@@ -1,5 +1,6 @@
 import { isEqual, noop } from 'es-toolkit';
 import { authApi, type Session } from '@persiana/contracts/auth';
+import { teamApi } from '@persiana/contracts/team';
 import { readStoredSession, storeProfile, storeToken } from '@/persistence/storedSession';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { callApi } from '../api/callApi';
@@ -39,11 +40,17 @@ export async function startSession({ token, ...session }: Session & { token: str
 }
 
 export async function refreshSession(): Promise<void> {
+  const requestToken = useSessionStore.getState().token;
   const next = await callApi(authApi.getSession, {});
-  const { session, branchId } = useSessionStore.getState();
-  if (session?.user.id !== next.user.id || isEqual(session, next)) return;
+  const { token, session, branchId } = useSessionStore.getState();
+  if (!session || token !== requestToken || isEqual(session, next)) return;
   await applySession(next, branchId);
   if (hasLostAccess(session, next)) await clearQueryCache();
+}
+
+export async function acceptInvitation(invitationId: string): Promise<void> {
+  // Also after a failure: an earlier attempt may have succeeded and lost its reply.
+  await callApi(teamApi.acceptInvitation, { invitationId }).finally(refreshSession);
 }
 
 export async function selectBranch(branchId: string): Promise<void> {

@@ -6,9 +6,12 @@ import { authApi } from '@persiana/contracts/auth';
 import { dataExportApi } from '@persiana/contracts/dataExport';
 import { teamApi } from '@persiana/contracts/team';
 import { getPresetPeriod } from '@persiana/domain/periods';
+import { createQuote, sellProduct } from '../../support/documents';
 import { openEventStream } from '../../support/eventStream';
 import { createProduct } from '../../support/products';
+import { ensureRegister } from '../../support/sales';
 import { addBranch, addMember, createShop } from '../../support/shop';
+import { publishStore } from '../../support/store';
 import { buildInvitation, buildMemberUpdate, updateMember } from '../../support/team';
 import { setUpTestServer } from '../../support/testServer';
 import { signIn } from '../../support/users';
@@ -50,13 +53,69 @@ describe('invitations', () => {
     );
   });
 
-  test('a member of another business cannot accept it', async () => {
-    const { admin } = await createShop(server);
-    const { invitationId } = await sendInvitation({ email: admin.email });
-    assert.equal(
-      (await admin.expectRefusal(teamApi.acceptInvitation, { invitationId })).status,
-      409,
-    );
+  test('declining removes it from the pending ones', async () => {
+    const { shop, email, invitationId } = await sendInvitation();
+    await (await signIn(server, email)).call(teamApi.declineInvitation, { invitationId });
+    assert.deepEqual((await shop.admin.call(teamApi.getTeam)).invitations, []);
+  });
+
+  describe('to the creator of another business', () => {
+    async function inviteCreator() {
+      const ownShop = await createShop(server);
+      const { shop, invitationId } = await sendInvitation({ email: ownShop.admin.email });
+      return { ownShop, invitee: ownShop.admin, employer: shop, key: { invitationId } };
+    }
+
+    test("accepting moves their session to the employer's business", async () => {
+      const { invitee, employer, key } = await inviteCreator();
+      await invitee.call(teamApi.acceptInvitation, key);
+      const { business, user } = await invitee.call(authApi.getSession);
+      assert.deepEqual([business.id, user.role], [employer.businessId, 'cashier']);
+    });
+
+    test('accepting signs out their other devices', async () => {
+      const { invitee, key } = await inviteCreator();
+      const otherDevice = await signIn(server, invitee.email);
+      await invitee.call(teamApi.acceptInvitation, key);
+      assert.equal((await otherDevice.expectRefusal(authApi.getSession)).status, 401);
+    });
+
+    test('accepting closes the event stream of the abandoned business', async () => {
+      const { invitee, key } = await inviteCreator();
+      const stream = await openEventStream(server, invitee);
+      await invitee.call(teamApi.acceptInvitation, key);
+      await waitUntil(() => stream.isClosed);
+    });
+
+    test('accepting withdraws the invitations of the abandoned business', async () => {
+      const { ownShop, invitee, key } = await inviteCreator();
+      const colleague = await signIn(server);
+      await invitee.call(
+        teamApi.inviteMember,
+        buildInvitation(ownShop, { email: colleague.email }),
+      );
+      await invitee.call(teamApi.acceptInvitation, key);
+      assert.deepEqual((await colleague.call(teamApi.listOwnInvitations)).items, []);
+    });
+
+    for (const [cause, addActivity, expectedMessage] of [
+      ['another member', (shop) => addMember(shop, 'cashier'), /desactive tu usuario/],
+      ['a sale', (shop) => sellProduct(shop), /tiene ventas.*con otro correo/],
+      [
+        'a quote',
+        async (shop) => createQuote(shop, [await createProduct(shop)]),
+        /tiene comprobantes/,
+      ],
+      ['a published store', (shop) => publishStore(shop), /tiene una tienda publicada/],
+      ['an open register', (shop) => ensureRegister(shop.admin, shop.branchId), /Cerrala/],
+    ]) {
+      test(`accepting is refused when that business has ${cause}`, async () => {
+        const { ownShop, invitee, key } = await inviteCreator();
+        await addActivity(ownShop);
+        const refusal = await invitee.expectRefusal(teamApi.acceptInvitation, key);
+        assert.match(refusal.message, expectedMessage);
+      });
+    }
   });
 });
 

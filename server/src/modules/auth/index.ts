@@ -15,7 +15,7 @@ import { verifySignInCode } from './verifySignInCode';
 
 export { ensureAuthId } from './ensureAuthId';
 export { findSessionByToken } from './findSessionByToken';
-export { revokeUserSessions } from './sessions';
+export { reassignSession, revokeUserSessions } from './sessions';
 
 export const authModule: ServerModule = {
   routes: [

@@ -38,6 +38,14 @@ export async function revokeSession(context: CommandContext, { sessionId }: { se
   return {};
 }
 
+export async function reassignSession(
+  { transaction }: TransactionScope,
+  sessionId: string,
+  userId: string,
+) {
+  await UserSession.update({ userId }, { where: { id: sessionId }, transaction });
+}
+
 export async function revokeUserSessions({ transaction }: TransactionScope, userId: string) {
   await UserSession.destroy({ where: { userId }, transaction });
 }

@@ -1,16 +1,16 @@
 import { lockOwnedRow } from '../../db/model';
-import type { CommandContext } from '../../http/context';
+import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
 import { Invitation } from './models';
 
 export async function cancelInvitation(
-  context: CommandContext,
+  scope: TransactionScope,
   { invitationId }: { invitationId: string },
 ) {
-  const invitation = await lockOwnedRow(context, Invitation, invitationId);
-  await invitation.destroy({ transaction: context.transaction });
+  const invitation = await lockOwnedRow(scope, Invitation, invitationId);
+  await invitation.destroy({ transaction: scope.transaction });
   const { email, membership } = invitation;
-  await recordAudit(context, [
+  await recordAudit(scope, [
     {
       action: 'delete',
       entity: 'invitation',
@@ -19,6 +19,6 @@ export async function cancelInvitation(
       before: { email },
     },
   ]);
-  context.publish('team');
+  scope.publish('team');
   return {};
 }

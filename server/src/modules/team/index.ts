@@ -1,11 +1,11 @@
 import { teamApi } from '@persiana/contracts/team';
 import { defineCommand, defineRoute, defineSignedInRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
-import { acceptInvitation, listOwnInvitations } from './acceptInvitation';
 import { cancelInvitation } from './cancelInvitation';
 import { getTeam } from './getTeam';
 import { inviteMember, sendInvitationJob } from './inviteMember';
 import { listColleagues } from './listColleagues';
+import { acceptInvitation, declineInvitation, listOwnInvitations } from './ownInvitations';
 import { updateMember } from './updateMember';
 
 export const teamModule: ServerModule = {
@@ -17,6 +17,7 @@ export const teamModule: ServerModule = {
     defineCommand(teamApi.updateMember, updateMember),
     defineSignedInRoute(teamApi.listOwnInvitations, listOwnInvitations),
     defineSignedInRoute(teamApi.acceptInvitation, acceptInvitation),
+    defineSignedInRoute(teamApi.declineInvitation, declineInvitation),
   ],
   jobs: [sendInvitationJob],
 };

@@ -27,3 +27,5 @@ export const acceptInvitation = defineBusinessSample(
   ({ shop, user }) => createInvitation(shop, { email: user.email }),
   { createUser: (shop) => signIn(shop.server) },
 );
+
+export const declineInvitation = acceptInvitation;
