@@ -180,6 +180,15 @@ export const campaignsApi = {
     output: emptySchema,
   }),
 
+  stopCampaign: defineEndpoint({
+    method: 'POST',
+    path: '/campaigns/:campaignId/stop',
+    summary: 'Stop a campaign that is being sent. It cannot be resumed',
+    access: 'campaigns.manage',
+    input: campaignKeySchema,
+    output: emptySchema,
+  }),
+
   retryCampaign: defineEndpoint({
     method: 'POST',
     path: '/campaigns/:campaignId/retry',

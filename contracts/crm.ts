@@ -131,6 +131,15 @@ export const crmApi = {
     output: emptySchema,
   }),
 
+  deleteOpportunity: defineEndpoint({
+    method: 'DELETE',
+    path: '/opportunities/:opportunityId',
+    summary: 'Delete an opportunity and its tasks. Its quotes are kept',
+    access: 'crm.manage',
+    input: z.object({ opportunityId: idSchema }),
+    output: emptySchema,
+  }),
+
   listTasks: defineEndpoint({
     method: 'GET',
     path: '/tasks',
@@ -172,6 +181,15 @@ export const crmApi = {
     summary: 'Complete or reopen a task',
     access: 'crm.manage',
     input: z.object({ taskId: idSchema, isDone: z.boolean() }),
+    output: emptySchema,
+  }),
+
+  deleteTask: defineEndpoint({
+    method: 'DELETE',
+    path: '/tasks/:taskId',
+    summary: 'Delete a task',
+    access: 'crm.manage',
+    input: z.object({ taskId: idSchema }),
     output: emptySchema,
   }),
 

@@ -11,8 +11,9 @@ import {
   openRoute,
   setUpBrowser,
 } from '../support/browser';
-import { createSubscriber } from '../support/campaigns';
+import { blockCampaignMail, createSubscriber, startCampaign } from '../support/campaigns';
 import { payInCash } from '../support/counter';
+import { createTask } from '../support/crm';
 import { createProduct } from '../support/products';
 import { ensureRegister } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
@@ -61,6 +62,27 @@ test('a task for today is listed until it is completed', async () => {
   await expect(page.getByRole('heading', { name: 'Para hoy' })).toBeVisible();
   await getButton(page, 'Completar «Llamar al club»').click();
   await expect(getText(page, 'No hay tareas pendientes')).toBeVisible();
+});
+
+test('a task is deleted from its sheet', async () => {
+  const shop = await createShop(server);
+  await createTask(shop, { title: 'Llamar al club' });
+  const page = await browser.openApp(shop.admin, { route: '/crm/tasks' });
+  await getText(page, 'Llamar al club').click();
+  await getButton(page, 'Eliminar tarea').click();
+  await getButton(page, 'Eliminar').click();
+  await expect(getText(page, 'No hay tareas pendientes')).toBeVisible();
+});
+
+test('a campaign is stopped while it is being sent', async (testContext) => {
+  const shop = await createShop(server);
+  await Promise.all([createSubscriber(shop), createSubscriber(shop)]);
+  blockCampaignMail(server, testContext);
+  const { campaignId } = await startCampaign(shop);
+  const page = await browser.openApp(shop.admin, { route: `/campaigns/${campaignId}` });
+  await getButton(page, 'Detener envío').click();
+  await getButton(page, 'Detener').click();
+  await expect(getText(page, 'Envío detenido: se enviaron 0 de 2')).toBeVisible();
 });
 
 test('a saved segment restores its rules and its count', async () => {

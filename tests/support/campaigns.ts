@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { createCustomer } from './customers';
 import { generateEmail } from './users';
@@ -31,4 +32,23 @@ export async function startCampaign(shop, overrides = {}) {
   const key = await createCampaign(shop, overrides);
   await shop.admin.call(campaignsApi.sendCampaign, key);
   return key;
+}
+
+/** Blocks campaign messages at the mail server until `release` is called or the test ends. */
+export function blockCampaignMail(server, testContext) {
+  const { mailbox } = server.standIns;
+  const { send } = mailbox;
+  const emitter = new EventEmitter();
+  const released = once(emitter, 'release');
+  const blockedAddresses = [];
+  const release = () => void emitter.emit('release');
+  testContext.after(release);
+  testContext.mock.method(mailbox, 'send', async (message) => {
+    if (message.headers?.['List-Unsubscribe']) {
+      blockedAddresses.push(message.to);
+      await released;
+    }
+    await send(message);
+  });
+  return { release, waitForFirstAddress: () => waitUntil(() => blockedAddresses[0]) };
 }

@@ -6,7 +6,11 @@ import { isOpenStage } from '@persiana/domain/crm/stages';
 import { OpportunitySheet } from '@/components/domain/crm/OpportunitySheet';
 import { OpportunityView } from '@/components/domain/crm/OpportunityView';
 import { Page, PillButton, QueryView } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useSendCommand } from '@/hooks/useSendCommand';
+import { goBack } from '@/navigation/goBack';
+import { requestConfirmation } from '@/stores/useFeedbackStore';
 
 export default function OpportunityScreen() {
   const { t } = useTranslation('crm');
@@ -14,6 +18,18 @@ export default function OpportunityScreen() {
   const query = useApiQuery(crmApi.getOpportunity, { opportunityId });
   const opportunity = query.data;
   const [isEditing, setIsEditing] = useState(false);
+  const deleteOpportunity = useSendCommand(crmApi.deleteOpportunity);
+  const confirmDeletion = useAction(async (title: string) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('deleteTitle', { title }),
+      message: t('opportunity.deleteBody'),
+      confirmLabel: t('deleteConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteOpportunity({ opportunityId });
+    goBack('/crm');
+  });
   return (
     <Page
       isNarrow
@@ -26,6 +42,12 @@ export default function OpportunityScreen() {
             label: t('opportunity.edit'),
             icon: 'create-outline',
             onPress: () => setIsEditing(true),
+          },
+          {
+            label: t('opportunity.delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: () => confirmDeletion.run(opportunity.title),
           },
         ]
       }

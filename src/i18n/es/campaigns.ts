@@ -84,7 +84,7 @@ export const campaigns = {
     send: 'Enviar campaña',
     sendTitle_one: '¿Enviar a 1 cliente?',
     sendTitle_other: '¿Enviar a {{count, number}} clientes?',
-    sendBody: 'Una vez que empieza, el envío no se puede frenar.',
+    sendBody: 'Podés detener el envío, pero los correos que ya salieron no vuelven.',
     sendConfirm: 'Enviar ahora',
     nobody:
       'Nadie de este segmento tiene correo y acepta promociones. Activalo en la ficha de cada cliente.',
@@ -93,6 +93,14 @@ export const campaigns = {
     deleteBody: 'No se puede recuperar.',
   },
   deleteConfirm: 'Eliminar',
+  stop: {
+    action: 'Detener envío',
+    title: '¿Detener el envío?',
+    body: 'Los correos que faltan no salen, y no se puede reanudar.',
+    confirm: 'Detener',
+    cancel: 'Seguir enviando',
+    done: 'Envío detenido: se enviaron {{sentCount, number}} de {{total, number}}. Para mandarla corregida, duplicá la campaña.',
+  },
   progress: {
     sending: 'Enviando la campaña',
     background: 'Podés seguir trabajando: el envío continúa solo.',

@@ -2,6 +2,8 @@ export const crm = {
   title: 'Seguimiento',
   scope: { label: 'De quién', team: 'Todas', own: 'Mías' },
   assignee: 'Responsable',
+  deleteTitle: '¿Eliminar «{{title}}»?',
+  deleteConfirm: 'Eliminar',
   pipeline: {
     title: 'Oportunidades',
     stage: 'Etapa',
@@ -18,6 +20,9 @@ export const crm = {
     addFirst: 'Anotar una oportunidad',
     edit: 'Editar oportunidad',
     submit: 'Guardar oportunidad',
+    delete: 'Eliminar oportunidad',
+    deleteBody:
+      'Se elimina junto con sus tareas y no se puede recuperar. Sus presupuestos y ventas se conservan.',
     name: 'Qué quiere comprar',
     value: 'Valor estimado',
     amount: 'Valor',
@@ -38,6 +43,8 @@ export const crm = {
     addFirst: 'Anotar una tarea',
     edit: 'Editar tarea',
     submit: 'Guardar tarea',
+    delete: 'Eliminar tarea',
+    deleteBody: 'No se puede recuperar.',
     name: 'Qué hay que hacer',
     dueDate: 'Para cuándo',
     dueShortcuts: {

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import { EventEmitter, once } from 'node:events';
 import { describe, test } from 'node:test';
 import { range } from 'es-toolkit';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { customerImportApi } from '@persiana/contracts/customerImport';
 import { customersApi } from '@persiana/contracts/customers';
-import { resumeCampaignsJob } from '@persiana/server/modules/campaigns/delivery/jobs';
 import {
+  resumeCampaignsJob,
+  sendCampaignJob,
+} from '@persiana/server/modules/campaigns/delivery/jobs';
+import {
+  blockCampaignMail,
   createCampaign,
   createSubscriber,
   startCampaign,
@@ -35,25 +38,6 @@ async function createAudience(subscriberCount = 1) {
     shop,
     subscribers: await Promise.all(range(subscriberCount).map(() => createSubscriber(shop))),
   };
-}
-
-/** Blocks campaign messages at the mail server until `release` is called or the test ends. */
-function blockCampaignMail(testContext) {
-  const { mailbox } = server.standIns;
-  const { send } = mailbox;
-  const emitter = new EventEmitter();
-  const released = once(emitter, 'release');
-  const blockedAddresses = [];
-  const release = () => void emitter.emit('release');
-  testContext.after(release);
-  testContext.mock.method(mailbox, 'send', async (message) => {
-    if (message.headers?.['List-Unsubscribe']) {
-      blockedAddresses.push(message.to);
-      await released;
-    }
-    await send(message);
-  });
-  return { release, waitForFirstAddress: () => waitUntil(() => blockedAddresses[0]) };
 }
 
 describe('a campaign', () => {
@@ -97,7 +81,7 @@ describe('a campaign', () => {
 
   test('skips a customer who opts out while it is being sent', async (testContext) => {
     const { shop, subscribers } = await createAudience(2);
-    const mail = blockCampaignMail(testContext);
+    const mail = blockCampaignMail(server, testContext);
     const key = await startCampaign(shop);
     const firstAddress = await mail.waitForFirstAddress();
     const waiting = subscribers.find(({ email }) => email !== firstAddress);
@@ -161,9 +145,48 @@ describe('a campaign', () => {
   });
 });
 
+describe('stopping a campaign', () => {
+  /** Stops a campaign for three customers while its first message is at the mail server. */
+  async function stopAfterFirstMessage(testContext) {
+    const { shop, subscribers } = await createAudience(3);
+    const mail = blockCampaignMail(server, testContext);
+    const key = await startCampaign(shop);
+    await mail.waitForFirstAddress();
+    await shop.admin.call(campaignsApi.stopCampaign, key);
+    mail.release();
+    await waitForFirstBatch(key);
+    return { shop, subscribers, key };
+  }
+
+  function waitForFirstBatch({ campaignId }) {
+    const statement = 'SELECT FROM campaigns WHERE id = $1 AND last_batch_at IS NOT NULL';
+    return waitUntil(async () => (await server.pool.query(statement, [campaignId])).rowCount > 0);
+  }
+
+  test('mails nobody else, even if its job runs again', async (testContext) => {
+    const { shop, subscribers, key } = await stopAfterFirstMessage(testContext);
+    await sendCampaignJob.run(server.runtime, { ...key, businessId: shop.businessId });
+    assert.equal(subscribers.flatMap(listMessages).length, 1);
+  });
+
+  test('is not undone by a repeated Send', async (testContext) => {
+    const { shop, key } = await stopAfterFirstMessage(testContext);
+    await shop.admin.call(campaignsApi.sendCampaign, key);
+    assert.equal((await shop.admin.call(campaignsApi.getCampaign, key)).status, 'stopped');
+  });
+
+  test('is refused once it has finished', async () => {
+    const { shop } = await createAudience();
+    const key = await startCampaign(shop);
+    await waitForCampaign(shop, key);
+    const refusal = await shop.admin.expectRefusal(campaignsApi.stopCampaign, key);
+    assert.equal(refusal.code, 'campaign_finished');
+  });
+});
+
 test('more blocked campaigns than workers delay no sign-in code or invoice', async (testContext) => {
   const { shop } = await createAudience();
-  const mail = blockCampaignMail(testContext);
+  const mail = blockCampaignMail(server, testContext);
   const keys = await Promise.all(range(8).map(() => startCampaign(shop)));
   await mail.waitForFirstAddress();
 

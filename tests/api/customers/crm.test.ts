@@ -74,6 +74,23 @@ describe('an opportunity', () => {
     assert.deepEqual(await getStageAndValue(opportunity), ['won', 100_000]);
   });
 
+  test('is deleted with its tasks', async () => {
+    const { id: opportunityId, customerId } = await createOpportunity(shop);
+    await createTask(shop, { opportunityId });
+    await shop.admin.call(crmApi.deleteOpportunity, { opportunityId });
+    assert.deepEqual((await shop.admin.call(crmApi.listOpportunities, { customerId })).items, []);
+    assert.deepEqual((await shop.admin.call(crmApi.listTasks, { customerId })).items, []);
+  });
+
+  test('leaves its quote on sale when deleted', async () => {
+    const opportunity = await createOpportunity(shop);
+    const quote = await quoteOpportunity(opportunity, 1000);
+    await shop.admin.call(crmApi.deleteOpportunity, { opportunityId: opportunity.id });
+    await assert.doesNotReject(
+      confirmSale(shop, [product], { quoteId: quote.id, customerId: opportunity.customerId }),
+    );
+  });
+
   test('cannot go from won to lost', async () => {
     const { id: opportunityId } = await createOpportunity(shop);
     await shop.admin.call(crmApi.moveOpportunity, { opportunityId, stage: 'won' });
@@ -110,6 +127,12 @@ describe('a task', () => {
     const { id, customerId } = await createOpportunity(shop);
     await createTask(shop, { title: 'Mandar muestra', opportunityId: id });
     assert.deepEqual(await listTitles(shop, { customerId }), ['Mandar muestra']);
+  });
+
+  test('leaves the list when deleted', async () => {
+    const shop = await createShop(server);
+    await shop.admin.call(crmApi.deleteTask, { taskId: (await createTask(shop)).id });
+    assert.deepEqual(await listTitles(shop, {}), []);
   });
 
   test('cannot be assigned to a cashier', async () => {

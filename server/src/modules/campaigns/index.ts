@@ -8,6 +8,7 @@ import { getCampaign, listCampaigns } from './readCampaigns';
 import { countSegment, deleteSegment, listSegments, saveSegment } from './segments';
 import { sendTestMessage } from './sendTestMessage';
 import { retryCampaign, startCampaign } from './startCampaign';
+import { stopCampaign } from './stopCampaign';
 import { createUnsubscribeRouter } from './unsubscribe/createUnsubscribeRouter';
 
 export const campaignsModule: ServerModule = {
@@ -23,6 +24,7 @@ export const campaignsModule: ServerModule = {
     defineCommand(campaignsApi.deleteCampaign, deleteCampaign),
     defineRoute(campaignsApi.sendTestMessage, sendTestMessage),
     defineCommand(campaignsApi.sendCampaign, startCampaign),
+    defineCommand(campaignsApi.stopCampaign, stopCampaign),
     defineCommand(campaignsApi.retryCampaign, retryCampaign),
   ],
   createRouter: createUnsubscribeRouter,

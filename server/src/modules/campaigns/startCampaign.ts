@@ -1,10 +1,8 @@
-import { CAMPAIGN_STATUS_LABELS, CAMPAIGN_TRANSITIONS } from '@persiana/domain/campaigns/campaign';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { assertTransition } from '@persiana/domain/transitions';
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { createConflictError } from '../../http/errors';
-import { lockCampaign, recordCampaignChange } from './campaignChanges';
+import { lockCampaign, saveCampaignStatus } from './campaignChanges';
 import { enqueueCampaign } from './delivery/jobs';
 import type { Campaign } from './models';
 import { resolveCouponOffer } from './resolveCouponOffer';
@@ -31,13 +29,6 @@ async function insertRecipients(context: CommandContext, campaign: Campaign) {
   return counts;
 }
 
-async function markSending(context: CommandContext, campaign: Campaign): Promise<void> {
-  assertTransition(CAMPAIGN_TRANSITIONS, CAMPAIGN_STATUS_LABELS, campaign.status, 'sending');
-  campaign.status = 'sending';
-  await campaign.save({ transaction: context.transaction });
-  await recordCampaignChange(context, 'update', campaign);
-}
-
 /** Fixes a draft's recipients, once. Any later call only makes sure that the job is queued. */
 export async function startCampaign(
   context: CommandContext,
@@ -48,7 +39,7 @@ export async function startCampaign(
     const offer = await resolveCouponOffer(context, campaign.couponCode);
     const counts = await insertRecipients(context, campaign);
     campaign.set({ ...offer, ...counts, replyTo: context.user.email, startedAt: new Date() });
-    await markSending(context, campaign);
+    await saveCampaignStatus(context, campaign, 'sending');
   }
   if (campaign.status === 'sending') await enqueueCampaign(context, campaignId);
   return {};
@@ -63,7 +54,7 @@ export async function retryCampaign(
     throw createConflictError('nothing_to_retry', 'Esta campaña no tiene correos fallidos.');
   }
   campaign.failedCount = 0;
-  await markSending(context, campaign);
+  await saveCampaignStatus(context, campaign, 'sending');
   await context.execute(sql`
     UPDATE campaign_recipients SET status = 'pending' WHERE campaign_id = ${campaignId} AND status = 'failed'`);
   await enqueueCampaign(context, campaignId);

@@ -4,8 +4,13 @@ import type { ServerModule } from '../../serverModule';
 import { listAssignees } from './assignees';
 import { listTasks } from './listTasks';
 import { getOpportunity, getPipeline, listOpportunities } from './readOpportunities';
-import { createOpportunity, moveOpportunity, updateOpportunity } from './saveOpportunity';
-import { createTask, setTaskDone, updateTask } from './saveTask';
+import {
+  createOpportunity,
+  deleteOpportunity,
+  moveOpportunity,
+  updateOpportunity,
+} from './saveOpportunity';
+import { createTask, deleteTask, setTaskDone, updateTask } from './saveTask';
 
 export { linkQuote, winQuotedOpportunity } from './quoteLinks';
 
@@ -17,10 +22,12 @@ export const crmModule: ServerModule = {
     defineCommand(crmApi.createOpportunity, createOpportunity),
     defineCommand(crmApi.updateOpportunity, updateOpportunity),
     defineCommand(crmApi.moveOpportunity, moveOpportunity),
+    defineCommand(crmApi.deleteOpportunity, deleteOpportunity),
     defineRoute(crmApi.listTasks, listTasks),
     defineCommand(crmApi.createTask, createTask),
     defineCommand(crmApi.updateTask, updateTask),
     defineCommand(crmApi.setTaskDone, setTaskDone),
+    defineCommand(crmApi.deleteTask, deleteTask),
     defineRoute(crmApi.listAssignees, listAssignees),
   ],
 };

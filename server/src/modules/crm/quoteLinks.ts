@@ -27,9 +27,10 @@ export async function winQuotedOpportunity(
   quoteId: string,
   saleTotal: Centavos,
 ): Promise<void> {
+  // Locked here, so that an opportunity that is being deleted cannot fail the sale.
   const [link] = await scope.query<{ opportunityId: string }>(sql`
-    SELECT opportunity_id FROM opportunity_quotes
-    WHERE business_id = ${scope.businessId} AND id = ${quoteId}`);
+    SELECT q.opportunity_id FROM opportunity_quotes q JOIN opportunities o ON o.id = q.opportunity_id
+    WHERE q.business_id = ${scope.businessId} AND q.id = ${quoteId} FOR NO KEY UPDATE OF o`);
   if (!link) return;
   const opportunity = await lockOwnedRow(scope, Opportunity, link.opportunityId);
   await saveOpportunityChanges(scope, opportunity, { stage: 'won', quoteId, value: saleTotal });

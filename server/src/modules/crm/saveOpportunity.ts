@@ -6,11 +6,13 @@ import { STAGE_LABELS, STAGE_TRANSITIONS } from '@persiana/domain/crm/stages';
 import { assertTransition } from '@persiana/domain/transitions';
 import { lockOwnedRow } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
+import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { assertVersion } from '../../http/errors';
 import { recordAudit } from '../audit';
 import { assertAssignable } from './assignees';
 import { Opportunity, Task } from './models';
+import { destroyTask } from './saveTask';
 
 const AUDITED_FIELDS = ['title', 'value', 'stage'] as const;
 
@@ -79,5 +81,30 @@ export async function moveOpportunity(
 ) {
   const opportunity = await lockOwnedRow(context, Opportunity, opportunityId);
   if (opportunity.stage !== stage) await saveOpportunityChanges(context, opportunity, { stage });
+  return {};
+}
+
+export async function deleteOpportunity(
+  context: CommandContext,
+  { opportunityId }: { opportunityId: string },
+) {
+  const { transaction } = context;
+  const opportunity = await lockOwnedRow(context, Opportunity, opportunityId);
+  const tasks = await Task.findAll({ where: { opportunityId }, transaction, lock: true });
+  for (const task of tasks) await destroyTask(context, task);
+  await context.execute(
+    sql`DELETE FROM opportunity_quotes WHERE opportunity_id = ${opportunityId}`,
+  );
+  await opportunity.destroy({ transaction });
+  await recordAudit(context, [
+    {
+      action: 'delete',
+      entity: 'opportunity',
+      entityId: opportunityId,
+      label: opportunity.title,
+      before: pick(opportunity.get(), AUDITED_FIELDS),
+    },
+  ]);
+  context.publish('crm');
   return {};
 }

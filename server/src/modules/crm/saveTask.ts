@@ -52,6 +52,20 @@ export async function updateTask(
   return {};
 }
 
+export async function destroyTask(context: CommandContext, task: Task): Promise<void> {
+  await task.destroy({ transaction: context.transaction });
+  const before = pick(task.get(), AUDITED_FIELDS);
+  await recordAudit(context, [
+    { action: 'delete', entity: 'task', entityId: task.id, label: task.title, before },
+  ]);
+  context.publish('crm');
+}
+
+export async function deleteTask(context: CommandContext, { taskId }: { taskId: string }) {
+  await destroyTask(context, await lockOwnedRow(context, Task, taskId));
+  return {};
+}
+
 export async function setTaskDone(
   context: CommandContext,
   { taskId, isDone }: ParsedInputOf<typeof crmApi.setTaskDone>,

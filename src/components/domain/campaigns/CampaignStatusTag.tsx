@@ -7,6 +7,7 @@ const STATUS_STYLES = {
   draft: { tone: 'neutral', icon: 'create' },
   sending: { tone: 'info', icon: 'send' },
   sent: { tone: 'good' },
+  stopped: { tone: 'caution', icon: 'stop-circle' },
 } as const;
 
 export function CampaignStatusTag({

@@ -4,12 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { campaignsApi, type CampaignDetail } from '@persiana/contracts/campaigns';
 import { CAMPAIGN_STATUS_LABELS, DELIVERY_OUTCOMES } from '@persiana/domain/campaigns/campaign';
 import { formatDateTime } from '@persiana/domain/time';
-import { AppText, Columns, FigureTile, Notice, Page, Panel, Section } from '@/components/ui';
+import {
+  AppText,
+  Columns,
+  FigureTile,
+  Notice,
+  Page,
+  Panel,
+  PillButton,
+  Section,
+} from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSendCommand } from '@/hooks/useSendCommand';
+import { requestConfirmation } from '@/stores/useFeedbackStore';
 import { ProgressView } from '../spreadsheets/ProgressView';
 import { describeRules } from './describeRules';
 import { MessagePreview } from './MessagePreview';
+
+function StopButton({ campaignId }: { campaignId: string }) {
+  const { t } = useTranslation('campaigns');
+  const stopCampaign = useSendCommand(campaignsApi.stopCampaign);
+  const confirmStop = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('stop.title'),
+      message: t('stop.body'),
+      confirmLabel: t('stop.confirm'),
+      cancelLabel: t('stop.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await stopCampaign({ campaignId });
+  });
+  return (
+    <PillButton
+      variant="danger"
+      icon="stop-circle-outline"
+      label={t('stop.action')}
+      loading={confirmStop.isPending}
+      onPress={confirmStop.run}
+    />
+  );
+}
 
 function DeliveryStatus({ campaign }: { campaign: CampaignDetail }) {
   const { t } = useTranslation('campaigns');
@@ -23,8 +57,13 @@ function DeliveryStatus({ campaign }: { campaign: CampaignDetail }) {
           fraction={(sentCount + failedCount) / Math.max(1, recipientCount - skippedCount)}
         />
         <AppText variant="caption">{t('progress.background')}</AppText>
+        <StopButton campaignId={campaignId} />
       </Panel>
     );
+  }
+  if (campaign.status === 'stopped') {
+    const message = t('stop.done', { sentCount, total: recipientCount - skippedCount });
+    return <Notice tone="caution" icon="stop-circle" message={message} />;
   }
   if (failedCount > 0) {
     return (

@@ -10,6 +10,7 @@ import { useSendCommand } from '@/hooks/useSendCommand';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { CustomerField } from '../customers/CustomerField';
 import { AssigneeField } from './AssigneeField';
+import { DeleteTaskButton } from './DeleteTaskButton';
 
 export type TaskLink = { customerId: string } | { opportunityId: string };
 
@@ -60,6 +61,7 @@ export function TaskSheet({ task, link, onClose }: TaskSheetProps) {
       {!link && !task?.opportunityId && (
         <CustomerField form={form} name="customerId" initialName={task?.customerName} isOptional />
       )}
+      {task && <DeleteTaskButton task={task} onDeleted={onClose} />}
     </FormSheet>
   );
 }

@@ -42,6 +42,15 @@ export const sendCampaign = defineBusinessSample(async ({ shop }) => {
   return campaigns.createCampaign(shop);
 });
 
+/** Already stopped, because a campaign that is being sent could finish before the request. */
+export const stopCampaign = defineBranchSample(async ({ shop }) => {
+  const key = await buildCampaignKey({ shop });
+  await shop.server.pool.query("UPDATE campaigns SET status = 'stopped' WHERE id = $1", [
+    key.campaignId,
+  ]);
+  return key;
+});
+
 export const retryCampaign = defineBusinessSample(async ({ shop }) => {
   const { mail } = shop.server.standIns.switches;
   await campaigns.createSubscriber(shop);

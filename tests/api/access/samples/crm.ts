@@ -23,6 +23,8 @@ export const moveOpportunity = defineBusinessSample(async ({ shop }) => ({
   stage: 'won',
 }));
 
+export const deleteOpportunity = defineBusinessSample(buildOpportunityKey);
+
 export const listTasks = defineBusinessSample(({ user }) => ({ assigneeId: user.id }));
 export const createTask = defineBusinessSample(async ({ shop }) =>
   crm.buildTaskInput(shop, await buildOpportunityKey({ shop })),
@@ -38,4 +40,5 @@ export const setTaskDone = defineBusinessSample(async ({ shop }) => ({
   ...(await buildTaskKey({ shop })),
   isDone: true,
 }));
+export const deleteTask = defineBusinessSample(buildTaskKey);
 export const listAssignees = defineBusinessSample();

@@ -16,7 +16,7 @@ export interface ClaimedRecipient {
   unsubscribeToken: string;
 }
 
-/** Takes the next pending recipient, reading their consent and address as they are now. */
+/** Takes the next pending recipient, with their current consent and address. None once stopped. */
 export async function claimRecipient(scope: Scope, campaignId: string) {
   const [recipient] = await scope.query<ClaimedRecipient>(sql`
     UPDATE campaign_recipients r
@@ -26,6 +26,7 @@ export async function claimRecipient(scope: Scope, campaignId: string) {
     WHERE c.id = r.customer_id AND r.id = (
       SELECT id FROM campaign_recipients WHERE campaign_id = ${campaignId} AND status = 'pending'
       ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)
+      AND EXISTS (SELECT FROM campaigns WHERE id = ${campaignId} AND status = 'sending')
     RETURNING r.id, c.name, r.email, r.unsubscribe_token`);
   return recipient;
 }

@@ -18,7 +18,8 @@ const BATCH_DURATION_MS = 1000;
 async function finishBatch(scope: TransactionScope, campaignId: string): Promise<void> {
   const campaign = await lockOwnedRow(scope, Campaign, campaignId);
   const { recipientCount, sentCount, failedCount, skippedCount } = campaign;
-  const status = sentCount + failedCount + skippedCount === recipientCount ? 'sent' : 'sending';
+  const isComplete = sentCount + failedCount + skippedCount === recipientCount;
+  const status = isComplete && campaign.status === 'sending' ? 'sent' : campaign.status;
   await campaign.update({ status, lastBatchAt: new Date() }, { transaction: scope.transaction });
   scope.publish('campaigns');
 }
