@@ -13,7 +13,7 @@ import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useIsWide } from '@/hooks/useIsWide';
 
 export default function AuditScreen() {
-  const { t } = useTranslation('audit');
+  const { t } = useTranslation(['audit', 'common']);
   const isWide = useIsWide();
   const [period, setPeriod] = useState(() => getPresetPeriod('last7Days'));
   const [filters, setFilters] = useState<AuditFilters>({});
@@ -34,7 +34,7 @@ export default function AuditScreen() {
       accessory={
         <IconAction
           icon="options-outline"
-          label={t('filters')}
+          label={t('common:filters.title')}
           onPress={() => setIsFiltering(true)}
         />
       }

@@ -18,7 +18,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/hooks/useWorkspace';
 
 export default function DocumentsScreen() {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'common']);
   const isWide = useIsWide();
   const canQuote = usePermission('quotes.manage');
   const canViewReports = usePermission('reports.view');
@@ -59,7 +59,7 @@ export default function DocumentsScreen() {
         </Stack>
         <IconAction
           icon="options-outline"
-          label={t('filters.open')}
+          label={t('common:filters.title')}
           onPress={() => setIsFiltering(true)}
         />
       </Row>

@@ -12,12 +12,12 @@ import { describeStockSummary } from '@/components/domain/stock/describeStockSum
 import { StockLevelTag } from '@/components/domain/stock/StockLevelTag';
 import { StockSplitView } from '@/components/domain/stock/StockSplitView';
 import { STOCK_FIGURES } from '@/components/domain/stock/stockText';
-import { DataList, MessageView, Page, Row, SearchBox, Stack, type Column } from '@/components/ui';
+import { DataList, NoResultsView, Page, Row, SearchBox, Stack, type Column } from '@/components/ui';
 import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 
 export default function StockScreen() {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation('stock');
   const canManage = usePermission('stock.manage');
   const [branchId, setBranchId] = useState<string | undefined>(useWorkspace().branch.id);
   const [searchText, setSearchText] = useState('');
@@ -34,13 +34,6 @@ export default function StockScreen() {
         item[figure] === 0 ? '–' : formatQuantityWithUnit(item[figure], item.unit),
     })),
   ];
-  const noResults = (
-    <MessageView
-      icon="search"
-      title={t('common:noResults.title')}
-      body={t('common:noResults.body')}
-    />
-  );
   return (
     <Page
       title={t('title')}
@@ -83,7 +76,7 @@ export default function StockScreen() {
             <DataList
               query={query}
               header={search ? undefined : <AlertTiles branchId={branchId} />}
-              empty={search ? noResults : <NoProductsView />}
+              empty={search ? <NoResultsView /> : <NoProductsView />}
               columns={columns}
               describeItem={describeStockSummary}
               selectedId={selectedId}

@@ -15,6 +15,7 @@ export { Columns, Row, Stack } from './layout';
 export { ListRow, type RowContent } from './ListRow';
 export { MessageView } from './MessageView';
 export { MoneyRow } from './MoneyRow';
+export { NoResultsView } from './NoResultsView';
 export { Notice } from './Notice';
 export { Page } from './Page';
 export { LoadMoreButton, PagedTable } from './PagedTable';

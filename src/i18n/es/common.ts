@@ -22,6 +22,7 @@ export const common = {
   fixFields: 'Revisá los datos marcados.',
   allBranches: 'Todas las sucursales',
   branch: 'Sucursal',
+  filters: { title: 'Filtros', clear: 'Quitar filtros' },
   noResults: { title: 'Sin resultados', body: 'Probá con otras palabras u otros filtros.' },
   loadFailed: 'No pudimos cargar esto',
   unexpectedError: 'Algo salió mal. Probá de nuevo.',

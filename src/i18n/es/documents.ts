@@ -4,9 +4,7 @@ export const documents = {
   search: 'Número, cliente o CAE',
   newQuote: 'Nuevo presupuesto',
   filters: {
-    open: 'Filtros',
     apply: 'Ver comprobantes',
-    clear: 'Quitar filtros',
     kind: 'Tipo de comprobante',
     status: 'Estado',
     all: 'Todos',

@@ -27,7 +27,7 @@ export const products = {
     emptyTitle: 'Todavía no hay ninguna',
     emptyBody: 'Se crean solas cuando las escribís en un producto.',
   },
-  filters: { title: 'Filtros', view: 'Mostrar', apply: 'Ver productos', clear: 'Quitar filtros' },
+  filters: { view: 'Mostrar', apply: 'Ver productos' },
   views: {
     all: 'Todos',
     outOfStock: 'Sin stock',

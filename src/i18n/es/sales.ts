@@ -26,9 +26,7 @@ export const sales = {
     net: 'Neto {{amount}}',
   },
   filters: {
-    title: 'Filtros',
     any: 'Sin filtrar',
-    clear: 'Quitar filtros',
     apply: 'Ver ventas',
     branchId: 'Sucursal',
     status: 'Estado',

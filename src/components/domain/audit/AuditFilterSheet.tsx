@@ -9,9 +9,10 @@ import {
   type AuditAction,
   type AuditEntity,
 } from '@persiana/domain/audit/auditEvents';
-import { PillButton, Row, SelectBox, Sheet } from '@/components/ui';
+import { SelectBox } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { FilterSheet } from '../filters/FilterSheet';
 
 export interface AuditFilters {
   userId?: string;
@@ -48,21 +49,7 @@ export function AuditFilterSheet({ filters, onChange, onClose }: AuditFilterShee
   ] as const;
 
   return (
-    <Sheet
-      title={t('filters')}
-      onClose={onClose}
-      footer={
-        <Row>
-          <PillButton
-            fill
-            variant="secondary"
-            label={t('clearFilters')}
-            onPress={() => onChange({})}
-          />
-          <PillButton fill label={t('showResults')} onPress={onClose} />
-        </Row>
-      }
-    >
+    <FilterSheet closeLabel={t('showResults')} onClear={() => onChange({})} onClose={onClose}>
       {fields.map(({ name, label, options }) => (
         <SelectBox
           key={name}
@@ -72,6 +59,6 @@ export function AuditFilterSheet({ filters, onChange, onClose }: AuditFilterShee
           onChange={(value) => onChange({ ...filters, [name]: value })}
         />
       ))}
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -5,7 +5,14 @@ import { useDebounce } from 'use-debounce';
 import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
 import { formatTaxIdentity } from '@persiana/domain/customers/identifiers';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { ChoiceChips, DataList, MessageView, PillButton, SearchBox } from '@/components/ui';
+import {
+  ChoiceChips,
+  DataList,
+  MessageView,
+  NoResultsView,
+  PillButton,
+  SearchBox,
+} from '@/components/ui';
 import type { CustomerSelection } from '@/hooks/customers/useCustomerSelection';
 import { SEARCH_DEBOUNCE_MS, useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
@@ -24,7 +31,7 @@ interface CustomerListProps {
 }
 
 export function CustomerList({ selection, onAdd }: CustomerListProps) {
-  const { t } = useTranslation(['customers', 'common']);
+  const { t } = useTranslation('customers');
   const canImport = usePermission('accounts.manage');
   const [filter, setFilter] = useState(ALL);
   const [searchText, setSearchText] = useState('');
@@ -73,11 +80,7 @@ export function CustomerList({ selection, onAdd }: CustomerListProps) {
         ]}
         empty={
           isFiltered ? (
-            <MessageView
-              icon="search"
-              title={t('common:noResults.title')}
-              body={t('common:noResults.body')}
-            />
+            <NoResultsView />
           ) : (
             <MessageView icon="people-outline" title={t('empty.title')} body={t('empty.body')}>
               <PillButton icon="add" label={t('picker.create')} onPress={onAdd} />

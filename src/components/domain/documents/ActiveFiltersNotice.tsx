@@ -14,7 +14,7 @@ export function ActiveFiltersNotice({
   filters: DocumentFilters;
   onClear(): void;
 }) {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'common']);
   const { branches } = useWorkspace();
   const { status, branchId, customerId, period } = filters;
   const buyer = useBuyer(customerId ?? null);
@@ -32,7 +32,7 @@ export function ActiveFiltersNotice({
           {labels.join(' · ')}
         </AppText>
       </Stack>
-      <PillButton variant="text" label={t('filters.clear')} onPress={onClear} />
+      <PillButton variant="text" label={t('common:filters.clear')} onPress={onClear} />
     </Row>
   );
 }

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Period } from '@persiana/contracts/core/period';
 import { STATUS_FILTERS, type StatusFilter } from '@persiana/contracts/documents';
 import { getPresetPeriod } from '@persiana/domain/periods';
-import { ChoiceChips, PillButton, Row, Section, Sheet, SwitchRow } from '@/components/ui';
+import { ChoiceChips, Section, SwitchRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { BranchFilter } from '../filters/BranchFilter';
+import { FilterSheet } from '../filters/FilterSheet';
 import { PeriodFilter } from '../filters/PeriodFilter';
 
 export interface DocumentFilters {
@@ -25,21 +26,7 @@ export function DocumentFilterSheet({ filters, onChange, onClose }: DocumentFilt
   const { branches } = useWorkspace();
   const changeFilters = (changes: DocumentFilters) => onChange({ ...filters, ...changes });
   return (
-    <Sheet
-      title={t('filters.open')}
-      onClose={onClose}
-      footer={
-        <Row wrap>
-          <PillButton
-            fill
-            variant="secondary"
-            label={t('filters.clear')}
-            onPress={() => onChange({})}
-          />
-          <PillButton fill label={t('filters.apply')} onPress={onClose} />
-        </Row>
-      }
-    >
+    <FilterSheet closeLabel={t('filters.apply')} onClear={() => onChange({})} onClose={onClose}>
       <Section title={t('filters.status')}>
         <ChoiceChips
           label={t('filters.status')}
@@ -68,6 +55,6 @@ export function DocumentFilterSheet({ filters, onChange, onClose }: DocumentFilt
       {filters.period && (
         <PeriodFilter value={filters.period} onChange={(period) => changeFilters({ period })} />
       )}
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InputOf } from '@persiana/contracts/core/endpoint';
 import { documentsApi } from '@persiana/contracts/documents';
 import { formatDocumentName } from '@persiana/domain/documents/document';
-import { DataList, MessageView, PillButton } from '@/components/ui';
+import { DataList, MessageView, NoResultsView, PillButton } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
 import {
@@ -20,7 +20,7 @@ interface DocumentListProps {
 }
 
 function EmptyView({ filters }: Pick<DocumentListProps, 'filters'>) {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { kind, status, ...otherFilters } = filters;
   const isNarrowed = Object.values(otherFilters).some(Boolean);
   const quoteButton = usePermission('quotes.manage') && (
@@ -53,13 +53,7 @@ function EmptyView({ filters }: Pick<DocumentListProps, 'filters'>) {
     );
   }
   if (kind || status || isNarrowed) {
-    return (
-      <MessageView
-        icon="search"
-        title={t('common:noResults.title')}
-        body={t('common:noResults.body')}
-      />
-    );
+    return <NoResultsView />;
   }
   return (
     <MessageView icon="document-text-outline" title={t('empty.title')} body={t('empty.body')}>

@@ -13,6 +13,7 @@ import {
   AppText,
   DataList,
   MessageView,
+  NoResultsView,
   PillButton,
   Row,
   SearchBox,
@@ -60,19 +61,12 @@ function NoOrdersView() {
 }
 
 export function OrderList({ selectedId, onSelect }: OrderListProps) {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation('orders');
   const { branches } = useWorkspace();
   const [filter, setFilter] = useState<OrderFilter>({});
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(ordersApi.listOrders, { ...filter, search });
-  const noResults = (
-    <MessageView
-      icon="search"
-      title={t('common:noResults.title')}
-      body={t('common:noResults.body')}
-    />
-  );
 
   function describeOrigin({ channel, branchId }: OrderListItem): string {
     const branchName = branches.length > 1 && branches.find(({ id }) => id === branchId)?.name;
@@ -92,7 +86,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
         header={<NotificationOffer message={t('notification.offer')} />}
         selectedId={selectedId}
         onPressItem={onSelect}
-        empty={search || filter.status || filter.channel ? noResults : <NoOrdersView />}
+        empty={search || filter.status || filter.channel ? <NoResultsView /> : <NoOrdersView />}
         columns={[
           {
             title: t('columns.order'),

@@ -9,7 +9,7 @@ import { describeAttributes } from '@persiana/domain/catalog/variantName';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
 import { normalizeText } from '@persiana/domain/text/search';
-import { DataList, MessageView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
+import { DataList, NoResultsView, Row, SearchBox, Sheet, Stack } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { useAction } from '@/hooks/useAction';
 import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
@@ -30,7 +30,7 @@ interface VariantSearchSheetProps {
 }
 
 function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>) {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation('products');
   const { branch } = useWorkspace();
   const { onPick, branchId = branch.id, priceListId = null } = props;
   const priceLists = usePriceLists();
@@ -76,9 +76,7 @@ function VariantSearch(props: Omit<VariantSearchSheetProps, 'title' | 'onClose'>
       <DataList
         query={query}
         onPressItem={onPick}
-        empty={
-          <MessageView icon="search" title={t('common:noResults.title')} body={t('noMatch')} />
-        }
+        empty={<NoResultsView hint={t('noMatch')} />}
         columns={[
           { title: t('columns.name'), flex: 2, render: (variant) => variant.name },
           { title: t('columns.sku'), render: (variant) => variant.sku },

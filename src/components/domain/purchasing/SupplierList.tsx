@@ -6,6 +6,7 @@ import { formatCuit } from '@persiana/domain/tax/cuit';
 import {
   DataList,
   MessageView,
+  NoResultsView,
   PillButton,
   SearchBox,
   StatusTag,
@@ -29,13 +30,17 @@ export function SupplierList({ addAction }: { addAction: MenuAction }) {
         query={query}
         onPressItem={(supplier) => setEditedSupplier(supplier)}
         empty={
-          <MessageView
-            icon="people-outline"
-            title={search ? t('common:noResults.title') : t('suppliers.empty.title')}
-            body={t('suppliers.empty.body')}
-          >
-            <PillButton {...addAction} />
-          </MessageView>
+          search ? (
+            <NoResultsView />
+          ) : (
+            <MessageView
+              icon="people-outline"
+              title={t('suppliers.empty.title')}
+              body={t('suppliers.empty.body')}
+            >
+              <PillButton {...addAction} />
+            </MessageView>
+          )
         }
         columns={[
           { title: t('suppliers.name'), flex: 1.4, render: (supplier) => supplier.name },

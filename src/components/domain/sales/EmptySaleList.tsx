@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { SaleFilters } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatDateTime } from '@persiana/domain/time';
-import { LoadingView, MessageView, PillButton } from '@/components/ui';
+import { LoadingView, MessageView, NoResultsView, PillButton } from '@/components/ui';
 import { useReturnableSale } from '@/hooks/refunds/useReturnableSale';
 import { REMOVABLE_FILTERS } from '@/hooks/sales/useSaleFilterOptions';
 
 function ReceiptLookupView({ search }: { search: string }) {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation('sales');
   const { data: sale, isFetching } = useReturnableSale(search);
   if (!sale) {
     if (isFetching) return <LoadingView />;
-    return (
-      <MessageView icon="search" title={t('common:noResults.title')} body={t('lookup.hint')} />
-    );
+    return <NoResultsView hint={t('lookup.hint')} />;
   }
   return (
     <MessageView
@@ -32,16 +30,10 @@ function ReceiptLookupView({ search }: { search: string }) {
 }
 
 export function EmptySaleList({ filters }: { filters: SaleFilters }) {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation('sales');
   if (filters.search) return <ReceiptLookupView search={filters.search} />;
   if (REMOVABLE_FILTERS.some((name) => filters[name] !== undefined)) {
-    return (
-      <MessageView
-        icon="search"
-        title={t('common:noResults.title')}
-        body={t('common:noResults.body')}
-      />
-    );
+    return <NoResultsView />;
   }
   return (
     <MessageView icon="receipt-outline" title={t('empty.title')} body={t('empty.body')}>

@@ -19,7 +19,7 @@ export function SaleFilterBar({
   filters,
   onChange,
 }: SaleFilterBarProps) {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'common']);
   const [isOpen, setIsOpen] = useState(false);
   const options = useSaleFilterOptions(filters);
   const activeNames = REMOVABLE_FILTERS.filter((name) => filters[name] !== undefined);
@@ -31,12 +31,12 @@ export function SaleFilterBar({
         </Stack>
         <IconAction
           icon="options-outline"
-          label={t('filters.title')}
+          label={t('common:filters.title')}
           onPress={() => setIsOpen(true)}
         />
       </Row>
       {activeNames.length > 0 && (
-        <Row wrap role="group" aria-label={t('filters.clear')}>
+        <Row wrap role="group" aria-label={t('common:filters.clear')}>
           {activeNames.map((name) => (
             <PillButton
               key={name}

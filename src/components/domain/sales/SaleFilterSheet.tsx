@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SaleFilters } from '@persiana/contracts/sales';
-import { Columns, ListRow, PillButton, Row, RowPanel, SelectBox, Sheet } from '@/components/ui';
+import { Columns, ListRow, RowPanel, SelectBox } from '@/components/ui';
 import {
   REMOVABLE_FILTERS,
   SELECTABLE_FILTERS,
   type SaleFilterOptions,
 } from '@/hooks/sales/useSaleFilterOptions';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
+import { FilterSheet } from '../filters/FilterSheet';
 import { VariantSearchSheet } from '../products/VariantSearchSheet';
 
 const NO_FILTERS = Object.fromEntries(REMOVABLE_FILTERS.map((name) => [name, undefined]));
@@ -29,20 +30,10 @@ export function SaleFilterSheet({ filters, options, onChange, onClose }: SaleFil
   }
 
   return (
-    <Sheet
-      title={t('filters.title')}
+    <FilterSheet
+      closeLabel={t('filters.apply')}
+      onClear={() => onChange(NO_FILTERS)}
       onClose={onClose}
-      footer={
-        <Row wrap>
-          <PillButton
-            fill
-            variant="secondary"
-            label={t('filters.clear')}
-            onPress={() => onChange(NO_FILTERS)}
-          />
-          <PillButton fill label={t('filters.apply')} onPress={onClose} />
-        </Row>
-      }
     >
       <Columns minWidth={160}>
         {SELECTABLE_FILTERS.map((name) => (
@@ -81,6 +72,6 @@ export function SaleFilterSheet({ filters, options, onChange, onClose }: SaleFil
           onClose={() => setOpenPicker(null)}
         />
       )}
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -11,11 +11,11 @@ import {
   PillButton,
   Row,
   SearchBox,
-  Sheet,
   Stack,
   StatusTag,
 } from '@/components/ui';
 import { GROUP_KINDS, useProductGroups } from '@/hooks/products/useProductGroups';
+import { FilterSheet } from '../../filters/FilterSheet';
 import { ScanButton } from '../../scanner/ScanButton';
 import { GroupSelectors } from '../GroupSelectors';
 
@@ -27,10 +27,11 @@ interface ProductFilterBarProps {
 }
 
 export function ProductFilterBar({ filter, onChange }: ProductFilterBarProps) {
-  const { t } = useTranslation('products');
+  const { t } = useTranslation(['products', 'common']);
   const groups = useProductGroups();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
+  const clearFilters = () => onChange({ view: 'all', search: filter.search });
   const setSearch = (search: string) => onChange({ ...filter, search });
   const activeFilters = compact([
     filter.view !== 'all' && t(`views.${filter.view}`),
@@ -52,26 +53,18 @@ export function ProductFilterBar({ filter, onChange }: ProductFilterBarProps) {
         <ScanButton onScan={setSearch} />
         <IconAction
           icon="options-outline"
-          label={t('filters.title')}
+          label={t('common:filters.title')}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>
       {activeFilters.length > 0 && (
         <Row justify="space-between">
           <StatusTag tone="info" icon="options-outline" label={activeFilters.join(' · ')} />
-          <PillButton
-            variant="text"
-            label={t('filters.clear')}
-            onPress={() => onChange({ view: 'all', search: filter.search })}
-          />
+          <PillButton variant="text" label={t('common:filters.clear')} onPress={clearFilters} />
         </Row>
       )}
       {isSheetOpen && (
-        <Sheet
-          title={t('filters.title')}
-          onClose={closeSheet}
-          footer={<PillButton label={t('filters.apply')} onPress={closeSheet} />}
-        >
+        <FilterSheet closeLabel={t('filters.apply')} onClear={clearFilters} onClose={closeSheet}>
           <FieldFrame label={t('filters.view')}>
             <ChoiceChips
               label={t('filters.view')}
@@ -81,7 +74,7 @@ export function ProductFilterBar({ filter, onChange }: ProductFilterBarProps) {
             />
           </FieldFrame>
           <GroupSelectors selection={filter} onChange={onChange} />
-        </Sheet>
+        </FilterSheet>
       )}
     </>
   );

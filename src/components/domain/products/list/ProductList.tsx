@@ -5,7 +5,7 @@ import { productsApi, type ProductFilter, type ProductSummary } from '@persiana/
 import { isGtin } from '@persiana/domain/catalog/barcode';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { AppText, DataList, MessageView, PillButton, Row, Stack } from '@/components/ui';
+import { AppText, DataList, NoResultsView, PillButton, Row, Stack } from '@/components/ui';
 import { useProductGroups } from '@/hooks/products/useProductGroups';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { usePermission } from '@/hooks/useWorkspace';
@@ -21,17 +21,13 @@ interface ProductListProps {
 }
 
 function EmptyView({ filter }: Pick<ProductListProps, 'filter'>) {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation('products');
   const canEdit = usePermission('products.edit');
   const { search = '', view, categoryId, brandId, supplierId } = filter;
   if (view === 'all' && !search && !categoryId && !brandId && !supplierId)
     return <NoProductsView />;
   return (
-    <MessageView
-      icon="search"
-      title={t('common:noResults.title')}
-      body={t('common:noResults.body')}
-    >
+    <NoResultsView>
       {canEdit && isGtin(search) && (
         <PillButton
           icon="add"
@@ -39,7 +35,7 @@ function EmptyView({ filter }: Pick<ProductListProps, 'filter'>) {
           onPress={() => router.push(`/products/new?barcode=${search}`)}
         />
       )}
-    </MessageView>
+    </NoResultsView>
   );
 }
 

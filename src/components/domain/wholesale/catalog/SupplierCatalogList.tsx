@@ -12,6 +12,7 @@ import {
   FittedAmount,
   LoadingView,
   MessageView,
+  NoResultsView,
   QueryView,
   Row,
   SearchBox,
@@ -56,9 +57,8 @@ function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode 
 }
 
 export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogListProps) {
-  const { t } = useTranslation(['wholesale', 'common']);
+  const { t } = useTranslation('wholesale');
   const { query, searchText, setSearchText, categories, categoryId, setCategoryId } = catalog;
-  const emptyText = searchText ? 'common:noResults' : 'catalog.empty';
   return (
     <>
       <Columns gap="sm">
@@ -87,11 +87,15 @@ export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogL
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={
-                <MessageView
-                  icon="pricetags-outline"
-                  title={t(`${emptyText}.title`)}
-                  body={t(`${emptyText}.body`)}
-                />
+                searchText ? (
+                  <NoResultsView />
+                ) : (
+                  <MessageView
+                    icon="pricetags-outline"
+                    title={t('catalog.empty.title')}
+                    body={t('catalog.empty.body')}
+                  />
+                )
               }
               ListFooterComponent={query.hasMore && !query.error ? <LoadingView /> : null}
             />

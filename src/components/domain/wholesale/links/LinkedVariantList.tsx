@@ -6,19 +6,25 @@ import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { LinkedVariant } from '@persiana/contracts/wholesaleSchemas';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatRate } from '@persiana/domain/numbers/rate';
-import { DataList, MessageView, PillButton, SearchBox, StatusTag } from '@/components/ui';
+import {
+  DataList,
+  MessageView,
+  NoResultsView,
+  PillButton,
+  SearchBox,
+  StatusTag,
+} from '@/components/ui';
 import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { Thumbnail } from '../../images/Thumbnail';
 import { LinkedVariantSheet } from './LinkedVariantSheet';
 
 export function LinkedVariantList() {
-  const { t } = useTranslation(['wholesale', 'common']);
+  const { t } = useTranslation('wholesale');
   const [searchText, setSearchText] = useState('');
   const [openLink, setOpenLink] = useState<LinkedVariant>();
   const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(wholesaleApi.listLinkedVariants, { search });
   const dropshipTag = <StatusTag tone="info" icon="paper-plane" label={t('links.dropship')} />;
-  const emptyText = search ? 'common:noResults' : 'links.empty';
   return (
     <>
       <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
@@ -26,12 +32,16 @@ export function LinkedVariantList() {
         query={query}
         onPressItem={(link) => setOpenLink(link)}
         empty={
-          <MessageView icon="link" title={t(`${emptyText}.title`)} body={t(`${emptyText}.body`)}>
-            <PillButton
-              label={t('orders.empty.action')}
-              onPress={() => router.setParams({ tab: 'suppliers' })}
-            />
-          </MessageView>
+          search ? (
+            <NoResultsView />
+          ) : (
+            <MessageView icon="link" title={t('links.empty.title')} body={t('links.empty.body')}>
+              <PillButton
+                label={t('orders.empty.action')}
+                onPress={() => router.setParams({ tab: 'suppliers' })}
+              />
+            </MessageView>
+          )
         }
         columns={[
           { title: t('product'), flex: 2, render: (link) => link.name },

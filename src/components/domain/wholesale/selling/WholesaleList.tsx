@@ -5,13 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import { formatMoney } from '@persiana/domain/numbers/money';
-import { Columns, DataList, MessageView, PillButton, SearchBox, SelectBox } from '@/components/ui';
+import {
+  Columns,
+  DataList,
+  MessageView,
+  NoResultsView,
+  PillButton,
+  SearchBox,
+  SelectBox,
+} from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { Thumbnail } from '../../images/Thumbnail';
 
 export function WholesaleList() {
-  const { t } = useTranslation(['wholesale', 'common']);
+  const { t } = useTranslation('wholesale');
   const priceLists = usePriceLists();
   const [chosenListId, setChosenListId] = useState<string>();
   const [searchText, setSearchText] = useState('');
@@ -19,7 +27,6 @@ export function WholesaleList() {
   const defaultList = priceLists.find(({ kind }) => kind === 'wholesale') ?? priceLists[0];
   const priceListId = chosenListId ?? defaultList?.id;
   const query = usePagedQuery(wholesaleApi.previewWholesaleList, { priceListId, search });
-  const emptyText = search ? 'common:noResults' : 'list.empty';
   return (
     <>
       <Columns gap="sm">
@@ -39,13 +46,17 @@ export function WholesaleList() {
         query={query}
         onPressItem={({ productId }) => router.push(`/products/${productId}`)}
         empty={
-          <MessageView
-            icon="pricetags-outline"
-            title={t(`${emptyText}.title`)}
-            body={t(`${emptyText}.body`)}
-          >
-            <PillButton label={t('list.choose')} onPress={() => router.push('/products')} />
-          </MessageView>
+          search ? (
+            <NoResultsView />
+          ) : (
+            <MessageView
+              icon="pricetags-outline"
+              title={t('list.empty.title')}
+              body={t('list.empty.body')}
+            >
+              <PillButton label={t('list.choose')} onPress={() => router.push('/products')} />
+            </MessageView>
+          )
         }
         columns={[
           { title: t('product'), flex: 3, render: (item) => item.name },
