@@ -6,7 +6,7 @@ import { createAcceptedOrder } from '../../support/orders';
 import { createProduct } from '../../support/products';
 import { confirmSale, ensureRegister } from '../../support/sales';
 import { createShop } from '../../support/shop';
-import { adjustStock, buildAdjustment, buildLot, getBranchStock } from '../../support/stock';
+import { adjustStock, buildAdjustment, buildLot } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
