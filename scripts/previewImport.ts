@@ -16,8 +16,11 @@ import { readWorkbook } from '@persiana/domain/spreadsheets/readWorkbook';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--answer QUESTION=VALUE]...';
 
-/** Leaving a stock figure out cannot give a wrong result, so that question stops no preview. */
-const DEFAULT_ANSWERS = { sizeStock: 'omit' };
+/**
+ * These questions stop no preview: leaving a stock figure out cannot give a wrong result, and with no
+ * catalog to update, a file's only price is the one that its products would sell at.
+ */
+const DEFAULT_ANSWERS = { sizeStock: 'omit', specialPrice: 'retail' };
 
 function assertTableIsReady({ missingFields, questions, rows }: ProductTable): void {
   const causes = missingFields.map(({ label }) => `Falta la columna de ${label.toLowerCase()}.`);
@@ -57,6 +60,9 @@ function printPreview(): void {
     answers: { ...DEFAULT_ANSWERS, ...answers },
   });
   assertTableIsReady(table);
+  for (const { id, text, answer } of table.questions) {
+    if (!(id in answers)) console.warn(`${text} Se asume --answer ${id}=${answer}.`);
+  }
   const { products, errors, warnings } = readProducts(table);
   for (const { row, reason } of warnings) console.warn(`Fila ${row}: ${reason}`);
   const preview = {

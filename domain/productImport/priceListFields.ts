@@ -9,7 +9,8 @@ import { isNetPriceColumn, isPrice, PRODUCT_FIELDS, type PriceListField } from '
 const EXPORTED_HEADER = new RegExp(`^Precio «(.{1,${MAX_PRICE_LIST_NAME_LENGTH}})»$`);
 const WHOLESALE_KEY = /^(mayorista|(por |x )?mayor|wholesale)$/;
 const TRADE_KEY = /^(gremio|reventa|revendedor(es)?|distribuidor(es)?)$/;
-const NUMBER_KEY = /^\d{1,2}$/;
+/** One digit, because "Precio 12" and "Precio 25" are as likely instalments, a pack or a year. */
+const NUMBER_KEY = /^0?[1-9]$/;
 
 /** The field is also its label, and the header of its column in an export. */
 export function getPriceListField(listName: string): PriceListField {

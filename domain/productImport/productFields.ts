@@ -15,22 +15,36 @@ const CODE = '(codigos?|cod|code)';
 const PRICE_WORD =
   /\b(precio\w*|prec|pcio|price|pvp|pv|pventa|importe|valor|publico|minorista|lista|contado|efectivo)\b|^(p|pr|pre) (venta|vta|u|unit\w*|final|neto)\b|^(venta|unitario|final|neto|mayorista|(con|c|sin|s) iva|por (menor|mayor))$/;
 const NOT_A_SELLING_PRICE =
-  /cost|compra|proveedor|usd|\bu [sd]\b|\bus\b|dolar|euro|anterior|viejo|compare|measure|fecha|date|total|margen|ganancia|codigo|^(importe|valor) iva$|propiedad|atributo|opcion|stock|inventario|lista (productos|articulos)/;
+  /cost|compra|proveedor|usd|\bu [sd]\b|\bus\b|dolar|euro|anterior|\bant(es|iguo)?\b|previo|viejo|compare|measure|fecha|date|total|margen|ganancia|codigo|^(importe|valor) iva$|propiedad|atributo|opcion|stock|inventario|lista (productos|articulos)/;
 const NET_PRICE_HEADER = /\b(sin|s|mas) ?iva\b|\bneto?\b|sin impuestos|iva no incluido/;
 const SPECIAL_PRICE =
-  /mayor|wholesale|revend|gremio|distribuidor|promo|oferta|rebajado|descuento|bulto|caja|pack|cuotas?\b/;
+  /mayor|wholesale|revend|reventa|gremio|distribuidor|promo|oferta|liquidacion|rebajado|descuento|bulto|caja|pack|tarjeta|cuotas?\b/;
+
+const USUAL_PRICE_WORD =
+  /p|pr|prec?|precios?|pcio|price|pvp?|importe|valor|lista|p?venta|vta|publico|consumidor|minorista|por|x|menor|retail|selling|final|con|c|iva( \d+)*|inc\w*|u|unit\w*|unidad|actual|nuevo|ars|pesos/;
 
 function matchPrice(qualifier: RegExp, ...exclusions: RegExp[]): RegExp {
   const excluded = [NOT_A_SELLING_PRICE, ...exclusions].map(({ source }) => source).join('|');
   return new RegExp(`^(?!.*(${excluded}))(?=.*(${PRICE_WORD.source})).*(${qualifier.source})`);
 }
 
+/** Also requires every word to be a usual one, because "Precio venta ML" is another channel's price. */
+function matchUnqualified(qualifier: RegExp): RegExp {
+  return new RegExp(`^(?=((${USUAL_PRICE_WORD.source})( |$))+$).*(${qualifier.source})`);
+}
+
 const ANY_QUALIFIER = /^/;
+const RETAIL_PRICE = /venta|vta|publico|minorista|menor|\bpvp?\b|retail|selling/;
+const GROSS_PRICE = /final|\b(con|c) iva|iva inc/;
+const RETAIL_GROSS_PRICE = new RegExp(`(${RETAIL_PRICE.source}).*(${GROSS_PRICE.source})`);
+const PREFERRED_PRICE = new RegExp(`${RETAIL_PRICE.source}|${GROSS_PRICE.source}|nuevo`);
+const PLAIN_PRICE =
+  /^(variant |unit |regular )?(precios?|price)( (unit\w*|normal|regular|actual|iva|ars|pesos))?$/;
+/** Best first. Two columns of one rank raise a question. */
 const RETAIL_QUALIFIERS = [
-  /(venta|vta|publico|minorista|pvp).*(final|(con|c) iva|iva inc)/,
-  /venta|vta|publico|minorista|menor|\bpvp?\b|retail|selling|final/,
-  /\b(con|c) iva|iva inc/,
-  /^(variant |unit |regular )?(precios?|price)( (unit\w*|normal|regular|actual|nuevo|ars|pesos))?$/,
+  matchUnqualified(RETAIL_GROSS_PRICE),
+  matchUnqualified(PREFERRED_PRICE),
+  new RegExp(`${PLAIN_PRICE.source}|${PREFERRED_PRICE.source}`),
   /\b(lista?|unit\w*|unidad)\b/,
   /prec|pcio|price|contado|efectivo/,
   ANY_QUALIFIER,
@@ -42,7 +56,12 @@ const PRICE_HEADERS = [
 ];
 
 export function isNetPriceColumn({ header }: TableColumn): boolean {
-  return NET_PRICE_HEADER.test(normalizeHeader(header));
+  return NET_PRICE_HEADER.test(normalizeHeader(header.replace('+', ' mas ')));
+}
+
+/** A wholesale, promotional or bulk price. */
+export function isSpecialPriceColumn({ header }: TableColumn): boolean {
+  return SPECIAL_PRICE.test(normalizeHeader(header));
 }
 
 export function isPrice(cell: Cell): boolean {

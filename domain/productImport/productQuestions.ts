@@ -9,9 +9,10 @@ import {
   type Answers,
   type Question,
   type Table,
+  type TableChoices,
 } from '../spreadsheets/table';
 import { parsePriceListName } from './priceListFields';
-import { isNetPriceColumn, type ProductField } from './productFields';
+import { isNetPriceColumn, isSpecialPriceColumn, type ProductField } from './productFields';
 import { parseSizes } from './sizes';
 
 function getAnswer({ questions }: Table<ProductField>, id: 'netPrice' | 'sizeStock') {
@@ -27,6 +28,26 @@ function listPriceColumns(table: Table<ProductField>) {
     const isNet = isNetPriceColumn(column) && !parsePriceListName(column.header);
     return { field, listName, isNet, header: column.header };
   });
+}
+
+/** Null unless the retail price would come from a special price's column that the user did not choose. */
+export function askAboutSpecialPrice(
+  table: Table<ProductField>,
+  { mapping, answers }: TableChoices<ProductField>,
+): Question | null {
+  const column = findColumn(table, 'price');
+  const isChosen =
+    mapping?.price !== undefined || table.questions.some(({ id }) => id === 'priceColumn');
+  if (!column || isChosen || !isSpecialPriceColumn(column)) return null;
+  const question = {
+    id: 'specialPrice',
+    text: `${quoteValue(column.header)} no parece el precio habitual del mostrador. ¿Lo usamos como precio de venta?`,
+    options: [
+      { value: 'retail', label: 'Sí, es mi precio de venta' },
+      { value: 'other', label: 'No, es otro precio' },
+    ],
+  };
+  return createQuestion(question, answers);
 }
 
 function askAboutNetPrices(table: Table<ProductField>) {

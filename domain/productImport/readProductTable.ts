@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import { findTableLayout, mapTable } from '../spreadsheets/readTable';
 import { findColumn, type Table, type TableChoices } from '../spreadsheets/table';
 import type { Worksheet } from '../spreadsheets/worksheet';
 import { definePriceListFields } from './priceListFields';
 import { PRODUCT_FIELDS, type ProductField } from './productFields';
-import { listProductQuestions } from './productQuestions';
+import { askAboutSpecialPrice, listProductQuestions } from './productQuestions';
 
 export type ProductTable = Table<ProductField>;
 
@@ -22,11 +23,13 @@ export function readProductTable(
   const layout = findTableLayout(sheets, PRODUCT_FIELDS, choices);
   const { knownFields, suggestedFields } = definePriceListFields(layout.columns, priceListNames);
   // Earlier fields choose first, so the column of a known list is never taken for the retail price.
-  const table = mapTable<ProductField>(
-    layout,
-    [...knownFields, ...PRODUCT_FIELDS, ...suggestedFields],
-    choices,
-  );
+  const fields: ProductTable['fields'] = [...knownFields, ...PRODUCT_FIELDS, ...suggestedFields];
+  const proposedTable = mapTable(layout, fields, choices);
+  const specialPriceQuestion = askAboutSpecialPrice(proposedTable, choices);
+  const table =
+    specialPriceQuestion?.answer === 'other'
+      ? mapTable(layout, fields, { ...choices, mapping: { ...choices.mapping, price: null } })
+      : proposedTable;
   if (choices.mapping?.barcode === undefined && hasBarcodesAsSkus(table)) {
     table.mapping.barcode ??= table.mapping.sku;
   }
@@ -39,6 +42,10 @@ export function readProductTable(
       definition.field === 'price' ? [definition, ...listFields] : [definition],
     ),
     missingFields: table.missingFields.filter(({ field }) => !(field === 'price' && hasListPrices)),
-    questions: [...table.questions, ...listProductQuestions(table, choices.answers)],
+    questions: compact([
+      specialPriceQuestion,
+      ...table.questions,
+      ...listProductQuestions(table, choices.answers),
+    ]),
   };
 }

@@ -181,6 +181,12 @@ const PRICE_HEADERS = {
   'precio_costo;precioVenta;stock': 'precioVenta',
   '$ x bulto;$ x unidad;Total': '$ x unidad',
   'Neto;P.V.P.;Costo': 'P.V.P.',
+  'Precio de venta ant.;Precio;Precio de reventa': 'Precio',
+  'Precio final con tarjeta;Precio;Precio venta previo': 'Precio',
+  'Precio mínimo de venta;Precio de venta;Precio venta ML': 'Precio de venta',
+  'Precio;Precio con IVA 21%;Costo': 'Precio con IVA 21%',
+  'Precio antes;Precio ahora;Precio liquidación': 'Precio ahora',
+  'Precio;Nuevo precio;Precio oferta': 'Nuevo precio',
 };
 
 for (const [headers, expected] of Object.entries(PRICE_HEADERS)) {

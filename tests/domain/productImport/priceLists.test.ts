@@ -25,12 +25,56 @@ for (const [header, listName] of Object.entries(LIST_NAMES_BY_HEADER)) {
   });
 }
 
-for (const header of ['2', '% Mayorista', 'Cantidad mayorista', 'Costo', 'Lista 1 sin IVA']) {
+for (const header of [
+  '2',
+  '% Mayorista',
+  'Cantidad mayorista',
+  'Costo',
+  'Lista 1 sin IVA',
+  'Precio 25',
+  'Precio oferta',
+  'Mayorista anterior',
+]) {
   test(`"${header}" is no list`, () => {
     const choices = { priceListNames: ['Costo', 'Mayorista'] };
     assert.deepEqual(readPrices(`Precio;${header}`, '100;80', choices), { price: 10_000 });
   });
 }
+
+const QUESTION_IDS_BY_HEADERS = {
+  'Precio anterior;Precio oferta': 'specialPrice',
+  'Costo;Precio mayorista': 'specialPrice',
+  'Precio de venta;Precio con IVA': 'priceColumn',
+  'Precio venta;Precio nuevo': 'priceColumn',
+  'Precio;Precio + IVA': 'priceColumn',
+  'Precio;Precio venta ML': 'priceColumn',
+  'Costo;Precio + IVA': 'netPrice',
+};
+
+for (const [headers, questionId] of Object.entries(QUESTION_IDS_BY_HEADERS)) {
+  test(`"${headers}" raises the question ${questionId}`, () => {
+    const { questions } = readFileTable([`Nombre;${headers}`, 'Yerba;100;80']);
+    assert.deepEqual(
+      questions.map(({ id }) => id),
+      [questionId],
+    );
+  });
+}
+
+test('an only wholesale column is the retail price if the user says so', () => {
+  const prices = readPrices('Mayorista', '80', { answers: { specialPrice: 'retail' } });
+  assert.deepEqual(prices, { price: 8000 });
+});
+
+test('an only wholesale column that is not the retail price is a list', () => {
+  const prices = readPrices('Mayorista', '80', { answers: { specialPrice: 'other' } });
+  assert.deepEqual(prices, { price: undefined, Mayorista: 8000 });
+});
+
+test('a list price of zero is left out', () => {
+  const { products } = readFileProducts(['Nombre;Precio;Gremio', 'Mate;9;8', 'Yerba;100;0']);
+  assert.equal(products[1].variants[0].listPrices, undefined);
+});
 
 test('a stored list is found by its name', () => {
   const prices = readPrices('Precio;Precio albañiles', '100;80', { priceListNames: ['Albañiles'] });
