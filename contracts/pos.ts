@@ -95,6 +95,10 @@ export const saleCommandSchema = z.object({
   allowsCreditExcess: z.boolean().default(false),
   exchange: exchangeSchema.nullable().default(null),
   quoteId: idSchema.nullable().default(null),
+  quoteUnsoldQuantity: z
+    .int()
+    .optional()
+    .describe("The sum of the quote's unsold quantities when the till loaded it"),
   overrideId: overrideIdSchema,
   isHandedOver: z
     .boolean()

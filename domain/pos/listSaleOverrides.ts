@@ -3,7 +3,7 @@ import { hasPermission, type Role } from '../access/permissions';
 import { applyRate, FULL_RATE, type Rate } from '../numbers/rate';
 import type { OverrideAction } from '../overrides/overrideActions';
 import type { ManualDiscount, PricedAmounts } from '../pricing/cart';
-import { findQuotedPrice, type QuoteTerms, type SoldQuantity } from './quoteTerms';
+import { isWithinQuote, type QuoteTerms, type SoldQuantity } from './quoteTerms';
 
 interface CounterPriceList {
   id: string;
@@ -49,10 +49,7 @@ function usesRestrictedList({ priceList, customerPriceListId, quote }: SaleChoic
 /** What in a counter sale only a manager may do or authorize. */
 export function listSaleOverrides(choices: SaleChoices): OverrideAction[] {
   const { lines } = choices.amounts;
-  const isWithinQuote = lines.every(
-    ({ variantId }) => findQuotedPrice(choices.quote, variantId, lines) !== undefined,
-  );
-  const pricing = { ...choices, quote: isWithinQuote ? choices.quote : null };
+  const pricing = { ...choices, quote: isWithinQuote(choices.quote, lines) ? choices.quote : null };
   return compact<OverrideAction | false>([
     exceedsDiscountCap(pricing) && 'discount',
     usesRestrictedList(pricing) && 'priceList',

@@ -25,3 +25,16 @@ export function findQuotedPrice(
   const sold = sumBy(saleLines, (line) => (line.variantId === variantId ? line.quantity : 0));
   return sold <= quoted.quantity ? quoted.unitPrice : undefined;
 }
+
+export function isWithinQuote(
+  quote: QuoteTerms | null,
+  saleLines: readonly SoldQuantity[],
+): boolean {
+  return saleLines.every(
+    ({ variantId }) => findQuotedPrice(quote, variantId, saleLines) !== undefined,
+  );
+}
+
+export function sumUnsoldQuantity({ lines }: QuoteTerms): Quantity {
+  return sumBy(lines, (line) => line.quantity);
+}

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import { saleCommandSchema, type SaleCommand } from '@persiana/contracts/pos';
 import { FINAL_CONSUMER } from '@persiana/domain/documents/document';
 import { toDocumentLine } from '@persiana/domain/documents/documentLine';
+import { sumUnsoldQuantity } from '@persiana/domain/pos/quoteTerms';
 import { sumDiscounts } from '@persiana/domain/pricing/cart';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { CounterData } from '@/hooks/pos/useCounterData';
@@ -40,6 +41,7 @@ export function buildQueuedSale(
     priceListId: sale.priceList?.id,
     couponCode: cart.coupon?.code,
     quoteId: cart.quote?.quoteId,
+    quoteUnsoldQuantity: cart.quote ? sumUnsoldQuantity(cart.quote) : undefined,
     promotionsListedAt: data.listedAt,
   });
   if (!result.success) {

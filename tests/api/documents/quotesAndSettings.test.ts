@@ -18,7 +18,7 @@ import { changePrice, createPriceList } from '../../support/prices';
 import { createProduct } from '../../support/products';
 import { cancelSale, getSale } from '../../support/refunds';
 import { buildSaleCommand } from '../../support/sales';
-import { addMember, createShop, generateCuit } from '../../support/shop';
+import { addBranch, addMember, createShop, generateCuit } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -113,6 +113,40 @@ describe('quotes', () => {
     const { buildSale } = await createPartlySoldQuote();
     const { code } = await shop.admin.expectRefusal(posApi.confirmSale, await buildSale(3000));
     assert.equal(code, 'price_changed');
+  });
+
+  test('refuse a cart that was loaded before another till sold its units', async () => {
+    const { buildSale } = await createPartlySoldQuote();
+    const command = { ...(await buildSale(3000)), quoteUnsoldQuantity: 3000 };
+    const { code } = await shop.admin.expectRefusal(posApi.confirmSale, command);
+    assert.equal(code, 'quote_unavailable');
+  });
+
+  test('accept a cart that was loaded before another sale and fits the remainder', async () => {
+    const { quoteId, buildSale } = await createPartlySoldQuote();
+    const command = { ...(await buildSale(2000)), quoteUnsoldQuantity: 3000 };
+    await shop.admin.call(posApi.confirmSale, command);
+    assert.equal((await getDocument(shop, quoteId)).soldPart, 'all');
+  });
+
+  /** Its author works only at the new branch. */
+  async function createOtherBranchQuote(branchName) {
+    const branchId = await addBranch(shop, branchName);
+    const author = await addMember(shop, 'salesperson', { branchIds: [branchId] });
+    const input = buildQuote(shop, [await createProduct(shop)], { branchId });
+    return getDocument(shop, (await author.call(quotesApi.createQuote, input)).documentId);
+  }
+
+  test('of another branch are sold by a user of both, who becomes the seller', async () => {
+    const command = await buildConversion(await createOtherBranchQuote('Funes'));
+    const { saleId } = await shop.admin.call(posApi.confirmSale, command);
+    assert.equal((await getSale(shop, saleId)).sellerName, 'Ana Prueba');
+  });
+
+  test('of another branch are refused to a user who does not work there', async () => {
+    const user = await addMember(shop, 'cashier');
+    const command = await buildConversion(await createOtherBranchQuote('Roldán'), { user });
+    assert.equal((await user.expectRefusal(posApi.confirmSale, command)).code, 'quote_unavailable');
   });
 
   test('get back the units of a cancelled sale', async () => {

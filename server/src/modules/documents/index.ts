@@ -31,7 +31,7 @@ export { issueDeliveryNote } from './issueDeliveryNote';
 export { issueInvoice } from './issueInvoice';
 export { issueNumberedDocument } from './issueNumberedDocument';
 export { linkDocumentToSale } from './linkDocumentToSale';
-export { lockDocument } from './lockInvoice';
+export { Document } from './models';
 export { issueCreditNote } from './notes/issueNote';
 export { renderDocumentAttachment } from './printouts/printDocument';
 export { voidInvoice } from './voidDocument';

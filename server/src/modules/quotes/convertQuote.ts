@@ -2,11 +2,11 @@ import { isQuoteExpired, toManualDiscount } from '@persiana/domain/documents/quo
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { getBusinessDate } from '@persiana/domain/time';
-import { getOwnedRow } from '../../db/model';
+import { getOwnedRow, lockOwnedRow } from '../../db/model';
 import type { Scope } from '../../db/scope';
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
-import { linkDocumentToSale, lockDocument } from '../documents';
+import { Document, linkDocumentToSale } from '../documents';
 import { listUnsoldLines } from './listUnsoldLines';
 import { Quote } from './models';
 
@@ -23,13 +23,16 @@ async function sumQuoteSales(scope: Scope, quoteId: string): Promise<Centavos> {
   return sales?.total ?? 0;
 }
 
-/** Records a sale of a quote, and resolves with the terms and the unsold lines that it must honour. */
+/**
+ * Records a sale of a quote, and resolves with the terms and the unsold lines that it must honour.
+ * The caller checks access to the quote's branch.
+ */
 export async function convertQuote(
   context: CommandContext,
   { quoteId, saleId, soldAt }: Conversion,
 ) {
   const { sellerId, priceListId, discountRate } = await getOwnedRow(context, Quote, quoteId);
-  const document = await lockDocument(context, quoteId);
+  const document = await lockOwnedRow(context, Document, quoteId);
   const lines = await listUnsoldLines(context, quoteId);
   if (lines.length === 0) {
     throw new RuleViolation('quote_unavailable', 'Este presupuesto ya se vendió entero.');

@@ -10,7 +10,6 @@ import { listPriceListRules } from '../../catalog';
 import { winQuotedOpportunity } from '../../crm';
 import { getCustomer, toBuyer } from '../../customers';
 import { verifyOverride } from '../../overrides';
-import { convertQuote } from '../../quotes';
 import { exchangeSale } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
 import { correctCountsForLateSale } from '../../stockCounts';
@@ -18,16 +17,11 @@ import { getStaffMember } from '../listStaff';
 import { checkCashRounding } from './checkCashRounding';
 import { checkSurcharges } from './checkSurcharges';
 import { checkUnitPrices } from './checkUnitPrices';
+import { convertSaleQuote } from './convertSaleQuote';
 import { loadSaleLines } from './loadSaleLines';
 import { recordHandedOverExchange } from './recordHandedOverExchange';
 import { listSalePromotions, repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
-
-async function convertSaleQuote(scope: SaleScope, { quoteId, commandId }: SaleCommand) {
-  if (!quoteId) return null;
-  const conversion = { quoteId, saleId: commandId, soldAt: scope.soldAt };
-  return reportRefusal(scope, 'quote_unavailable', () => convertQuote(scope, conversion));
-}
 
 async function getSeller(scope: SaleScope, command: SaleCommand, quoteSellerId?: string | null) {
   const sellerId = command.sellerId ?? quoteSellerId;
