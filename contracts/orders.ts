@@ -147,6 +147,27 @@ export const ordersApi = {
     output: emptySchema,
   }),
 
+  listOrderDestinations: defineEndpoint({
+    method: 'GET',
+    path: '/orders/:orderId/destinations',
+    summary: "The user's other active branches, each with what it lacks for the order",
+    access: 'orders.manage',
+    input: orderKeySchema,
+    output: z.object({
+      items: z.array(z.object({ id: idSchema, name: z.string(), shortages: z.array(z.string()) })),
+    }),
+    topics: ['orders', 'stock', 'business'],
+  }),
+
+  moveOrder: defineEndpoint({
+    method: 'POST',
+    path: '/orders/:orderId/move',
+    summary: "Move a new web or messaging order to another of the user's branches",
+    access: 'orders.manage',
+    input: orderCommandSchema.extend({ branchId: idSchema }),
+    output: emptySchema,
+  }),
+
   acceptOrder: defineEndpoint({
     method: 'POST',
     path: '/orders/:orderId/acceptance',

@@ -114,6 +114,16 @@ export const supplierCatalogEndpoints = {
     output: emptySchema,
   }),
 
+  unlinkSupplierProducts: defineEndpoint({
+    method: 'POST',
+    path: '/wholesale/suppliers/:affiliationId/unlinking',
+    summary: "Unlink all of a supplier's products, and optionally archive those with no stock",
+    access: 'wholesale.manage',
+    input: affiliationKeySchema.extend({ commandId: idSchema, archivesUnstocked: z.boolean() }),
+    output: z.object({ archivedCount: z.int() }),
+    timeoutMs: BULK_TIMEOUT_MS,
+  }),
+
   listSupplierPriceChanges: defineEndpoint({
     method: 'GET',
     path: '/wholesale/price-changes',

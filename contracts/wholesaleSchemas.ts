@@ -56,6 +56,7 @@ export const affiliatedSupplierSchema = affiliationSchema.extend({
     .extend({ minimumOrder: centavosSchema, acceptsDropship: z.boolean() })
     .nullable()
     .describe('Null unless the affiliation is active'),
+  orphanedProductCount: z.int().describe('Products still linked after the affiliation closed'),
 });
 
 export const supplierItemSchema = z.object({

@@ -1,4 +1,5 @@
 import type { TransitionTable } from '../transitions';
+import type { OrderChannel } from './order';
 
 export const ORDER_STATUSES = [
   'new',
@@ -29,10 +30,22 @@ export const ORDER_TRANSITIONS: TransitionTable<OrderStatus> = {
   cancelled: [],
 };
 
+/** Acceptance reserves stock at the order's branch, and a wholesale order ships from the profile's branch. */
+export function canMoveOrder({
+  status,
+  channel,
+}: {
+  status: OrderStatus;
+  channel: OrderChannel;
+}): boolean {
+  return status === 'new' && channel !== 'b2b';
+}
+
 export const ORDER_EVENT_KINDS = [
   ...ORDER_STATUSES,
   'message',
   'linesConfirmed',
+  'moved',
   'paid',
   'refunded',
   'shipmentCreated',
@@ -46,6 +59,7 @@ export const ORDER_EVENT_LABELS: Record<OrderEventKind, string> = {
   new: 'Pedido recibido',
   message: 'Mensaje del cliente',
   linesConfirmed: 'Productos confirmados',
+  moved: 'Cambio de sucursal',
   paid: 'Pago recibido',
   refunded: 'Pago devuelto',
   shipmentCreated: 'Envío registrado en el correo',

@@ -7,7 +7,7 @@ import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
 import type { VatRate } from '@persiana/domain/tax/vat';
 import { buildFilter, buildSearchFilter, sql, type Sql } from '../db/sql';
 import { buildAvailableSql } from '../modules/stock';
-import { buildDropshipStockSql } from '../modules/wholesale';
+import { buildDropshipStockSql, buildIsOrphanedSql } from '../modules/wholesale';
 import { offersShipping, type Storefront } from './storefront';
 
 export const MAX_LINE_QUANTITY: Quantity = 9999 * ONE_UNIT;
@@ -26,6 +26,8 @@ export interface StoreVariant {
   stockByBranch: Record<string, Quantity>;
   /** What a wholesale supplier can ship straight to the shopper. */
   supplierStock: Quantity;
+  /** Whether it sells with no stock. Never true of a former supplier's dropship goods. */
+  allowsShortage: boolean;
 }
 
 export interface StoreProduct {
@@ -59,19 +61,23 @@ function queryProducts(storefront: Storefront, clause: Sql): Promise<StoreProduc
   const { scope, business, branch, config } = storefront;
   const branchIds = union(config.pickupBranchIds, offersShipping(config) ? [branch.id] : []);
   const supplierStock = offersShipping(config) ? buildDropshipStockSql(sql`v.id`) : sql`0`;
-  const available = business.allowsNegativeStock
-    ? sql`${MAX_LINE_QUANTITY}::bigint`
-    : sql`greatest(largest_stock, supplier_stock)`;
+  const allowsShortage = business.allowsNegativeStock
+    ? sql`NOT ${buildIsOrphanedSql(sql`v.id`)}`
+    : sql`false`;
+  const available = sql`
+    CASE WHEN allows_shortage THEN ${MAX_LINE_QUANTITY}::bigint ELSE greatest(largest_stock, supplier_stock) END`;
   return scope.query<StoreProduct>(sql`
     SELECT id, name, description, sku, category_id, unit, vat_rate,
       (SELECT name FROM brands WHERE id = p.brand_id) AS brand,
       ARRAY(SELECT image_id::text FROM product_photos WHERE product_id = p.id ORDER BY position) AS image_ids,
       (SELECT coalesce(json_agg(json_build_object(
           'id', v.id, 'attrs', v.attrs, 'price', v.price, 'available', ${available},
-          'stockByBranch', stock_by_branch, 'supplierStock', supplier_stock) ORDER BY v.id), '[]')
+          'stockByBranch', stock_by_branch, 'supplierStock', supplier_stock,
+          'allowsShortage', allows_shortage) ORDER BY v.id), '[]')
         FROM variants v, LATERAL (
           SELECT coalesce(json_object_agg(branch_id, quantity), '{}') AS stock_by_branch,
-            max(quantity) AS largest_stock, ${supplierStock} AS supplier_stock
+            max(quantity) AS largest_stock, ${supplierStock} AS supplier_stock,
+            ${allowsShortage} AS allows_shortage
           FROM (
             SELECT b.id AS branch_id, ${buildAvailableSql(sql`b.id`, sql`v.id`)} AS quantity
             FROM unnest(${branchIds}::uuid[]) AS b (id)

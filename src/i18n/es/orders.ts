@@ -74,6 +74,14 @@ export const orders = {
     recordPayment: 'Registrar pago',
     cancel: 'Cancelar pedido',
   },
+  move: {
+    title: 'Pasar a otra sucursal',
+    pickupNotice:
+      'El cliente lo va a retirar en la sucursal que elijas. Acordalo antes de pasarlo.',
+    inStock: 'Tiene todo el pedido',
+    shortages: 'Falta {{shortages}}',
+    done: 'El pedido pasó a {{name}}.',
+  },
   picking: {
     title: 'Lista de armado',
     progress: '{{picked}} de {{total}} listos',

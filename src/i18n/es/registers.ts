@@ -22,8 +22,8 @@ export const registers = {
   balanced: 'Sin diferencia',
   offsetting: 'Se compensa',
   sales: {
-    count_one: '{{count}} venta por {{amount}}',
-    count_other: '{{count}} ventas por {{amount}}',
+    count_one: '{{count}} venta de mostrador por {{amount}}',
+    count_other: '{{count}} ventas de mostrador por {{amount}}',
     onAccount: '{{amount}} a cuenta corriente',
   },
   cash: {

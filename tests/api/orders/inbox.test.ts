@@ -1,16 +1,21 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { businessApi } from '@persiana/contracts/business';
 import { ordersApi } from '@persiana/contracts/orders';
 import { productsApi } from '@persiana/contracts/products';
 import {
   buildLineConfirmation,
   createAcceptedOrder,
   createOrder,
+  deliverOrder,
   getOrder,
+  listMoneyMovements,
 } from '../../support/orders';
 import { createProduct } from '../../support/products';
-import { createShop } from '../../support/shop';
-import { createStore, placeWebOrder, sendInboundMessage } from '../../support/store';
+import { getSale } from '../../support/refunds';
+import { addBranch, addMember, createShop } from '../../support/shop';
+import { sendAndReceive } from '../../support/stock';
+import { createStore, placeWebOrder, sendInboundMessage, waitForMail } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -141,5 +146,74 @@ describe('withdrawal', () => {
       email: 'otra@example.test',
     });
     assert.equal(status, 422);
+  });
+});
+
+describe('moving an order to another branch', () => {
+  /** A pickup order at the first branch, whose stock has since gone to the second. */
+  async function createShortOrder() {
+    const store = await createStore(server);
+    const shop = { ...store, secondBranchId: await addBranch(store) };
+    const { orderId, email } = await placeWebOrder(shop);
+    await sendAndReceive(shop, shop.product, 10_000, 10_000);
+    return { shop, orderId, email, move: { orderId, branchId: shop.secondBranchId } };
+  }
+
+  test('lists what each other branch lacks', async () => {
+    const { shop, orderId } = await createShortOrder();
+    await addBranch(shop, 'Sucursal 3');
+    const { items } = await shop.admin.call(ordersApi.listOrderDestinations, { orderId });
+    assert.deepEqual(
+      items.map(({ name, shortages }) => [name, shortages]),
+      [
+        ['Sucursal 2', []],
+        ['Sucursal 3', [`${shop.product.name} (piden 1, hay 0)`]],
+      ],
+    );
+  });
+
+  test('makes the sale there, and counts an earlier payment once', async () => {
+    const { shop, orderId, move } = await createShortOrder();
+    await shop.admin.call(ordersApi.recordOrderPayment, {
+      orderId,
+      payment: { method: 'transfer' },
+    });
+    await shop.admin.call(ordersApi.moveOrder, move);
+    await shop.admin.call(ordersApi.acceptOrder, { orderId });
+    await deliverOrder(shop, orderId, { payment: null });
+    const { saleId } = await getOrder(shop, orderId);
+    assert.equal((await getSale(shop, saleId)).branchId, shop.secondBranchId);
+    assert.deepEqual(await listMoneyMovements(shop), [shop.product.price]);
+  });
+
+  test('tells the shopper the new pickup address', async () => {
+    const { shop, email, move } = await createShortOrder();
+    await shop.admin.call(ordersApi.moveOrder, move);
+    assert.match((await waitForMail(server, email, /lugar de retiro/)).text, /en Calle 2\./);
+  });
+
+  test('is refused once it is accepted', async () => {
+    const { shop, orderId, move } = await createShortOrder();
+    await shop.admin.call(ordersApi.moveOrder, move);
+    await shop.admin.call(ordersApi.acceptOrder, { orderId });
+    const reply = await shop.admin.request(ordersApi.moveOrder, {
+      orderId,
+      branchId: shop.branchId,
+    });
+    assert.equal(reply.body.error.code, 'invalid_transition');
+  });
+
+  test('is refused for an archived branch', async () => {
+    const { shop, orderId } = await createShortOrder();
+    const branchId = await addBranch(shop, 'Sucursal 3');
+    await shop.admin.call(businessApi.setBranchArchived, { branchId, isArchived: true });
+    const { code } = await shop.admin.expectRefusal(ordersApi.moveOrder, { orderId, branchId });
+    assert.equal(code, 'branch_archived');
+  });
+
+  test('is refused to a user who does not work there', async () => {
+    const { shop, move } = await createShortOrder();
+    const manager = await addMember(shop, 'manager');
+    assert.equal((await manager.request(ordersApi.moveOrder, move)).status, 403);
   });
 });

@@ -3,15 +3,18 @@ import { before, describe, test } from 'node:test';
 import { businessApi } from '@persiana/contracts/business';
 import { dashboardApi } from '@persiana/contracts/dashboard';
 import { ordersApi } from '@persiana/contracts/orders';
+import { purchasingApi } from '@persiana/contracts/purchasing';
+import { refundsApi } from '@persiana/contracts/refunds';
 import { registersApi } from '@persiana/contracts/registers';
 import { storeApi } from '@persiana/contracts/store';
 import { transfersApi } from '@persiana/contracts/transfers';
 import { vatBookApi } from '@persiana/contracts/vatBook';
 import { pasteMessage } from '../../support/orders';
 import { createProduct } from '../../support/products';
+import { returnGoods } from '../../support/refunds';
 import { closeRegister } from '../../support/registers';
 import { confirmSale, ensureRegister, waitForInvoice } from '../../support/sales';
-import { createShop } from '../../support/shop';
+import { addMember, createShop } from '../../support/shop';
 import {
   buildTransferDraft,
   countProduct,
@@ -21,7 +24,12 @@ import {
 } from '../../support/stock';
 import { publishStore, saveDraft, sendInboundMessage } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
-import { saveProfile } from '../../support/wholesale';
+import {
+  createAffiliation,
+  createSupplier,
+  placeSupplierOrder,
+  saveProfile,
+} from '../../support/wholesale';
 
 const server = setUpTestServer();
 
@@ -49,6 +57,9 @@ describe('archiving a branch', () => {
     'ajustar su stock': (shop) => createProduct(shop),
     'quitarla de la tienda online': (shop) => publishStore(shop),
     'otra sucursal para la venta mayorista': (shop) => saveProfile(shop),
+    'sus pedidos a mayoristas': async (shop) =>
+      placeSupplierOrder(await createAffiliation(shop, await createSupplier(server))),
+    'quienes solo trabajan ahí': (shop) => addMember(shop, 'cashier'),
   };
 
   for (const [remedy, createCause] of Object.entries(CAUSES_BY_REMEDY)) {
@@ -73,6 +84,23 @@ describe('archiving a branch', () => {
     assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 422]);
   });
 
+  test('is allowed when its members also work at another branch', async () => {
+    const shop = await createTwoBranchShop(server);
+    await addMember(shop, 'cashier', { branchIds: [shop.branchId, shop.secondBranchId] });
+    assert.equal((await requestArchiving(shop)).status, 200);
+  });
+
+  test('leaves its sales returnable at another branch', async () => {
+    const shop = await createTwoBranchShop(server);
+    const product = await createProduct(shop, { stock: 1000 });
+    const saleId = await confirmSale(shop, [product]);
+    await closeRegister(shop.admin, shop.branchId);
+    assert.equal((await requestArchiving(shop)).status, 200);
+    await ensureRegister(shop.admin, shop.secondBranchId, product.price);
+    await returnGoods(shop, saleId, { branchId: shop.secondBranchId });
+    assert.equal((await getBranchStock(shop, product, shop.secondBranchId)).available, 1000);
+  });
+
   test('is undone by restoring it', async () => {
     const shop = await createTwoBranchShop(server);
     const { admin, branchId } = shop;
@@ -94,12 +122,13 @@ describe('archiving a branch', () => {
 });
 
 describe('a branch archived after selling its last unit', () => {
-  let shop, product, invoice;
+  let shop, product, saleId, invoice;
 
   before(async () => {
     shop = await createTwoBranchShop(server);
     product = await createProduct(shop, { price: 121_000, stock: 1000, minimum: 0 });
-    invoice = await waitForInvoice(shop, await confirmSale(shop, [product]));
+    saleId = await confirmSale(shop, [product]);
+    invoice = await waitForInvoice(shop, saleId);
     await closeRegister(shop.admin, shop.branchId);
     await saveDraft(shop);
     await shop.admin.call(businessApi.setBranchArchived, {
@@ -116,6 +145,27 @@ describe('a branch archived after selling its last unit', () => {
   test('opens no register', async () => {
     const input = { branchId: shop.branchId, openingFloat: 0 };
     const { code } = await shop.admin.expectRefusal(registersApi.openRegister, input);
+    assert.equal(code, 'branch_archived');
+  });
+
+  test('receives no goods', async () => {
+    const input = {
+      branchId: shop.branchId,
+      lines: [{ variantId: product.variantId, quantity: 1000 }],
+    };
+    const { code } = await shop.admin.expectRefusal(purchasingApi.receiveGoods, input);
+    assert.equal(code, 'branch_archived');
+  });
+
+  test('is not restocked by a cancellation', async () => {
+    const input = { saleId, reason: 'Error de carga' };
+    const { code } = await shop.admin.expectRefusal(refundsApi.cancelSale, input);
+    assert.equal(code, 'branch_archived');
+  });
+
+  test('takes no pasted order', async () => {
+    const input = { branchId: shop.branchId, text: 'Hola', contact: { name: 'Sofía Ruiz' } };
+    const { code } = await shop.admin.expectRefusal(ordersApi.pasteOrderMessage, input);
     assert.equal(code, 'branch_archived');
   });
 

@@ -13,7 +13,7 @@ export async function assertBranchIsActive(
     lock: transaction.LOCK.SHARE,
   });
   if (branch?.isArchived) {
-    const message = `La sucursal ${branch.name} está archivada. Elegí otra.`;
+    const message = `La sucursal ${branch.name} está archivada. Usá otra, o restaurala en Ajustes › Sucursales.`;
     throw new RuleViolation('branch_archived', message);
   }
 }

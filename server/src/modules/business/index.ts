@@ -9,6 +9,7 @@ import { lockBusiness, updateBusiness } from './updateBusiness';
 
 export { createBranch, lockBusiness, updateBusiness };
 export { assertBranchIsActive } from './assertBranchIsActive';
+export { UNRECEIVED_SUPPLIER_ORDERS } from './unreceivedSupplierOrders';
 export { getBusinessProfile, parseBusinessRow } from './getBusinessProfile';
 export { Branch, Business, User } from './models';
 export { saveBranchChanges } from './saveBranchChanges';

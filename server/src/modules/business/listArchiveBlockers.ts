@@ -1,5 +1,6 @@
 import type { Scope } from '../../db/scope';
 import { join, sql } from '../../db/sql';
+import { UNRECEIVED_SUPPLIER_ORDERS } from './unreceivedSupplierOrders';
 
 /** What must be done before the branch can be archived, in the user's words. */
 export async function listArchiveBlockers(scope: Scope, branchId: string): Promise<string[]> {
@@ -36,6 +37,19 @@ export async function listArchiveBlockers(scope: Scope, branchId: string): Promi
     {
       remedy: 'elegir otra sucursal para la venta mayorista',
       records: sql`supplier_profiles WHERE ${isAtBranch}`,
+    },
+    {
+      remedy: 'recibir o cancelar sus pedidos a mayoristas',
+      records: sql`${UNRECEIVED_SUPPLIER_ORDERS} WHERE ${isAtBranch}`,
+    },
+    {
+      remedy: 'pasar a otra sucursal a quienes solo trabajan ahí',
+      records: sql`
+        users u WHERE is_active AND role <> 'admin'
+          AND id IN (SELECT user_id FROM branch_assignments WHERE ${isAtBranch})
+          AND NOT EXISTS (
+            SELECT FROM branch_assignments a JOIN branches b ON b.id = a.branch_id
+            WHERE a.user_id = u.id AND b.id <> ${branchId} AND NOT b.is_archived)`,
     },
   ];
   const queries = blockers.map(

@@ -2,6 +2,7 @@ import { computeOrderTotal } from '@persiana/domain/orders/order';
 import { buildSearchText } from '@persiana/domain/text/search';
 import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
+import { assertBranchIsActive } from '../business';
 import { redeemCoupon } from '../promotions';
 import { Order } from './models';
 import { notifyOrderStatus } from './notifyShopper';
@@ -26,6 +27,7 @@ export async function createOrder(scope: TransactionScope, { coupon, ...fields }
   const { businessId, transaction } = scope;
   const { name, email, phone } = fields.contact;
   await lockOrderCreation(scope);
+  await assertBranchIsActive(scope, fields.branchId);
   const lastNumber = await Order.max<number | null, Order>('number', {
     where: { businessId },
     transaction,

@@ -11,6 +11,7 @@ import { countUnreadOrders, listOrders } from './listOrders';
 import { confirmOrderLines } from './messages/confirmOrderLines';
 import { proposeOrderLines } from './messages/proposeOrderLines';
 import { pasteOrderMessage } from './messages/receiveMessage';
+import { listOrderDestinations, moveOrder } from './moveOrder';
 import { mailShopperJob, replyToShopperJob } from './notifyShopper';
 import { lockOrder, withLockedOrder } from './orderAccess';
 import {
@@ -50,6 +51,8 @@ export const ordersModule: ServerModule = {
     defineCommand(ordersApi.pasteOrderMessage, pasteOrderMessage),
     defineCommand(ordersApi.markOrderRead, withLockedOrder(markOrderRead)),
     defineCommand(ordersApi.confirmOrderLines, withLockedOrder(confirmOrderLines)),
+    defineRoute(ordersApi.listOrderDestinations, listOrderDestinations),
+    defineCommand(ordersApi.moveOrder, withLockedOrder(moveOrder)),
     defineCommand(ordersApi.acceptOrder, withLockedOrder(acceptOrder)),
     defineCommand(ordersApi.prepareOrder, withLockedOrder(prepareOrder)),
     defineCommand(ordersApi.fulfilOrder, withLockedOrder(fulfilOrder)),

@@ -5,8 +5,10 @@ import { sql } from '../../db/sql';
 import { buildAvailableSql } from '../stock';
 import type { Order } from './models';
 
+type BranchDemand = Pick<Order, 'branchId' | 'lines'>;
+
 /** The sellable stock of each of the order's variants at its branch, by variant id. */
-export async function getAvailableStock(scope: Scope, { branchId, lines }: Order) {
+export async function getAvailableStock(scope: Scope, { branchId, lines }: BranchDemand) {
   const rows = await scope.query<{ variantId: string; available: Quantity }>(sql`
     SELECT ordered.id AS variant_id,
       ${buildAvailableSql(sql`${branchId}::uuid`, sql`ordered.id`)} AS available
@@ -15,7 +17,7 @@ export async function getAvailableStock(scope: Scope, { branchId, lines }: Order
 }
 
 /** One phrase for each variant that the branch is short of. */
-export async function describeShortages(scope: Scope, order: Order): Promise<string[]> {
+export async function describeShortages(scope: Scope, order: BranchDemand): Promise<string[]> {
   const stock = await getAvailableStock(scope, order);
   const ownLines = order.lines.filter((line) => !line.isDropship);
   return Object.entries(groupBy(ownLines, (line) => line.variantId)).flatMap(

@@ -8,6 +8,7 @@ import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
 import { buildInsert, sql } from '../../db/sql';
 import { recordAudit, type AuditEvent } from '../audit';
+import { assertBranchIsActive } from '../business';
 import { refreshLowStockAlerts } from './refreshLowStockAlerts';
 
 export interface LotChange extends LotKey {
@@ -97,6 +98,20 @@ function describeChange(change: NetChange, lot: LotTotals, cause: MovementCause)
   };
 }
 
+/** No screen shows an archived branch's stock, so a lot there may only rise from negative to zero. */
+async function assertRestockedBranchesAreActive(
+  scope: TransactionScope,
+  changes: NetChange[],
+  totalsByLot: Map<string, LotTotals>,
+): Promise<void> {
+  const additions = changes.filter(
+    ({ lotId, quantity }) => quantity > 0 && (totalsByLot.get(lotId)?.quantity ?? 0) > 0,
+  );
+  for (const branchId of new Set(additions.map((change) => change.branchId))) {
+    await assertBranchIsActive(scope, branchId);
+  }
+}
+
 /** The only writer of lots: applies the changes, appends their movements and audits them. */
 export async function moveStock(
   scope: TransactionScope,
@@ -119,6 +134,7 @@ export async function moveStock(
     upsertLots(scope, changes),
     scope.insert('stock_movements', movements),
   ]);
+  await assertRestockedBranchesAreActive(scope, changes, totalsByLot);
   const auditEvents = changes.flatMap((change) => {
     const lot = totalsByLot.get(change.lotId);
     return lot ? [describeChange(change, lot, cause)] : [];

@@ -26,6 +26,7 @@ import { getDropshipPlan } from './dropship/getDropshipPlan';
 import { handleOrderChange } from './dropship/handleOrderChange';
 import { linkProducts } from './links/linkProducts';
 import { applySupplierPriceChanges, listSupplierPriceChanges } from './links/supplierPriceChanges';
+import { unlinkSupplierProducts } from './links/unlinkSupplierProducts';
 import { unlinkVariant } from './links/unlinkVariant';
 import {
   countSupplierProducts,
@@ -39,7 +40,7 @@ import { placeSupplierOrder } from './supplierOrders/placeSupplierOrder';
 import { receiveSupplierOrder } from './supplierOrders/receiveSupplierOrder';
 import { getSupplierProfile, saveSupplierProfile } from './supplierProfile';
 
-export { buildDropshipStockSql } from './crossing/supplierCatalog';
+export { buildDropshipStockSql, buildIsOrphanedSql } from './crossing/supplierCatalog';
 
 observeOrders(handleOrderChange);
 
@@ -63,6 +64,7 @@ export const wholesaleModule: ServerModule = {
     defineCommand(wholesaleApi.linkProducts, linkProducts),
     defineRoute(wholesaleApi.listLinkedVariants, listLinkedVariants),
     defineCommand(wholesaleApi.unlinkVariant, unlinkVariant),
+    defineCommand(wholesaleApi.unlinkSupplierProducts, unlinkSupplierProducts),
     defineRoute(wholesaleApi.listSupplierPriceChanges, listSupplierPriceChanges),
     defineCommand(wholesaleApi.applySupplierPriceChanges, applySupplierPriceChanges),
 

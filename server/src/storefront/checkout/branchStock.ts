@@ -11,27 +11,23 @@ export interface Selection {
 }
 
 /** Where the goods would come from in an order at `branchId`. Null when nobody has them. */
-export function findSource(
-  { business }: Storefront,
-  branchId: string,
-  { variant, quantity }: Selection,
-) {
+export function findSource(branchId: string, { variant, quantity }: Selection) {
   if (quantity <= (variant.stockByBranch[branchId] ?? 0)) return 'branch';
   if (quantity <= variant.supplierStock) return 'supplier';
-  return business.allowsNegativeStock ? 'branch' : null;
+  return variant.allowsShortage ? 'branch' : null;
 }
 
-function listMissingForPickup(storefront: Storefront, branchId: string, items: Selection[]) {
-  return items.filter((item) => findSource(storefront, branchId, item) !== 'branch');
+function listMissingForPickup(branchId: string, items: Selection[]) {
+  return items.filter((item) => findSource(branchId, item) !== 'branch');
 }
 
 function listMissingForShipping(storefront: Storefront, items: Selection[]) {
-  return items.filter((item) => findSource(storefront, storefront.branch.id, item) === null);
+  return items.filter((item) => findSource(storefront.branch.id, item) === null);
 }
 
 /** Each refusal is in the shopper's words, and is null when there is no cause for one. */
-export function findPickupRefusal(storefront: Storefront, branchId: string, items: Selection[]) {
-  const [item] = listMissingForPickup(storefront, branchId, items);
+export function findPickupRefusal(branchId: string, items: Selection[]) {
+  const [item] = listMissingForPickup(branchId, items);
   return item ? `${item.name} no tiene stock suficiente en este local.` : null;
 }
 
@@ -43,9 +39,7 @@ export function findShippingRefusal(storefront: Storefront, items: Selection[]) 
 /** When no branch has every item, names the fewest that must go in another order. */
 export function findSplitRefusal(storefront: Storefront, items: Selection[]) {
   const { config } = storefront;
-  const missingLists = config.pickupBranchIds.map((id) =>
-    listMissingForPickup(storefront, id, items),
-  );
+  const missingLists = config.pickupBranchIds.map((id) => listMissingForPickup(id, items));
   if (offersShipping(config)) missingLists.push(listMissingForShipping(storefront, items));
   const missingItems = minBy(missingLists, (list) => list.length) ?? [];
   if (missingItems.length === 0) return null;

@@ -34,7 +34,7 @@ export async function listDeliveries(
   details: CheckoutDetails,
 ): Promise<[OrderDelivery, ...OrderDelivery[]]> {
   if (details.deliveryKind === 'pickup') {
-    const refusal = findPickupRefusal(storefront, details.pickupBranchId, cart.items);
+    const refusal = findPickupRefusal(details.pickupBranchId, cart.items);
     if (refusal) throw new RuleViolation('no_pickup', refusal, 'deliveryKind');
     return [PICKUP];
   }

@@ -86,7 +86,7 @@ export async function priceStoredCart(
     name,
     unitPrice: variant.price,
     quantity,
-    isDropship: findSource(storefront, branchId, { variant, name, quantity }) === 'supplier',
+    isDropship: findSource(branchId, { variant, name, quantity }) === 'supplier',
   }));
 
   const found = stored.coupon && (await findCoupon(storefront.scope, stored.coupon.code));

@@ -56,7 +56,7 @@ function renderShopperSection(form: FormState) {
 
 function listBranchChoices(storefront: Storefront, cart: ShopperCart): Choice[] {
   return storefront.pickupBranches.map(({ id, name, address }) => {
-    const refusal = findPickupRefusal(storefront, id, cart.items);
+    const refusal = findPickupRefusal(id, cart.items);
     return { value: id, label: name, detail: refusal ?? address, isDisabled: refusal !== null };
   });
 }

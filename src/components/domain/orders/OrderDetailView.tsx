@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderDetail } from '@persiana/contracts/orders';
+import { listPermittedBranchIds } from '@persiana/domain/access/permissions';
 import { formatWithdrawalCode } from '@persiana/domain/orders/order';
-import { ORDER_EVENT_LABELS } from '@persiana/domain/orders/orderStatus';
+import { canMoveOrder, ORDER_EVENT_LABELS } from '@persiana/domain/orders/orderStatus';
 import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
 import { formatDateTime } from '@persiana/domain/time';
 import { DocumentPanel } from '@/components/domain/documents/DocumentPanel';
@@ -23,6 +24,7 @@ import {
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import { ChannelBadge } from './ChannelBadge';
+import { MoveOrderSheet } from './MoveOrderSheet';
 import { OrderCustomerSection } from './OrderCustomerSection';
 import { OrderLinesSection } from './OrderLinesSection';
 import { OrderMessages } from './OrderMessages';
@@ -75,7 +77,10 @@ function HistorySection({ events }: Pick<OrderDetail, 'events'>) {
 
 export function OrderDetailView({ order }: { order: OrderDetail }) {
   const { t } = useTranslation('orders');
-  const branch = useWorkspace().branches.find(({ id }) => id === order.branchId);
+  const { branches, activeBranches } = useWorkspace();
+  const branch = branches.find(({ id }) => id === order.branchId);
+  const hasOtherBranches = listPermittedBranchIds(activeBranches, 'orders.manage').length > 1;
+  const [isMoving, setIsMoving] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
   const isCancelled = order.status === 'cancelled';
   return (
@@ -94,6 +99,13 @@ export function OrderDetailView({ order }: { order: OrderDetail }) {
           subtitle={[SALE_CHANNEL_LABELS[order.channel], branch?.name].join(' · ')}
           status={<OrderStatusTag status={order.status} />}
         />
+        {canMoveOrder(order) && hasOtherBranches && (
+          <ListRow
+            icon="swap-horizontal"
+            title={t('move.title')}
+            onPress={() => setIsMoving(true)}
+          />
+        )}
       </RowPanel>
       <DropshipSection order={order} />
       <OrderMessages title={t('detail.messages')} events={order.events} />
@@ -113,6 +125,7 @@ export function OrderDetailView({ order }: { order: OrderDetail }) {
           onPress={() => setIsCancelling(true)}
         />
       )}
+      {isMoving && <MoveOrderSheet order={order} onClose={() => setIsMoving(false)} />}
       {isCancelling && <CancelOrderSheet order={order} onClose={() => setIsCancelling(false)} />}
     </>
   );

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { SaleDetail } from '@persiana/contracts/sales';
 import { listRemainingParts } from '@persiana/domain/refunds/refundLines';
 import { Notice, PillButton, Row } from '@/components/ui';
-import { usePermission } from '@/hooks/useWorkspace';
+import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 import { CancelSaleSheet } from './CancelSaleSheet';
 
 export function RefundActions({ sale }: { sale: SaleDetail }) {
   const { t } = useTranslation('sales');
   const canReview = usePermission('sales.override');
   const canViewOrders = usePermission('orders.manage');
+  // A cancellation restocks the sale's own branch, whereas a return restocks the current one.
+  const isBranchActive = useWorkspace().activeBranches.some(({ id }) => id === sale.branchId);
   const [isCancelling, setIsCancelling] = useState(false);
   if (sale.isHeld) {
     const review = { label: t('review'), onPress: () => router.push('/offline/reviews') };
@@ -25,7 +27,7 @@ export function RefundActions({ sale }: { sale: SaleDetail }) {
         label={t('refund.title')}
         onPress={() => router.push(`/sales/refund?saleId=${sale.id}`)}
       />
-      {sale.channel === 'pos' && !sale.isSwap && (
+      {sale.channel === 'pos' && !sale.isSwap && isBranchActive && (
         <PillButton
           fill
           variant="danger"

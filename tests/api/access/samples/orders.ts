@@ -39,6 +39,13 @@ export const fulfilOrder = defineOrderSample(createAcceptedOrder, {
   payment: { method: 'transfer' },
 });
 
+export const listOrderDestinations = messageSample;
+
+export const moveOrder = defineBranchSample(async ({ shop }) => ({
+  orderId: await pasteMessage(shop, '2 yerba'),
+  branchId: shop.secondBranchId,
+}));
+
 export const pasteOrderMessage = defineBranchSample(({ shop }) => ({
   branchId: shop.branchId,
   text: '2 yerba',

@@ -100,6 +100,14 @@ export const unlinkVariant = defineBusinessSample(async ({ shop }) => {
   return { linkId: items[0].id };
 });
 
+export const unlinkSupplierProducts = defineBusinessSample(async ({ shop }) => {
+  const profile = await wholesale.saveProfile(await createShop(shop.server));
+  return {
+    affiliationId: await wholesale.requestAffiliation(shop, profile),
+    archivesUnstocked: true,
+  };
+});
+
 export const applySupplierPriceChanges = defineBusinessSample(async ({ shop }) => ({
   checksum: (await shop.admin.call(wholesaleApi.listSupplierPriceChanges)).checksum,
 }));

@@ -54,7 +54,12 @@ function selectSuppliers(scope: Scope, clause: Sql) {
     SELECT a.id, a.status, a.requested_at, p.name, p.code,
       (SELECT json_build_object('balance', balance, 'creditLimit', credit_limit,
           'minimumOrder', p.minimum_order, 'acceptsDropship', p.accepts_dropship)
-        FROM customers WHERE id = a.customer_id AND a.status = 'active') AS terms
+        FROM customers WHERE id = a.customer_id AND a.status = 'active') AS terms,
+      (SELECT count(DISTINCT v.product_id) FROM variant_links l
+        JOIN variants v ON v.id = l.variant_id AND NOT v.is_archived
+        JOIN products ON products.id = v.product_id AND NOT products.is_archived
+        WHERE a.status IN ('ended', 'declined') AND l.affiliation_id = a.id
+          AND l.markup_rate IS NOT NULL) AS orphaned_product_count
     FROM affiliations a JOIN supplier_profiles p ON p.business_id = a.supplier_id
     WHERE a.reseller_id = ${scope.businessId} ${clause}`);
 }

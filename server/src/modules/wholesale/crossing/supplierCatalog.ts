@@ -88,6 +88,14 @@ export function buildDropshipStockSql(variantId: Sql): Sql {
     WHERE link.variant_id = ${variantId} AND link.markup_rate IS NOT NULL AND link.is_dropship), 0)`;
 }
 
+/** Whether the reseller's variant `variantId` is dropshipped by a supplier whose affiliation is not active. */
+export function buildIsOrphanedSql(variantId: Sql): Sql {
+  return sql`coalesce((
+    SELECT affiliations.status <> 'active'
+    FROM variant_links link JOIN affiliations ON affiliations.id = link.affiliation_id
+    WHERE link.variant_id = ${variantId} AND link.markup_rate IS NOT NULL AND link.is_dropship), false)`;
+}
+
 /** Copies the photos of a supplier's products into the reseller's images, cover first. */
 export async function copyProductPhotos(
   scope: TransactionScope,

@@ -2,6 +2,7 @@ import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { wholesaleApi } from '@persiana/contracts/wholesale';
 import { PICKUP, type OrderDelivery } from '@persiana/domain/orders/order';
 import { assertBranchAccess, type CommandContext } from '../../../http/context';
+import { assertBranchIsActive } from '../../business';
 import { getSupplierAccess } from '../crossing/supplierAccess';
 import { placeDropshipSale } from '../dropship/placeDropshipSale';
 import { createSupplierOrder } from './createSupplierOrder';
@@ -23,6 +24,7 @@ function buildDelivery(
 
 export async function placeSupplierOrder(context: CommandContext, input: Input) {
   const { affiliationId, branchId, destination } = input;
+  await assertBranchIsActive(context, branchId);
   const access = await getSupplierAccess(context, affiliationId);
   if (destination.kind === 'customer' && destination.recordsSale) {
     return placeDropshipSale(context, access, input, destination);

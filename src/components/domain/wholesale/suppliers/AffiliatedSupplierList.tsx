@@ -9,6 +9,7 @@ import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
 import { AffiliationTag } from '../statusTags';
 import { describeTerms } from '../wholesaleText';
+import { OrphanedProductsNotice } from './OrphanedProductsNotice';
 import { RequestSheet } from './RequestSheet';
 
 const AMOUNT_COLUMNS = ['minimumOrder', 'creditLimit', 'balance'] as const;
@@ -26,6 +27,11 @@ export function AffiliatedSupplierList({ findAction }: { findAction: MenuAction 
 
   return (
     <>
+      {query.data
+        ?.filter(({ orphanedProductCount }) => orphanedProductCount > 0)
+        .map((supplier) => (
+          <OrphanedProductsNotice key={supplier.id} supplier={supplier} />
+        ))}
       <DataList
         query={query}
         onPressItem={openSupplier}
