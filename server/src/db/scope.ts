@@ -15,7 +15,7 @@ export interface Scope {
   query<Row>(statement: Sql): Promise<Row[]>;
   /**
    * As `query`, but in a transaction it travels with the statements started beside it: see `execute`.
-   * Its rows may come back through JSON, so it must return no timestamp.
+   * Its rows may come back through JSON, with timestamps as text.
    */
   queryInBatch<Row>(statement: Sql): Promise<Row[]>;
 }
@@ -35,7 +35,7 @@ export interface TransactionScope extends Scope {
   insert(table: string, rows: readonly object[]): Promise<void>;
   /** Tells the business's devices, after commit, that a topic changed. */
   publish(topic: Topic, branchId?: string | null): void;
-  /** The same transaction on behalf of another business, with no user. Only for `wholesale/crossing`. */
+  /** The same transaction on behalf of another business, with no user. Only for `wholesale/crossing` and invitations. */
   enterBusiness(businessId: string): TransactionScope;
 }
 

@@ -7,16 +7,17 @@ export { empty, join, raw, sql, type Sql };
 
 const toColumnName = memoize(snakeCase);
 
+const buildColumnList = memoize((joinedKeys: string) => {
+  const columns = joinedKeys.split(',').map((key) => `"${toColumnName(key)}"`);
+  return raw(columns.join(', '));
+});
+
 /**
  * One INSERT for any number of rows of a business. The columns are the keys of the first row, so all
  * rows must have the same keys. `table` and the keys must never come from user input.
  */
 export function buildInsert(table: string, businessId: string, rows: readonly object[]): Sql {
-  const columns = raw(
-    Object.keys(rows[0] ?? {})
-      .map((key) => `"${toColumnName(key)}"`)
-      .join(', '),
-  );
+  const columns = buildColumnList(Object.keys(rows[0] ?? {}).join());
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
     for (const [key, value] of Object.entries(row)) {

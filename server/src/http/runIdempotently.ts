@@ -6,30 +6,41 @@ import type { TransactionScope } from '../db/scope';
 import { sql } from '../db/sql';
 import { createConflictError } from './errors';
 
+interface CommandClaim {
+  commandId: string;
+  contentHash: string;
+  isRepeat: boolean;
+}
+
 /**
- * Runs `work` once per `input.commandId`. A concurrent repeat waits on the first one's row. A refusal
- * rolls that row back, so it is never stored as the command's result.
+ * Inserts the command's row. A concurrent repeat waits on it. A refusal rolls it back, so a refusal is
+ * never stored as the command's result.
  */
-export async function runIdempotently<Result>(
+export async function claimCommand(
   scope: TransactionScope,
   endpoint: Endpoint,
   input: Record<string, unknown>,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const { commandId } = input;
-  if (typeof commandId !== 'string') return work();
-
+): Promise<CommandClaim> {
+  const commandId = String(input.commandId);
   const content = omit(input, endpoint.idempotencyExclusions ?? []);
   const contentHash = hash('sha256', JSON.stringify([endpoint.method, endpoint.path, content]));
-  const isThisCommand = sql`business_id = ${scope.businessId} AND id = ${commandId}`;
-
-  const inserted = await scope.query(
+  const insertedRows = await scope.queryInBatch(
     markPrepared(sql`
     INSERT INTO commands (business_id, id, content_hash)
     VALUES (${scope.businessId}, ${commandId}, ${contentHash})
     ON CONFLICT DO NOTHING RETURNING id`),
   );
-  if (inserted.length > 0) {
+  return { commandId, contentHash, isRepeat: insertedRows.length === 0 };
+}
+
+/** Runs `work` and stores its result or, for a repeat, returns the stored result. */
+export async function runClaimedCommand<Result>(
+  scope: TransactionScope,
+  { commandId, contentHash, isRepeat }: CommandClaim,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const isThisCommand = sql`business_id = ${scope.businessId} AND id = ${commandId}`;
+  if (!isRepeat) {
     const result = await work();
     scope.deferWrite(
       markPrepared(
@@ -49,4 +60,15 @@ export async function runIdempotently<Result>(
     );
   }
   return first.result;
+}
+
+/** Runs `work` once per `input.commandId`, or every time if the input has none. */
+export async function runIdempotently<Result>(
+  scope: TransactionScope,
+  endpoint: Endpoint,
+  input: Record<string, unknown>,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  if (typeof input.commandId !== 'string') return work();
+  return runClaimedCommand(scope, await claimCommand(scope, endpoint, input), work);
 }

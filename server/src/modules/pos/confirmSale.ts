@@ -1,10 +1,13 @@
-import type { SaleCommand } from '@persiana/contracts/pos';
-import { isPermitted, type CommandContext } from '../../http/context';
+import { posApi, type SaleCommand } from '@persiana/contracts/pos';
+import { runTransaction } from '../../db/runTransaction';
+import { isPermitted, type CommandContext, type RequestContext } from '../../http/context';
 import { createForbiddenError } from '../../http/errors';
+import { claimCommand, runClaimedCommand } from '../../http/runIdempotently';
 import { recordAudit } from '../audit';
-import { lockRegister, recomputeClosedRegister } from '../registers';
+import { recomputeClosedRegister } from '../registers';
 import { getStaffMember } from './listStaff';
 import { openSaleReview } from './reviews/openSaleReview';
+import { loadSaleInputs, type SaleInputs } from './sale/loadSaleInputs';
 import { recordCounterSale } from './sale/recordCounterSale';
 import { createSaleScope, toCashier, type Register, type SaleScope } from './sale/saleScope';
 
@@ -44,11 +47,22 @@ async function createOwnerScope(
   return scope;
 }
 
-export async function confirmSale(context: CommandContext, command: SaleCommand) {
-  const register = await lockRegister(context, command.registerId);
+async function recordNewSale(context: CommandContext, command: SaleCommand, inputs: SaleInputs) {
+  const { register } = inputs;
   const scope = await createOwnerScope(context, register, command);
-  await recordCounterSale(scope, command);
+  await recordCounterSale(scope, command, inputs);
   await openSaleReview(scope, command);
   if (register.status !== 'open') await recomputeClosedRegister(context, register.id, 'lateSale');
   return { saleId: command.commandId };
+}
+
+/** As under `defineCommand`, except that the command id shares a round trip with the first reads. */
+export function confirmSale(requestContext: RequestContext, command: SaleCommand) {
+  return runTransaction(requestContext, async (context) => {
+    const [claim, inputs] = await Promise.all([
+      claimCommand(context, posApi.confirmSale, command),
+      loadSaleInputs(context, command),
+    ]);
+    return runClaimedCommand(context, claim, () => recordNewSale(context, command, inputs));
+  });
 }

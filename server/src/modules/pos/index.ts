@@ -16,7 +16,7 @@ import { settleChargeJob, sweepChargesJob } from './terminal/sweepCharges';
 
 export const posModule: ServerModule = {
   routes: [
-    defineCommand(posApi.confirmSale, confirmSale),
+    defineRoute(posApi.confirmSale, confirmSale),
     defineRoute(posApi.getCounterSetup, getCounterSetup),
     defineRoute(posApi.listBestSellers, listBestSellers),
     defineRoute(posApi.getServerTime, async () => ({ readAt: new Date() })),

@@ -10,12 +10,17 @@ type LockedRegister = Pick<
 >;
 
 /** An open or closed register. Its status cannot change until the transaction ends. */
-export async function lockRegister(scope: TransactionScope, registerId: string) {
-  const [register] = await scope.query<LockedRegister>(
+export async function lockRegister(
+  scope: TransactionScope,
+  registerId: string,
+): Promise<LockedRegister> {
+  const [register] = await scope.queryInBatch<LockedRegister>(
     markPrepared(sql`
     SELECT id, branch_id, user_id, status, opened_at, closed_at FROM registers
     WHERE business_id = ${scope.businessId} AND id = ${registerId} FOR NO KEY UPDATE`),
   );
   if (!register) throw createNotFoundError('No encontramos esa caja.');
-  return register;
+  // In a batch, timestamps come back as text.
+  const { openedAt, closedAt } = register;
+  return { ...register, openedAt: new Date(openedAt), closedAt: closedAt && new Date(closedAt) };
 }

@@ -3,7 +3,7 @@ import type { SaleCommand } from '@persiana/contracts/pos';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { resolveListPrice, type VariantPrices } from '@persiana/domain/pricing/priceLists';
 import { listPricesInForce } from '../../catalog';
-import type { CommandLine } from './loadSaleLines';
+import type { CommandLine } from './loadSaleInputs';
 import type { SaleScope } from './saleScope';
 
 export async function checkUnitPrices(

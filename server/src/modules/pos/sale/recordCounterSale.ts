@@ -18,9 +18,9 @@ import { checkCashRounding } from './checkCashRounding';
 import { checkSurcharges } from './checkSurcharges';
 import { checkUnitPrices } from './checkUnitPrices';
 import { convertSaleQuote } from './convertSaleQuote';
-import { loadSaleLines } from './loadSaleLines';
+import type { SaleInputs } from './loadSaleInputs';
 import { recordHandedOverExchange } from './recordHandedOverExchange';
-import { listSalePromotions, repriceSale } from './repriceSale';
+import { repriceSale } from './repriceSale';
 import { reportRefusal, type SaleScope } from './saleScope';
 
 async function getSeller(scope: SaleScope, command: SaleCommand, quoteSellerId?: string | null) {
@@ -37,15 +37,16 @@ async function getSeller(scope: SaleScope, command: SaleCommand, quoteSellerId?:
 }
 
 /** Recomputes the sale from the catalog, and checks that the cashier was allowed to make it. */
-async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSale> {
+async function buildSale(
+  scope: SaleScope,
+  command: SaleCommand,
+  inputs: SaleInputs,
+): Promise<NewSale> {
+  const { lines } = inputs;
   const { commandId, customerId, priceListId, overrideId, isHandedOver } = command;
   const { business, branch, soldAt } = scope;
   const customer = customerId ? await getCustomer(scope, customerId) : null;
   const priceLists = priceListId ? await listPriceListRules(scope) : [];
-  const [lines, promotions] = await Promise.all([
-    loadSaleLines(scope, command),
-    listSalePromotions(scope, command),
-  ]);
   for (const line of lines) {
     await reportRefusal(scope, 'unsellable_line', () => assertLineIsSellable(line));
   }
@@ -56,7 +57,7 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   await checkUnitPrices(scope, command, unquotedLines, priceLists);
   await checkSurcharges(scope, command);
   await checkCashRounding(scope, command);
-  const { priced, charged: cart } = await repriceSale(scope, command, lines, promotions);
+  const { priced, charged: cart } = await repriceSale(scope, command, inputs);
   if (quote) await winQuotedOpportunity(scope, quote.id, quote.earlierSalesTotal + cart.total);
 
   const actions = listSaleOverrides({
@@ -90,9 +91,13 @@ async function buildSale(scope: SaleScope, command: SaleCommand): Promise<NewSal
   };
 }
 
-export async function recordCounterSale(scope: SaleScope, command: SaleCommand): Promise<void> {
+export async function recordCounterSale(
+  scope: SaleScope,
+  command: SaleCommand,
+  inputs: SaleInputs,
+): Promise<void> {
   const { exchange } = command;
-  const sale = await buildSale(scope, command);
+  const sale = await buildSale(scope, command, inputs);
   if (command.isHandedOver) {
     const { branch, soldAt, cart } = sale;
     await correctCountsForLateSale(scope, { branchId: branch.id, soldAt, lines: cart.lines });

@@ -4,10 +4,9 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { adjustToChargedTotal } from '@persiana/domain/pos/adjustToChargedTotal';
 import { roundCashTotal } from '@persiana/domain/pos/cashRounding';
 import { priceCart } from '@persiana/domain/pricing/priceCart';
-import type { Promotion } from '@persiana/domain/pricing/promotions';
 import { assertCouponIsUsable } from '@persiana/domain/promotions/coupons';
 import { findCoupon, listActivePromotions, redeemCoupon } from '../../promotions';
-import type { CommandLine } from './loadSaleLines';
+import type { CommandLine, SaleInputs } from './loadSaleInputs';
 import { reportRefusal, type SaleScope } from './saleScope';
 
 /** When the promotions of a handed-over sale were downloaded. Undefined means the current ones. */
@@ -32,10 +31,6 @@ async function redeemSaleCoupon(scope: SaleScope, command: SaleCommand, lines: C
   return coupon;
 }
 
-export function listSalePromotions(scope: SaleScope, command: SaleCommand): Promise<Promotion[]> {
-  return listActivePromotions(scope, getPromotionsTime(scope, command));
-}
-
 /**
  * Prices the sale again and counts its coupon. `charged` is `priced` after cash rounding or, for a
  * handed-over sale, at the total that was paid.
@@ -43,10 +38,12 @@ export function listSalePromotions(scope: SaleScope, command: SaleCommand): Prom
 export async function repriceSale(
   scope: SaleScope,
   command: SaleCommand,
-  lines: CommandLine[],
-  promotions: Promotion[],
+  { lines, currentPromotions }: SaleInputs,
 ) {
   const { payments, manualDiscount, exchange } = command;
+  const promotions = command.isHandedOver
+    ? await listActivePromotions(scope, getPromotionsTime(scope, command))
+    : currentPromotions;
   const priced = priceCart({
     lines,
     soldAt: scope.soldAt,

@@ -1,7 +1,7 @@
 import type { ChargeCommand } from '@persiana/contracts/terminal';
 import type { TransactionScope } from '../../../db/scope';
-import { lockRegister } from '../../registers';
 import { openSaleReview } from '../reviews/openSaleReview';
+import { loadSaleInputs } from '../sale/loadSaleInputs';
 import { recordCounterSale } from '../sale/recordCounterSale';
 import { createSaleScope, type Cashier } from '../sale/saleScope';
 
@@ -15,8 +15,8 @@ export async function recordDraft(
     index === command.paymentIndex ? { ...payment, reference } : payment,
   );
   const sale = { ...command, payments, isHandedOver: false };
-  const register = await lockRegister(scope, sale.registerId);
-  const saleScope = createSaleScope(scope, cashier, register, sale);
-  await recordCounterSale(saleScope, sale);
+  const inputs = await loadSaleInputs(scope, sale);
+  const saleScope = createSaleScope(scope, cashier, inputs.register, sale);
+  await recordCounterSale(saleScope, sale, inputs);
   await openSaleReview(saleScope, sale);
 }
