@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
-import { MessageView, PillButton, Stack } from '@/components/ui';
+import { NoResultsView, PillButton, Stack } from '@/components/ui';
 import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import { useProductSearch } from '@/hooks/pos/useProductSearch';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
@@ -22,7 +22,7 @@ function adjustLastLine(difference: number): void {
 
 export function ProductFinder(props: ProductSourceProps & { children: ReactNode }) {
   const { data, priceListId, onPick, onPickCustom, children } = props;
-  const { t } = useTranslation(['pos', 'common']);
+  const { t } = useTranslation('pos');
   const isWide = useIsWide();
   const inputRef = useRef<TextInput>(null);
   const search = useProductSearch(data, onPick);
@@ -76,13 +76,13 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
             activeIndex={isWide ? search.activeIndex : undefined}
             onPick={(result) => search.pickResult(result, query)}
             empty={
-              <MessageView icon="search" title={t('common:noResults.title')} body={t('noResults')}>
+              <NoResultsView hint={t('noResults')}>
                 <PillButton
                   variant="secondary"
                   label={t('customLine.offer')}
                   onPress={() => pickCustom(query)}
                 />
-              </MessageView>
+              </NoResultsView>
             }
           />
         )}
