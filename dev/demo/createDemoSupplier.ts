@@ -8,12 +8,12 @@ import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { getBusinessDate, shiftDate } from '@persiana/domain/time';
 import type { DevServer } from '../startDevServer';
 import { signInDemoUser } from './createDemoShop';
+import { DEMO_SUPPLIER_LOGIN } from './logins';
 import { drawBag, drawBottle, drawCan, drawJar, renderPicture } from './productPictures';
-
-export const DEMO_SUPPLIER_LOGIN = { email: 'mayorista@demo.test', name: 'Raúl Quiroga' };
 
 export type DemoSupplier = Awaited<ReturnType<typeof createDemoSupplier>>;
 
+const COST_PERCENTAGE = 35;
 const SHELF_LIFE_DAYS = 300;
 
 const PRODUCTS: [name: string, pesos: number, stock: number, drawing: string][] = [
@@ -54,7 +54,7 @@ export async function createDemoSupplier(server: DevServer) {
         sku: `CUY-${11 + index}`,
         category: 'Almacén',
         brand: 'Finca El Zonda',
-        cost: pesos * 35,
+        cost: pesos * COST_PERCENTAGE,
         isWholesaleVisible: true,
         imageIds: [image.id],
         variants: [{ price: pesos * 100, barcode: `CUY${11 + index}`, stock }],

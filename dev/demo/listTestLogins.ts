@@ -1,6 +1,4 @@
-import { DEMO_SUPPLIER_LOGIN } from './createDemoSupplier';
-import { DEMO_LOGINS } from './logins';
-import { DEMO_PIN } from './seedRegisters';
+import { DEMO_LOGINS, DEMO_PIN, DEMO_SUPPLIER_LOGIN } from './logins';
 
 /** One line per login, for the terminal and the dev console. */
 export function listTestLogins(): string[] {

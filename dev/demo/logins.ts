@@ -7,3 +7,8 @@ export const DEMO_LOGINS: Record<Role, { email: string; name: string }> = {
   salesperson: { email: 'vendedor@demo.test', name: 'Carla Benítez' },
   cashier: { email: 'cajero@demo.test', name: 'Nico Acuña' },
 };
+
+export const DEMO_SUPPLIER_LOGIN = { email: 'mayorista@demo.test', name: 'Raúl Quiroga' };
+
+/** The PIN of the demo's administrator and manager. */
+export const DEMO_PIN = '246810';

@@ -6,10 +6,8 @@ import { salesApi } from '@persiana/contracts/sales';
 import { syncApi, type CatalogEntry } from '@persiana/contracts/sync';
 import type { ContractClient } from '../apiClient';
 import type { DemoShop } from './createDemoShop';
+import { DEMO_PIN } from './logins';
 import { buildSale, openTill, type Basket, type DemoPaymentMethod } from './tills';
-
-/** The PIN of the demo's administrator and manager. */
-export const DEMO_PIN = '246810';
 
 async function openShift(user: ContractClient, branchId: string) {
   const till = await openTill(user, branchId);

@@ -27,23 +27,19 @@ async function buildLine(shop: DemoShop, search: string, unitCount: number) {
   return { variantId: variant.id, quantity: unitCount * ONE_UNIT };
 }
 
-async function saveSupplier({ admin }: DemoShop, fields: { name: string }): Promise<string> {
-  const [existing] = (await admin.call(purchasingApi.listSuppliers, { search: fields.name })).items;
-  const { id } = existing
-    ? await admin.call(purchasingApi.updateSupplier, {
-        ...fields,
-        supplierId: existing.id,
-        version: existing.version,
-      })
-    : await admin.call(purchasingApi.createSupplier, fields);
-  return id;
+async function updateSupplier({ admin }: DemoShop, fields: { name: string }): Promise<string> {
+  const [supplier] = (await admin.call(purchasingApi.listSuppliers, { search: fields.name })).items;
+  if (!supplier) throw new Error(`No demo supplier matches "${fields.name}"`);
+  const { id: supplierId, version } = supplier;
+  await admin.call(purchasingApi.updateSupplier, { ...fields, supplierId, version });
+  return supplierId;
 }
 
 async function seedReceipts(shop: DemoShop): Promise<void> {
   const expiry = shiftDate(getBusinessDate(), 120);
   await shop.manager.call(purchasingApi.receiveGoods, {
     branchId: shop.mainBranchId,
-    supplierId: await saveSupplier(shop, SUPPLIERS.groceries),
+    supplierId: await updateSupplier(shop, SUPPLIERS.groceries),
     reference: 'R 0002-00018834',
     lines: [
       { ...(await buildLine(shop, 'Yerba mate suave', 24)), unitCost: 286_000 },
@@ -52,7 +48,7 @@ async function seedReceipts(shop: DemoShop): Promise<void> {
   });
   await shop.manager.call(purchasingApi.receiveGoods, {
     branchId: shop.mainBranchId,
-    supplierId: await saveSupplier(shop, SUPPLIERS.dairy),
+    supplierId: await updateSupplier(shop, SUPPLIERS.dairy),
     reference: 'A 0005-00007712',
     lines: [
       {

@@ -33,8 +33,8 @@ const WEB_ORDERS: DemoOrder[] = [
     items: { termo: '1', 'mate calabaza': '1' },
     details: {
       ...SHIPPING,
-      name: 'Tomás Aguirre',
-      email: 'tomas.aguirre@example.test',
+      name: 'Bruno Salas',
+      email: 'bruno.salas@example.test',
       phone: '351 555-0172',
       street: 'Obispo Trejo 410',
       city: 'Córdoba',
@@ -167,7 +167,7 @@ export async function seedStore(shop: DemoShop): Promise<void> {
   }
   await postCallback(shop.server.url + getCallbackPath('messaging', shop.businessId), {
     id: randomUUID(),
-    name: 'Delia Ferreyra',
+    name: 'Delia Moyano',
     phone: '+54 9 341 555-0175',
     text: 'Hola! Me preparás 2 yerbas de 1kg, medio kilo de queso y una gaseosa grande? Gracias',
   });

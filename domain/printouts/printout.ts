@@ -1,4 +1,5 @@
 import { html, SafeHtml, type HtmlValue } from '../text/html';
+import type { PrintedAmount } from './describeAmounts';
 
 /** A self-contained HTML page, ready to print or to turn into a PDF. */
 export interface Printout {
@@ -35,6 +36,6 @@ export function renderParagraphs(rows: readonly HtmlValue[]): SafeHtml[] {
   return rows.filter(Boolean).map((row) => html`<p>${row}</p>`);
 }
 
-export function renderAmountRow({ label, value }: { label: string; value: string }): SafeHtml {
+export function renderAmountRow({ label, value }: PrintedAmount): SafeHtml {
   return html`<p class="amount-row"><span>${label}</span><span>${value}</span></p>`;
 }

@@ -9,7 +9,7 @@ import {
   countProduct,
   createTwoBranchShop,
   getBranchStock,
-  sendAndReceive,
+  sendAndReceiveTransfer,
 } from '../support/stock';
 import { setUpTestServer } from '../support/testServer';
 
@@ -110,7 +110,7 @@ test('scans made with no connection are counted after reconnecting', async () =>
 
 test('a manager resolves a missing unit as lost', async () => {
   const shop = await createTwoBranchShop(server);
-  const { transferId } = await sendAndReceive(shop, await createProduct(shop), 5000, 4000);
+  const { transferId } = await sendAndReceiveTransfer(shop, await createProduct(shop), 5000, 4000);
   const page = await browser.openApp(shop.admin, { route: `/transfers/${transferId}` });
   await getButton(page, 'Resolver').click();
   await page.getByRole('radio', { name: 'Se perdió' }).click();

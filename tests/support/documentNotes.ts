@@ -14,7 +14,7 @@ export function buildNote(invoice, amount, overrides = {}) {
   };
 }
 
-export async function issueAndWait(shop, endpoint, input) {
+export async function issueAuthorizedDocument(shop, endpoint, input) {
   return waitForDocument(shop, (await shop.admin.call(endpoint, input)).documentId);
 }
 

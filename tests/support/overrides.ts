@@ -8,8 +8,8 @@ export function setPin(manager, pin = TEST_PIN) {
 
 /** The id of an override for `actions`, granted to `user` by the shop's administrator. */
 export async function grantOverride(shop, user, actions, branchId = shop.branchId) {
-  shop.pinIsSet ??= setPin(shop.admin);
-  await shop.pinIsSet;
+  shop.pinSetup ??= setPin(shop.admin);
+  await shop.pinSetup;
   const request = { branchId, managerId: shop.admin.id, pin: TEST_PIN, actions };
   return (await user.call(overridesApi.grantOverride, request)).overrideId;
 }

@@ -65,7 +65,7 @@ export async function sendTransfer(shop, product, quantity) {
   return { transferId: id, lineId: lines[0].id };
 }
 
-export async function sendAndReceive(shop, product, sent, received) {
+export async function sendAndReceiveTransfer(shop, product, sent, received) {
   const { transferId, lineId } = await sendTransfer(shop, product, sent);
   await shop.admin.call(transfersApi.receiveTransfer, {
     transferId,
@@ -88,7 +88,7 @@ export async function countProduct(shop, { variantId }, quantity, mode = 'replac
   return countId;
 }
 
-export async function submitAndApprove(shop, countId, isComplete = false) {
+export async function submitAndApproveCount(shop, countId, isComplete = false) {
   await shop.admin.call(stockCountsApi.submitStockCount, { countId, isComplete });
   await shop.admin.call(stockCountsApi.reviewStockCount, { countId, status: 'approved' });
 }

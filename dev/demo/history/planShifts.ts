@@ -11,7 +11,7 @@ import { createRandom, type Random } from '../../createRandom';
 
 export const HISTORY_DAY_COUNT = 90;
 
-/** Per till, from Sunday. */
+/** Per shift, from Sunday. */
 const SALE_COUNTS_BY_WEEKDAY = [7, 11, 12, 12, 13, 15, 17];
 const SELLING_HOURS = [
   9, 10, 10, 11, 11, 11, 12, 12, 12, 13, 14, 15, 16, 17, 17, 18, 18, 18, 19, 19, 19, 20,
@@ -20,7 +20,7 @@ const COUNTER_METHODS = ['cash', 'cash', 'terminal', 'terminal', 'transfer'] as 
 /** Prices and costs were lower by this rate for each 30 days back. */
 const MONTHLY_INFLATION = 200;
 
-export interface Till {
+interface ShiftAssignment {
   branchId: string;
   userId: string;
   commissionRate: number;
@@ -45,14 +45,14 @@ function planLines(random: Random, catalog: Goods[], daysAgo: number) {
   }));
 }
 
-function pickOrigin(random: Random, till: Till) {
-  const draw = till.takesOrders ? random.pickInteger(1, 12) : null;
+function pickOrigin(random: Random, assignment: ShiftAssignment) {
+  const draw = assignment.takesOrders ? random.pickInteger(1, 12) : null;
   if (draw === 1 || draw === 2) return { channel: 'web', method: 'transfer' } as const;
   if (draw === 3) return { channel: 'messaging', method: 'transfer' } as const;
   return { channel: 'pos', method: random.pickItem(COUNTER_METHODS) } as const;
 }
 
-function planShift(random: Random, catalog: Goods[], till: Till, daysAgo: number) {
+function planShift(random: Random, catalog: Goods[], assignment: ShiftAssignment, daysAgo: number) {
   const date = shiftDate(getBusinessDate(), -daysAgo);
   const { start } = getDateInterval(date);
   const getTime = (hour: number, minute: number) => addMinutes(start, 60 * hour + minute);
@@ -62,25 +62,25 @@ function planShift(random: Random, catalog: Goods[], till: Till, daysAgo: number
   const sales = range(saleCount).map(() => {
     const soldAt = getTime(random.pickItem(SELLING_HOURS), random.pickInteger(0, 59));
     const { lines, total } = priceCart({ lines: planLines(random, catalog, daysAgo), soldAt });
-    const origin = pickOrigin(random, till);
+    const origin = pickOrigin(random, assignment);
     return {
-      ...till,
+      ...assignment,
       ...origin,
       id: generateId(),
       registerId,
       soldAt,
       total,
-      lines: settleLines(lines, 'RI', till.commissionRate),
+      lines: settleLines(lines, 'RI', assignment.commissionRate),
     };
   });
   const times = { openedAt: getTime(8, 45), closedAt: getTime(21, 10) };
-  return { ...till, ...times, id: registerId, sales: sortBy(sales, ['soldAt']) };
+  return { ...assignment, ...times, id: registerId, sales: sortBy(sales, ['soldAt']) };
 }
 
-/** One shift per till on each of the past days, oldest first. */
-export function planShifts(catalog: Goods[], tills: Till[]): PastShift[] {
+/** One shift per assignment on each of the past days, oldest first. */
+export function planShifts(catalog: Goods[], assignments: ShiftAssignment[]): PastShift[] {
   const random = createRandom('history');
   return range(HISTORY_DAY_COUNT, 0, -1).flatMap((daysAgo) =>
-    tills.map((till) => planShift(random, catalog, till, daysAgo)),
+    assignments.map((assignment) => planShift(random, catalog, assignment, daysAgo)),
   );
 }

@@ -15,7 +15,7 @@ async function announceOrder(notification: UserNotification): Promise<void> {
 export function useOrderNotifications(): void {
   const { t } = useTranslation('orders');
   const unread = useUnreadOrders();
-  // Null until the first reply, whose orders were waiting before the app started.
+  // Null until the first result, cached or fetched, whose orders are not announced.
   const lastActivityAt = useRef<string | null>(null);
 
   useEffect(() => {

@@ -6,9 +6,10 @@ import { set } from 'es-toolkit/compat';
 import { z } from 'zod';
 import { hasPermission, ROLES } from '@persiana/domain/access/permissions';
 import { addBranch, addMember } from '../../support/shop';
+import { createTwoBranchShop } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
 import { createCheckedClient } from '../../support/users';
-import { createTwoBranchShop, listSampledAreas } from './sampledAreas';
+import { listSampledAreas } from './sampledAreas';
 
 const server = setUpTestServer();
 

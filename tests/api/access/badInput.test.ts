@@ -4,15 +4,16 @@ import { before, describe, test } from 'node:test';
 import { cloneDeep, flattenObject, partition, uniq, uniqBy } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import { encodeCursor } from '@persiana/server/db/paging';
+import { createTwoBranchShop } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
-import { createTwoBranchShop, listSampledAreas } from './sampledAreas';
+import { listSampledAreas } from './sampledAreas';
 
 const server = setUpTestServer();
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const MAX_FIELDS_PER_ENDPOINT = 40;
 
-const HOSTILE_VALUES = {
+const INVALID_VALUES = {
   null: null,
   boolean: true,
   'empty array': [],
@@ -49,7 +50,7 @@ function listMutations(endpoint, validInput) {
     ...Object.keys(flattenObject(validInput)),
   ]);
   return paths.slice(0, MAX_FIELDS_PER_ENDPOINT).flatMap((path) =>
-    Object.entries(HOSTILE_VALUES)
+    Object.entries(INVALID_VALUES)
       .filter(([kind, value]) => isSendable(endpoint, path, kind, value))
       .map(([kind, value]) => ({ kind, path, input: set(cloneDeep(validInput), path, value) })),
   );

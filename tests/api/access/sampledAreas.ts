@@ -1,14 +1,8 @@
 import { createRequire } from 'node:module';
 import { uniq } from 'es-toolkit';
 import { REGISTERED_ENDPOINTS } from '@persiana/contracts/registry';
-import { addBranch, createShop } from '../../support/shop';
 
 const importSamples = createRequire(__filename);
-
-export async function createTwoBranchShop(server) {
-  const shop = await createShop(server);
-  return { ...shop, secondBranchId: await addBranch(shop) };
-}
 
 /** Each area's endpoints with their samples. `ACCESS_AREAS=pos,sales` limits a run to those areas. */
 export function listSampledAreas() {

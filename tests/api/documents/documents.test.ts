@@ -9,7 +9,7 @@ import {
   buildNote,
   createMixedRateInvoice,
   getAuthorityCopy,
-  issueAndWait,
+  issueAuthorizedDocument,
 } from '../../support/documentNotes';
 import {
   createAuthorizedInvoice,
@@ -66,7 +66,10 @@ describe('invoicing a sale later', () => {
   test('covers what was not returned', async () => {
     const saleId = await sellProduct(shop, { price: 1000, quantity: 3000, issuesInvoice: false });
     await returnGoods(shop, saleId);
-    assert.equal((await issueAndWait(shop, documentsApi.invoiceSale, { saleId })).total, 2000);
+    assert.equal(
+      (await issueAuthorizedDocument(shop, documentsApi.invoiceSale, { saleId })).total,
+      2000,
+    );
   });
 
   test('succeeds once among concurrent attempts', async () => {
@@ -85,8 +88,12 @@ describe('invoicing a sale later', () => {
       vatCondition: 'RI',
     });
     assert.equal(
-      (await issueAndWait(shop, documentsApi.invoiceSale, { saleId: invoice.saleId, customerId }))
-        .letter,
+      (
+        await issueAuthorizedDocument(shop, documentsApi.invoiceSale, {
+          saleId: invoice.saleId,
+          customerId,
+        })
+      ).letter,
       'A',
     );
   });
@@ -151,8 +158,16 @@ describe('the VAT book', () => {
       issuer,
       await confirmSale(issuer, [await createProduct(issuer, { price: 777, vatRate: 'exempt' })]),
     );
-    await issueAndWait(issuer, documentNotesApi.createCreditNote, buildNote(invoice, 3333));
-    await issueAndWait(issuer, documentNotesApi.createDebitNote, buildNote(invoice, 1001));
+    await issueAuthorizedDocument(
+      issuer,
+      documentNotesApi.createCreditNote,
+      buildNote(invoice, 3333),
+    );
+    await issueAuthorizedDocument(
+      issuer,
+      documentNotesApi.createDebitNote,
+      buildNote(invoice, 1001),
+    );
     await createRejectedInvoice(issuer);
     month = invoice.issueDate.slice(0, 7);
   });

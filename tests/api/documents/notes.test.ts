@@ -9,7 +9,7 @@ import {
   buildNote,
   createMixedRateInvoice,
   getAuthorityCopy,
-  issueAndWait,
+  issueAuthorizedDocument,
 } from '../../support/documentNotes';
 import {
   createAuthorizedInvoice,
@@ -28,7 +28,7 @@ before(async () => (shop = await createShop(server)));
 describe('notes', () => {
   test("a whole credit note repeats the invoice's lines", async () => {
     const invoice = await getDocument(shop, (await createMixedRateInvoice(shop)).id);
-    const note = await issueAndWait(
+    const note = await issueAuthorizedDocument(
       shop,
       documentNotesApi.createCreditNote,
       buildNote(invoice, invoice.total),
@@ -40,7 +40,7 @@ describe('notes', () => {
   });
 
   test('a partial credit note takes a share of each VAT rate', async () => {
-    const note = await issueAndWait(
+    const note = await issueAuthorizedDocument(
       shop,
       documentNotesApi.createCreditNote,
       buildNote(await createMixedRateInvoice(shop), 4000),
@@ -76,7 +76,11 @@ describe('notes', () => {
     const invoice = await createAuthorizedInvoice(shop);
     const { typeCode, relatedInvoice } = await getAuthorityCopy(
       server,
-      await issueAndWait(shop, documentNotesApi.createDebitNote, buildNote(invoice, 500)),
+      await issueAuthorizedDocument(
+        shop,
+        documentNotesApi.createDebitNote,
+        buildNote(invoice, 500),
+      ),
     );
     assert.deepEqual([typeCode, relatedInvoice.number], [7, invoice.number]);
   });
@@ -84,12 +88,12 @@ describe('notes', () => {
   test("notes change the customer's balance when asked to", async () => {
     const customer = await createCustomer(shop);
     const invoice = await createAuthorizedInvoice(shop, { customerId: customer.id });
-    await issueAndWait(
+    await issueAuthorizedDocument(
       shop,
       documentNotesApi.createDebitNote,
       buildNote(invoice, 500, { postsToAccount: true }),
     );
-    await issueAndWait(
+    await issueAuthorizedDocument(
       shop,
       documentNotesApi.createCreditNote,
       buildNote(invoice, 200, { postsToAccount: true }),

@@ -14,7 +14,7 @@ import {
 import { createProduct } from '../../support/products';
 import { getSale } from '../../support/refunds';
 import { addBranch, addMember, createShop } from '../../support/shop';
-import { sendAndReceive } from '../../support/stock';
+import { sendAndReceiveTransfer } from '../../support/stock';
 import { createStore, placeWebOrder, sendInboundMessage, waitForMail } from '../../support/store';
 import { setUpTestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -155,7 +155,7 @@ describe('moving an order to another branch', () => {
     const store = await createStore(server);
     const shop = { ...store, secondBranchId: await addBranch(store) };
     const { orderId, email } = await placeWebOrder(shop);
-    await sendAndReceive(shop, shop.product, 10_000, 10_000);
+    await sendAndReceiveTransfer(shop, shop.product, 10_000, 10_000);
     return { shop, orderId, email, move: { orderId, branchId: shop.secondBranchId } };
   }
 

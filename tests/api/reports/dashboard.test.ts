@@ -15,7 +15,7 @@ import { addMember, createShop } from '../../support/shop';
 import {
   countProduct,
   createTwoBranchShop,
-  sendAndReceive,
+  sendAndReceiveTransfer,
   sendTransfer,
 } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
@@ -27,7 +27,7 @@ const ATTENTION_CAUSES = {
   documents: (shop) => createRejectedInvoice(shop),
   closedRegisters: (shop) => closeRegister(shop.admin, shop.branchId),
   incomingTransfers: (shop, product) => sendTransfer(shop, product, 1000),
-  transferDiscrepancies: (shop, product) => sendAndReceive(shop, product, 2000, 1000),
+  transferDiscrepancies: (shop, product) => sendAndReceiveTransfer(shop, product, 2000, 1000),
   overdueCustomers: (shop) => createCustomer(shop, { balance: 1000, dueDate: '2025-03-10' }),
   async stockCounts(shop, product) {
     const countId = await countProduct(shop, product, 1000);

@@ -15,7 +15,7 @@ import {
   filterRows,
   getMonday,
 } from '../../support/generatedMonth/expectedFigures';
-import { MONTH, playMonth, PREVIOUS_PERIOD } from '../../support/generatedMonth/playMonth';
+import { MONTH, simulateMonth, PREVIOUS_PERIOD } from '../../support/generatedMonth/simulateMonth';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -41,7 +41,7 @@ let lines;
 let money;
 
 before(async () => {
-  shop = await playMonth(server);
+  shop = await simulateMonth(server);
   lines = filterRows(shop.journal.lines, MONTH);
   money = filterRows(shop.journal.money, MONTH);
 });

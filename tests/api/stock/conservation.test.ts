@@ -51,7 +51,7 @@ const OPERATIONS = {
 
   async count({ shop, product, quantity }) {
     const { onHand } = await stock.getBranchStock(shop, product);
-    await stock.submitAndApprove(shop, await stock.countProduct(shop, product, quantity));
+    await stock.submitAndApproveCount(shop, await stock.countProduct(shop, product, quantity));
     return quantity - onHand;
   },
 

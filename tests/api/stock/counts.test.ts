@@ -12,7 +12,7 @@ import {
   countProduct,
   getBranchStock,
   receiveGoods,
-  submitAndApprove,
+  submitAndApproveCount,
 } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -38,7 +38,7 @@ describe('counts', () => {
     await confirmSale(shop, [product]);
     const countId = await countProduct(shop, product, 8000);
     await confirmSale(shop, [{ ...product, quantity: 2000 }]);
-    await submitAndApprove(shop, countId);
+    await submitAndApproveCount(shop, countId);
     assert.equal(await getOnHand(product), 6000);
   });
 
@@ -46,7 +46,7 @@ describe('counts', () => {
     const product = await createProduct(shop, { stock: 10_000 });
     await countProduct(shop, product, 10_000);
     await confirmSale(shop, [product]);
-    await submitAndApprove(shop, await countProduct(shop, product, 9000));
+    await submitAndApproveCount(shop, await countProduct(shop, product, 9000));
     assert.equal(await getOnHand(product), 9000);
   });
 
@@ -58,7 +58,7 @@ describe('counts', () => {
     const entry = { ...buildScanEntry(countId, product), countedAt: new Date().toISOString() };
     await confirmSale(shop, [product]);
     await shop.admin.call(stockCountsApi.recordCountedQuantity, entry);
-    await submitAndApprove(shop, countId);
+    await submitAndApproveCount(shop, countId);
     assert.equal(await getOnHand(product), 0);
   });
 
@@ -89,7 +89,7 @@ describe('counts', () => {
   ]) {
     test(`an uncounted product ends at ${expected} when isComplete is ${isComplete}`, async () => {
       const uncounted = await createProduct(shop, { stock: 10_000 });
-      await submitAndApprove(
+      await submitAndApproveCount(
         shop,
         await countProduct(shop, await createProduct(shop), 1000),
         isComplete,
@@ -126,7 +126,7 @@ describe('an offline sale that syncs after a later count was approved', () => {
   async function syncAfterApproval(product, counted) {
     const sale = await buildSaleCommand(shop, [product], { isHandedOver: true });
     const countId = await countProduct(shop, product, counted);
-    await submitAndApprove(shop, countId);
+    await submitAndApproveCount(shop, countId);
     await shop.admin.call(posApi.confirmSale, sale);
     return countId;
   }
@@ -161,17 +161,17 @@ describe('an offline sale that syncs after a later count was approved', () => {
   test('is no difference of the next count', async () => {
     const product = await createProduct(shop, { stock: 10_000 });
     const sale = await buildSaleCommand(shop, [product], { isHandedOver: true });
-    await submitAndApprove(shop, await countProduct(shop, product, 9000));
+    await submitAndApproveCount(shop, await countProduct(shop, product, 9000));
     const nextCountId = await countProduct(shop, product, 9000);
     await shop.admin.call(posApi.confirmSale, sale);
-    await submitAndApprove(shop, nextCountId);
+    await submitAndApproveCount(shop, nextCountId);
     assert.equal(await getOnHand(product), 9000);
   });
 });
 
 test('an offline sale rung up after a count is deducted', async () => {
   const product = await createProduct(shop, { stock: 10_000 });
-  await submitAndApprove(shop, await countProduct(shop, product, 9000));
+  await submitAndApproveCount(shop, await countProduct(shop, product, 9000));
   await confirmSale(shop, [product], { isHandedOver: true });
   assert.equal(await getOnHand(product), 8000);
 });

@@ -10,7 +10,7 @@ import {
   draftTransfer,
   getBranchStock,
   getTransfer,
-  sendAndReceive,
+  sendAndReceiveTransfer,
   sendTransfer,
 } from '../../support/stock';
 import { setUpTestServer } from '../../support/testServer';
@@ -120,14 +120,14 @@ for (const { received, outcome, origin, destination } of [
 ]) {
   test(`${received} received of 5000 sent, with the difference resolved as ${outcome}`, async () => {
     const product = await createProduct(shop, { stock: 10_000 });
-    const line = await sendAndReceive(shop, product, 5000, received);
+    const line = await sendAndReceiveTransfer(shop, product, 5000, received);
     await shop.admin.call(transfersApi.resolveDiscrepancy, { ...line, outcome, quantity: 1000 });
     assert.deepEqual(await getDistribution(product), { origin, inTransit: 0, destination });
   });
 }
 
 test('a discrepancy stays open until all of it is resolved', async () => {
-  const line = await sendAndReceive(shop, await createProduct(shop), 5000, 3000);
+  const line = await sendAndReceiveTransfer(shop, await createProduct(shop), 5000, 3000);
   const statuses = [];
   for (const outcome of ['arrived', 'lost']) {
     await shop.admin.call(transfersApi.resolveDiscrepancy, { ...line, outcome, quantity: 1000 });
@@ -137,7 +137,7 @@ test('a discrepancy stays open until all of it is resolved', async () => {
 });
 
 test('a resolution cannot exceed the difference', async () => {
-  const line = await sendAndReceive(shop, await createProduct(shop), 5000, 4000);
+  const line = await sendAndReceiveTransfer(shop, await createProduct(shop), 5000, 4000);
   const resolution = { ...line, outcome: 'arrived', quantity: 2000 };
   assert.equal(
     (await shop.admin.expectRefusal(transfersApi.resolveDiscrepancy, resolution)).code,

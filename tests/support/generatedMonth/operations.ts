@@ -22,7 +22,7 @@ function toItems(lines) {
   return lines.map(({ product, unitCount }) => ({ ...product, quantity: unitCount * 1000 }));
 }
 
-export async function playSale(shop, { coupon = null, delayMs = 0 } = {}) {
+export async function simulateSale(shop, { coupon = null, delayMs = 0 } = {}) {
   const seller = shop.random.pickItem(shop.sellers);
   const branchId = shop.random.pickItem(seller.branchIds);
   const method = shop.random.pickItem(['cash', 'terminal', 'transfer', 'account']);
@@ -44,15 +44,15 @@ export async function playSale(shop, { coupon = null, delayMs = 0 } = {}) {
   return sale;
 }
 
-function playCouponSale(shop) {
-  return playSale(shop, { coupon: COUPON });
+function simulateCouponSale(shop) {
+  return simulateSale(shop, { coupon: COUPON });
 }
 
-function playLateOfflineSale(shop) {
-  return playSale(shop, { delayMs: OFFLINE_DELAY_MS });
+function simulateLateOfflineSale(shop) {
+  return simulateSale(shop, { delayMs: OFFLINE_DELAY_MS });
 }
 
-async function playOrder(shop) {
+async function simulateOrder(shop) {
   const { branchId, admin } = shop;
   const seller = { id: admin.id, name: 'Ana Prueba', commissionRate: 0 };
   const lines = pickLines(shop, seller, null);
@@ -63,21 +63,21 @@ async function playOrder(shop) {
   shop.journal.addSale({ ...toArgentineTime(Date.now()), ...origin, lines });
 }
 
-async function playReturn(shop) {
+async function simulateReturn(shop) {
   const sale = shop.random.pickItem(shop.refundableSales);
   pull(shop.refundableSales, [sale]);
   await returnGoods(shop, sale.id);
   shop.journal.addReturn(sale);
 }
 
-async function playCancellation(shop, sale = shop.random.pickItem(shop.refundableSales)) {
+async function simulateCancellation(shop, sale = shop.random.pickItem(shop.refundableSales)) {
   pull(shop.refundableSales, [sale]);
   await cancelSale(shop, sale.id);
   shop.journal.addCancellation(sale);
 }
 
-async function playSameDayCancellation(shop) {
-  await playCancellation(shop, await playSale(shop));
+async function simulateSameDayCancellation(shop) {
+  await simulateCancellation(shop, await simulateSale(shop));
 }
 
 function pickMovement({ random, branchIds }) {
@@ -85,32 +85,32 @@ function pickMovement({ random, branchIds }) {
   return { branchId: random.pickItem(branchIds), method, amount: random.pickInteger(1, 2_000_000) };
 }
 
-async function playCollection(shop) {
+async function simulateCollection(shop) {
   const movement = pickMovement(shop);
   await collectPayment(shop, shop.customer, movement);
   shop.journal.addMoney({ ...movement, concept: 'Cobranzas' });
 }
 
-async function playExpense(shop) {
+async function simulateExpense(shop) {
   const movement = pickMovement(shop);
   await createExpense(shop, { ...movement, category: 'rent' });
   shop.journal.addMoney({ ...movement, amount: -movement.amount, concept: 'Alquiler' });
 }
 
-async function playIncome(shop) {
+async function simulateIncome(shop) {
   const movement = pickMovement(shop);
   await createExpense(shop, { ...movement, kind: 'income', category: 'loan' });
   shop.journal.addMoney({ ...movement, concept: 'Préstamos' });
 }
 
 export const OCCASIONAL_OPERATIONS = [
-  playCouponSale,
-  playReturn,
-  playCollection,
-  playLateOfflineSale,
-  playExpense,
-  playCancellation,
-  playOrder,
-  playSameDayCancellation,
-  playIncome,
+  simulateCouponSale,
+  simulateReturn,
+  simulateCollection,
+  simulateLateOfflineSale,
+  simulateExpense,
+  simulateCancellation,
+  simulateOrder,
+  simulateSameDayCancellation,
+  simulateIncome,
 ];

@@ -28,7 +28,7 @@ export const receiveTransfer = defineBranchSample(async ({ shop }) => {
 });
 
 export const resolveDiscrepancy = defineBranchSample(async ({ shop }) => ({
-  ...(await stock.sendAndReceive(shop, await createProduct(shop), 2000, 1000)),
+  ...(await stock.sendAndReceiveTransfer(shop, await createProduct(shop), 2000, 1000)),
   outcome: 'lost',
   quantity: 1000,
 }));

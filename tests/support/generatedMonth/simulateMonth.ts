@@ -2,7 +2,7 @@ import { mock } from 'node:test';
 import { range } from 'es-toolkit';
 import { foldPendingTotals } from '@persiana/server/modules/reports/index';
 import { createMonthShop } from './createMonthShop';
-import { OCCASIONAL_OPERATIONS, playSale } from './operations';
+import { OCCASIONAL_OPERATIONS, simulateSale } from './operations';
 
 export const MONTH = { from: '2025-03-01', to: '2025-03-31' };
 export const PREVIOUS_PERIOD = { from: '2025-01-29', to: '2025-02-28' };
@@ -29,24 +29,24 @@ async function raiseCost(shop, product) {
   ]);
 }
 
-async function playDay(shop, dayIndex) {
+async function simulateDay(shop, dayIndex) {
   for (const [slotIndex, [firstHour, lastHour]] of HOUR_RANGES.entries()) {
     const minute = shop.random.pickInteger(60 * firstHour, 60 * lastHour + 59);
     mock.timers.setTime(START_TIME + (dayIndex * 24 * 60 + minute) * 60_000);
-    await playSale(shop);
+    await simulateSale(shop);
     const operationIndex = dayIndex * HOUR_RANGES.length + slotIndex;
     await OCCASIONAL_OPERATIONS[operationIndex % OCCASIONAL_OPERATIONS.length](shop);
   }
 }
 
-/** Plays the month with a mocked clock, and resolves with the shop and its journal. */
-export async function playMonth(server) {
+/** Simulates the month with a mocked clock, and resolves with the shop and its journal. */
+export async function simulateMonth(server) {
   const shop = await createMonthShop(server);
   mock.timers.enable({ apis: ['Date'], now: START_TIME });
   try {
     for (const dayIndex of range(DAY_COUNT)) {
       if (dayIndex === COST_CHANGE_DAY) await raiseCost(shop, shop.products[0]);
-      await playDay(shop, dayIndex);
+      await simulateDay(shop, dayIndex);
       if (dayIndex % FOLD_INTERVAL_DAYS === 0) await foldPendingTotals(server.runtime);
     }
   } finally {
