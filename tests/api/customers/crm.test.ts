@@ -204,6 +204,15 @@ describe('a segment', () => {
     });
   }
 
+  test('of one branch subtracts a return that another branch took', async () => {
+    const ownShop = await createShop(server);
+    const { id: customerId } = await createCustomer(ownShop);
+    const saleId = await confirmSale(ownShop, [await createProduct(ownShop)], { customerId });
+    await returnGoods(ownShop, saleId, { branchId: await addBranch(ownShop), method: 'transfer' });
+    const rules = { branch: { id: ownShop.branchId, name: 'Sucursal 1' }, minSpent: 1 };
+    assert.equal((await ownShop.admin.call(campaignsApi.countSegment, { rules })).customerCount, 0);
+  });
+
   test('saved under a name in use replaces it', async () => {
     await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'a' } });
     await shop.admin.call(campaignsApi.saveSegment, { name: 'Fieles', rules: { tag: 'b' } });

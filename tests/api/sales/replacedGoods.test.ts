@@ -1,8 +1,9 @@
-/** Refunds of goods that the customer got through a swap or an exchange. */
+/** Goods that the customer got through a swap or an exchange. */
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { refundsApi } from '@persiana/contracts/refunds';
-import { createCustomer, getBalance } from '../../support/customers';
+import { salesApi } from '@persiana/contracts/sales';
+import { createCustomer, getBalance, getProfile } from '../../support/customers';
 import { createProduct } from '../../support/products';
 import {
   buildReturn,
@@ -93,6 +94,20 @@ test('a payment that a swap inherited is not refunded by the first sale too', as
 test('goods sold on account are not exchanged under another customer', async () => {
   const saleId = await sellShirt('account');
   await assert.rejects(exchangeShirt(saleId, 100_000, { customerId: null }), /mismo cliente/);
+});
+
+test('a swap changes no total of the sales history', async () => {
+  await swapShirt(await sellShirt('cash'));
+  assert.deepEqual(await shop.admin.call(salesApi.getSalesTotals), {
+    count: 1,
+    total: 100_000,
+    refundedTotal: 0,
+  });
+});
+
+test('a swap is not another purchase of its customer', async () => {
+  await swapShirt(await sellShirt('cash'));
+  assert.equal((await getProfile(shop, customer)).purchaseCount, 1);
 });
 
 test('the swap of free goods is marked as a swap', async () => {

@@ -66,7 +66,7 @@ export function buildSegmentSource(context: RequestContext, rules: SegmentRules)
         sum(s.total - coalesce(r.total, 0)) AS spent
       FROM sales s LEFT JOIN (
         SELECT sale_id, sum(total) AS total FROM refunds
-        WHERE branch_id = ANY (${branchIds}) GROUP BY sale_id
+        WHERE business_id = ${context.businessId} GROUP BY sale_id
       ) r ON r.sale_id = s.id
       WHERE s.customer_id IS NOT NULL AND ${isCountedSale}
       GROUP BY s.customer_id

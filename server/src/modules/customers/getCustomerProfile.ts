@@ -17,7 +17,8 @@ export async function getCustomerProfile(
         WHERE customer_id = c.id AND due_date < ${getBusinessDate()}) AS overdue_amount,
       purchases.*
     FROM customers c, LATERAL (
-      SELECT count(*) AS purchase_count,
+      SELECT count(*) FILTER (WHERE NOT EXISTS (
+          SELECT FROM refunds WHERE exchange_sale_id = s.id AND kind = 'swap')) AS purchase_count,
         coalesce(sum(s.total - (SELECT coalesce(sum(total), 0) FROM refunds WHERE sale_id = s.id)), 0)
           AS amount_spent
       FROM sales s
