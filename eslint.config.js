@@ -51,6 +51,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**/*.tsx', 'src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message:
+            'A string outside a text component crashes React Native, though a browser renders it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['server/**/*.ts'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
