@@ -42,7 +42,7 @@ export const overridesApi = {
       managerId: idSchema,
       pin: pinSchema,
       actions: z.array(z.enum(OVERRIDE_ACTIONS)).min(1).max(OVERRIDE_ACTIONS.length),
-      detail: createOptionalTextSchema(300).describe('What the manager was shown'),
+      detail: createOptionalTextSchema(500).describe('What the manager was shown'),
     }),
     output: z.object({ overrideId: idSchema }),
   }),

@@ -5,11 +5,13 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { listSaleOverrides } from '@persiana/domain/pos/listSaleOverrides';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { sumPayments } from '@persiana/domain/sales/payments';
+import { i18n } from '@/i18n';
 import { assertCartIsSellable } from '@/services/pos/assertCartIsSellable';
 import { buildQueuedSale } from '@/services/pos/buildQueuedSale';
+import { describeRefundPayments } from '@/services/pos/describeRefundPayments';
 import type { CounterSale } from '@/services/pos/priceCounterCart';
 import { submitSale } from '@/services/pos/submitSale';
-import { updateCart } from '@/stores/useCartStore';
+import { listSurplusPayments, updateCart } from '@/stores/useCartStore';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useOverride } from '../overrides/useOverride';
 import { useWorkspace } from '../useWorkspace';
@@ -20,6 +22,22 @@ function findConnectionNeed({ cart, tenders }: CounterSale, needsPin: boolean) {
   if (cart.coupon?.maxUses) return 'coupon';
   if (tenders.some((tender) => tender.terminalId)) return 'terminal';
   return needsPin ? 'override' : null;
+}
+
+/** What a manager reads before giving their PIN. */
+function describeSale({ priced, customer, cart, exchangeCredit }: CounterSale): string {
+  const { total, manualDiscount } = priced;
+  const sale = i18n.t(`pos:overrideDetail.${manualDiscount > 0 ? 'discounted' : 'plain'}`, {
+    total: formatMoney(total),
+    discount: formatMoney(manualDiscount),
+    customer: customer?.name ?? i18n.t('pos:finalConsumer'),
+  });
+  if (!cart.exchange) return sale;
+  return i18n.t('pos:overrideDetail.exchange', {
+    sale,
+    credit: formatMoney(cart.exchange.credit),
+    payout: describeRefundPayments(listSurplusPayments(cart, exchangeCredit)),
+  });
 }
 
 /** The caller renders `overrideSheet`. */
@@ -51,12 +69,7 @@ export function useConfirmSale(data: CounterData) {
       throw new RuleViolation('needs_connection', t(`needsConnection.${connectionNeed}`));
     }
 
-    const { total, manualDiscount } = sale.priced;
-    const detail = t(manualDiscount > 0 ? 'overrideDetail.discounted' : 'overrideDetail.plain', {
-      total: formatMoney(total),
-      discount: formatMoney(manualDiscount),
-      customer: sale.customer?.name ?? t('finalConsumer'),
-    });
+    const detail = describeSale(sale);
     const override = await requestOverride({ branchId: branch.id, actions, detail });
     if (!override) return false;
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoney, type Centavos } from '@persiana/domain/numbers/money';
+import type { MethodAmount } from '@persiana/domain/sales/payments';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import { describeRefundPayments } from '@/services/pos/describeRefundPayments';
 import { useOverride } from '../overrides/useOverride';
 
 interface RefundSummary {
@@ -15,12 +17,15 @@ interface RefundSummary {
 export function useRefundOverride({ action, saleId, branchId, amount }: RefundSummary) {
   const { t } = useTranslation('sales');
   const { requestOverride, overrideSheet } = useOverride();
-  const detail = t('refund.overrideDetail', {
-    code: formatSaleCode(saleId),
-    amount: formatMoney(amount),
-  });
-  return {
-    requestOverride: () => requestOverride({ branchId, actions: [action], detail }),
-    overrideSheet,
-  };
+
+  function requestRefundOverride(payments: readonly MethodAmount[]) {
+    const detail = t('refund.overrideDetail', {
+      code: formatSaleCode(saleId),
+      amount: formatMoney(amount),
+      payout: describeRefundPayments(payments),
+    });
+    return requestOverride({ branchId, actions: [action], detail });
+  }
+
+  return { requestOverride: requestRefundOverride, overrideSheet };
 }

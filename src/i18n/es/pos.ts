@@ -150,6 +150,7 @@ export const pos = {
     exceedLimitHint: 'Se pasa por {{excess}}. Lo autoriza un encargado.',
   },
   overrideDetail: {
+    exchange: '{{sale}} Vuelven productos por {{credit}}. {{payout}}',
     plain: 'Venta de {{total}} a {{customer}}.',
     discounted: 'Venta de {{total}} a {{customer}}, con {{discount}} de descuento.',
   },

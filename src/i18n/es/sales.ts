@@ -92,7 +92,9 @@ export const sales = {
       'Los productos vuelven al stock y, si hay factura, se emite la nota de crédito. No se puede deshacer.',
     confirm: 'Confirmar devolución',
     done: 'Registramos la devolución de {{amount}}.',
-    overrideDetail: 'Venta {{code}} · {{amount}}',
+    overrideDetail: 'Vuelven productos por {{amount}} de la venta {{code}}. {{payout}}',
+    payout: 'Se devuelven {{payments}}.',
+    noPayout: 'No se devuelve dinero.',
     nothingLeft: {
       title: 'No queda nada para devolver',
       body: 'Esta venta ya se devolvió entera o está anulada.',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { refundsApi } from '@persiana/contracts/refunds';
 import type { SaleDetail } from '@persiana/contracts/sales';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
 import { getDefaultRefundMethod } from '@persiana/domain/refunds/refund';
 import { FormSheet, TextField } from '@/components/forms';
 import { AppText } from '@/components/ui';
@@ -26,7 +27,8 @@ export function CancelSaleSheet({ sale, onClose }: { sale: SaleDetail; onClose()
   const form = useSchemaForm(cancellationSchema, {
     defaultValues: { reason: '', method: getDefaultRefundMethod(sale) },
     async onSubmit(cancellation) {
-      const override = await requestOverride();
+      const payments = planRefundPayments(amount, cancellation.method, sale.paymentHistory);
+      const override = await requestOverride(payments);
       if (!override) return;
       await cancelSale({ saleId: sale.id, ...cancellation, ...override });
       showToast(t('cancellation.done'));

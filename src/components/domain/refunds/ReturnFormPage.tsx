@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refundsApi, returnSchema, type ReturnRequest } from '@persiana/contracts/refunds';
 import { formatMoney } from '@persiana/domain/numbers/money';
+import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
 import { getDefaultRefundMethod } from '@persiana/domain/refunds/refund';
 import {
   computeRefundTotal,
@@ -47,7 +48,8 @@ export function ReturnFormPage({
       message: t('refund.confirmBody'),
       confirmLabel: t('refund.confirm'),
     });
-    const override = isConfirmed && (await requestOverride());
+    const payments = planRefundPayments(amount, request.method, sale.paymentHistory);
+    const override = isConfirmed && (await requestOverride(payments));
     if (!override) return;
     const refund = await returnGoods({ ...request, ...override, branchId });
     showToast(t('refund.done', { amount: formatMoney(refund.total) }));

@@ -43,7 +43,7 @@ export function SwapFormPage({ sale, header, children }: RefundFormProps) {
   });
 
   async function submitSwap(request: { lines: SwapLine[] }): Promise<void> {
-    const override = await requestOverride();
+    const override = await requestOverride([]);
     if (!override) return;
     const { saleId } = await swapVariants({ ...target, ...request, ...override });
     showToast(t('swap.done'));

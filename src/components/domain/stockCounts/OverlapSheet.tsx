@@ -1,5 +1,6 @@
 /** Approves a count once the manager has said which of its differences are already recorded. */
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { stockCountsApi, type CountOverlap } from '@persiana/contracts/stockCounts';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
@@ -52,7 +53,8 @@ export function OverlapSheet({ countId, overlaps, onClose }: OverlapSheetProps) 
     >
       <AppText color="muted">{t('overlap.body')}</AppText>
       {overlaps.map((overlap, index) => (
-        <Stack key={overlap.lineId} gap="xs">
+        <Stack key={overlap.lineId} gap="sm">
+          <Divider />
           <AppText variant="strong">{overlap.name}</AppText>
           <AppText>{describeOverlap(overlap)}</AppText>
           <ChoiceField
