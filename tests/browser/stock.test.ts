@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { expect, getButton, getField, getFigure, getText, setUpBrowser } from '../support/browser';
 import { createProduct } from '../support/products';
 import { confirmSale } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
 import {
+  adjustStock,
   buildLot,
   countProduct,
   createTwoBranchShop,
@@ -58,6 +60,20 @@ test('each crossing of a minimum raises one notification', async () => {
   await expect.poll(() => page.evaluate('bodies.length')).toBe(1);
   await confirmSale(shop, [yerba, coffee]);
   await expect.poll(() => page.evaluate('bodies')).toEqual(expectedBodies);
+});
+
+test('a manager approves a difference that was already adjusted without repeating it', async () => {
+  const shop = await createShop(server);
+  const product = await createProduct(shop, { stock: 10_000 });
+  const countId = await countProduct(shop, product, 8000);
+  await shop.admin.call(stockCountsApi.submitStockCount, { countId });
+  await adjustStock(shop, product, -2000);
+  const page = await browser.openApp(shop.admin, { route: `/stock/counts/${countId}` });
+  await getButton(page, 'Aprobar').click();
+  await page.getByRole('radio', { name: /^Sí, dejar 8/ }).click();
+  await getButton(page, 'Aprobar y ajustar').click();
+  await expect(getText(page, /Aprobado por/)).toBeVisible();
+  assert.equal((await getBranchStock(shop, product)).onHand, 8000);
 });
 
 test('a cashier counts by scanning and a manager approves the difference', async () => {
