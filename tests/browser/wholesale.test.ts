@@ -55,7 +55,7 @@ async function buyWithShipping(storeUrl) {
   await getField(page, 'Nombre y apellido').fill(SHOPPER.name);
   await getField(page, 'Correo electrónico').fill(generateEmail());
   await getField(page, 'Teléfono').fill(SHOPPER.phone);
-  await page.getByRole('radio', { name: 'Envío a domicilio' }).check();
+  await page.getByRole('radio', { name: /^Envío a domicilio/ }).check();
   await getField(page, 'Calle, número y departamento').fill('Mitre 120');
   await getField(page, 'Localidad').fill('Rosario');
   await getField(page, 'Código postal').fill('2000');
