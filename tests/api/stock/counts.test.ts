@@ -4,6 +4,7 @@ import { posApi } from '@persiana/contracts/pos';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import { listOpenReviews } from '../../support/offlineSales';
 import { createProduct, getLots } from '../../support/products';
+import { buildReturn } from '../../support/refunds';
 import { buildSaleCommand, confirmSale } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import {
@@ -166,6 +167,34 @@ describe('an offline sale that syncs after a later count was approved', () => {
     await shop.admin.call(posApi.confirmSale, sale);
     await submitAndApproveCount(shop, nextCountId);
     assert.equal(await getOnHand(product), 9000);
+  });
+});
+
+describe('the returned unit of an offline exchange', () => {
+  /** One of ten units is sold, comes back in an exchange that stays unsent, and is counted. */
+  async function countAfterExchange() {
+    const product = await createProduct(shop, { stock: 10_000 });
+    const saleId = await confirmSale(shop, [product]);
+    const command = await buildSaleCommand(shop, [await createProduct(shop)], {
+      exchange: await buildReturn(shop, saleId, { credit: product.price }),
+      payments: [],
+      isHandedOver: true,
+    });
+    return { product, command, countId: await countProduct(shop, product, 10_000) };
+  }
+
+  test('is added once when it syncs before the count is approved', async () => {
+    const { product, command, countId } = await countAfterExchange();
+    await shop.admin.call(posApi.confirmSale, command);
+    await submitAndApproveCount(shop, countId);
+    assert.equal(await getOnHand(product), 10_000);
+  });
+
+  test('is added once when it syncs after the count is approved', async () => {
+    const { product, command, countId } = await countAfterExchange();
+    await submitAndApproveCount(shop, countId);
+    await shop.admin.call(posApi.confirmSale, command);
+    assert.equal(await getOnHand(product), 10_000);
   });
 });
 

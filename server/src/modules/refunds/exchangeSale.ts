@@ -9,13 +9,13 @@ import { assertCashWasAvailable } from './assertCashWasAvailable';
 import { refundSale } from './refundSale';
 
 async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
-  const { total, payments, creditPayments, customerId } = await refundSale(scope, {
+  const { total, payments, creditPayments, restocks, customerId } = await refundSale(scope, {
     ...exchange,
     id: generateId(),
     kind: 'exchange',
     branchId: newSale.branch.id,
     registerId: newSale.registerId,
-    exchangeSale: { id: newSale.id, total: newSale.cart.total },
+    exchangeSale: { id: newSale.id, total: newSale.cart.total, soldAt: newSale.soldAt },
   });
   if (total !== exchange.credit) {
     const message = `Lo que se devuelve vale ${formatMoney(total)}. Empezá el cambio de nuevo.`;
@@ -28,6 +28,7 @@ async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, 
     throw new RuleViolation('customer_changed', message);
   }
   await assertCashWasAvailable(scope, newSale.registerId, payments);
+  return restocks;
 }
 
 /** Why `exchangeSale` would refuse the return, or null if it would accept it. Writes nothing. */
@@ -47,7 +48,8 @@ export async function findExchangeRefusal(
 
 /** Takes goods back and records `newSale`, which they pay for as far as they go. */
 export async function exchangeSale(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
-  await refundReturnedGoods(scope, exchange, newSale);
+  const restocks = await refundReturnedGoods(scope, exchange, newSale);
   const exchangeCredit = Math.min(exchange.credit, newSale.cart.total);
-  return recordSale(scope, { ...newSale, exchangeCredit });
+  const result = await recordSale(scope, { ...newSale, exchangeCredit });
+  return { ...result, restocks };
 }

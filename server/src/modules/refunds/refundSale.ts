@@ -28,7 +28,7 @@ export interface NewRefund extends RefundPayout {
   lines?: readonly RequestedLine[];
   reason: string | null;
   /** The new sale of an exchange. The refund pays for it first. */
-  exchangeSale?: { id: string; total: Centavos };
+  exchangeSale?: { id: string; total: Centavos; soldAt?: Date };
 }
 
 type Part = ReturnedPart<StoredSaleLine>;
@@ -86,7 +86,11 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     await markSaleCancelled(scope, saleId);
   }
   const restocks = parts.flatMap((part) => listRestocks(branchId, part));
-  await moveStock(scope, { reason: 'return', referenceId: saleId, note: reason }, restocks);
+  await moveStock(
+    scope,
+    { reason: 'return', referenceId: saleId, note: reason, occurredAt: exchangeSale?.soldAt },
+    restocks,
+  );
   const { payments, creditPayments } = await payRefund(scope, sale, refund, {
     total,
     exchangeCredit,
@@ -131,6 +135,7 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     total,
     payments,
     creditPayments,
+    restocks,
     customerId: sale.customerId,
     refundedAt,
     hasCreditNote: creditNoteId !== null,

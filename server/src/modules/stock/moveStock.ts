@@ -26,6 +26,8 @@ interface MovementCause {
   reason: StockMovementReason;
   referenceId: string;
   note?: string | null;
+  /** When the goods moved, if that was before this transaction. */
+  occurredAt?: Date;
 }
 
 type NetChange = Required<LotChange> & { lotId: string };
@@ -129,6 +131,7 @@ export async function moveStock(
     referenceId: cause.referenceId,
     note: cause.note,
     userId: scope.userId,
+    ...(cause.occurredAt && { occurredAt: cause.occurredAt }),
   }));
   const [totalsByLot] = await Promise.all([
     upsertLots(scope, changes),

@@ -9,7 +9,7 @@ import { reviewStockCount } from './reviewStockCount';
 import { startStockCount } from './startStockCount';
 import { submitStockCount } from './submitStockCount';
 
-export { correctCountsForLateSale } from './correctCountsForLateSale';
+export { correctCountsForLateReturn, correctCountsForLateSale } from './lateSyncCorrections';
 
 export const stockCountsModule: ServerModule = {
   routes: [

@@ -6,6 +6,7 @@ import { PAYMENT_LABELS, type MethodAmount } from '@persiana/domain/sales/paymen
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { exchangeSale, findExchangeRefusal } from '../../refunds';
 import { recordSale, type NewSale } from '../../sales';
+import { correctCountsForLateReturn } from '../../stockCounts';
 import { recordExchangePayout } from '../reviews/refusedExchangePayout';
 import type { SaleScope } from './saleScope';
 
@@ -26,7 +27,12 @@ export async function recordHandedOverExchange(
   const refusal = isUnauthorized
     ? 'No estaba autorizada.'
     : await findExchangeRefusal(scope, exchange, sale);
-  if (refusal === null) return exchangeSale(scope, exchange, sale);
+  if (refusal === null) {
+    const { restocks, ...result } = await exchangeSale(scope, exchange, sale);
+    const { branch, soldAt } = sale;
+    await correctCountsForLateReturn(scope, { branchId: branch.id, soldAt, lines: restocks });
+    return result;
+  }
 
   const paidAmount = sumBy(sale.payments, (payment) => payment.amount);
   const payouts = await recordExchangePayout(scope, exchange, sale);

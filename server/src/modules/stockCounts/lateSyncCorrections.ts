@@ -1,18 +1,20 @@
 import { sumBy } from 'es-toolkit';
+import type { Quantity } from '@persiana/domain/numbers/quantity';
 import type { StockDemand } from '@persiana/domain/stock/allocateLines';
 import type { LotAllocation } from '@persiana/domain/stock/lots';
 import type { CountStatus } from '@persiana/domain/stockCounts/countStatus';
 import { planCountReversal } from '@persiana/domain/stockCounts/planCountAdjustment';
 import type { TransactionScope } from '../../db/scope';
 import { sql } from '../../db/sql';
-import { moveStock, queryVariantRows } from '../stock';
+import { moveStock, queryVariantRows, type LotChange } from '../stock';
 
-const MOVEMENT_NOTE = 'El faltante era una venta sin sincronizar';
+const LATE_SALE_NOTE = 'El faltante era una venta sin sincronizar';
+const LATE_RETURN_NOTE = 'El sobrante era un cambio sin sincronizar';
 
-interface LateSale {
+interface LateSale<Line extends StockDemand = StockDemand> {
   branchId: string;
   soldAt: Date;
-  lines: readonly StockDemand[];
+  lines: readonly Line[];
 }
 
 interface CountedLine {
@@ -44,6 +46,12 @@ async function lockCountedLines(scope: TransactionScope, { branchId, soldAt, lin
   );
 }
 
+function addToBaseline(scope: TransactionScope, lineId: string, quantity: Quantity) {
+  return scope.execute(
+    sql`UPDATE stock_count_lines SET expected = expected + ${quantity} WHERE id = ${lineId}`,
+  );
+}
+
 function listRemovedLots(scope: TransactionScope, branchId: string, line: CountedLine) {
   return scope.query<LotAllocation>(sql`
     SELECT lot.batch_code, lot.expiry, -sum(m.quantity) AS quantity
@@ -64,17 +72,35 @@ export async function correctCountsForLateSale(scope: TransactionScope, sale: La
     const quantity = sumBy(sale.lines, (line) =>
       line.variantId === variantId ? line.quantity : 0,
     );
-    await scope.query(
-      sql`UPDATE stock_count_lines SET expected = expected - ${quantity} WHERE id = ${id}`,
-    );
+    await addToBaseline(scope, id, -quantity);
     scope.publish('stockCounts', branchId);
     if (status !== 'approved') continue;
 
     const lots = planCountReversal(await listRemovedLots(scope, branchId, countedLine), quantity);
     await moveStock(
       scope,
-      { reason: 'count', referenceId: countId, note: MOVEMENT_NOTE },
+      { reason: 'count', referenceId: countId, note: LATE_SALE_NOTE },
       lots.map((lot) => ({ ...lot, branchId, variantId, name })),
+    );
+  }
+}
+
+/** The same for the goods that a late exchange restocked, which the count took as a surplus. */
+export async function correctCountsForLateReturn(
+  scope: TransactionScope,
+  exchange: LateSale<LotChange>,
+) {
+  for (const { id, countId, status, variantId } of await lockCountedLines(scope, exchange)) {
+    const restocks = exchange.lines.filter((line) => line.variantId === variantId);
+    const quantity = sumBy(restocks, (lot) => lot.quantity);
+    await addToBaseline(scope, id, quantity);
+    scope.publish('stockCounts', exchange.branchId);
+    if (status !== 'approved') continue;
+
+    await moveStock(
+      scope,
+      { reason: 'count', referenceId: countId, note: LATE_RETURN_NOTE },
+      restocks.map((lot) => ({ ...lot, quantity: -lot.quantity })),
     );
   }
 }
