@@ -32,5 +32,5 @@ export function useModalDismissal(onClose: () => void) {
     };
   }, [opener]);
 
-  return ref;
+  return { ref };
 }

@@ -1,13 +1,11 @@
+import { without } from 'es-toolkit';
 import { create } from 'zustand';
 
-export const useModalStore = create(() => ({ openCount: 0 }));
+/** The open modals, with the front one last. */
+export const useModalStore = create<{ openIds: string[] }>(() => ({ openIds: [] }));
 
-function addToOpenCount(difference: number): void {
-  useModalStore.setState(({ openCount }) => ({ openCount: openCount + difference }));
-}
-
-/** Counts a modal as open. Returns the function that counts it as closed. */
-export function registerOpenModal(): () => void {
-  addToOpenCount(1);
-  return () => addToOpenCount(-1);
+/** Puts a modal in front of the open ones. Returns the function that removes it. */
+export function registerOpenModal(modalId: string): () => void {
+  useModalStore.setState(({ openIds }) => ({ openIds: [...openIds, modalId] }));
+  return () => useModalStore.setState(({ openIds }) => ({ openIds: without(openIds, modalId) }));
 }

@@ -144,3 +144,16 @@ test("a coupon's last day is saved as the following midnight in Argentina", asyn
   const { endsAt } = await shop.admin.call(promotionsApi.checkCoupon, { couponCode: 'VERANO' });
   assert.equal(endsAt, '2099-03-01T03:00:00.000Z');
 });
+
+test("a stale edit shows the server's reason", async () => {
+  const shop = await createShop(server);
+  const route = `/products/${(await createProduct(shop)).id}/edit`;
+  const stalePage = await browser.openApp(shop.admin, { route });
+  await getField(stalePage, 'Nombre').fill('Yerba suave');
+  const otherPage = await browser.openApp(shop.admin, { route });
+  await getField(otherPage, 'Nombre').fill('Yerba fuerte');
+  await saveProduct(otherPage);
+
+  await getButton(stalePage, 'Guardar producto').click();
+  await expect(stalePage.getByRole('alert')).toContainText('Alguien cambió estos datos');
+});

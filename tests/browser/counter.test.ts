@@ -267,3 +267,18 @@ test('a screen opened over the counter does not make it render the whole catalog
   await expect(getText(page, 'Invitá a quienes')).toBeVisible();
   assert.ok((await page.locator('button').count()) < 200);
 });
+
+test('an upright tablet shows the catalog beside the cart', async () => {
+  const { shop } = await setUpShop(YERBA, SUGAR);
+  const viewport = { width: 768, height: 1024 };
+  const page = await openCounter(browser, shop, { viewport, hasTouch: true });
+  await page.getByRole('button', { name: YERBA.name }).tap();
+  await expect(getFigure(page, 'Venta actual')).toContainText(YERBA.name);
+  await expect(page.getByRole('button', { name: SUGAR.name })).toBeVisible();
+});
+
+test('a tablet as wide as a computer does not raise its keyboard', async () => {
+  const { shop } = await setUpShop(YERBA);
+  const page = await openCounter(browser, shop, { viewport: DESKTOP, hasTouch: true });
+  await expect(getSearchField(page)).not.toBeFocused();
+});

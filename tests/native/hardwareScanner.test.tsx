@@ -8,11 +8,11 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 
 /** Renders the input, lets its timer run once, and reports whether it asked for the focus. */
-function renderInput({ focusedInput = null, openCount = 0 } = {}) {
+function renderInput({ focusedInput = null, openIds = [] } = {}) {
   const onScan = jest.fn();
   const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(focusedInput);
-  useModalStore.setState({ openCount });
+  useModalStore.setState({ openIds });
   render(<HardwareScannerInput onScan={onScan} />);
   jest.runOnlyPendingTimers();
   return { onScan, hasRequestedFocus: focus.mock.calls.length > 0 };
@@ -27,7 +27,7 @@ test('it leaves the focus in an input that is being edited', () => {
 });
 
 test('it does not take the focus behind a sheet', () => {
-  expect(renderInput({ openCount: 1 }).hasRequestedFocus).toBe(false);
+  expect(renderInput({ openIds: ['sheet'] }).hasRequestedFocus).toBe(false);
 });
 
 test("a scanner's Enter reports the code", () => {

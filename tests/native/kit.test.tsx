@@ -1,9 +1,10 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { ScreenLayer } from '@/components/shell/ScreenLayer';
 import { CalendarButton } from '@/components/ui/CalendarButton';
 import { Sheet } from '@/components/ui/Sheet';
 import '@/i18n';
@@ -53,6 +54,27 @@ test('a sheet hides the keyboard of the field behind it', () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   renderSheet();
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a screen reader cannot reach the screen behind a sheet', () => {
+  renderOnPhone(
+    <ScreenLayer>
+      <Text>Ventas</Text>
+      <Sheet title="Filtros" onClose={jest.fn()} />
+    </ScreenLayer>,
+  );
+  expect(screen.queryByText('Ventas')).toBeNull();
+  expect(screen.getByText('Filtros')).toBeOnTheScreen();
+});
+
+test('a screen reader reaches only the front one of two sheets', () => {
+  renderOnPhone(
+    <Sheet title="Cobrar" onClose={jest.fn()}>
+      <Sheet title="Autorización" onClose={jest.fn()} />
+    </Sheet>,
+  );
+  expect(screen.queryByText('Cobrar')).toBeNull();
+  expect(screen.getByText('Autorización')).toBeOnTheScreen();
 });
 
 test("the calendar reports the device's day, also late at night", () => {

@@ -45,11 +45,13 @@ export function findHorizontalOverflow(page) {
   });
 }
 
-/** Amounts and dates that are broken over two lines. */
+/** Amounts, dates, CUITs and document numbers that are broken over two lines. */
 export function findWrappedNumbers(page) {
   return page.evaluate(() =>
-    Array.from(document.querySelectorAll('#root [dir]:not(:has(*))'))
-      .filter((element) => /^(−?\$\s[\d.,]+|\d{2}\/\d{2}\/\d{4})$/.test(element.textContent))
+    Array.from(document.querySelectorAll('#root :is([dir], [dir] span):not(:has(*))'))
+      .filter((element) =>
+        /^(−?\$\s[\d.,]+|\d{2}\/\d{2}\/\d{4}|\d+(-\d+)+)$/.test(element.textContent),
+      )
       .filter((element) => {
         const range = document.createRange();
         range.selectNodeContents(element);

@@ -32,6 +32,7 @@ export default function CampaignsScreen() {
           {
             title: t('columns.status'),
             flex: 1.2,
+            noWrap: true,
             render: (campaign) => <CampaignStatusTag campaign={campaign} />,
           },
           ...DELIVERY_OUTCOMES.map((outcome) => ({

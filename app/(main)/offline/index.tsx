@@ -58,11 +58,12 @@ export default function SaleQueueScreen() {
         header={<SaleQueueOverview />}
         empty={otherCount > 0 ? <></> : allSentView}
         columns={[
-          { title: t('columns.sale'), render: ({ id }) => formatSaleCode(id) },
+          { title: t('columns.sale'), noWrap: true, render: ({ id }) => formatSaleCode(id) },
           { title: t('columns.soldAt'), render: ({ receipt }) => formatDateTime(receipt.soldAt) },
           { title: t('columns.cashier'), render: ({ userName }) => userName },
           {
             title: t('columns.status'),
+            noWrap: true,
             render: ({ errorMessage }) => <UnsyncedTag hasFailed={errorMessage !== undefined} />,
           },
           {

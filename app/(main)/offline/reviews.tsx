@@ -71,6 +71,7 @@ export default function SaleReviewsScreen() {
           { title: t('common:branch'), render: ({ branchName }) => branchName },
           {
             title: t('columns.status'),
+            noWrap: true,
             render: ({ status }) => <ReviewStatusTag status={status} />,
           },
           { title: t('columns.total'), isNumeric: true, render: ({ total }) => formatMoney(total) },

@@ -58,6 +58,7 @@ export default function PricesScreen() {
           {
             title: t('history.columns.status'),
             flex: 0.7,
+            noWrap: true,
             render: (repricing) => <RepricingTag repricing={repricing} />,
           },
         ]}

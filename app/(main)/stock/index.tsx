@@ -26,7 +26,7 @@ export default function StockScreen() {
 
   const columns: Column<StockSummary>[] = [
     { title: t('product'), flex: 3, render: (item) => item.name },
-    { title: t('status'), flex: 1.2, render: (item) => <StockLevelTag {...item} /> },
+    { title: t('status'), flex: 1.2, noWrap: true, render: (item) => <StockLevelTag {...item} /> },
     ...STOCK_FIGURES.map((figure) => ({
       title: t(`figures.${figure}`),
       isNumeric: true,

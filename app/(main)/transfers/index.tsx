@@ -99,6 +99,7 @@ export default function TransfersScreen() {
             },
             {
               title: t('stock:status'),
+              noWrap: true,
               render: (transfer) => <TransferStatusTag status={transfer.status} />,
             },
             {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText, Row, Sheet, Stack } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { metrics, palette, radius } from '@/theme';
+import { metrics, palette, radius, space } from '@/theme';
 import { AccountPanel } from './AccountPanel';
 
 function getInitials(name: string): string {
@@ -38,7 +38,7 @@ export function AccountButton({ showsNames }: AccountButtonProps) {
             </AppText>
           </Stack>
           {showsNames && (
-            <Stack fill gap="none">
+            <Stack fill gap="none" style={styles.names}>
               <AppText variant="strong" numberOfLines={1}>
                 {branch.name}
               </AppText>
@@ -60,6 +60,8 @@ export function AccountButton({ showsNames }: AccountButtonProps) {
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.pill },
+  // Keeps an ellipsis inside the rounded end of the button.
+  names: { paddingRight: space.sm },
   avatar: {
     backgroundColor: palette.tint,
     borderColor: palette.brandLine,

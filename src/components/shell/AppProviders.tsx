@@ -8,6 +8,7 @@ import { queryClient } from '@/services/api/queryCache';
 import { palette } from '@/theme';
 import { paperTheme } from '@/theme/paperTheme';
 import { ConfirmationHost } from './ConfirmationHost';
+import { ScreenLayer } from './ScreenLayer';
 import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }: { children: ReactNode }) {
@@ -20,7 +21,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         */}
         <KeyboardAvoidingView behavior="padding" style={styles.root}>
           <PaperProvider theme={paperTheme}>
-            {children}
+            <ScreenLayer>{children}</ScreenLayer>
             <ConfirmationHost />
           </PaperProvider>
         </KeyboardAvoidingView>

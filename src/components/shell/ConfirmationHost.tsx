@@ -23,6 +23,7 @@ export function ConfirmationHost() {
 
   return (
     <Sheet
+      isNarrow
       title={title}
       onClose={() => submitAnswer(false)}
       footer={

@@ -1,6 +1,7 @@
 /** All text goes through here, so that it takes its font and colour from the theme. */
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { metrics, palette, textStyles, type ColorName, type TextVariant } from '@/theme';
+import { preventNumberBreaks } from './preventNumberBreaks';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,6 +17,7 @@ export function AppText({
   align,
   shrinks,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'muted' : 'ink';
@@ -29,6 +31,8 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {preventNumberBreaks(children)}
+    </Text>
   );
 }

@@ -27,14 +27,16 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False gives the sheet a fixed height, for content with a list of its own. */
   scrolls?: boolean;
+  /** For a short question, so that as a dialog it stands out from the dialog behind it. */
+  isNarrow?: boolean;
 }
 
-function SheetOverlay({ title, onClose, children, footer, scrolls = true }: SheetProps) {
+function SheetOverlay({ title, onClose, children, footer, scrolls = true, isNarrow }: SheetProps) {
   const { t } = useTranslation();
   const isDialog = !useIsCompact();
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const bottomInset = useBottomInset();
-  const dialogRef = useModalDismissal(onClose);
+  const modalProps = useModalDismissal(onClose);
   const opacity = useEntranceProgress();
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] });
   return (
@@ -46,7 +48,7 @@ function SheetOverlay({ title, onClose, children, footer, scrolls = true }: Shee
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
-        ref={dialogRef}
+        {...modalProps}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -54,7 +56,7 @@ function SheetOverlay({ title, onClose, children, footer, scrolls = true }: Shee
         style={[
           styles.sheet,
           isDialog
-            ? [styles.dialog, { marginBottom: bottomInset + space.lg }]
+            ? [styles.dialog, isNarrow && styles.narrow, { marginBottom: bottomInset + space.lg }]
             : { paddingBottom: bottomInset + space.sm },
           !scrolls && styles.fixedHeight,
           { transform: [{ translateY }] },
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   dialog: { borderRadius: radius.sheet, paddingBottom: space.sm },
+  narrow: { maxWidth: 440 },
   fixedHeight: { height: 680 },
   header: { paddingLeft: 20, paddingRight: space.sm, paddingTop: space.sm },
   title: { flex: 1 },

@@ -14,15 +14,17 @@ export interface Column<Item> {
   flex?: number;
   /** Right-aligned, in the monospaced font. */
   isNumeric?: boolean;
+  /** Wide enough for a status tag, a CUIT or a document number to stay on one line. */
+  noWrap?: boolean;
 }
 
 interface CellProps {
-  column: Pick<Column<never>, 'flex' | 'isNumeric'>;
+  column: Pick<Column<never>, 'flex' | 'isNumeric' | 'noWrap'>;
   variant: TextVariant;
   children: ReactNode;
 }
 
-function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps) {
+function Cell({ column: { flex = 1, isNumeric, noWrap }, variant, children }: CellProps) {
   if (variant === 'number' && typeof children === 'string') {
     return (
       <View style={[styles.cell, { flex }]}>
@@ -31,7 +33,9 @@ function Cell({ column: { flex = 1, isNumeric }, variant, children }: CellProps)
     );
   }
   return (
-    <View style={[styles.cell, { flex }, isNumeric && styles.numericCell]}>
+    <View
+      style={[styles.cell, { flex }, isNumeric && styles.numericCell, noWrap && styles.noWrapCell]}
+    >
       {typeof children === 'string' || typeof children === 'number' ? (
         <AppText variant={variant} align={isNumeric ? 'right' : 'left'} numberOfLines={2}>
           {children}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 42 },
   // Fits a date, which must not break.
   cell: { minWidth: 96 },
+  noWrapCell: { minWidth: 136 },
   numericCell: { alignItems: 'flex-end' },
   selected: { backgroundColor: palette.tint },
 });

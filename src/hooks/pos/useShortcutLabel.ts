@@ -1,8 +1,7 @@
-import { useIsWide } from '../useIsWide';
-import { HAS_SHORTCUTS } from './useShortcuts';
+import { useHasKeyboard } from '../useHasKeyboard';
 
 /** Returns a function that passes a key's name through only where there is a keyboard. */
 export function useShortcutLabel(): (key: string) => string | undefined {
-  const isShown = useIsWide() && HAS_SHORTCUTS;
-  return (key) => (isShown ? key : undefined);
+  const hasKeyboard = useHasKeyboard();
+  return (key) => (hasKeyboard ? key : undefined);
 }

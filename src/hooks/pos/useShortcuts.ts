@@ -3,5 +3,3 @@ export type Shortcuts = Partial<Record<string, (() => unknown) | false>>;
 
 /** React Native reports no hardware keys outside a text field, so a phone has no shortcuts. */
 export function useShortcuts(_shortcuts: Shortcuts, _options?: { isInSheet: boolean }): void {}
-
-export const HAS_SHORTCUTS: boolean = false;

@@ -33,5 +33,3 @@ export function useShortcuts(shortcuts: Shortcuts, { isInSheet } = { isInSheet: 
     return () => document.removeEventListener('keydown', handleKey, true);
   }, [isFocused]);
 }
-
-export const HAS_SHORTCUTS = true;

@@ -78,6 +78,7 @@ export const documents = {
     queued: 'Estamos enviando el comprobante a {{email}}.',
     formats: { a4: 'Hoja A4', ticket80: 'Ticket de 80 mm', ticket58: 'Ticket de 58 mm' },
   },
+  remarks: 'Observaciones',
   note: {
     section: 'Corregir esta factura',
     creditNote: 'Nota de crédito',

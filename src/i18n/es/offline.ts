@@ -31,6 +31,7 @@ export const offline = {
     sale: 'Venta',
     soldAt: 'Fecha',
     cashier: 'Cajero',
+    customer: 'Cliente',
     findings: 'Motivo',
     status: 'Estado',
     total: 'Total',

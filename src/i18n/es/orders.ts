@@ -18,7 +18,6 @@ export const orders = {
   unreadCount: '{{count}} sin leer',
   columns: {
     order: 'Pedido',
-    channel: 'Canal',
     date: 'Fecha',
     payment: 'Pago',
     status: 'Estado',

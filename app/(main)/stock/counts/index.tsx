@@ -41,7 +41,11 @@ export default function StockCountsScreen() {
           { title: t('common:branch'), render: (count) => count.branchName },
           { title: t('startedAt'), render: (count) => formatDateTime(count.startedAt) },
           { title: t('startedBy'), render: (count) => count.startedByName },
-          { title: t('status'), render: (count) => <CountStatusTag status={count.status} /> },
+          {
+            title: t('status'),
+            noWrap: true,
+            render: (count) => <CountStatusTag status={count.status} />,
+          },
           { title: t('products'), isNumeric: true, render: (count) => count.lineCount },
           {
             title: t('differences'),

@@ -38,7 +38,11 @@ export function CustomerFollowUp({ customerId }: { customerId: string }) {
           onPressItem={({ id }) => router.push(`/crm/${id}`)}
           columns={[
             { title: t('opportunity.title'), flex: 2.5, render: ({ title }) => title },
-            { title: t('pipeline.stage'), render: ({ stage }) => <StageTag stage={stage} /> },
+            {
+              title: t('pipeline.stage'),
+              noWrap: true,
+              render: ({ stage }) => <StageTag stage={stage} />,
+            },
             {
               title: t('opportunity.amount'),
               isNumeric: true,

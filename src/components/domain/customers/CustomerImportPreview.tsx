@@ -27,7 +27,12 @@ export function CustomerImportPreview({ customers, errors, warnings }: CustomerR
         items={customers}
         columns={[
           { title: t('customer'), flex: 2, render: ({ name }) => name },
-          { title: t('columns.identity'), flex: 1.5, render: (row) => formatTaxIdentity(row) },
+          {
+            title: t('columns.identity'),
+            flex: 1.5,
+            noWrap: true,
+            render: (row) => formatTaxIdentity(row),
+          },
           {
             title: t('columns.balance'),
             isNumeric: true,

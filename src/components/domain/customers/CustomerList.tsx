@@ -65,7 +65,7 @@ export function CustomerList({ selection, onAdd }: CustomerListProps) {
         describeItem={describeCustomer}
         columns={[
           { title: t('customer'), flex: 2, render: ({ name }) => name },
-          { title: t('columns.identity'), flex: 1.8, render: formatTaxIdentity },
+          { title: t('columns.identity'), flex: 1.8, noWrap: true, render: formatTaxIdentity },
           { title: t('columns.contact'), flex: 1.5, render: ({ phone, email }) => phone ?? email },
           {
             title: t('columns.limit'),

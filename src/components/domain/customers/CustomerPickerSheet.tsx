@@ -13,7 +13,7 @@ import {
   Sheet,
 } from '@/components/ui';
 import { SEARCH_DEBOUNCE_MS, usePagedQuery, type ListQuery } from '@/hooks/useApiQuery';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { showToast } from '@/stores/useFeedbackStore';
 import { CustomerFormSheet } from './CustomerFormSheet';
@@ -35,7 +35,7 @@ interface CustomerSearchProps extends Omit<CustomerPickerSheetProps, 'onClose'> 
 function CustomerSearch(props: CustomerSearchProps) {
   const { onPick, onCreate, onPickFinalConsumer, searchOffline } = props;
   const { t } = useTranslation(['customers', 'common']);
-  const isWide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   const isOnline = useConnectionStore((state) => state.isOnline);
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
@@ -69,7 +69,7 @@ function CustomerSearch(props: CustomerSearchProps) {
   return (
     <>
       <SearchBox
-        autoFocus={isWide}
+        autoFocus={hasKeyboard}
         label={t('search')}
         value={searchText}
         onChangeText={setSearchText}

@@ -52,6 +52,7 @@ export function CustomerPurchases({ customer }: { customer: CustomerProfile }) {
           {
             title: t('purchases.channel'),
             flex: 1.5,
+            noWrap: true,
             render: (purchase) => renderStatus(purchase) ?? formatOrigin(purchase),
           },
           {

@@ -41,7 +41,8 @@ export function DocumentLines({ document }: { document: DocumentDetail }) {
         </Panel>
       )}
       {note ? (
-        <Panel>
+        <Panel gap="xs">
+          <AppText variant="overline">{t('remarks')}</AppText>
           <AppText>{note}</AppText>
         </Panel>
       ) : null}

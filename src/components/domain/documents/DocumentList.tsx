@@ -80,6 +80,7 @@ export function DocumentList({ filters, selectedId, onPressDocument }: DocumentL
         {
           title: t('state'),
           flex: 1.2,
+          noWrap: true,
           render: (document) => <DocumentStatusTag document={document} />,
         },
         { title: t('total'), flex: 1.3, isNumeric: true, render: formatDocumentTotal },

@@ -21,6 +21,7 @@ export function QueuedSaleDetail({
         <DetailRow label={t('columns.status')} value={<UnsyncedTag />} />
         <DetailRow label={t('columns.soldAt')} value={formatDateTime(receipt.soldAt)} />
         <DetailRow label={t('columns.cashier')} value={userName} />
+        <DetailRow label={t('columns.customer')} value={receipt.buyer.name} />
       </Panel>
       <ReceiptActions receipt={receipt} isUnsynced />
       <RowPanel>

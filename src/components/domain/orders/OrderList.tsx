@@ -90,17 +90,17 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
         columns={[
           {
             title: t('columns.order'),
-            flex: 2,
+            flex: 3,
             render: (order) => (
               <Row>
                 <ChannelBadge channel={order.channel} isUnread={order.isUnread} />
-                <Stack fill>
+                <Stack fill gap="none">
                   <AppText variant="strong">{formatName(order)}</AppText>
+                  <AppText variant="caption">{describeOrigin(order)}</AppText>
                 </Stack>
               </Row>
             ),
           },
-          { title: t('columns.channel'), flex: 1.5, render: describeOrigin },
           {
             title: t('columns.date'),
             flex: 1.2,
@@ -110,6 +110,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
           {
             title: t('columns.status'),
             flex: 1.7,
+            noWrap: true,
             render: (order) => <AttentionTag order={order} />,
           },
           { title: t('columns.total'), isNumeric: true, render: formatTotal },

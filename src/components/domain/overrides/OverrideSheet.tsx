@@ -66,7 +66,7 @@ export function OverrideSheet({ request, onGrant, onClose }: OverrideSheetProps)
   }
 
   return (
-    <Sheet title={t('request.title')} onClose={onClose}>
+    <Sheet isNarrow title={t('request.title')} onClose={onClose}>
       <RowPanel>
         <ListRow
           icon="shield-checkmark-outline"

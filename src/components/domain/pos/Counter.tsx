@@ -1,16 +1,17 @@
-/** The sale screen: catalog left and cart right on a computer, one at a time on a phone. */
+/** The sale screen: catalog left and cart right where both fit, one at a time on a phone. */
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDateTime } from '@persiana/domain/time';
+import { formatDate, formatTime, getBusinessDate } from '@persiana/domain/time';
 import type { CounterData } from '@/hooks/pos/useCounterData';
+import { useFitsWideCounter } from '@/hooks/pos/useFitsWideCounter';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { describeError } from '@/services/api/ApiError';
 import { assertCartIsSellable } from '@/services/pos/assertCartIsSellable';
 import { priceCounterCart } from '@/services/pos/priceCounterCart';
 import { getCorrectedTime } from '@/services/pos/serverClock';
 import { returnToCart, useCartStore } from '@/stores/useCartStore';
+import { useProductPicker } from './catalog/useProductPicker';
 import { CounterActions } from './CounterActions';
 import { SHEET_KEYS, type CounterSheetName } from './counterProps';
 import { PaymentSheet } from './payment/PaymentSheet';
@@ -32,6 +33,12 @@ const COUNTER_SHEETS = {
   payment: PaymentSheet,
 };
 
+/** The time for today and the date for an earlier day, since both do not fit a phone's header. */
+function formatStaleTime(staleSince: number): string {
+  const date = getBusinessDate(staleSince);
+  return date === getBusinessDate() ? formatTime(staleSince) : formatDate(date);
+}
+
 interface CounterProps {
   data: CounterData;
   staleSince: number | null;
@@ -43,6 +50,8 @@ export function Counter({ data, staleSince }: CounterProps) {
   const cart = useCartStore((state) => state.cart);
   const sale = useMemo(() => priceCounterCart(cart, data, getCorrectedTime()), [cart, data]);
   const [sheetName, setSheetName] = useState<CounterSheetName | null>(null);
+  // Outside the layout, so that its sheet stays open when a small tablet is turned.
+  const { pickProduct, pickCustom, pickerSheet } = useProductPicker({ data, sale });
 
   function openSheet(name: CounterSheetName): void {
     try {
@@ -65,16 +74,25 @@ export function Counter({ data, staleSince }: CounterProps) {
 
   const header = {
     title: t('title'),
-    subtitle: staleSince ? t('staleSubtitle', { time: formatDateTime(staleSince) }) : branch.name,
+    subtitle: staleSince ? t('staleSubtitle', { time: formatStaleTime(staleSince) }) : branch.name,
     accessory: <CounterActions onOpenParked={() => openSheet('parked')} />,
   };
-  const Layout = useIsWide() ? WideCounter : PhoneCounter;
+  const Layout = useFitsWideCounter() ? WideCounter : PhoneCounter;
   // A confirmed sale empties the cart one render before its payment sheet calls `onClose`.
   const isPaymentDone = sheetName === 'payment' && cart.lines.length === 0;
   const OpenSheet = sheetName && !isPaymentDone ? COUNTER_SHEETS[sheetName] : null;
   return (
     <>
-      <Layout header={header} data={data} sale={sale} onOpenSheet={openSheet} />
+      <Layout
+        header={header}
+        data={data}
+        sale={sale}
+        priceListId={sale.priceList?.id ?? null}
+        onPick={pickProduct}
+        onPickCustom={pickCustom}
+        onOpenSheet={openSheet}
+      />
+      {pickerSheet}
       {OpenSheet && <OpenSheet data={data} sale={sale} onClose={() => setSheetName(null)} />}
       {cart.pendingCharge && <TerminalChargeSheet charge={cart.pendingCharge} />}
     </>

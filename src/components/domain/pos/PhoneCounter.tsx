@@ -13,7 +13,6 @@ import { CartAdjustments, CartTotal } from './cart/CartTotals';
 import { ChargeButton } from './cart/ChargeButton';
 import { CatalogBrowser } from './catalog/CatalogBrowser';
 import { ProductFinder } from './catalog/ProductFinder';
-import { useProductPicker } from './catalog/useProductPicker';
 import type { CartProps, CounterLayoutProps, CounterSheetName } from './counterProps';
 import { NewSaleButton, SaleReceipt } from './SaleReceipt';
 
@@ -42,10 +41,10 @@ function CartCards({ onBrowse, ...cartProps }: CartProps & { onBrowse(): void })
   );
 }
 
-export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutProps) {
+export function PhoneCounter(props: CounterLayoutProps) {
+  const { header, sale, onOpenSheet, onPick, ...catalogProps } = props;
   const { t } = useTranslation('pos');
   const receipt = useCartStore((state) => state.receipt);
-  const { pickProduct, pickCustom, pickerSheet } = useProductPicker({ data, sale });
   // The catalog stays open while products are tapped in it; a search or a scan shows the cart.
   const [isBrowsing, setIsBrowsing] = useState(false);
   const cartScroller = useRef<ScrollView>(null);
@@ -60,12 +59,11 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
 
   function addProduct(result: ScanResult, keepsCatalogOpen: boolean): void {
     setIsBrowsing(keepsCatalogOpen);
-    pickProduct(result);
+    onPick(result);
     cartScroller.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const cartProps = { data, sale, onOpenSheet: openSheet };
-  const catalogProps = { data, priceListId: sale.priceList?.id ?? null, onPickCustom: pickCustom };
+  const cartProps = { data: catalogProps.data, sale, onOpenSheet: openSheet };
   const totalBar = (
     <>
       <CartNotices {...cartProps} />
@@ -104,7 +102,6 @@ export function PhoneCounter({ header, data, sale, onOpenSheet }: CounterLayoutP
           </ScrollView>
         )}
       </ProductFinder>
-      {pickerSheet}
     </Page>
   );
 }

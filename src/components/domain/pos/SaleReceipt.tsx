@@ -40,15 +40,15 @@ export function SaleReceipt({ receipt }: { receipt: Receipt }) {
   return (
     <Stack>
       <Panel>
-        <Row justify="space-between" align="flex-start">
-          <Stack fill gap="none">
-            <AppText variant="heading" role="heading" aria-level={2}>
+        <Stack gap="xs">
+          <Row justify="space-between">
+            <AppText shrinks variant="heading" role="heading" aria-level={2}>
               {t('receipt.title')}
             </AppText>
-            <AppText variant="caption">{`${formatSaleCode(receipt.id)} · ${receipt.buyer.name}`}</AppText>
-          </Stack>
-          {isUnsynced ? <UnsyncedTag /> : <StatusTag tone="good" label={t('receipt.synced')} />}
-        </Row>
+            {isUnsynced ? <UnsyncedTag /> : <StatusTag tone="good" label={t('receipt.synced')} />}
+          </Row>
+          <AppText variant="caption">{`${formatSaleCode(receipt.id)} · ${receipt.buyer.name}`}</AppText>
+        </Stack>
         <DetailRow label={t('total')} variant="figure" value={formatMoney(receipt.total)} />
         {receipt.exchangeCredit > 0 && (
           <DetailRow

@@ -11,22 +11,18 @@ import { ChargeButton } from './cart/ChargeButton';
 import { CatalogBrowser } from './catalog/CatalogBrowser';
 import { ProductFinder } from './catalog/ProductFinder';
 import { ShortcutLegend } from './catalog/ShortcutLegend';
-import { useProductPicker } from './catalog/useProductPicker';
 import type { CounterLayoutProps } from './counterProps';
 import { NewSaleButton, SaleReceipt } from './SaleReceipt';
 
 const CART_WIDTH = 440;
 
-export function WideCounter({ header, ...cartProps }: CounterLayoutProps) {
-  const { data } = cartProps;
+export function WideCounter({ header, sale, onOpenSheet, ...catalogProps }: CounterLayoutProps) {
   const receipt = useCartStore((state) => state.receipt);
-  const { pickProduct, pickCustom, pickerSheet } = useProductPicker(cartProps);
-  const priceListId = cartProps.sale.priceList?.id ?? null;
-  const catalogProps = { data, priceListId, onPick: pickProduct, onPickCustom: pickCustom };
+  const cartProps = { data: catalogProps.data, sale, onOpenSheet };
 
   return (
     <Page {...header} scrolls={false}>
-      <Row fill gap="xl" align="stretch" style={styles.columns}>
+      <Row fill gap="lg" align="stretch" style={styles.columns}>
         <Stack fill>
           <ProductFinder {...catalogProps}>
             <CatalogBrowser {...catalogProps} />
@@ -58,7 +54,6 @@ export function WideCounter({ header, ...cartProps }: CounterLayoutProps) {
           </Panel>
         )}
       </Row>
-      {pickerSheet}
     </Page>
   );
 }

@@ -46,6 +46,6 @@ export interface CartProps extends SaleProps {
   onOpenSheet(name: CounterSheetName): void;
 }
 
-export interface CounterLayoutProps extends CartProps {
+export interface CounterLayoutProps extends CartProps, ProductSourceProps {
   header: PageHeaderProps;
 }

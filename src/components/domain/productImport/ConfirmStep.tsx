@@ -10,7 +10,6 @@ import type { ProductReading } from '@persiana/domain/productImport/readProducts
 import { AppText, Notice, PillButton } from '@/components/ui';
 import { usePriceLists } from '@/hooks/prices/usePriceLists';
 import type { ProductImportFlow, StagedImport } from '@/hooks/productImport/useProductImport';
-import { useIsWide } from '@/hooks/useIsWide';
 import { PreviewSection, QuestionPanel, RowIssueSections } from '../spreadsheets';
 import { ImportPage } from './ImportPage';
 import { TotalsTiles } from './TotalsTiles';
@@ -80,7 +79,6 @@ function NewPriceListsNotice({ products }: Pick<ProductReading, 'products'>) {
 
 export function ConfirmStep({ reading, staged, flow }: ConfirmStepProps) {
   const { t } = useTranslation('productImport');
-  const isWide = useIsWide();
   const { preview, acceptsRenames, branchName } = staged;
   const errors = [...preview.errors, ...reading.errors];
   const productCount = preview.createdCount + preview.updatedCount;
@@ -93,7 +91,7 @@ export function ConfirmStep({ reading, staged, flow }: ConfirmStepProps) {
         <>
           <PillButton variant="secondary" label={t('confirm.back')} onPress={flow.discardStaged} />
           <PillButton
-            fill={!isWide}
+            fill
             label={t('confirm.submit', { count: productCount })}
             disabled={productCount === 0 || needsAnswer}
             onPress={() => flow.commitImport(staged)}

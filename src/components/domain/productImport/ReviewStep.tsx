@@ -55,7 +55,7 @@ export function ReviewStep({
       flow={flow}
       actions={
         <PillButton
-          fill={!isWide}
+          fill
           label={t('review.continue')}
           disabled={products.length === 0}
           onPress={stageProducts}

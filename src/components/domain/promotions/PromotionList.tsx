@@ -81,7 +81,7 @@ export function PromotionList({ kind }: { kind?: PromotionKind }) {
             promotion.code ? renderCell(promotion.code, describeUses(promotion)) : null,
         },
         { title: t('columns.validity'), flex: 1.2, render: describeValidity },
-        { title: t('columns.status'), render: renderStatus },
+        { title: t('columns.status'), noWrap: true, render: renderStatus },
       ]}
       describeItem={(promotion) => ({
         title: promotion.name,

@@ -44,7 +44,11 @@ export function SupplierList({ addAction }: { addAction: MenuAction }) {
         }
         columns={[
           { title: t('suppliers.name'), flex: 1.4, render: (supplier) => supplier.name },
-          { title: t('suppliers.cuit'), render: ({ cuit }) => cuit && formatCuit(cuit) },
+          {
+            title: t('suppliers.cuit'),
+            noWrap: true,
+            render: ({ cuit }) => cuit && formatCuit(cuit),
+          },
           { title: t('suppliers.phone'), render: (supplier) => supplier.phone },
           { title: t('suppliers.email'), flex: 1.4, render: (supplier) => supplier.email },
           {

@@ -64,7 +64,11 @@ export function ShiftList({ branchId, status, selectedId, onSelect }: ShiftListP
           title: t('closedAt'),
           render: (shift) => shift.closedAt && formatDateTime(shift.closedAt),
         },
-        { title: t('status'), render: (shift) => <ShiftStatusTag status={shift.status} /> },
+        {
+          title: t('status'),
+          noWrap: true,
+          render: (shift) => <ShiftStatusTag status={shift.status} />,
+        },
         { title: t('difference'), isNumeric: true, render: describeDifference },
       ]}
       describeItem={(shift) => ({

@@ -41,7 +41,12 @@ export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
         { title: t('filters.customerId'), flex: 1.6, render: formatCustomer },
         { title: t('filters.branchId'), render: (sale) => sale.branchName },
         { title: t('payment'), flex: 1.3, render: formatMethods },
-        { title: t('filters.status'), flex: 1.4, render: (sale) => <SaleStatusTag sale={sale} /> },
+        {
+          title: t('filters.status'),
+          flex: 1.4,
+          noWrap: true,
+          render: (sale) => <SaleStatusTag sale={sale} />,
+        },
         {
           title: t('total'),
           flex: 1.2,

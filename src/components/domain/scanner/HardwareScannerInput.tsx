@@ -48,7 +48,7 @@ function HiddenInput({ onScan }: HardwareScannerInputProps) {
 /** Inactive behind a sheet or another screen, where a scan would change what is out of view. */
 export function HardwareScannerInput({ onScan }: HardwareScannerInputProps) {
   const isScreenFocused = useIsFocused();
-  const hasOpenModal = useModalStore((state) => state.openCount > 0);
+  const hasOpenModal = useModalStore((state) => state.openIds.length > 0);
   return isScreenFocused && !hasOpenModal ? <HiddenInput onScan={onScan} /> : null;
 }
 

@@ -3,7 +3,7 @@ import type { RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { Row, SearchBox, Stack } from '@/components/ui';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { HardwareScannerInput } from './HardwareScannerInput';
 import { ScanButton } from './ScanButton';
 
@@ -19,7 +19,7 @@ interface ScanFieldProps {
 }
 
 export function ScanField({ inputRef, onSubmit, onScan, ...searchBox }: ScanFieldProps) {
-  const isWide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   const focusInput = () => inputRef.current?.focus();
   useShortcuts({ F2: focusInput, Character: focusInput });
   return (
@@ -28,7 +28,7 @@ export function ScanField({ inputRef, onSubmit, onScan, ...searchBox }: ScanFiel
         <SearchBox
           {...searchBox}
           ref={inputRef}
-          autoFocus={isWide}
+          autoFocus={hasKeyboard}
           submitBehavior="submit"
           // react-native-web reads only this older property.
           blurOnSubmit={false}

@@ -38,6 +38,7 @@ export function LowStockList({ branchId, ...selection }: AlertListProps) {
         {
           title: t('status'),
           flex: 1.8,
+          noWrap: true,
           render: (alert) => <StockLevelTag isLow available={alert.available} />,
         },
         {
@@ -83,7 +84,12 @@ export function ExpiryList({ branchId, ...selection }: AlertListProps) {
         { title: t('product'), flex: 2.5, render: (alert) => alert.name },
         { title: t('common:branch'), render: (alert) => alert.branchName },
         { title: t('lot'), flex: 2, render: (alert) => formatLot(alert) },
-        { title: t('status'), flex: 1.3, render: (alert) => <ExpiryTag expiry={alert.expiry} /> },
+        {
+          title: t('status'),
+          flex: 1.3,
+          noWrap: true,
+          render: (alert) => <ExpiryTag expiry={alert.expiry} />,
+        },
         {
           title: t('quantity'),
           isNumeric: true,

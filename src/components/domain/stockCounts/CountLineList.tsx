@@ -54,6 +54,7 @@ export function CountLineList({ count }: { count: CountDetail }) {
           {
             title: t('difference'),
             flex: 1.4,
+            noWrap: true,
             render: (line) => <DifferenceTag line={line} />,
           },
           {

@@ -47,7 +47,7 @@ export function MemberTable({
         },
         { title: t('columns.role'), flex: 1.2, render: ({ role }) => ROLE_LABELS[role] },
         { title: t('columns.branches'), flex: 2, render: describeBranches },
-        { title: t('columns.status'), render: renderStatus },
+        { title: t('columns.status'), noWrap: true, render: renderStatus },
         {
           title: t('columns.commission'),
           isNumeric: true,

@@ -8,7 +8,7 @@ import { NoResultsView, PillButton, Stack } from '@/components/ui';
 import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import { useProductSearch } from '@/hooks/pos/useProductSearch';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { getLineId, setCartQuantity, useCartStore } from '@/stores/useCartStore';
 import { ScanField } from '../../scanner/ScanField';
 import { CUSTOM_LINE_KEY, type ProductSourceProps } from '../counterProps';
@@ -23,7 +23,7 @@ function adjustLastLine(difference: number): void {
 export function ProductFinder(props: ProductSourceProps & { children: ReactNode }) {
   const { data, priceListId, onPick, onPickCustom, children } = props;
   const { t } = useTranslation('pos');
-  const isWide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   const inputRef = useRef<TextInput>(null);
   const search = useProductSearch(data, onPick);
   const { text, query, results, unmatchedQuery } = search;
@@ -34,8 +34,8 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
   }
 
   useMisdirectedScan((barcode) => {
-    // On a phone, focusing the search field would keep the soft keyboard over the cart.
-    if (isWide) inputRef.current?.focus();
+    // On a touch screen, focusing the search field would keep the soft keyboard over the cart.
+    if (hasKeyboard) inputRef.current?.focus();
     search.submitText(barcode);
   });
   useShortcuts({
@@ -73,7 +73,7 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
             data={data}
             priceListId={priceListId}
             groups={results}
-            activeIndex={isWide ? search.activeIndex : undefined}
+            activeIndex={hasKeyboard ? search.activeIndex : undefined}
             onPick={(result) => search.pickResult(result, query)}
             empty={
               <NoResultsView hint={t('noResults')}>

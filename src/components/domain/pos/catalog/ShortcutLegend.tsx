@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Row } from '@/components/ui';
-import { HAS_SHORTCUTS } from '@/hooks/pos/useShortcuts';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { space } from '@/theme';
 import { KeyCap } from '../KeyCap';
 
@@ -15,7 +15,7 @@ const SHORTCUTS = [
 
 export function ShortcutLegend() {
   const { t } = useTranslation('pos');
-  if (!HAS_SHORTCUTS) return null;
+  if (!useHasKeyboard()) return null;
   return (
     <Row wrap gap="md" style={styles.legend}>
       {SHORTCUTS.map(({ key, action }) => (

@@ -10,7 +10,7 @@ import { ChoiceField, MoneyField, TextField } from '@/components/forms';
 import { DetailRow, Notice, PillButton, Row, SwitchRow } from '@/components/ui';
 import type { CounterData } from '@/hooks/pos/useCounterData';
 import type { PaymentForm } from '@/hooks/pos/usePaymentForm';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useHasKeyboard } from '@/hooks/useHasKeyboard';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 const COMMON_BANKNOTES: Centavos[] = [100_000, 1_000_000, 2_000_000];
@@ -126,7 +126,7 @@ const FIELDS_BY_METHOD = {
 
 export function TenderFields({ data, payment }: TenderFieldsProps) {
   const { t } = useTranslation('pos');
-  const isWide = useIsWide();
+  const hasKeyboard = useHasKeyboard();
   const { form, tender, amountDue, creditExcess } = payment;
   const isCash = tender.method === 'cash';
   const MethodFields = FIELDS_BY_METHOD[tender.method];
@@ -138,7 +138,7 @@ export function TenderFields({ data, payment }: TenderFieldsProps) {
         label={t(isCash ? 'payment.tendered' : 'payment.amount')}
         hint={t(isCash ? 'payment.tenderedHint' : 'payment.amountHint')}
         placeholder={formatAmount(amountDue)}
-        autoFocus={isWide}
+        autoFocus={hasKeyboard}
         blurOnSubmit={false}
         submitsOnEnter
       />

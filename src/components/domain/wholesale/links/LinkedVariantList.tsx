@@ -49,6 +49,7 @@ export function LinkedVariantList() {
           {
             title: t('links.stock'),
             flex: 1.2,
+            noWrap: true,
             render: (link) => (link.isDropship ? dropshipTag : t('links.ownStock')),
           },
           {

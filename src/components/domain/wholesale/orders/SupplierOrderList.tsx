@@ -54,7 +54,12 @@ export function SupplierOrderList() {
             render: (order) => formatDate(getBusinessDate(order.placedAt)),
           },
           { title: t('checkout.destination'), flex: 1.8, render: describeDestination },
-          { title: t('status'), flex: 1.2, render: (order) => <SupplierOrderTag order={order} /> },
+          {
+            title: t('status'),
+            flex: 1.2,
+            noWrap: true,
+            render: (order) => <SupplierOrderTag order={order} />,
+          },
           { title: t('total'), isNumeric: true, render: (order) => formatMoney(order.total) },
         ]}
         describeItem={(order) => ({

@@ -76,9 +76,17 @@ export function ResellerList({ profile }: { profile: SupplierProfileDetail }) {
         }
         columns={[
           { title: t('resellers.reseller'), flex: 1.6, render: (reseller) => reseller.name },
-          { title: t('resellers.cuit'), render: (reseller) => formatCuit(reseller.cuit) },
+          {
+            title: t('resellers.cuit'),
+            noWrap: true,
+            render: (reseller) => formatCuit(reseller.cuit),
+          },
           { title: t('priceList'), render: describePriceList },
-          { title: t('status'), render: ({ status }) => <AffiliationTag status={status} /> },
+          {
+            title: t('status'),
+            noWrap: true,
+            render: ({ status }) => <AffiliationTag status={status} />,
+          },
           {
             title: t('balance'),
             isNumeric: true,

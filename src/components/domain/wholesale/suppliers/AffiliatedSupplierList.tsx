@@ -46,7 +46,11 @@ export function AffiliatedSupplierList({ findAction }: { findAction: MenuAction 
         }
         columns={[
           { title: t('supplier'), flex: 1.6, render: (supplier) => supplier.name },
-          { title: t('status'), render: ({ status }) => <AffiliationTag status={status} /> },
+          {
+            title: t('status'),
+            noWrap: true,
+            render: ({ status }) => <AffiliationTag status={status} />,
+          },
           ...AMOUNT_COLUMNS.map((field) => ({
             title: t(field),
             isNumeric: true,
