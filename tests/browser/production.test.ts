@@ -112,7 +112,8 @@ test('a person who opens an unknown address reads a sentence instead of JSON', a
 });
 
 test('a published store is served', async () => {
-  const { shopper, product } = await createStore(server);
+  const withoutGateways = { acceptsOnlinePayment: false, offersCarrier: false };
+  const { shopper, product } = await createStore(server, withoutGateways);
   assert.ok((await shopper.request('/')).body.includes(product.name));
 });
 
