@@ -5,11 +5,9 @@ import { tokenizeText } from '@persiana/domain/text/search';
 
 export { empty, join, raw, sql, type Sql };
 
-const toColumnName = memoize(snakeCase);
-
-const buildColumnList = memoize((joinedKeys: string) => {
-  const columns = joinedKeys.split(',').map((key) => `"${toColumnName(key)}"`);
-  return raw(columns.join(', '));
+const describeColumns = memoize((joinedKeys: string) => {
+  const fields = joinedKeys.split(',').map((key) => ({ key, column: snakeCase(key) }));
+  return { fields, columns: raw(fields.map(({ column }) => `"${column}"`).join(', ')) };
 });
 
 /**
@@ -17,11 +15,12 @@ const buildColumnList = memoize((joinedKeys: string) => {
  * rows must have the same keys. `table` and the keys must never come from user input.
  */
 export function buildInsert(table: string, businessId: string, rows: readonly object[]): Sql {
-  const columns = buildColumnList(Object.keys(rows[0] ?? {}).join());
+  const { fields, columns } = describeColumns(Object.keys(rows[0] ?? {}).join());
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
-    for (const [key, value] of Object.entries(row)) {
-      if (value !== null) record[toColumnName(key)] = value;
+    for (const { key, column } of fields) {
+      const value = (row as Record<string, unknown>)[key];
+      if (value !== null) record[column] = value;
     }
     return record;
   });
