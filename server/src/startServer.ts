@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import express from 'express';
 import { Pool } from 'pg';
 import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import { startEventBus } from './events/eventBus';
-import { createApp } from './http/createApp';
+import { configureApp } from './http/configureApp';
+import { createHttpServer } from './http/createHttpServer';
 import type { JobHandler } from './jobs/job';
 import { startJobRunner } from './jobs/startJobRunner';
 import { JOB_HANDLERS } from './moduleRegistry';
@@ -16,8 +17,6 @@ const AUXILIARY_POOL_SIZE = 6;
 const IDLE_SOCKET_SWEEP_MS = 100;
 /** A request still unfinished this long after `stop`, such as a stalled upload, is cut off. */
 const SHUTDOWN_TIMEOUT_MS = 30_000;
-/** Longer than nginx and Caddy keep an idle socket, so that they never reuse one as it closes. */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface RunningServer {
   port: number;
@@ -44,14 +43,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrateDatabase(sequelize, auxiliaryPool);
   const events = await startEventBus(auxiliaryPool, logger);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const app = express();
+  const httpServer = createHttpServer(app);
   await once(httpServer.listen(settings.PORT), 'listening').catch((error: Error) => {
     throw new ConfigurationError(`Cannot listen on PORT ${settings.PORT} (${error.message}).`);
   });
   const { port } = httpServer.address() as AddressInfo;
   const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${port}`).origin;
   const runtime = { settings, publicUrl, services, logger, sequelize, auxiliaryPool, events };
-  httpServer.on('request', createApp(runtime));
+  configureApp(app, runtime);
   const jobRunner = await startJobRunner(runtime, jobHandlers);
 
   async function stop(): Promise<void> {

@@ -1,7 +1,7 @@
 import compression from 'compression';
 import cors from 'cors';
 import { once } from 'es-toolkit';
-import express, { type Express } from 'express';
+import type { Express } from 'express';
 import helmet from 'helmet';
 import { EVENT_STREAM_PATH } from '@persiana/contracts/core/events';
 import { ROUTER_FACTORIES, ROUTES } from '../moduleRegistry';
@@ -32,9 +32,8 @@ const securityHeaders = helmet({
   strictTransportSecurity: { includeSubDomains: false },
 });
 
-export function createApp(runtime: Runtime): Express {
+export function configureApp(app: Express, runtime: Runtime): void {
   const getOpenApiDocument = once(buildOpenApiDocument);
-  const app = express();
   app.set('trust proxy', runtime.settings.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
@@ -62,5 +61,4 @@ export function createApp(runtime: Runtime): Express {
     throw createNotFoundError();
   });
   app.use(createErrorHandler(runtime.logger));
-  return app;
 }
