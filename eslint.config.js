@@ -65,6 +65,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Neither tsc nor a test loads the benchmarks, so only this finds a renamed import.
+    files: ['bench/**/*.ts'],
+    rules: { 'import/named': 'error' },
+  },
+  {
     files: ['server/**/*.ts'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
