@@ -40,8 +40,7 @@ const DISABLED_FEATURES = `--disable-features=${[
 ].join(',')}`;
 
 export function launchChromium(args = []) {
-  // The headless shell takes a fifth less CPU, because it builds no window for each context.
-  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const executablePath =
     process.env.CHROMIUM_PATH ??
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
