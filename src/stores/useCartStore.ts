@@ -64,6 +64,8 @@ interface CartState {
   storageKey: string | null;
   cart: CounterCart;
   parkedCarts: ParkedCart[];
+  /** A manager is being asked for their PIN for the cart as it is. */
+  isAuthorizing: boolean;
   isConfirming: boolean;
   /** Why the last confirmation came back to the cart. */
   refusalMessage: string | null;
@@ -77,6 +79,7 @@ export const useCartStore = create<CartState>(() => ({
   storageKey: null,
   cart: EMPTY_CART,
   parkedCarts: [],
+  isAuthorizing: false,
   isConfirming: false,
   refusalMessage: null,
   receipt: null,

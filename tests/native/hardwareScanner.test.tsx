@@ -8,12 +8,12 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 
 /** Renders the input, lets its timer run once, and reports whether it asked for the focus. */
-function renderInput({ focusedInput = null, openIds = [] } = {}) {
+function renderInput({ focusedInput = null, openIds = [], onScanInSheet = undefined } = {}) {
   const onScan = jest.fn();
   const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(focusedInput);
   useModalStore.setState({ openIds });
-  render(<HardwareScannerInput onScan={onScan} />);
+  render(<HardwareScannerInput onScan={onScan} onScanInSheet={onScanInSheet} />);
   jest.runOnlyPendingTimers();
   return { onScan, hasRequestedFocus: focus.mock.calls.length > 0 };
 }
@@ -28,6 +28,14 @@ test('it leaves the focus in an input that is being edited', () => {
 
 test('it does not take the focus behind a sheet', () => {
   expect(renderInput({ openIds: ['sheet'] }).hasRequestedFocus).toBe(false);
+});
+
+test('behind a sheet it reports to the handler for that case', () => {
+  const onScanInSheet = jest.fn();
+  renderInput({ openIds: ['sheet'], onScanInSheet });
+  const nativeEvent = { text: '7790336060924' };
+  fireEvent(screen.UNSAFE_getByType(TextInput), 'submitEditing', { nativeEvent });
+  expect(onScanInSheet).toHaveBeenCalledWith('7790336060924');
 });
 
 test("a scanner's Enter reports the code", () => {

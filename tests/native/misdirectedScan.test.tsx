@@ -1,12 +1,13 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { QuantityControl } from '@/components/ui/QuantityControl';
-import { useMisdirectedScan, useScanDetection } from '@/hooks/pos/useMisdirectedScan';
+import { CartQuantityControl } from '@/components/domain/pos/cart/CartQuantityControl';
+import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import '@/i18n';
-import { getCartQuantity, setCartQuantity, updateCart, useCartStore } from '@/stores/useCartStore';
+import { getCartQuantity, updateCart, useCartStore } from '@/stores/useCartStore';
 
 jest.mock('@/components/ui/IconAction', () => ({ IconAction: () => null }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 
 const VARIANT_ID = 'variant';
@@ -17,16 +18,8 @@ const onScan = jest.fn();
 
 function CartQuantityField() {
   const quantity = useCartStore(({ cart }) => getCartQuantity(cart, VARIANT_ID));
-  const scanHandlers = useScanDetection();
-  useMisdirectedScan(onScan);
-  return (
-    <QuantityControl
-      name="Yerba"
-      value={quantity}
-      onChange={(next) => setCartQuantity(VARIANT_ID, next)}
-      inputProps={scanHandlers}
-    />
-  );
+  useMisdirectedScan({ isProductCode: (code) => code === BARCODE, onScan: (code) => onScan(code) });
+  return <CartQuantityControl lineId={VARIANT_ID} name="Yerba" quantity={quantity} />;
 }
 
 function getInput() {
@@ -43,7 +36,6 @@ function typeKeys(keys: string, intervalMs: number, initialText = '') {
   for (const key of keys) {
     text += key;
     jest.advanceTimersByTime(intervalMs);
-    fireEvent(getInput(), 'change', { nativeEvent: { text } });
     fireEvent.changeText(getInput(), text);
   }
 }
@@ -79,6 +71,13 @@ test('a scan keeps the quantity that was typed before it', () => {
   typeKeys(BARCODE, SCANNER_INTERVAL_MS, '3');
   fireEvent(getInput(), 'submitEditing');
   expect(getQuantity()).toBe(3000);
+});
+
+test("a scan keeps a decimal that was typed with the keypad's dot", () => {
+  typeKeys('1.5', TYPING_INTERVAL_MS);
+  typeKeys(BARCODE, SCANNER_INTERVAL_MS, '1,5');
+  fireEvent(getInput(), 'submitEditing');
+  expect([onScan.mock.calls, getQuantity()]).toEqual([[[BARCODE]], 1500]);
 });
 
 test('a long quantity typed by hand is not a scan', () => {

@@ -18,6 +18,7 @@ import { CalendarButton } from '../ui/CalendarButton';
 import { TextBox, type TextBoxProps } from '../ui/TextBox';
 import type { TextFieldProps } from './TextField';
 import { useFormField } from './useFormField';
+import { useTextInputProps } from './useTextInputProps';
 
 interface Notation<Value> {
   /** Returns null for unreadable text. */
@@ -34,7 +35,7 @@ interface Notation<Value> {
 
 function createParsedField<Value>({ Picker, ...notation }: Notation<Value>) {
   return function ParsedField<Values extends FieldValues>(props: TextFieldProps<Values>) {
-    const { form, name, submitsOnEnter, ...textBox } = props;
+    const { form, name, submitsOnEnter, scanKind = 'number', ...textBox } = props;
     const { value = null, onChange, onBlur, registerInput, error } = useFormField({ form, name });
     const [draft, setDraft] = useState<{ text: string; value: Value | null }>();
     const formatted = value === null ? '' : notation.format(value);
@@ -55,17 +56,21 @@ function createParsedField<Value>({ Picker, ...notation }: Notation<Value>) {
       onBlur();
     }
 
+    const inputProps = useTextInputProps({
+      scanKind,
+      text,
+      onChangeText: changeText,
+      onSubmit: submitsOnEnter ? form.submit : undefined,
+    });
     return (
       <TextBox
         ref={registerInput}
         isNumeric
         selectTextOnFocus
         autoComplete="off"
-        value={text}
-        onChangeText={changeText}
+        {...inputProps}
         onBlur={finishEditing}
         accessory={Picker && <Picker value={isReadable ? value : null} onChange={onChange} />}
-        onSubmitEditing={submitsOnEnter ? form.submit : undefined}
         error={error && (notation.explainError?.(text) ?? error)}
         {...notation.textBox}
         {...textBox}

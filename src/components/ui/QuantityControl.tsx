@@ -2,7 +2,7 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import {
   formatQuantityInput,
   MAX_QUANTITY,
@@ -26,7 +26,9 @@ interface QuantityControlProps {
   max?: Quantity;
   /** Applies a typed zero at once. For a line that stays on screen at zero. */
   allowsZero?: boolean;
-  inputProps?: Pick<TextInputProps, 'onFocus' | 'onChange' | 'onSubmitEditing'>;
+  /** Called on each key, before `onChange`. */
+  onEditText?(text: string, renderedText: string): void;
+  onEnter?(): void;
 }
 
 export function QuantityControl({
@@ -35,11 +37,13 @@ export function QuantityControl({
   onChange,
   max = MAX_QUANTITY,
   allowsZero,
-  inputProps,
+  onEditText,
+  onEnter,
 }: QuantityControlProps) {
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const [draft, setDraft] = useState<string | null>(null);
+  const renderedText = draft ?? formatQuantityInput(value);
 
   function setQuantity(quantity: Quantity): void {
     setDraft(null);
@@ -48,6 +52,7 @@ export function QuantityControl({
 
   // A zero that removes the line is applied only on blur, because it may be the start of "0,5".
   function editDraft(text: string): void {
+    onEditText?.(text, renderedText);
     setDraft(text);
     const quantity = parseQuantity(text);
     if (quantity !== null && (quantity > 0 || allowsZero)) onChange(clamp(quantity, 0, max));
@@ -68,15 +73,15 @@ export function QuantityControl({
         onPress={() => setQuantity(value - ONE_UNIT)}
       />
       <TextInput
-        {...inputProps}
         aria-label={t('quantityOf', { name })}
         inputMode="decimal"
         selectTextOnFocus
         maxFontSizeMultiplier={metrics.maxFontScale}
-        value={draft ?? formatQuantityInput(value)}
+        value={renderedText}
         // This field never groups thousands, so a dot can only be the keypad's decimal key.
         onChangeText={(text) => editDraft(text.replace('.', ','))}
         onBlur={finishEditing}
+        onSubmitEditing={() => onEnter?.()}
         style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
       />
       <IconAction

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@persiana/domain/access/permissions';
 import { assertWithinCreditLimit } from '@persiana/domain/accounts/creditLimit';
@@ -11,7 +12,7 @@ import { buildQueuedSale } from '@/services/pos/buildQueuedSale';
 import { describeRefundPayments } from '@/services/pos/describeRefundPayments';
 import type { CounterSale } from '@/services/pos/priceCounterCart';
 import { submitSale } from '@/services/pos/submitSale';
-import { listSurplusPayments, updateCart } from '@/stores/useCartStore';
+import { listSurplusPayments, updateCart, useCartStore } from '@/stores/useCartStore';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useOverride } from '../overrides/useOverride';
 import { useWorkspace } from '../useWorkspace';
@@ -46,6 +47,11 @@ export function useConfirmSale(data: CounterData) {
   const workspace = useWorkspace();
   const { business, branch } = workspace;
   const { requestOverride, overrideSheet } = useOverride();
+  const isAuthorizing = overrideSheet !== null;
+  useEffect(() => {
+    useCartStore.setState({ isAuthorizing });
+    return () => useCartStore.setState({ isAuthorizing: false });
+  }, [isAuthorizing]);
 
   /** Throws a broken rule. Resolves with false if the manager's PIN was asked for and not given. */
   async function confirmSale(sale: CounterSale, allowsCreditExcess: boolean): Promise<boolean> {

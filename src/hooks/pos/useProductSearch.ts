@@ -9,6 +9,8 @@ import type { CounterData } from './useCounterData';
 import { useSearchedText } from './useSearchedText';
 
 const BARCODE_PATTERN = /^\d{6,}$/;
+/** A scan that was appended to a half-typed search. The asterisk of a multiplier is not one. */
+const APPENDED_BARCODE_PATTERN = /[^\d*](\d{8,})$/;
 
 /** The state of the counter's search field, and what a submitted text or a scan selects. */
 export function useProductSearch(
@@ -65,8 +67,10 @@ export function useProductSearch(
       catalog.findByCode(submitted.term, scaleFormat) !== null ||
       (BARCODE_PATTERN.test(submitted.term) && !isSharedSku);
     const variants = isCode ? undefined : catalog.search(submitted.term)[activeIndex];
-    if (variants) pickResult({ variants }, submitted);
-    else submitCode(submitted);
+    if (variants) return pickResult({ variants }, submitted);
+    const appendedBarcode = isCode ? undefined : APPENDED_BARCODE_PATTERN.exec(submitted.term)?.[1];
+    const isAppended = appendedBarcode && catalog.findByCode(appendedBarcode, scaleFormat);
+    submitCode(isAppended ? { ...submitted, term: appendedBarcode } : submitted);
   }
 
   function submitScan(code: string): void {

@@ -5,6 +5,11 @@ export const pos = {
   notFound: 'No hay ningún producto con «{{text}}».',
   noResults: 'Probá con menos palabras o con el código.',
   sharedSku: 'Varios productos tienen ese código. Elegí cuál es.',
+  scanInSheet: {
+    added: 'Agregamos «{{name}}» a la venta.',
+    refused: 'No se agregó «{{name}}». Escanealo de nuevo al salir de esta ventana.',
+    notFound: 'No se agregó el código {{code}}. Escanealo de nuevo al salir de esta ventana.',
+  },
   customLine: {
     open: 'Varios',
     offer: 'Vender sin cargarlo',

@@ -2,6 +2,8 @@
 import { compact, groupBy, once, sortBy } from 'es-toolkit';
 import type { CatalogFeedEntry } from '@persiana/contracts/sync';
 import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
+import { isSellableQuantity } from '@persiana/domain/catalog/units';
+import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import {
   parseScaleLabel,
   readLabelPortion,
@@ -24,6 +26,14 @@ export interface ScanResult extends Partial<Portion> {
 }
 
 export type CatalogIndex = ReturnType<typeof createCatalogIndex>;
+
+/** What `result` adds to the cart, or null if its variant or its quantity has to be asked for. */
+export function findReadyPortion(result: ScanResult): Portion | null {
+  const [{ unit }, ...otherVariants] = result.variants;
+  const { quantity = unit === 'unit' ? ONE_UNIT : 0, requestedAmount } = result;
+  const isReady = otherVariants.length === 0 && isSellableQuantity(quantity, unit);
+  return isReady ? { quantity, requestedAmount } : null;
+}
 
 /** Runs once per download, so that start-up does not normalize the whole catalog again. */
 export function toLocalVariant(entry: CatalogFeedEntry): LocalVariant {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { customersApi, type CustomerSummary } from '@persiana/contracts/customers';
+import { useTextInputProps } from '@/components/forms/useTextInputProps';
 import {
   DataList,
   ListRow,
@@ -66,15 +67,15 @@ function CustomerSearch(props: CustomerSearchProps) {
     else showToast(t('common:offline.needed'));
   }
 
+  const searchProps = useTextInputProps({
+    scanKind: 'code',
+    text: searchText,
+    onChangeText: setSearchText,
+    onSubmit: pickFirstMatch,
+  });
   return (
     <>
-      <SearchBox
-        autoFocus={hasKeyboard}
-        label={t('search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        onSubmitEditing={pickFirstMatch}
-      />
+      <SearchBox autoFocus={hasKeyboard} label={t('search')} {...searchProps} />
       <DataList<CustomerSummary>
         query={query}
         header={

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
-import { PIN_LENGTH } from '@persiana/contracts/overrides';
 import { TextField, type TextFieldProps } from '@/components/forms';
 
+/** It has no maximum length, which would cut a scanned barcode down to a wrong PIN and spend a try. */
 export function PinField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   return (
     <TextField
@@ -11,7 +11,6 @@ export function PinField<Values extends FieldValues>(props: TextFieldProps<Value
       inputMode="numeric"
       // The device is often the cashier's, so its password manager must not offer to keep the PIN.
       autoComplete="one-time-code"
-      maxLength={PIN_LENGTH}
       {...props}
     />
   );

@@ -12,6 +12,8 @@ const FOCUS_POLL_INTERVAL_MS = 250;
 
 export interface HardwareScannerInputProps {
   onScan(code: string): void;
+  /** Without it, scans are ignored while a sheet is open, as they would change what is out of view. */
+  onScanInSheet?(code: string): void;
 }
 
 function HiddenInput({ onScan }: HardwareScannerInputProps) {
@@ -45,11 +47,11 @@ function HiddenInput({ onScan }: HardwareScannerInputProps) {
   );
 }
 
-/** Inactive behind a sheet or another screen, where a scan would change what is out of view. */
-export function HardwareScannerInput({ onScan }: HardwareScannerInputProps) {
+export function HardwareScannerInput({ onScan, onScanInSheet }: HardwareScannerInputProps) {
   const isScreenFocused = useIsFocused();
   const hasOpenModal = useModalStore((state) => state.openIds.length > 0);
-  return isScreenFocused && !hasOpenModal ? <HiddenInput onScan={onScan} /> : null;
+  const handler = hasOpenModal ? onScanInSheet : onScan;
+  return isScreenFocused && handler ? <HiddenInput onScan={handler} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -4,21 +4,20 @@ import type { TextInput } from 'react-native';
 import { Row, SearchBox, Stack } from '@/components/ui';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useHasKeyboard } from '@/hooks/useHasKeyboard';
-import { HardwareScannerInput } from './HardwareScannerInput';
+import { HardwareScannerInput, type HardwareScannerInputProps } from './HardwareScannerInput';
 import { ScanButton } from './ScanButton';
 
-interface ScanFieldProps {
+interface ScanFieldProps extends HardwareScannerInputProps {
   inputRef: RefObject<TextInput | null>;
   label: string;
   value: string;
   onChangeText(text: string): void;
   /** Receives the field's own text, because a scanner's Enter can arrive before `value` catches up. */
   onSubmit(text: string): void;
-  /** Receives a code that was read outside the field. */
-  onScan(code: string): void;
 }
 
-export function ScanField({ inputRef, onSubmit, onScan, ...searchBox }: ScanFieldProps) {
+export function ScanField(props: ScanFieldProps) {
+  const { inputRef, onSubmit, onScan, onScanInSheet, ...searchBox } = props;
   const hasKeyboard = useHasKeyboard();
   const focusInput = () => inputRef.current?.focus();
   useShortcuts({ F2: focusInput, Character: focusInput });
@@ -36,7 +35,7 @@ export function ScanField({ inputRef, onSubmit, onScan, ...searchBox }: ScanFiel
         />
       </Stack>
       <ScanButton onScan={onScan} />
-      <HardwareScannerInput onScan={onScan} />
+      <HardwareScannerInput onScan={onScan} onScanInSheet={onScanInSheet} />
     </Row>
   );
 }

@@ -7,13 +7,12 @@ import { Divider } from 'react-native-paper';
 import { formatQuantityWithUnit, UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { ONE_UNIT, type Quantity } from '@persiana/domain/numbers/quantity';
-import { AppText, MessageView, QuantityControl, Row, Stack, StatusTag } from '@/components/ui';
-import { useScanDetection } from '@/hooks/pos/useMisdirectedScan';
+import { AppText, MessageView, Row, Stack, StatusTag } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { CounterLine } from '@/services/pos/priceCounterCart';
-import { setCartQuantity } from '@/stores/useCartStore';
 import { space } from '@/theme';
 import type { SaleProps } from '../counterProps';
+import { CartQuantityControl } from './CartQuantityControl';
 
 interface CartLineRowProps {
   line: CounterLine;
@@ -28,7 +27,6 @@ const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps) {
   const { t } = useTranslation('pos');
   const { id, name, quantity, unit, unitPrice, subtotal, promotionDiscount } = line;
-  const scanHandlers = useScanDetection();
   const stockLabel =
     sellableStock > 0
       ? t('stock.onlyLeft', { quantity: formatQuantityWithUnit(sellableStock, unit) })
@@ -50,12 +48,7 @@ const CartLineRow = memo(function CartLineRow({
           {quantity > sellableStock && <StatusTag tone="caution" label={stockLabel} />}
         </Row>
       </Stack>
-      <QuantityControl
-        name={name}
-        value={quantity}
-        onChange={(next) => setCartQuantity(id, next)}
-        inputProps={scanHandlers}
-      />
+      <CartQuantityControl lineId={id} name={name} quantity={quantity} />
     </Row>
   );
 }, isEqual);

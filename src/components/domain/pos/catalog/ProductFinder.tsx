@@ -9,6 +9,7 @@ import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
 import { useProductSearch } from '@/hooks/pos/useProductSearch';
 import { useShortcuts } from '@/hooks/pos/useShortcuts';
 import { useHasKeyboard } from '@/hooks/useHasKeyboard';
+import { addScanInSheet } from '@/services/pos/addScanInSheet';
 import { getLineId, setCartQuantity, useCartStore } from '@/stores/useCartStore';
 import { ScanField } from '../../scanner/ScanField';
 import { CUSTOM_LINE_KEY, type ProductSourceProps } from '../counterProps';
@@ -33,10 +34,18 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
     onPickCustom(customQuery);
   }
 
-  useMisdirectedScan((barcode) => {
-    // On a touch screen, focusing the search field would keep the soft keyboard over the cart.
-    if (hasKeyboard) inputRef.current?.focus();
-    search.submitText(barcode);
+  const findByCode = (code: string) => data.catalog.findByCode(code, data.scaleFormat);
+  const submitScanInSheet = (code: string) => addScanInSheet(code, findByCode(code), onPick);
+
+  useMisdirectedScan({
+    isProductCode: (code) => findByCode(code) !== null,
+    onScan(code, kind) {
+      // A cart line's quantity is the only guarded field outside a sheet.
+      if (kind !== 'cartQuantity') return submitScanInSheet(code);
+      // On a touch screen, focusing the search field would keep the soft keyboard over the cart.
+      if (hasKeyboard) inputRef.current?.focus();
+      search.submitScan(code);
+    },
   });
   useShortcuts({
     [CUSTOM_LINE_KEY]: () => pickCustom(results ? query : (unmatchedQuery ?? query)),
@@ -57,11 +66,12 @@ export function ProductFinder(props: ProductSourceProps & { children: ReactNode 
         onChangeText={search.changeText}
         onSubmit={search.submitText}
         onScan={search.submitScan}
+        onScanInSheet={submitScanInSheet}
       />
       {unmatchedQuery && !results && (
         <UnknownCodeNotice
           code={unmatchedQuery.term}
-          match={data.catalog.findByCode(unmatchedQuery.term, data.scaleFormat)}
+          match={findByCode(unmatchedQuery.term)}
           onPick={(match) => search.pickResult(match, unmatchedQuery)}
           onPickCustom={() => pickCustom(unmatchedQuery)}
           onDismiss={search.clearSearch}

@@ -1,9 +1,7 @@
 import { useCallback, useState } from 'react';
-import { isSellableQuantity } from '@persiana/domain/catalog/units';
-import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
 import { resolveListPrice } from '@persiana/domain/pricing/priceLists';
-import type { ScanResult } from '@/services/pos/catalogIndex';
+import { findReadyPortion, type ScanResult } from '@/services/pos/catalogIndex';
 import { addToCart } from '@/stores/useCartStore';
 import type { SaleProps } from '../counterProps';
 import { CustomLineSheet } from './CustomLineSheet';
@@ -19,16 +17,18 @@ export function useProductPicker({ data, sale }: SaleProps) {
 
   const pickProduct = useCallback(
     (result: ScanResult) => {
-      const [variant, ...otherVariants] = result.variants;
-      const { quantity = variant.unit === 'unit' ? ONE_UNIT : 0, requestedAmount } = result;
-      const isComplete = otherVariants.length === 0 && isSellableQuantity(quantity, variant.unit);
-      setPending(isComplete ? null : result);
-      if (!isComplete) return;
-      const unitPrice = resolveListPrice(variant, priceListId, priceLists);
-      addToCart(variant.variantId, { quantity, requestedAmount }, unitPrice);
+      const portion = findReadyPortion(result);
+      if (!portion) return setPending(result);
+      const [variant] = result.variants;
+      addToCart(variant.variantId, portion, resolveListPrice(variant, priceListId, priceLists));
     },
     [priceListId, priceLists],
   );
+
+  function finishPicking(result: ScanResult): void {
+    setPending(null);
+    pickProduct(result);
+  }
 
   const PickerSheet = pending?.variants.length === 1 ? QuantitySheet : VariantSheet;
   const pickerSheet = (
@@ -38,7 +38,7 @@ export function useProductPicker({ data, sale }: SaleProps) {
           {...pending}
           data={data}
           priceListId={priceListId}
-          onPick={pickProduct}
+          onPick={finishPicking}
           onClose={() => setPending(null)}
         />
       )}

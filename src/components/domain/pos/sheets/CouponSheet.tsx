@@ -57,6 +57,7 @@ export function CouponSheet({ data, sale: { cart }, onClose }: CounterSheetProps
       <TextField
         form={form}
         name="couponCode"
+        scanKind="code"
         label={t('coupon.code')}
         hint={t('coupon.hint')}
         autoCapitalize="characters"
