@@ -40,16 +40,24 @@ export function createStatementBatcher(query: Scope['query']) {
     return batch.map((_entry, index) => columns?.[index]?.map(camelizeKeys) ?? []);
   }
 
-  async function addEntry<Row>(entry: BatchEntry): Promise<Row[]> {
-    const index = entries.push(entry) - 1;
-    if (index === 0) rowsByEntry = flushOnNextTick();
-    return (await rowsByEntry)[index] as Row[];
+  /** Returns the entry's index in the batch. */
+  function addEntry(entry: BatchEntry): number {
+    if (entries.length === 0) rowsByEntry = flushOnNextTick();
+    return entries.push(entry) - 1;
   }
 
   return {
-    queryInBatch: <Row>(statement: Sql) => addEntry<Row>({ statement, returnsRows: true }),
+    async queryInBatch<Row>(statement: Sql, buildDependentWrite?: (rows: Sql) => Sql) {
+      const index = addEntry({ statement, returnsRows: true });
+      if (buildDependentWrite) {
+        addEntry({ statement: buildDependentWrite(raw(`s${index}`)), returnsRows: false });
+      }
+      return (await rowsByEntry)[index] as Row[];
+    },
+
     async execute(statement: Sql): Promise<void> {
-      await addEntry({ statement, returnsRows: false });
+      addEntry({ statement, returnsRows: false });
+      await rowsByEntry;
     },
   };
 }

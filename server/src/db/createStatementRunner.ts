@@ -1,4 +1,4 @@
-import { chunk, limitAsync } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Sequelize, Transaction } from 'sequelize';
 import { createStatementBatcher, MAX_PREPARED_BATCH_SIZE } from './createStatementBatcher';
 import { queryRows } from './scope';
@@ -6,34 +6,31 @@ import { sql, type Sql } from './sql';
 
 /** The methods of a `TransactionScope` that send SQL. */
 export function createStatementRunner(sequelize: Sequelize, transaction: Transaction) {
-  // One connection runs one statement at a time.
-  const query = limitAsync(
-    <Row>(statement: Sql) => queryRows<Row>(sequelize, statement, transaction),
-    1,
-  );
+  const query = <Row>(statement: Sql) => queryRows<Row>(sequelize, statement, transaction);
   const { execute, queryInBatch } = createStatementBatcher(query);
-  const deferredWrites: Sql[] = [];
+  let deferredWrites: Sql[] = [];
+
+  async function executeDeferredWrites(): Promise<void> {
+    for (const batch of chunk(deferredWrites.splice(0), MAX_PREPARED_BATCH_SIZE)) {
+      await Promise.all(batch.map(execute));
+    }
+  }
 
   return {
     query,
     queryInBatch,
     execute,
     deferWrite: (statement: Sql) => void deferredWrites.push(statement),
+    executeDeferredWrites,
 
     async runAndRollBack(work: () => Promise<unknown>): Promise<void> {
-      const earlierWriteCount = deferredWrites.length;
+      const earlierWrites = deferredWrites.splice(0);
       await query(sql`SAVEPOINT trial`);
       try {
         await work();
       } finally {
         await query(sql`ROLLBACK TO SAVEPOINT trial`);
-        deferredWrites.splice(earlierWriteCount);
-      }
-    },
-
-    async executeDeferredWrites(): Promise<void> {
-      for (const batch of chunk(deferredWrites, MAX_PREPARED_BATCH_SIZE)) {
-        await Promise.all(batch.map(execute));
+        deferredWrites = earlierWrites;
       }
     },
   };

@@ -1,4 +1,3 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import {
   DataTypes,
   Model,
@@ -11,22 +10,13 @@ import {
   type Sequelize,
   type WhereOptions,
 } from 'sequelize';
-import { parse as parseUuid, v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { createNotFoundError } from '../http/errors';
 import type { Scope, TransactionScope } from './scope';
 
-/** Half of the 32-bit counter, which leaves the other half for the ids of one millisecond. */
-const MAX_FIRST_SEQUENCE = 2 ** 31;
-let idTime = 0;
-let idSequence = 0;
-
 /** Ascending within a process, so that new rows land at the end of their indexes. */
 export function generateId(): string {
-  const now = Date.now();
-  idSequence = now > idTime ? randomInt(MAX_FIRST_SEQUENCE) : idSequence + 1;
-  idTime = Math.max(idTime, now);
-  // randomUUID reads cached entropy. uuid's own source took a sixth of an import's time in Node.
-  return uuidv7({ msecs: idTime, seq: idSequence, random: parseUuid(randomUUID()) });
+  return uuidv7();
 }
 
 /** A row that belongs to one business. */

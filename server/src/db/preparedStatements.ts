@@ -26,6 +26,11 @@ export function buildAnyId(ids: readonly string[]): Sql {
 const getStatementName = memoize((text: string) => hash('sha256', text, 'base64url'));
 
 class PreparingClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    // Sequelize does not pass `pipeline` on. With it, PostgreSQL starts a statement as the previous one ends.
+    super({ ...config, pipeline: true });
+  }
+
   override query(text: unknown, ...otherArguments: unknown[]) {
     const isNamed = typeof text === 'string' && text.startsWith(PREPARED_PREFIX);
     const config = isNamed ? { name: getStatementName(text), text } : text;

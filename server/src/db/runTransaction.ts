@@ -13,10 +13,7 @@ async function runAttempt<Outer extends Scope, Result>(outer: Outer, work: Work<
   const { runtime } = outer;
   const changesByBusiness: Record<string, ChangeEvent[]> = {};
   const result = await runtime.sequelize.transaction(async (transaction) => {
-    const { executeDeferredWrites, ...runner } = createStatementRunner(
-      runtime.sequelize,
-      transaction,
-    );
+    const runner = createStatementRunner(runtime.sequelize, transaction);
 
     function createTransactionScope(businessId: string, userId: string | null): TransactionScope {
       const changes = (changesByBusiness[businessId] ??= []);
@@ -39,7 +36,7 @@ async function runAttempt<Outer extends Scope, Result>(outer: Outer, work: Work<
       ...outer,
       ...createTransactionScope(outer.businessId, outer.userId),
     });
-    await executeDeferredWrites();
+    await runner.executeDeferredWrites();
     return workResult;
   });
   for (const [businessId, changes] of Object.entries(changesByBusiness)) {

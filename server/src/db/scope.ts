@@ -22,6 +22,8 @@ export interface Scope {
 
 export interface TransactionScope extends Scope {
   transaction: Transaction;
+  /** `buildDependentWrite` adds a write to the same batch that reads the statement's `rows` as a table. */
+  queryInBatch<Row>(statement: Sql, buildDependentWrite?: (rows: Sql) => Sql): Promise<Row[]>;
   /**
    * Runs an INSERT, UPDATE or DELETE. Those started together, as in one `Promise.all`, travel as a
    * single statement: they cannot see each other's rows nor update the same row.
@@ -29,6 +31,8 @@ export interface TransactionScope extends Scope {
   execute(statement: Sql): Promise<void>;
   /** Executes a write just before commit, with the others deferred. For rows that nothing reads back. */
   deferWrite(statement: Sql): void;
+  /** Executes the deferred writes now. Started beside a use case's last writes, it saves a round trip. */
+  executeDeferredWrites(): Promise<void>;
   /** Runs `work` to learn whether it would be refused, then undoes its writes. */
   runAndRollBack(work: () => Promise<unknown>): Promise<void>;
   /** Inserts rows of this business through `execute`. See `buildInsert`. */

@@ -45,6 +45,39 @@ describe('batches and adjustments', () => {
     ]);
   });
 
+  test("each change of a lot is audited with the lot's totals before and after", async () => {
+    const product = await createProduct(shop, { name: 'Yerba', lots: [buildLot('L1', 30, 5000)] });
+    await confirmSale(shop, [{ ...product, quantity: 2000 }]);
+    await createAcceptedOrder(shop, [product]);
+
+    const { rows } = await server.pool.query(
+      `SELECT action, label, before, after FROM audit_events
+       WHERE entity = 'stockLot' AND branch_id = $1 AND user_id = $2 ORDER BY id`,
+      [shop.branchId, shop.admin.id],
+    );
+    const label = 'Yerba · L1';
+    assert.deepEqual(rows, [
+      {
+        action: 'create',
+        label,
+        before: null,
+        after: { quantity: 5000, reserved: 0, reason: 'initial' },
+      },
+      {
+        action: 'update',
+        label,
+        before: { quantity: 5000, reserved: 0 },
+        after: { quantity: 3000, reserved: 0, reason: 'sale' },
+      },
+      {
+        action: 'update',
+        label,
+        before: { quantity: 3000, reserved: 0 },
+        after: { quantity: 3000, reserved: 1000, reason: 'reservation' },
+      },
+    ]);
+  });
+
   test('available stock leaves out reserved and expired units', async () => {
     const product = await createProduct(shop, {
       lots: [buildLot('L0', -10, 4000), { quantity: 6000 }],

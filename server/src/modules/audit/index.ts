@@ -3,7 +3,7 @@ import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../serverModule';
 import { listAuditEvents } from './listAuditEvents';
 
-export { recordAudit, type AuditEvent } from './recordAudit';
+export { buildAuditInsert, recordAudit, type AuditEvent } from './recordAudit';
 
 export const auditModule: ServerModule = {
   routes: [defineRoute(auditApi.listAuditEvents, listAuditEvents)],

@@ -2,7 +2,7 @@ import type { AuditAction, AuditEntity } from '@persiana/domain/audit/auditEvent
 import { generateId } from '../../db/model';
 import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
-import { buildInsert } from '../../db/sql';
+import { buildInsert, sql, type Sql } from '../../db/sql';
 
 /** Bulk work writes its events as it goes, so that they do not accumulate in memory. */
 const MAX_DEFERRED_EVENT_COUNT = 100;
@@ -34,4 +34,12 @@ export async function recordAudit(scope: TransactionScope, events: AuditEvent[])
   const statement = markPrepared(buildInsert('audit_events', scope.businessId, rows));
   if (events.length > MAX_DEFERRED_EVENT_COUNT) await scope.execute(statement);
   else scope.deferWrite(statement);
+}
+
+/** As `recordAudit`, for `events` that SQL selects: an id and the columns of an `AuditEvent`. */
+export function buildAuditInsert(scope: TransactionScope, events: Sql): Sql {
+  const columns = sql`id, action, entity, entity_id, label, branch_id, before, after`;
+  return markPrepared(sql`
+    INSERT INTO audit_events (business_id, user_id, ${columns})
+    SELECT ${scope.businessId}::uuid, ${scope.userId}::uuid, ${columns} FROM (${events}) events`);
 }

@@ -2,7 +2,7 @@ import { posApi, type SaleCommand } from '@persiana/contracts/pos';
 import { runTransaction } from '../../db/runTransaction';
 import { isPermitted, type CommandContext, type RequestContext } from '../../http/context';
 import { createForbiddenError } from '../../http/errors';
-import { claimCommand, runClaimedCommand } from '../../http/runIdempotently';
+import { claimCommand, readFirstResult } from '../../http/runIdempotently';
 import { recordAudit } from '../audit';
 import { recomputeClosedRegister } from '../registers';
 import { getStaffMember } from './listStaff';
@@ -53,16 +53,18 @@ async function recordNewSale(context: CommandContext, command: SaleCommand, inpu
   await recordCounterSale(scope, command, inputs);
   await openSaleReview(scope, command);
   if (register.status !== 'open') await recomputeClosedRegister(context, register.id, 'lateSale');
-  return { saleId: command.commandId };
 }
 
-/** As under `defineCommand`, except that the command id shares a round trip with the first reads. */
+/** As under `defineCommand`, except that the command's row shares a round trip with the first reads. */
 export function confirmSale(requestContext: RequestContext, command: SaleCommand) {
+  const result = { saleId: command.commandId };
   return runTransaction(requestContext, async (context) => {
     const [claim, inputs] = await Promise.all([
-      claimCommand(context, posApi.confirmSale, command),
+      claimCommand(context, posApi.confirmSale, command, result),
       loadSaleInputs(context, command),
     ]);
-    return runClaimedCommand(context, claim, () => recordNewSale(context, command, inputs));
+    if (claim.isRepeat) return readFirstResult<typeof result>(context, claim);
+    await recordNewSale(context, command, inputs);
+    return result;
   });
 }

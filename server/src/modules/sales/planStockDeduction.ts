@@ -1,7 +1,7 @@
 import type { StockDemand } from '@persiana/domain/stock/allocateLines';
 import { getBusinessDate } from '@persiana/domain/time';
 import type { TransactionScope } from '../../db/scope';
-import { allocateStock } from '../stock';
+import { allocateStock, type LotsByVariant } from '../stock';
 
 export interface SoldGoods extends StockDemand {
   /** False for goods that another business ships. */
@@ -12,12 +12,13 @@ interface SaleReference {
   branch: { id: string };
   soldAt: Date;
   allowsShortage: boolean;
+  lockedLots?: LotsByVariant;
 }
 
 /** Locks a sale's lots. Returns each line with its lots and shortage, and the changes for `moveStock`. */
 export async function planStockDeduction<Line extends SoldGoods>(
   scope: TransactionScope,
-  { branch, soldAt, allowsShortage }: SaleReference,
+  { branch, soldAt, allowsShortage, lockedLots }: SaleReference,
   lines: readonly Line[],
 ) {
   const branchId = branch.id;
@@ -27,8 +28,8 @@ export async function planStockDeduction<Line extends SoldGoods>(
     quantity: line.quantity,
     variantId: line.movesStock === false ? null : line.variantId,
   }));
-  const date = getBusinessDate(soldAt);
-  const allocations = await allocateStock(scope, demands, { branchId, date, allowsShortage });
+  const options = { branchId, date: getBusinessDate(soldAt), allowsShortage, lockedLots };
+  const allocations = await allocateStock(scope, demands, options);
   const deductions = allocations.flatMap(({ variantId, name, lots }) =>
     variantId === null
       ? []

@@ -21,7 +21,7 @@ import { recordAudit } from '../audit';
 import { postAccountEntry } from '../customers';
 import { issueInvoice } from '../documents';
 import { moveMoney } from '../registers';
-import { moveStock } from '../stock';
+import { moveStock, type LotsByVariant } from '../stock';
 import { planStockDeduction, type SoldGoods } from './planStockDeduction';
 
 interface NewSaleLine extends CartLine, SoldGoods {
@@ -44,6 +44,8 @@ export interface NewSale {
   issuesInvoice: boolean;
   allowsShortage: boolean;
   allowsCreditExcess?: boolean;
+  /** See `allocateStock`. */
+  lockedLots?: LotsByVariant;
   /** The part of the total that returned goods cover. `exchangeSale` sets it. */
   exchangeCredit?: Centavos;
   /** The payments are already in the money ledger, as those of an order are. */
@@ -121,6 +123,7 @@ export async function recordSale(scope: TransactionScope, sale: NewSale) {
       },
     ]),
     needsInvoice && issueInvoice(scope, { ...sale, saleId: id, lines }),
+    scope.executeDeferredWrites(),
   ]);
   scope.publish('sales', branchId);
 

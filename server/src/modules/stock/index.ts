@@ -14,7 +14,7 @@ import { setStockMinimum } from './setStockMinimum';
 
 export { allocateStock } from './allocateStock';
 export { getStockItem } from './getStockItem';
-export { lockLots } from './lockLots';
+export { lockLots, type LotsByVariant } from './lockLots';
 export { moveStock, type LotChange } from './moveStock';
 export { queryVariantRows } from './queryVariantRows';
 export { listReservedLots, releaseReservation, reserveStock } from './reservations';

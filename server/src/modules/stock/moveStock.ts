@@ -6,8 +6,8 @@ import type { StockMovementReason } from '@persiana/domain/stock/movementReasons
 import { generateId } from '../../db/model';
 import { markPrepared } from '../../db/preparedStatements';
 import type { TransactionScope } from '../../db/scope';
-import { buildInsert, sql } from '../../db/sql';
-import { recordAudit, type AuditEvent } from '../audit';
+import { buildInsert, sql, type Sql } from '../../db/sql';
+import { buildAuditInsert } from '../audit';
 import { assertBranchIsActive } from '../business';
 import { refreshLowStockAlerts } from './refreshLowStockAlerts';
 
@@ -35,13 +35,11 @@ type NetChange = Required<LotChange> & { lotId: string };
 interface LotTotals {
   id: string;
   quantity: Quantity;
-  reserved: Quantity;
-  isNew: boolean;
   minimumId: string | null;
 }
 
 function getLotId({ branchId, variantId, batchCode, expiry }: LotChange): string {
-  return uuidv5(JSON.stringify([variantId, batchCode, expiry]), branchId);
+  return uuidv5(Buffer.from(JSON.stringify([variantId, batchCode, expiry])), branchId);
 }
 
 /** One change per lot, in the order in which lots are locked. */
@@ -64,8 +62,26 @@ function mergeByLot(changes: readonly LotChange[]): NetChange[] {
   );
 }
 
+/** Selects an audit event for each of `upsertedLots`, with its totals before and after its change. */
+function buildAuditEvents(upsertedLots: Sql, cause: MovementCause, changes: NetChange[]): Sql {
+  const records = changes.map(({ lotId, name, batchCode, quantity, reserved }) => {
+    const label = batchCode ? `${name} · ${batchCode}` : name;
+    return { id: generateId(), lot: lotId, label, quantity, reserved };
+  });
+  return sql`
+    SELECT c.id, c.label, 'stockLot' AS entity, l.id AS entity_id, l.branch_id,
+      CASE WHEN l.is_new THEN 'create' ELSE 'update' END AS action,
+      CASE WHEN NOT l.is_new THEN json_build_object(
+        'quantity', l.quantity - c.quantity, 'reserved', l.reserved - c.reserved) END AS before,
+      json_build_object(
+        'quantity', l.quantity, 'reserved', l.reserved, 'reason', ${cause.reason}::text) AS after
+    FROM json_to_recordset(${JSON.stringify(records)})
+      AS c (id uuid, lot uuid, label text, quantity bigint, reserved bigint)
+    JOIN ${upsertedLots} l ON l.id = c.lot`;
+}
+
 /** Also locks each lot's minimum, so that variants with none cost no further statement. */
-async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
+async function upsertLots(scope: TransactionScope, cause: MovementCause, changes: NetChange[]) {
   const rows = changes.map((change) => {
     const { lotId, branchId, variantId, batchCode, expiry, quantity, reserved } = change;
     return { id: lotId, branchId, variantId, batchCode, expiry, quantity, reserved };
@@ -76,28 +92,14 @@ async function upsertLots(scope: TransactionScope, changes: NetChange[]) {
     ON CONFLICT (id) DO UPDATE SET
       quantity = stock_lots.quantity + excluded.quantity,
       reserved = stock_lots.reserved + excluded.reserved
-    RETURNING id, quantity, reserved, xmax = 0 AS is_new, (
+    RETURNING id, branch_id, quantity, reserved, xmax = 0 AS is_new, (
       SELECT m.id FROM stock_minimums m
       WHERE m.branch_id = stock_lots.branch_id AND m.variant_id = stock_lots.variant_id
       FOR NO KEY UPDATE
     ) AS minimum_id`),
+    (upsertedLots) => buildAuditInsert(scope, buildAuditEvents(upsertedLots, cause, changes)),
   );
   return new Map(totals.map((lot) => [lot.id, lot]));
-}
-
-function describeChange(change: NetChange, lot: LotTotals, cause: MovementCause): AuditEvent {
-  const { quantity, reserved, isNew } = lot;
-  return {
-    action: isNew ? 'create' : 'update',
-    entity: 'stockLot',
-    entityId: lot.id,
-    branchId: change.branchId,
-    label: change.batchCode ? `${change.name} · ${change.batchCode}` : change.name,
-    before: isNew
-      ? null
-      : { quantity: quantity - change.quantity, reserved: reserved - change.reserved },
-    after: { quantity, reserved, reason: cause.reason },
-  };
 }
 
 /** No screen shows an archived branch's stock, so a lot there may only rise from negative to zero. */
@@ -134,15 +136,10 @@ export async function moveStock(
     ...(cause.occurredAt && { occurredAt: cause.occurredAt }),
   }));
   const [totalsByLot] = await Promise.all([
-    upsertLots(scope, changes),
+    upsertLots(scope, cause, changes),
     scope.insert('stock_movements', movements),
   ]);
   await assertRestockedBranchesAreActive(scope, changes, totalsByLot);
-  const auditEvents = changes.flatMap((change) => {
-    const lot = totalsByLot.get(change.lotId);
-    return lot ? [describeChange(change, lot, cause)] : [];
-  });
-  await recordAudit(scope, auditEvents);
   const minimumIds = compact([...totalsByLot.values()].map((lot) => lot.minimumId));
   await refreshLowStockAlerts(scope, minimumIds);
 

@@ -6,6 +6,7 @@ import type { Scope, TransactionScope } from '../../../db/scope';
 import { attachCatalogData } from '../../catalog';
 import { listActivePromotions } from '../../promotions';
 import { lockRegister } from '../../registers';
+import { lockLots, type LotsByVariant } from '../../stock';
 import type { Register } from './saleScope';
 
 export type CommandLine = Awaited<ReturnType<typeof loadSaleLines>>[number];
@@ -14,6 +15,7 @@ export interface SaleInputs {
   register: Register;
   lines: CommandLine[];
   currentPromotions: Promotion[];
+  lockedLots: LotsByVariant | undefined;
 }
 
 /** The command's lines with their product data, in the order in which the device priced them. */
@@ -27,15 +29,27 @@ async function loadSaleLines(scope: Scope, command: SaleCommand) {
   return sortBy([...catalogLines, ...customLines], ['index']);
 }
 
+/**
+ * Saves `recordSale` the round trip that locks the lots. Not for a coupon or a quote, whose rows come
+ * before lots in the lock order, nor for an exchange or a handed-over sale, which may move stock first.
+ */
+function lockLotsEarly(scope: TransactionScope, command: SaleCommand) {
+  const { couponCode, quoteId, exchange, isHandedOver } = command;
+  if (couponCode || quoteId || exchange || isHandedOver) return undefined;
+  const variantIds = command.lines.flatMap((line) => line.variantId ?? []);
+  return lockLots(scope, command.branchId, variantIds);
+}
+
 /** Locks the register and reads what every sale is priced from, in one round trip. */
 export async function loadSaleInputs(
   scope: TransactionScope,
   command: SaleCommand,
 ): Promise<SaleInputs> {
-  const [register, lines, currentPromotions] = await Promise.all([
+  const [register, lines, currentPromotions, lockedLots] = await Promise.all([
     lockRegister(scope, command.registerId),
     loadSaleLines(scope, command),
     listActivePromotions(scope),
+    lockLotsEarly(scope, command),
   ]);
-  return { register, lines, currentPromotions };
+  return { register, lines, currentPromotions, lockedLots };
 }

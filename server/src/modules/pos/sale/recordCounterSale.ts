@@ -42,7 +42,7 @@ async function buildSale(
   command: SaleCommand,
   inputs: SaleInputs,
 ): Promise<NewSale> {
-  const { lines } = inputs;
+  const { lines, lockedLots } = inputs;
   const { commandId, customerId, priceListId, overrideId, isHandedOver } = command;
   const { business, branch, soldAt } = scope;
   const customer = customerId ? await getCustomer(scope, customerId) : null;
@@ -83,6 +83,7 @@ async function buildSale(
     seller: await getSeller(scope, command, quote?.sellerId),
     soldAt,
     cart,
+    lockedLots,
     payments: command.payments.map(({ surcharge: _surcharge, ...payment }) => payment),
     issuesInvoice: command.issuesInvoice,
     isHeld: requiresHold(scope.findings),
