@@ -225,6 +225,16 @@ test('a declined card comes back to the cart', async () => {
   );
 });
 
+test('a 409 on a card charge comes back to the cart with its message', async () => {
+  const { shop } = await setUpShop(YERBA);
+  await setTerminal(shop);
+  const page = await openCardPayment(shop);
+  const error = { code: 'invalid_transition', message: 'El presupuesto ya se vendió.' };
+  await page.route(/terminal-charges$/, (route) => route.fulfill({ status: 409, json: { error } }));
+  await getButton(page, 'Enviar a la terminal').click();
+  await expect(page.getByRole('alert')).toContainText(error.message);
+});
+
 test('a scan during a card charge is refused and presses no button', async () => {
   const { shop } = await setUpShop(YERBA);
   await setTerminal(shop, WAITING_TERMINAL_ID);

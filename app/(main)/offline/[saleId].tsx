@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { QueuedSaleDetail } from '@/components/domain/offline/QueuedSaleDetail';
+import { SendQueueButton } from '@/components/domain/offline/SendQueueButton';
 import { Page } from '@/components/ui';
 import { useSendableSales } from '@/hooks/pos/useSendableSales';
 
@@ -11,7 +12,12 @@ export default function QueuedSaleScreen() {
   const sale = useSendableSales().sales.find(({ id }) => id === saleId);
   if (!sale) return <Redirect href="/offline" />;
   return (
-    <Page isNarrow title={t('saleTitle', { code: formatSaleCode(saleId) })} parent="/offline">
+    <Page
+      isNarrow
+      title={t('saleTitle', { code: formatSaleCode(saleId) })}
+      parent="/offline"
+      footer={<SendQueueButton />}
+    >
       <QueuedSaleDetail sale={sale} />
     </Page>
   );

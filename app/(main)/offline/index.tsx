@@ -1,34 +1,24 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@persiana/domain/numbers/money';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { formatDateTime } from '@persiana/domain/time';
 import { SaleQueueOverview } from '@/components/domain/offline/SaleQueueOverview';
+import { SendQueueButton } from '@/components/domain/offline/SendQueueButton';
 import { UnsyncedTag } from '@/components/domain/offline/UnsyncedTag';
-import { DataList, MessageView, Page, PillButton } from '@/components/ui';
+import { AppText, DataList, MessageView, Page, PillButton } from '@/components/ui';
 import { useSendableSales } from '@/hooks/pos/useSendableSales';
-import { useAction } from '@/hooks/useAction';
+import { useSendQueue } from '@/hooks/pos/useSendQueue';
 import { useIsWide } from '@/hooks/useIsWide';
-import { saleQueue } from '@/services/pos/deviceSaleQueue';
-import { showToast } from '@/stores/useFeedbackStore';
 
 export default function SaleQueueScreen() {
   const { t } = useTranslation('offline');
   const isWide = useIsWide();
-  const { sales, isSendable, otherCount } = useSendableSales();
-  const send = useAction(async () => {
-    const count = (await saleQueue.flush(isSendable)).sales.filter(isSendable).length;
-    showToast(count > 0 ? t('queue.stillQueued', { count }) : t('queue.sent'));
-  });
+  const { sales, otherCount } = useSendableSales();
+  const send = useSendQueue();
 
-  const sendButton = sales.length > 0 && (
-    <PillButton
-      icon="cloud-upload-outline"
-      label={t('queue.send')}
-      loading={send.isPending}
-      onPress={send.run}
-    />
-  );
+  const sendButton = sales.length > 0 && <SendQueueButton />;
   const allSentView = (
     <MessageView
       tone="good"
@@ -58,7 +48,16 @@ export default function SaleQueueScreen() {
         header={<SaleQueueOverview />}
         empty={otherCount > 0 ? <></> : allSentView}
         columns={[
-          { title: t('columns.sale'), noWrap: true, render: ({ id }) => formatSaleCode(id) },
+          {
+            title: t('columns.sale'),
+            flex: 2,
+            render: ({ id, errorMessage }) => (
+              <>
+                <AppText variant="strong">{formatSaleCode(id)}</AppText>
+                {errorMessage ? <AppText variant="caption">{errorMessage}</AppText> : null}
+              </>
+            ),
+          },
           { title: t('columns.soldAt'), render: ({ receipt }) => formatDateTime(receipt.soldAt) },
           { title: t('columns.cashier'), render: ({ userName }) => userName },
           {
@@ -74,7 +73,9 @@ export default function SaleQueueScreen() {
         ]}
         describeItem={({ id, receipt, userName, errorMessage }) => ({
           title: t('saleTitle', { code: formatSaleCode(id) }),
-          subtitle: errorMessage ?? `${formatDateTime(receipt.soldAt)} · ${userName}`,
+          subtitle: compact([errorMessage, `${formatDateTime(receipt.soldAt)} · ${userName}`]).join(
+            '\n',
+          ),
           value: formatMoney(receipt.total),
           status: <UnsyncedTag hasFailed={errorMessage !== undefined} />,
         })}

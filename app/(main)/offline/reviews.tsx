@@ -20,7 +20,7 @@ function listMessages({ findings }: SaleReview): string {
 }
 
 export default function SaleReviewsScreen() {
-  const { t } = useTranslation(['offline', 'common']);
+  const { t } = useTranslation('offline');
   const [isResolved, setIsResolved] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = usePagedQuery(offlineSalesApi.listSaleReviews, { isResolved });
@@ -66,9 +66,16 @@ export default function SaleReviewsScreen() {
               </>
             ),
           },
-          { title: t('columns.soldAt'), flex: 1.2, render: ({ soldAt }) => formatDateTime(soldAt) },
-          { title: t('columns.cashier'), render: ({ cashierName }) => cashierName },
-          { title: t('common:branch'), render: ({ branchName }) => branchName },
+          {
+            title: t('columns.sale'),
+            flex: 1.6,
+            render: ({ soldAt, cashierName, branchName }) => (
+              <>
+                <AppText>{formatDateTime(soldAt)}</AppText>
+                <AppText variant="caption">{`${cashierName} · ${branchName}`}</AppText>
+              </>
+            ),
+          },
           {
             title: t('columns.status'),
             noWrap: true,

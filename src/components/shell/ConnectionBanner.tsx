@@ -16,6 +16,9 @@ export function ConnectionBanner() {
   const { t } = useTranslation(['offline', 'common']);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const count = useSaleQueueStore((state) => state.sales.length + state.unreadableCount);
+  const failedCount = useSaleQueueStore(
+    ({ sales }) => sales.filter(({ errorMessage }) => errorMessage !== undefined).length,
+  );
   const hasWorkspace = useSessionStore((state) => state.branchId !== null);
   useEffect(() => void saleQueue.refresh(), []);
   if (isOnline && count === 0) return null;
@@ -24,6 +27,7 @@ export function ConnectionBanner() {
   const parts = [
     !isOnline && t('common:offline.title'),
     count > 0 && t('unsyncedCount', { count }),
+    failedCount > 0 && t('failedCount', { total: failedCount }),
   ];
   const content = (
     <Row justify="center" style={[styles.content, opensQueue && styles.touchTarget]}>

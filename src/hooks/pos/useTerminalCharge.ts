@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { terminalApi, type ChargeState } from '@persiana/contracts/terminal';
 import { isChargeSettled } from '@persiana/domain/pos/terminalCharge';
 import { i18n } from '@/i18n';
+import { isRefusal } from '@/persistence/saleQueue';
 import { ApiError, describeError } from '@/services/api/ApiError';
 import { callApi } from '@/services/api/callApi';
 import { returnToCart, showReceipt, type PendingCharge } from '@/stores/useCartStore';
@@ -11,16 +12,20 @@ const POLL_INTERVAL_MS = 1500;
 const UNKNOWN_STATE: ChargeState = { status: 'pending', message: null, isTerminalReachable: false };
 
 /** Both requests are safe to repeat: the server charges a command's card at most once. */
-async function pollCharge({ command, isCancelling }: PendingCharge): Promise<ChargeState> {
+async function pollCharge(charge: PendingCharge): Promise<ChargeState> {
+  const { command, isCancelling } = charge;
   const { commandId: chargeId, branchId } = command;
   try {
     return await (isCancelling
       ? callApi(terminalApi.cancelCharge, { chargeId, branchId })
       : callApi(terminalApi.chargeSale, command));
   } catch (error) {
-    const isDraftRefused = error instanceof ApiError && error.status === 422;
-    if (!isDraftRefused) return UNKNOWN_STATE;
-    return { ...UNKNOWN_STATE, status: 'cancelled', message: describeError(error) };
+    if (!(error instanceof ApiError && isRefusal(error))) return UNKNOWN_STATE;
+    const message = describeError(error);
+    if (error.status === 422) return { ...UNKNOWN_STATE, status: 'cancelled', message };
+    if (isCancelling) return UNKNOWN_STATE;
+    // Any other refusal can follow an attempt that reached the terminal, so that one is cancelled.
+    return { ...(await pollCharge({ ...charge, isCancelling: true })), message };
   }
 }
 

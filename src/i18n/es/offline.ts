@@ -2,6 +2,7 @@ export const offline = {
   unsynced: 'Sin sincronizar',
   unsyncedCount_one: '{{count}} venta sin sincronizar',
   unsyncedCount_other: '{{count}} ventas sin sincronizar',
+  failedCount: '{{total}} con error',
   queue: {
     title: 'Sincronización',
     subtitle: 'Ventas que esperan en este dispositivo',
@@ -13,6 +14,14 @@ export const offline = {
     stillQueued_one: 'Queda {{count}} venta sin enviar.',
     stillQueued_other: 'Quedan {{count}} ventas sin enviar.',
     failed: 'Con error',
+    refusal: 'El servidor todavía no la registró. {{reason}}',
+    advice: {
+      kept: 'Una venta con error no se pierde: no la cargues de nuevo.',
+      cashier:
+        'Se reintenta sola. Si el error sigue, pedile a un encargado que ingrese en este dispositivo y la envíe.',
+      manager:
+        'Probá con «Enviar ahora». Si el error sigue, pasale el código de la venta y el mensaje a quien administra el servidor.',
+    },
     warning: 'No borres los datos de la app ni del navegador hasta que se envíen.',
     others_one:
       'Hay {{count}} venta de otra persona. Se envía cuando ingrese en este dispositivo, o la envía un encargado de su sucursal.',

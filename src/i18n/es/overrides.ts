@@ -4,7 +4,8 @@ export const overrides = {
     manager: 'Autoriza',
     pin: 'PIN',
     submit: 'Autorizar',
-    offline: 'El PIN se comprueba en el servidor, así que necesitás conexión para autorizar.',
+    offline:
+      'El PIN se comprueba en el servidor, así que necesitás conexión para autorizar. Esperá a que vuelva, o cerrá esta ventana: no se pierde lo que cargaste.',
     noManagers: {
       title: 'Nadie tiene un PIN todavía',
       body: 'Pedile a un encargado que cree el suyo en Ajustes, PIN de autorización.',

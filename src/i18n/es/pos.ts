@@ -177,10 +177,18 @@ export const pos = {
       title: 'La terminal no responde',
       body: 'Todavía no sabemos si se cobró, así que no lo cobres de nuevo. Seguimos consultando.',
     },
+    offline: {
+      title: 'Se cortó la conexión',
+      body: 'Todavía no sabemos si se cobró, así que no lo cobres de nuevo. Lo consultamos apenas vuelva.',
+    },
+    cancelling: {
+      title: 'Cancelando el cobro',
+      body: 'No lo cobres de otra forma hasta que el servidor lo confirme.',
+    },
     cancel: 'Cancelar el cobro',
     cannotClose: 'Esperá el resultado o cancelá el cobro.',
     park: 'Dejar en espera y seguir vendiendo',
-    declined: 'La tarjeta fue rechazada. {{reason}}',
+    declined: 'La tarjeta fue rechazada. {{reason}} Probá con otra tarjeta u otro medio de pago.',
     cancelled: '{{reason}} El cobro con tarjeta quedó sin efecto.',
     refundPending:
       '{{reason}} Cancelamos el cobro. Si la tarjeta llegó a cobrarse, se reintegra sola cuando la terminal responda.',

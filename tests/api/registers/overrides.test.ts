@@ -99,6 +99,15 @@ test('five wrong attempts block even the right PIN', async () => {
   assert.equal((await submitPin(TEST_PIN)).status, 429);
 });
 
+test('a blocked PIN says how to go on', async () => {
+  const { submitPin } = await createCounter();
+  await Promise.all(range(5).map(() => submitPin(WRONG_PIN)));
+  assert.match(
+    (await submitPin(TEST_PIN)).body.error.message,
+    /Ana Prueba puede crear un PIN nuevo/,
+  );
+});
+
 test('setting a new PIN lifts the block', async () => {
   const { shop, submitPin } = await createCounter();
   await Promise.all(range(5).map(() => submitPin(WRONG_PIN)));

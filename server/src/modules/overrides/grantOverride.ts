@@ -1,10 +1,11 @@
 import { addMinutes } from 'date-fns';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
-import type { overridesApi } from '@persiana/contracts/overrides';
+import type { Manager, overridesApi } from '@persiana/contracts/overrides';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { generateId, getOwnedRow } from '../../db/model';
 import { runTransaction } from '../../db/runTransaction';
 import type { RequestContext } from '../../http/context';
+import { HttpError } from '../../http/errors';
 import { consumeRateLimit, resetRateLimit } from '../../http/rateLimit';
 import { recordAudit } from '../audit';
 import { listManagers } from './listManagers';
@@ -15,6 +16,19 @@ const OVERRIDE_LIFETIME_MINUTES = 10;
 
 type OverrideRequest = ParsedInputOf<typeof overridesApi.grantOverride>;
 
+async function consumePinAttempt(
+  { runtime }: RequestContext,
+  { id, name }: Manager,
+): Promise<void> {
+  try {
+    await consumeRateLimit(runtime, PIN_ATTEMPTS_PER_MANAGER, id);
+  } catch (error) {
+    if (!(error instanceof HttpError)) throw error;
+    const remedy = `Puede autorizar otro encargado, o ${name} puede crear un PIN nuevo en Ajustes.`;
+    throw new HttpError(error.status, error.code, `${error.message} ${remedy}`);
+  }
+}
+
 async function verifyPin(context: RequestContext, { branchId, managerId, pin }: OverrideRequest) {
   const { managers } = await listManagers(context, { branchId });
   const manager = managers.find(({ id }) => id === managerId);
@@ -23,7 +37,7 @@ async function verifyPin(context: RequestContext, { branchId, managerId, pin }: 
     throw new RuleViolation('pin_not_set', message, 'managerId');
   }
 
-  await consumeRateLimit(context.runtime, PIN_ATTEMPTS_PER_MANAGER, managerId);
+  await consumePinAttempt(context, manager);
   if (!(await matchesPin(pin, await getOwnedRow(context, ManagerPin, managerId)))) {
     const label = `PIN incorrecto de ${manager.name}`;
     await runTransaction(context, (scope) =>
@@ -31,7 +45,8 @@ async function verifyPin(context: RequestContext, { branchId, managerId, pin }: 
         { action: 'override', entity: 'user', entityId: managerId, branchId, label },
       ]),
     );
-    throw new RuleViolation('pin_mismatch', 'El PIN no es correcto.', 'pin');
+    const message = `Ese no es el PIN de ${manager.name}. A los ${PIN_ATTEMPTS_PER_MANAGER.maxAttempts} errores se bloquea.`;
+    throw new RuleViolation('pin_mismatch', message, 'pin');
   }
   await resetRateLimit(context.runtime, PIN_ATTEMPTS_PER_MANAGER, managerId);
 }

@@ -5,6 +5,7 @@ import { formatDateTime } from '@persiana/domain/time';
 import { DetailRow, ListRow, Notice, Panel, RowPanel } from '@/components/ui';
 import type { QueuedSale } from '@/persistence/saleQueue';
 import { ReceiptActions } from '../sales/ReceiptActions';
+import { FailedSaleAdvice } from './FailedSaleAdvice';
 import { UnsyncedTag } from './UnsyncedTag';
 
 export function QueuedSaleDetail({
@@ -13,12 +14,14 @@ export function QueuedSaleDetail({
   sale: QueuedSale;
 }) {
   const { t } = useTranslation('offline');
+  const hasFailed = errorMessage !== undefined;
   return (
     <>
-      {errorMessage ? <Notice tone="bad" message={errorMessage} /> : null}
+      {hasFailed && <Notice tone="bad" message={t('queue.refusal', { reason: errorMessage })} />}
+      {hasFailed && <FailedSaleAdvice />}
       <Panel>
         <DetailRow label={t('columns.total')} variant="figure" value={formatMoney(receipt.total)} />
-        <DetailRow label={t('columns.status')} value={<UnsyncedTag />} />
+        <DetailRow label={t('columns.status')} value={<UnsyncedTag hasFailed={hasFailed} />} />
         <DetailRow label={t('columns.soldAt')} value={formatDateTime(receipt.soldAt)} />
         <DetailRow label={t('columns.cashier')} value={userName} />
         <DetailRow label={t('columns.customer')} value={receipt.buyer.name} />

@@ -7,6 +7,7 @@ import { useSendableSales } from '@/hooks/pos/useSendableSales';
 import { usePermission } from '@/hooks/useWorkspace';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useSaleQueueStore } from '@/stores/useSaleQueueStore';
+import { FailedSaleAdvice } from './FailedSaleAdvice';
 
 export function SaleQueueOverview() {
   const { t } = useTranslation(['offline', 'common']);
@@ -43,6 +44,7 @@ export function SaleQueueOverview() {
           <AppText variant="caption">{t('queue.warning')}</AppText>
         </Panel>
       )}
+      {sales.some(({ errorMessage }) => errorMessage !== undefined) && <FailedSaleAdvice />}
       {otherCount > 0 && (
         <Notice tone="caution" message={t('queue.others', { count: otherCount })} />
       )}

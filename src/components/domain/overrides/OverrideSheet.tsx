@@ -7,8 +7,9 @@ import {
 } from '@persiana/domain/overrides/overrideActions';
 import { ChoiceField, FormFooter } from '@/components/forms';
 import { ListRow, MessageView, Notice, QueryView, RowPanel, Sheet } from '@/components/ui';
-import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { callApi } from '@/services/api/callApi';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { PinField } from './PinField';
 
@@ -29,9 +30,16 @@ type PinFormProps = Omit<OverrideSheetProps, 'onClose'> & { managers: Manager[] 
 
 function PinForm({ request, managers, onGrant }: PinFormProps) {
   const { t } = useTranslation('overrides');
-  const form = useApiForm(overridesApi.grantOverride, {
-    defaultValues: { ...request, managerId: managers[0]?.id },
-    onSuccess: ({ overrideId }) => onGrant(overrideId),
+  const form = useSchemaForm(overridesApi.grantOverride.input, {
+    defaultValues: { ...request, managerId: managers[0]?.id, pin: '' },
+    async onSubmit(input): Promise<void> {
+      try {
+        onGrant((await callApi(overridesApi.grantOverride, input)).overrideId);
+      } finally {
+        // A masked PIN cannot be corrected, and must not stay on a device that is somebody else's.
+        form.setValue('pin', '');
+      }
+    },
   });
   return (
     <>
