@@ -2,6 +2,10 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { DEFAULT_PAYMENT_TERM_DAYS } from '@persiana/domain/accounts/entries';
 import { normalizeDni } from '@persiana/domain/customers/identifiers';
+import {
+  MAX_CUSTOMER_NOTES_LENGTH,
+  MAX_CUSTOMER_TAGS,
+} from '@persiana/domain/customers/mergeProfiles';
 import { SALE_CHANNELS } from '@persiana/domain/sales/channels';
 import { BUYER_VAT_CONDITIONS } from '@persiana/domain/tax/vatCondition';
 import { defineEndpoint } from './core/endpoint';
@@ -21,6 +25,10 @@ import {
   versionSchema,
 } from './core/fields';
 import { createChangeFeedSchema, createPageSchema, cursorSchema } from './core/paging';
+import { overrideIdSchema } from './overrides';
+
+/** How far back a return without a receipt can find its sale at another branch. */
+export const RETURNABLE_PURCHASE_DAYS = 90;
 
 export const dniSchema = z
   .string()
@@ -39,7 +47,7 @@ export const tagSchema = createTextSchema(30)
   .toLowerCase()
   .regex(/^[^,;]*$/, 'Una etiqueta no lleva comas.');
 
-export const tagsSchema = z.array(tagSchema).max(20).overwrite(uniq);
+export const tagsSchema = z.array(tagSchema).max(MAX_CUSTOMER_TAGS).overwrite(uniq);
 
 export const paymentTermSchema = z.int().min(0).max(365).describe('Days');
 
@@ -54,7 +62,7 @@ export const customerDetailsSchema = z
     phone: allowBlank(phoneSchema),
     hasOptedIn: z.boolean().default(false),
     tags: tagsSchema.default([]),
-    notes: createOptionalTextSchema(2000),
+    notes: createOptionalTextSchema(MAX_CUSTOMER_NOTES_LENGTH),
   })
   .refine(({ vatCondition, cuit }) => vatCondition === 'FinalConsumer' || cuit !== null, {
     path: ['cuit'],
@@ -92,6 +100,10 @@ const customerProfileSchema = customerSummarySchema.extend({
   overdueAmount: centavosSchema,
   purchaseCount: z.int().describe("At the user's branches, as is amountSpent"),
   amountSpent: centavosSchema,
+  hasOtherBranches: z
+    .boolean()
+    .describe("Whether the business has a branch that is not the user's"),
+  mergedInto: z.object({ id: idSchema, name: z.string() }).nullable(),
   version: versionSchema,
 });
 
@@ -190,6 +202,34 @@ export const customersApi = {
     input: z.object({ customerId: idSchema, cursor: cursorSchema }),
     output: createPageSchema(purchaseSchema),
     topics: ['sales'],
+  }),
+
+  findReturnablePurchases: defineEndpoint({
+    method: 'POST',
+    path: '/customers/:customerId/returnable-purchases',
+    summary:
+      "A customer's recent purchases at other branches, for a return. Needs a manager, and is audited",
+    access: 'sales.create',
+    input: z.object({
+      customerId: idSchema,
+      branchId: idSchema.describe('The branch that would take the return'),
+      overrideId: overrideIdSchema,
+    }),
+    output: z.object({ items: z.array(purchaseSchema) }),
+  }),
+
+  mergeCustomers: defineEndpoint({
+    method: 'POST',
+    path: '/customers/:customerId/merges',
+    summary: "Move a duplicate's balance and history to this customer, and archive it for good",
+    access: 'accounts.manage',
+    input: z
+      .object({ commandId: idSchema, customerId: idSchema, duplicateId: idSchema })
+      .refine(({ customerId, duplicateId }) => customerId !== duplicateId, {
+        path: ['duplicateId'],
+        message: 'Elegí dos clientes distintos.',
+      }),
+    output: emptySchema,
   }),
 
   createCustomer: defineEndpoint({

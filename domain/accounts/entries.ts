@@ -9,6 +9,7 @@ export const ACCOUNT_ENTRY_REASONS = [
   'debitNote',
   'opening',
   'adjustment',
+  'merge',
 ] as const;
 export type AccountEntryReason = (typeof ACCOUNT_ENTRY_REASONS)[number];
 
@@ -21,6 +22,7 @@ export const ACCOUNT_ENTRY_LABELS: Record<AccountEntryReason, string> = {
   debitNote: 'Nota de débito',
   opening: 'Saldo inicial',
   adjustment: 'Ajuste',
+  merge: 'Unificación',
 };
 
 export const COLLECTION_METHODS = ['cash', 'transfer', 'terminal', 'online'] as const;

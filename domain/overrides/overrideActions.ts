@@ -4,6 +4,7 @@ export const OVERRIDE_ACTIONS = [
   'creditLimit',
   'return',
   'cancellation',
+  'purchaseLookup',
 ] as const;
 export type OverrideAction = (typeof OVERRIDE_ACTIONS)[number];
 
@@ -13,6 +14,7 @@ const OVERRIDE_ACTION_LABELS: Record<OverrideAction, string> = {
   creditLimit: 'Superar el límite de crédito',
   return: 'Devolución',
   cancellation: 'Anulación',
+  purchaseLookup: 'Ver compras de otras sucursales',
 };
 
 export function formatOverrideActions(actions: readonly OverrideAction[]): string {

@@ -6,6 +6,7 @@ export { campaignsModule } from './modules/campaigns';
 export { catalogModule } from './modules/catalog';
 export { connectionsModule } from './modules/connections';
 export { crmModule } from './modules/crm';
+export { customerMergeModule } from './modules/customerMerge';
 export { customersModule } from './modules/customers';
 export { dashboardModule } from './modules/dashboard';
 export { dataExportModule } from './modules/dataExport';

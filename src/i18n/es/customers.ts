@@ -26,6 +26,7 @@ export const customers = {
     finalConsumerHint: 'Sin identificar',
     empty: 'No encontramos clientes',
     emptyBody: 'Probá con otro dato, o cargalo con «Nuevo cliente».',
+    emptyExistingBody: 'Probá con otro dato.',
     remove: 'Quitar el cliente',
   },
   form: {
@@ -87,7 +88,33 @@ export const customers = {
     cancelled: 'Anulada',
     returned: 'Con devolución',
     empty: 'Todavía no compró',
+    emptyHere: 'No compró en tus sucursales',
     emptyBody: 'Elegí a este cliente al vender y sus compras aparecen acá.',
+  },
+  otherBranches: {
+    search: 'Buscar en otras sucursales',
+    purpose: 'Para un cambio o una devolución sin ticket',
+    overrideDetail: 'Buscar una compra de {{name}}, para un cambio o una devolución sin ticket.',
+    title: 'Compras en otras sucursales',
+    hint: 'De los últimos {{days}} días. Elegí la que quiere cambiar o devolver.',
+    empty: 'No hay compras para devolver',
+    emptyBody:
+      'Buscamos las hechas a su nombre en los últimos {{days}} días. Para cualquier otra, pedile el código del ticket a la sucursal que la vendió.',
+  },
+  merge: {
+    action: 'Unificar con un duplicado',
+    pickTitle: 'Elegí el duplicado',
+    title: 'Unificar clientes',
+    warning: 'No se puede deshacer. Confirmá que son la misma persona.',
+    survivor: 'Queda',
+    duplicate: 'Se archiva',
+    swap: 'Que quede el otro',
+    effects:
+      'El saldo, las compras, los pedidos y la agenda pasan al que queda, que conserva su crédito y su lista de precios y completa los datos que le faltan. Si uno no acepta promociones, no las recibe. Las facturas emitidas no cambian.',
+    submit: 'Unificar',
+    done: 'Quedó todo en la ficha de {{name}}.',
+    mergedInto: 'Esta ficha se unificó con la de {{name}}. Acá quedan sus movimientos anteriores.',
+    openSurvivor: 'Ver la ficha actual',
   },
   terms: {
     title: 'Crédito y precios',

@@ -45,7 +45,8 @@ export const sales = {
   },
   lookup: {
     title: 'Venta de {{branch}}',
-    hint: 'Probá con otro nombre. Si la venta es de otra sucursal, escribí el código completo del ticket, como A1B2-C3D4-E5F6.',
+    hint: 'Probá con otro nombre. Si la venta es de otra sucursal, escribí el código completo del ticket, como A1B2-C3D4-E5F6. Sin el ticket, abrí las compras del cliente.',
+    findCustomer: 'Buscar por cliente',
   },
   empty: {
     title: 'No hay ventas en estas fechas',

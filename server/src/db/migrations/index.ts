@@ -24,3 +24,4 @@ export { m140QuoteSalesAndSkus } from './140-quoteSalesAndSkus';
 export { m150IdentitiesAndArchivedBranches } from './150-identitiesAndArchivedBranches';
 export { m160SearchCost } from './160-searchCost';
 export { m170ExchangeCreditPayments } from './170-exchangeCreditPayments';
+export { m180MergedCustomers } from './180-mergedCustomers';

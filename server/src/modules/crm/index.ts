@@ -13,6 +13,7 @@ import {
 import { createTask, deleteTask, setTaskDone, updateTask } from './saveTask';
 
 export { linkQuote, winQuotedOpportunity } from './quoteLinks';
+export { reassignCrmRecords } from './reassignCrmRecords';
 
 export const crmModule: ServerModule = {
   routes: [

@@ -1,8 +1,10 @@
+import { Op } from 'sequelize';
 import type { CustomerDetails, CustomerSummary } from '@persiana/contracts/customers';
 import type { TransactionScope } from '../../db/scope';
 import { insertCustomer } from './createCustomer';
 import { buildLookupColumns, toCustomerSummary } from './customerRows';
 import { lockBusinessResource } from './lockBusinessResource';
+import { lockSurvivingCustomer } from './lockCustomer';
 import { Customer } from './models';
 import { saveCustomerChanges } from './saveCustomerChanges';
 import { listUnsubscribedEmails } from './unsubscribeCustomer';
@@ -50,14 +52,17 @@ export async function findOrCreateCustomer(
   if (!condition) return insertCustomer(scope, details);
 
   await lockBusinessResource(scope, 'customerMatching');
-  const customer = await Customer.findOne({
-    where: { businessId, isArchived: false, ...condition },
-    order: ['id'],
+  // The identifiers of a merged profile still lead to its customer.
+  const isInUse = { [Op.or]: [{ isArchived: false }, { mergedIntoId: { [Op.ne]: null } }] };
+  const match = await Customer.findOne({
+    attributes: ['id'],
+    where: { businessId, ...isInUse, ...condition },
+    order: ['isArchived', 'id'],
     transaction,
-    lock: transaction.LOCK.NO_KEY_UPDATE,
   });
-  if (!customer) return insertCustomer(scope, details);
+  if (!match) return insertCustomer(scope, details);
 
+  const customer = await lockSurvivingCustomer(scope, match.id);
   if (details.hasOptedIn && details.email === customer.email) {
     await saveCustomerChanges(scope, customer, { hasOptedIn: true });
   }

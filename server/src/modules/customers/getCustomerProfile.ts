@@ -15,6 +15,10 @@ export async function getCustomerProfile(
       (SELECT name FROM price_lists WHERE id = c.price_list_id AND NOT is_archived) AS price_list_name,
       (SELECT coalesce(sum(amount), 0) FROM open_charges
         WHERE customer_id = c.id AND due_date < ${getBusinessDate()}) AS overdue_amount,
+      (SELECT jsonb_build_object('id', id, 'name', name) FROM customers WHERE id = c.merged_into_id)
+        AS merged_into,
+      EXISTS (SELECT FROM branches WHERE business_id = c.business_id AND id <> ALL (${context.branchIds}))
+        AS has_other_branches,
       purchases.*
     FROM customers c, LATERAL (
       SELECT count(*) FILTER (WHERE NOT EXISTS (

@@ -14,6 +14,7 @@ import { setAccountTerms } from './accounts/setAccountTerms';
 import { voidCollection } from './accounts/voidCollection';
 import { getDebtSummary, listDebtors } from './accounts/listDebtors';
 import { createCustomer } from './createCustomer';
+import { findReturnablePurchases } from './findReturnablePurchases';
 import { getCustomerProfile } from './getCustomerProfile';
 import { listCustomerPurchases } from './listCustomerPurchases';
 import { listCustomerChanges, listCustomers, listCustomerTags } from './listCustomers';
@@ -23,12 +24,13 @@ import { exportCustomers } from './spreadsheets/exportCustomers';
 import { importCustomers } from './spreadsheets/importCustomers';
 import { updateCustomer } from './updateCustomer';
 
-export { buildAnyMatchingCustomer } from './buildAnyMatchingCustomer';
+export { buildAnyMatchingCustomer, buildAnyProfileOf } from './buildAnyMatchingCustomer';
 export { setAccountTerms };
 export { postAccountEntry } from './accounts/postAccountEntry';
 export { toBuyer } from './customerRows';
 export { findOrCreateCustomer } from './findOrCreateCustomer';
 export { getCustomer } from './getCustomer';
+export { mergeCustomerRecords, type CustomerMerge } from './mergeCustomerRecords';
 export { unsubscribeCustomer } from './unsubscribeCustomer';
 
 export const customersModule: ServerModule = {
@@ -39,6 +41,7 @@ export const customersModule: ServerModule = {
     defineRoute(customersApi.listDuplicateCustomers, listDuplicateCustomers),
     defineRoute(customersApi.getCustomer, getCustomerProfile),
     defineRoute(customersApi.listCustomerPurchases, listCustomerPurchases),
+    defineCommand(customersApi.findReturnablePurchases, findReturnablePurchases),
     defineCommand(customersApi.createCustomer, createCustomer),
     defineCommand(customersApi.updateCustomer, updateCustomer),
     defineCommand(customersApi.setCustomerArchived, setCustomerArchived),

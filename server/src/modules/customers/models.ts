@@ -20,6 +20,7 @@ export class Customer extends BusinessOwnedModel<Customer> {
   declare paymentTermDays: CreationOptional<number>;
   declare balance: CreationOptional<number>;
   declare isArchived: CreationOptional<boolean>;
+  declare mergedIntoId: string | null;
   declare nameKey: string;
   declare dniKey: string | null;
   declare phoneKey: string | null;
@@ -44,6 +45,7 @@ defineBusinessOwnedModel(Customer, 'customers', {
   paymentTermDays: DataTypes.INTEGER,
   balance: DataTypes.BIGINT,
   isArchived: DataTypes.BOOLEAN,
+  mergedIntoId: DataTypes.UUID,
   nameKey: DataTypes.TEXT,
   dniKey: DataTypes.TEXT,
   phoneKey: DataTypes.TEXT,

@@ -1,16 +1,15 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { customersApi } from '@persiana/contracts/customers';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
-import { lockOwnedRow } from '../../db/model';
 import type { CommandContext } from '../../http/context';
-import { Customer } from './models';
+import { lockCustomer } from './lockCustomer';
 import { saveCustomerChanges } from './saveCustomerChanges';
 
 export async function setCustomerArchived(
   context: CommandContext,
   { customerId, isArchived }: ParsedInputOf<typeof customersApi.setCustomerArchived>,
 ) {
-  const customer = await lockOwnedRow(context, Customer, customerId);
+  const customer = await lockCustomer(context, customerId);
   if (isArchived && customer.balance !== 0) {
     throw new RuleViolation(
       'balance_not_zero',

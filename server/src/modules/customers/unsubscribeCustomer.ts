@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { getOwnedRow } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { Customer } from './models';
 import { saveCustomerChanges } from './saveCustomerChanges';
@@ -10,11 +11,12 @@ export async function unsubscribeCustomer(
   { customerId, email }: { customerId: string; email: string | null },
 ): Promise<void> {
   const { businessId, transaction } = scope;
+  const { mergedIntoId } = await getOwnedRow(scope, Customer, customerId);
   const customers = await Customer.findAll({
     where: {
       businessId,
       unsubscribedAt: null,
-      [Op.or]: compact([{ id: customerId }, email && { email }]),
+      [Op.or]: compact([{ id: mergedIntoId ?? customerId }, email && { email }]),
     },
     order: ['id'],
     transaction,

@@ -7,7 +7,7 @@ import { buildPage, buildPageClause } from '../../db/paging';
 import { buildFilter, empty, sql, type Sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
-import { buildAnyMatchingCustomer } from '../customers';
+import { buildAnyMatchingCustomer, buildAnyProfileOf } from '../customers';
 import { NEEDS_ATTENTION, SUMMARY_COLUMNS } from './documentSql';
 
 /** A shorter number would match the start of many customers' CUITs and phones. */
@@ -43,7 +43,7 @@ export async function listDocuments(
     WHERE d.business_id = ${context.businessId}
       AND d.branch_id = ANY (${branchId ? [branchId] : context.branchIds}::uuid[])
       ${buildFilter(saleId, sql`d.sale_id = ${saleId}`)}
-      ${buildFilter(customerId, sql`d.customer_id = ${customerId}`)}
+      ${buildFilter(customerId, sql`d.customer_id = ${buildAnyProfileOf(sql`${customerId}::uuid`)}`)}
       ${buildFilter(kind, sql`d.kind = ${kind}`)}
       ${status ? sql`AND ${STATUS_CONDITIONS[status]}` : empty}
       ${buildFilter(from, sql`d.created_at >= ${from && getDateInterval(from).start}`)}

@@ -39,6 +39,7 @@ export { getPermittedOrder, withLockedOrder } from './orderAccess';
 export { getAvailableStock } from './orderStock';
 export { findReceivedPayment, isPaymentDue } from './payments/findReceivedPayment';
 export { reassignOrderLines } from './reassignOrderLines';
+export { reassignOrders } from './reassignOrders';
 export { markOrderUnread, recordOrderEvent } from './recordOrderEvent';
 export { requestWithdrawal } from './requestWithdrawal';
 

@@ -12,8 +12,9 @@ interface OverrideUse {
   overrideId: string | null;
   branchId: string;
   actions: readonly OverrideAction[];
-  /** The sale that the actions apply to. */
+  /** The record that the actions apply to: a sale, unless `entity` says otherwise. */
   referenceId: string;
+  entity?: 'sale' | 'customer';
   /** When the actions took place, for a sale that waited in a device's queue. */
   at?: Date;
 }
@@ -38,7 +39,7 @@ export async function verifyOverride(
   context: TransactionScope & Pick<RequestContext, 'branches'>,
   use: OverrideUse,
 ): Promise<void> {
-  const { branchId, actions, referenceId } = use;
+  const { branchId, actions, referenceId, entity = 'sale' } = use;
   if (actions.length === 0) return;
   const isManager = isPermitted(context, 'sales.override', branchId);
   const override = isManager ? null : await consumeOverride(context, use);
@@ -46,7 +47,7 @@ export async function verifyOverride(
   await recordAudit(context, [
     {
       action: 'override',
-      entity: 'sale',
+      entity,
       entityId: referenceId,
       branchId,
       label: override ? `${actionNames}: autorizó ${override.managerName}` : actionNames,

@@ -5,6 +5,7 @@ import { createQuote } from './createQuote';
 import { getQuoteTerms } from './getQuoteTerms';
 
 export { convertQuote } from './convertQuote';
+export { reassignQuotes } from './reassignQuotes';
 
 export const quotesModule: ServerModule = {
   routes: [

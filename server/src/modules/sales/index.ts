@@ -12,6 +12,7 @@ export { getPaymentHistory } from './getPaymentHistory';
 export { listSaleLines } from './listSaleLines';
 export { lockSale, type LockedSale, type StoredSaleLine } from './lockSale';
 export { markSaleCancelled } from './markSaleCancelled';
+export { reassignSales } from './reassignSales';
 export { recordSale, type NewSale } from './recordSale';
 export { buildOptionSql, IS_SWAP, SALE_CODE, SALE_HEADER_COLUMNS } from './saleSql';
 

@@ -8,6 +8,7 @@ import type { CustomerProfile } from '@persiana/contracts/customers';
 import { ActionMenu, IconAction, PillButton, Row, type MenuAction } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { usePermission } from '@/hooks/useWorkspace';
+import { MergeCustomersSheet } from '../customers/MergeCustomersSheet';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { CollectionReceiptSheet } from './CollectionReceiptSheet';
 import { CollectPaymentSheet } from './CollectPaymentSheet';
@@ -21,7 +22,7 @@ interface AccountActionsProps {
 export function AccountActions({ customer, onEditDetails, onEditTerms }: AccountActionsProps) {
   const { t } = useTranslation('customers');
   const canManage = usePermission('accounts.manage');
-  const [sheet, setSheet] = useState<'payment' | 'adjustment' | null>(null);
+  const [sheet, setSheet] = useState<'payment' | 'adjustment' | 'merge' | null>(null);
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const callCustomer = useAction(() => openURL(`tel:${customer.phone?.replace(/[^\d+]/g, '')}`));
   const closeSheet = () => setSheet(null);
@@ -38,6 +39,11 @@ export function AccountActions({ customer, onEditDetails, onEditTerms }: Account
       label: t('adjustment.action'),
       icon: 'calculator-outline',
       onPress: () => setSheet('adjustment'),
+    },
+    canManage && {
+      label: t('merge.action'),
+      icon: 'git-merge-outline',
+      onPress: () => setSheet('merge'),
     },
     customer.phone !== null && {
       label: t('profile.call'),
@@ -63,6 +69,7 @@ export function AccountActions({ customer, onEditDetails, onEditTerms }: Account
         <CollectPaymentSheet customer={customer} onCollected={showReceipt} onClose={closeSheet} />
       )}
       {sheet === 'adjustment' && <AdjustmentSheet customerId={customer.id} onClose={closeSheet} />}
+      {sheet === 'merge' && <MergeCustomersSheet customer={customer} onClose={closeSheet} />}
       {collectionId ? (
         <CollectionReceiptSheet collectionId={collectionId} onClose={() => setCollectionId(null)} />
       ) : null}

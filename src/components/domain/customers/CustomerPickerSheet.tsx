@@ -23,6 +23,9 @@ import { describeCustomer } from './describeCustomer';
 interface CustomerPickerSheetProps {
   onPick(customer: CustomerSummary): void;
   onClose(): void;
+  title?: string;
+  /** Leaves this customer out, and offers only existing ones. */
+  otherThanId?: string;
   /** Adds a "Consumidor final" row above the customers. */
   onPickFinalConsumer?(): void;
   /** Searches the device's own copy while the server is unreachable. */
@@ -34,7 +37,7 @@ interface CustomerSearchProps extends Omit<CustomerPickerSheetProps, 'onClose'> 
 }
 
 function CustomerSearch(props: CustomerSearchProps) {
-  const { onPick, onCreate, onPickFinalConsumer, searchOffline } = props;
+  const { onPick, onCreate, onPickFinalConsumer, searchOffline, otherThanId } = props;
   const { t } = useTranslation(['customers', 'common']);
   const hasKeyboard = useHasKeyboard();
   const isOnline = useConnectionStore((state) => state.isOnline);
@@ -54,7 +57,7 @@ function CustomerSearch(props: CustomerSearchProps) {
         isFetching: false,
         refetch: serverQuery.refetch,
       }
-    : serverQuery;
+    : { ...serverQuery, data: serverQuery.data?.filter(({ id }) => id !== otherThanId) };
 
   function pickFirstMatch(): void {
     const firstMatch = query.data?.[0];
@@ -90,22 +93,30 @@ function CustomerSearch(props: CustomerSearchProps) {
             </RowPanel>
           ) : undefined
         }
-        empty={<MessageView icon="search" title={t('picker.empty')} body={t('picker.emptyBody')} />}
+        empty={
+          <MessageView
+            icon="search"
+            title={t('picker.empty')}
+            body={t(otherThanId ? 'picker.emptyExistingBody' : 'picker.emptyBody')}
+          />
+        }
         columns={[{ title: t('customer'), render: (customer) => customer.name }]}
         describeItem={describeCustomer}
         onPressItem={onPick}
       />
-      <PillButton
-        variant="secondary"
-        icon="person-add-outline"
-        label={t('picker.create')}
-        onPress={startCreation}
-      />
+      {!otherThanId && (
+        <PillButton
+          variant="secondary"
+          icon="person-add-outline"
+          label={t('picker.create')}
+          onPress={startCreation}
+        />
+      )}
     </>
   );
 }
 
-export function CustomerPickerSheet({ onClose, ...search }: CustomerPickerSheetProps) {
+export function CustomerPickerSheet({ title, onClose, ...search }: CustomerPickerSheetProps) {
   const { t } = useTranslation('customers');
   const [newCustomerName, setNewCustomerName] = useState<string | null>(null);
   if (newCustomerName !== null) {
@@ -118,7 +129,7 @@ export function CustomerPickerSheet({ onClose, ...search }: CustomerPickerSheetP
     );
   }
   return (
-    <Sheet title={t('picker.title')} scrolls={false} onClose={onClose}>
+    <Sheet title={title ?? t('picker.title')} scrolls={false} onClose={onClose}>
       <CustomerSearch {...search} onCreate={setNewCustomerName} />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 /** A customer's balance and actions, above one section of their record at a time. */
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CustomerProfile } from '@persiana/contracts/customers';
@@ -32,6 +33,20 @@ export function CustomerProfileView({ customer }: { customer: CustomerProfile })
     value,
     label: t(`profile.sections.${value}`),
   }));
+  const { mergedInto } = customer;
+  if (mergedInto) {
+    const openSurvivor = () => router.push(`/customers/${mergedInto.id}`);
+    return (
+      <>
+        <Notice
+          icon="git-merge-outline"
+          message={t('merge.mergedInto', { name: mergedInto.name })}
+          action={{ label: t('merge.openSurvivor'), onPress: openSurvivor }}
+        />
+        <AccountLedger customerId={customer.id} />
+      </>
+    );
+  }
   return (
     <>
       {customer.isArchived && (

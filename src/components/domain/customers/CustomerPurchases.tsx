@@ -10,6 +10,7 @@ import { SALE_CHANNEL_LABELS } from '@persiana/domain/sales/channels';
 import { formatDate, getBusinessDate } from '@persiana/domain/time';
 import { Columns, FigureTile, MessageView, PagedTable, StatusTag } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
+import { OtherBranchPurchases } from './OtherBranchPurchases';
 
 const formatSaleDate = ({ soldAt }: CustomerPurchase) => formatDate(getBusinessDate(soldAt));
 const formatOrigin = ({ channel, branchName }: CustomerPurchase) =>
@@ -32,12 +33,13 @@ export function CustomerPurchases({ customer }: { customer: CustomerProfile }) {
         <FigureTile label={t('purchases.count')} value={String(customer.purchaseCount)} />
         <FigureTile label={t('purchases.spent')} value={formatMoney(customer.amountSpent)} />
       </Columns>
+      {customer.hasOtherBranches && <OtherBranchPurchases customer={customer} />}
       <PagedTable
         query={query}
         empty={
           <MessageView
             icon="bag-outline"
-            title={t('purchases.empty')}
+            title={t(customer.hasOtherBranches ? 'purchases.emptyHere' : 'purchases.empty')}
             body={t('purchases.emptyBody')}
           />
         }

@@ -13,7 +13,15 @@ function ReceiptLookupView({ search }: { search: string }) {
   const { data: sale, isFetching } = useReturnableSale(search);
   if (!sale) {
     if (isFetching) return <LoadingView />;
-    return <NoResultsView hint={t('lookup.hint')} />;
+    return (
+      <NoResultsView hint={t('lookup.hint')}>
+        <PillButton
+          variant="secondary"
+          label={t('lookup.findCustomer')}
+          onPress={() => router.push('/customers')}
+        />
+      </NoResultsView>
+    );
   }
   return (
     <MessageView

@@ -3,11 +3,12 @@ import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import { formatReceiptTitle } from '@persiana/domain/accounts/entries';
 import { PAYMENT_LABELS } from '@persiana/domain/sales/payments';
 import type { IsoDate } from '@persiana/domain/time';
-import { generateId, lockOwnedRow } from '../../../db/model';
+import { generateId } from '../../../db/model';
 import { sql } from '../../../db/sql';
 import type { CommandContext } from '../../../http/context';
 import { lockBusinessResource } from '../lockBusinessResource';
-import { Collection, Customer } from '../models';
+import { lockCustomer } from '../lockCustomer';
+import { Collection } from '../models';
 import { moveCollectedMoney } from './moveCollectedMoney';
 import { postAccountEntry } from './postAccountEntry';
 
@@ -35,7 +36,7 @@ export async function collectPayment(
   const { businessId, userId, transaction } = context;
   const money = { id: generateId(), branchId, method, amount };
   await moveCollectedMoney(context, money);
-  await lockOwnedRow(context, Customer, customerId);
+  await lockCustomer(context, customerId);
   const number = await allocateReceiptNumber(context);
   const [oldestCharge] = await context.query<{ dueDate: IsoDate }>(sql`
     SELECT due_date FROM open_charges WHERE customer_id = ${customerId} ORDER BY due_date LIMIT 1`);

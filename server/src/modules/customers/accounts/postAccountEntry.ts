@@ -7,13 +7,14 @@ import { ACCOUNT_ENTRY_LABELS, type AccountEntryReason } from '@persiana/domain/
 import { settleCharges, type OpenCharge } from '@persiana/domain/accounts/settleCharges';
 import type { Centavos } from '@persiana/domain/numbers/money';
 import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time';
-import { generateId, lockOwnedRow } from '../../../db/model';
+import { generateId } from '../../../db/model';
 import type { TransactionScope } from '../../../db/scope';
 import { sql } from '../../../db/sql';
 import { recordAudit } from '../../audit';
-import { Customer } from '../models';
+import { lockSurvivingCustomer } from '../lockCustomer';
 
 interface NewAccountEntry {
+  /** A merged profile stands for the one that replaced it. */
   customerId: string;
   reason: AccountEntryReason;
   /** Positive for a charge, negative for a payment or a credit. */
@@ -54,13 +55,14 @@ async function applyCredit(scope: TransactionScope, entry: NewAccountEntry): Pro
  * the new balance, and by how much a charge left it above the limit.
  */
 export async function postAccountEntry(scope: TransactionScope, entry: NewAccountEntry) {
-  const { customerId, reason, amount, branchId, referenceId, saleId, note } = entry;
-  const customer = await lockOwnedRow(scope, Customer, customerId);
+  const { reason, amount, branchId, referenceId, saleId, note } = entry;
+  const customer = await lockSurvivingCustomer(scope, entry.customerId);
+  const customerId = customer.id;
   if (!entry.allowsExcess) assertWithinCreditLimit(customer, amount);
   const excess = computeCreditExcess(customer, amount);
   const balance = customer.balance + amount;
   if (amount === 0) return { balance, excess };
-  if (amount < 0) await applyCredit(scope, entry);
+  if (amount < 0) await applyCredit(scope, { ...entry, customerId });
 
   const id = generateId();
   const occurredAt = entry.occurredAt ?? new Date();

@@ -3,6 +3,7 @@ import type { ImportedCustomer } from '@persiana/contracts/customerImport';
 import { buildInsert, raw, sql } from '../../../db/sql';
 import type { CommandContext } from '../../../http/context';
 import { recordAudit } from '../../audit';
+import { buildAnyProfileOf } from '../buildAnyMatchingCustomer';
 import { buildLookupColumns } from '../customerRows';
 import { lockBusinessResource } from '../lockBusinessResource';
 import { listUnsubscribedEmails } from '../unsubscribeCustomer';
@@ -32,7 +33,7 @@ async function lockCandidates(context: CommandContext, rows: ImportedCustomer[])
   const keys = rows.map(buildLookupColumns);
   const locked = await context.query<{ id: string }>(sql`
     SELECT id FROM customers
-    WHERE business_id = ${context.businessId} AND NOT is_archived
+    WHERE business_id = ${context.businessId} AND (NOT is_archived OR merged_into_id IS NOT NULL)
       AND (cuit = ANY (${compact(rows.map(({ cuit }) => cuit))})
         OR dni_key = ANY (${compact(keys.map(({ dniKey }) => dniKey))})
         OR name_key = ANY (${keys.map(({ nameKey }) => nameKey)}))
@@ -40,7 +41,8 @@ async function lockCandidates(context: CommandContext, rows: ImportedCustomer[])
   // A second statement, whose snapshot includes the entries of any sale that the lock waited for.
   return context.query<StoredCustomer>(sql`
     SELECT id, ${raw(IMPORTED_COLUMNS.join(', '))}, unsubscribed_at IS NOT NULL AS has_unsubscribed,
-      EXISTS (SELECT 1 FROM account_entries WHERE customer_id = c.id) AS has_entries
+      EXISTS (SELECT FROM account_entries WHERE customer_id = ${buildAnyProfileOf(sql`c.id`)}) AS has_entries,
+      (SELECT name FROM customers WHERE id = c.merged_into_id) AS survivor_name
     FROM customers c WHERE id = ANY (${locked.map(({ id }) => id)}) ORDER BY id`);
 }
 

@@ -22,6 +22,8 @@ export interface CustomerRow extends CustomerDetails {
 export interface StoredCustomer extends CustomerRow {
   hasEntries: boolean;
   hasUnsubscribed: boolean;
+  /** The customer that this profile was merged into, if any. */
+  survivorName: string | null;
 }
 
 interface StoredData {
@@ -57,6 +59,7 @@ function createBlankCustomer(): StoredCustomer {
     balance: 0,
     hasEntries: false,
     hasUnsubscribed: false,
+    survivorName: null,
   };
 }
 
@@ -66,7 +69,7 @@ function mergeRow(
   imported: ImportedCustomer,
   priceListIdByName: ReadonlyMap<string, string>,
 ) {
-  const { hasEntries, hasUnsubscribed, ...current } = stored;
+  const { hasEntries, hasUnsubscribed, ...current } = omit(stored, ['survivorName']);
   const merged: CustomerRow = Object.assign(
     {},
     current,
@@ -114,13 +117,21 @@ export function planCustomerImport(
     warnings: [],
   };
   const index = createCustomerIndex<StoredCustomer>();
-  for (const candidate of candidates) index.add(candidate);
+  const mergedIndex = createCustomerIndex<StoredCustomer>();
+  for (const candidate of candidates) {
+    (candidate.survivorName === null ? index : mergedIndex).add(candidate);
+  }
   const rowNumberById = new Map<string, number>();
 
   for (const imported of rows) {
     const addWarning = (reason: string) =>
       plan.warnings.push({ row: imported.row, name: imported.name, reason });
     const match = index.find(imported);
+    const survivorName = match ? null : mergedIndex.find(imported)?.survivorName;
+    if (survivorName) {
+      addWarning(`No se importó: esa ficha se unificó con la de ${survivorName}.`);
+      continue;
+    }
     const stored = match ?? createBlankCustomer();
     if (rowNumberById.has(stored.id)) {
       addWarning(`No se importó: repite al cliente de la fila ${rowNumberById.get(stored.id)}.`);
