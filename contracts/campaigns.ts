@@ -174,7 +174,7 @@ export const campaignsApi = {
   sendCampaign: defineEndpoint({
     method: 'POST',
     path: '/campaigns/:campaignId/send',
-    summary: 'Start sending a draft. A repeat resumes it, and mails nobody twice',
+    summary: 'Start sending a draft. A repeat mails nobody twice',
     access: 'campaigns.manage',
     input: campaignKeySchema,
     output: emptySchema,
@@ -183,9 +183,18 @@ export const campaignsApi = {
   stopCampaign: defineEndpoint({
     method: 'POST',
     path: '/campaigns/:campaignId/stop',
-    summary: 'Stop a campaign that is being sent. It cannot be resumed',
+    summary: 'Stop a campaign that is being sent',
     access: 'campaigns.manage',
     input: campaignKeySchema,
+    output: emptySchema,
+  }),
+
+  resumeCampaign: defineEndpoint({
+    method: 'POST',
+    path: '/campaigns/:campaignId/resume',
+    summary: 'Send a stopped campaign to the recipients that it had not reached',
+    access: 'campaigns.manage',
+    input: campaignKeySchema.extend({ commandId: idSchema }),
     output: emptySchema,
   }),
 

@@ -15,7 +15,7 @@ export const CAMPAIGN_TRANSITIONS: TransitionTable<CampaignStatus> = {
   draft: ['sending'],
   sending: ['sent', 'stopped'],
   sent: ['sending'],
-  stopped: [],
+  stopped: ['sending'],
 };
 
 export const DELIVERY_OUTCOMES = ['sent', 'failed', 'skipped'] as const;

@@ -74,15 +74,19 @@ test('a task is deleted from its sheet', async () => {
   await expect(getText(page, 'No hay tareas pendientes')).toBeVisible();
 });
 
-test('a campaign is stopped while it is being sent', async (testContext) => {
+test('a campaign is stopped while it is being sent, and resumed', async (testContext) => {
   const shop = await createShop(server);
   await Promise.all([createSubscriber(shop), createSubscriber(shop)]);
-  blockCampaignMail(server, testContext);
+  const mail = blockCampaignMail(server, testContext);
   const { campaignId } = await startCampaign(shop);
   const page = await browser.openApp(shop.admin, { route: `/campaigns/${campaignId}` });
   await getButton(page, 'Detener envío').click();
   await getButton(page, 'Detener').click();
   await expect(getText(page, 'Envío detenido: se enviaron 0 de 2')).toBeVisible();
+  mail.release();
+  await getButton(page, 'Reanudar envío').click();
+  await getButton(page, 'Reanudar').click();
+  await expect(getFigure(page, 'Enviados')).toContainText('2');
 });
 
 test('a saved segment restores its rules and its count', async () => {

@@ -96,10 +96,17 @@ export const campaigns = {
   stop: {
     action: 'Detener envío',
     title: '¿Detener el envío?',
-    body: 'Los correos que faltan no salen, y no se puede reanudar.',
+    body: 'Los correos que faltan no salen hasta que lo reanudes.',
     confirm: 'Detener',
     cancel: 'Seguir enviando',
-    done: 'Envío detenido: se enviaron {{sentCount, number}} de {{total, number}}. Para mandarla corregida, duplicá la campaña.',
+    done: 'Envío detenido: se enviaron {{sentCount, number}} de {{total, number}}. Podés reanudarlo, o duplicar la campaña para corregirla.',
+  },
+  resume: {
+    action: 'Reanudar envío',
+    title_one: '¿Enviar al cliente que falta?',
+    title_other: '¿Enviar a los {{count, number}} clientes que faltan?',
+    body: 'No se repite a quienes ya lo recibieron, y se omite a quienes se dieron de baja.',
+    confirm: 'Reanudar',
   },
   progress: {
     sending: 'Enviando la campaña',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { campaignsApi } from '@persiana/contracts/campaigns';
 import { customerImportApi } from '@persiana/contracts/customerImport';
 import { customersApi } from '@persiana/contracts/customers';
@@ -147,10 +147,11 @@ describe('a campaign', () => {
 
 describe('stopping a campaign', () => {
   /** Stops a campaign for three customers while its first message is at the mail server. */
-  async function stopAfterFirstMessage(testContext) {
+  async function stopAfterFirstMessage(testContext, couponCode?) {
     const { shop, subscribers } = await createAudience(3);
+    if (couponCode) await createPromotion(shop, { code: couponCode });
     const mail = blockCampaignMail(server, testContext);
-    const key = await startCampaign(shop);
+    const key = await startCampaign(shop, { couponCode });
     await mail.waitForFirstAddress();
     await shop.admin.call(campaignsApi.stopCampaign, key);
     mail.release();
@@ -173,6 +174,72 @@ describe('stopping a campaign', () => {
     const { shop, key } = await stopAfterFirstMessage(testContext);
     await shop.admin.call(campaignsApi.sendCampaign, key);
     assert.equal((await shop.admin.call(campaignsApi.getCampaign, key)).status, 'stopped');
+  });
+
+  async function resumeCampaign(shop, key) {
+    await shop.admin.call(campaignsApi.resumeCampaign, key);
+    return waitForCampaign(shop, key);
+  }
+
+  const hasMessage = (customer) => listMessages(customer).length > 0;
+
+  function updateCustomer({ id }, column, value) {
+    return server.pool.query(`UPDATE customers SET ${column} = $1 WHERE id = $2`, [value, id]);
+  }
+
+  test('and resuming it mails everyone once', async (testContext) => {
+    const { shop, subscribers, key } = await stopAfterFirstMessage(testContext);
+    await resumeCampaign(shop, key);
+    assert.deepEqual(
+      subscribers.map((customer) => listMessages(customer).length),
+      [1, 1, 1],
+    );
+  });
+
+  test('and resuming it skips a customer who opted out meanwhile', async (testContext) => {
+    const { shop, subscribers, key } = await stopAfterFirstMessage(testContext);
+    const pendingCustomer = subscribers.find((customer) => !hasMessage(customer));
+    await updateCustomer(pendingCustomer, 'has_opted_in', false);
+    await resumeCampaign(shop, key);
+    assert.deepEqual(listMessages(pendingCustomer), []);
+  });
+
+  test('and resuming it skips a customer who took an address already mailed', async (testContext) => {
+    const { shop, subscribers, key } = await stopAfterFirstMessage(testContext);
+    const [[mailedCustomer], [pendingCustomer]] = partition(subscribers, hasMessage);
+    await updateCustomer(pendingCustomer, 'email', mailedCustomer.email);
+    await resumeCampaign(shop, key);
+    assert.equal(listMessages(mailedCustomer).length, 1);
+  });
+
+  test('and resuming it is refused once its coupon has ended', async (testContext) => {
+    const { shop, key } = await stopAfterFirstMessage(testContext, 'OTONO');
+    await server.pool.query(
+      "UPDATE promotions SET ends_at = now() - interval '1 day' WHERE business_id = $1",
+      [shop.businessId],
+    );
+    const refusal = await shop.admin.expectRefusal(campaignsApi.resumeCampaign, key);
+    assert.equal(refusal.code, 'coupon_refused');
+  });
+
+  test('is not undone by a retry of its failed messages', async (testContext) => {
+    const { shop } = await createAudience(2);
+    const mail = blockCampaignMail(server, testContext);
+    const key = await startCampaign(shop);
+    await mail.waitForFirstAddress();
+    await shop.admin.call(campaignsApi.stopCampaign, key);
+    server.standIns.switches.mail.mode = 'fail';
+    mail.release();
+    await waitForFirstBatch(key);
+    const refusal = await shop.admin.expectRefusal(campaignsApi.retryCampaign, key);
+    assert.equal(refusal.code, 'campaign_not_finished');
+  });
+
+  test('is the only state that can be resumed', async () => {
+    const { shop } = await createAudience();
+    const key = await createCampaign(shop);
+    const refusal = await shop.admin.expectRefusal(campaignsApi.resumeCampaign, key);
+    assert.equal(refusal.code, 'campaign_not_stopped');
   });
 
   test('is refused once it has finished', async () => {

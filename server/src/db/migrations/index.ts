@@ -25,3 +25,4 @@ export { m150IdentitiesAndArchivedBranches } from './150-identitiesAndArchivedBr
 export { m160SearchCost } from './160-searchCost';
 export { m170ExchangeCreditPayments } from './170-exchangeCreditPayments';
 export { m180MergedCustomers } from './180-mergedCustomers';
+export { m190CampaignAddresses } from './190-campaignAddresses';

@@ -5,9 +5,10 @@ import { CAMPAIGN_CHECKS } from './checks';
 import { resumeCampaignsJob, sendCampaignJob } from './delivery/jobs';
 import { createCampaign, deleteCampaign, updateCampaign } from './drafts';
 import { getCampaign, listCampaigns } from './readCampaigns';
+import { resumeCampaign, retryCampaign } from './restartCampaign';
 import { countSegment, deleteSegment, listSegments, saveSegment } from './segments';
 import { sendTestMessage } from './sendTestMessage';
-import { retryCampaign, startCampaign } from './startCampaign';
+import { startCampaign } from './startCampaign';
 import { stopCampaign } from './stopCampaign';
 import { createUnsubscribeRouter } from './unsubscribe/createUnsubscribeRouter';
 
@@ -25,6 +26,7 @@ export const campaignsModule: ServerModule = {
     defineRoute(campaignsApi.sendTestMessage, sendTestMessage),
     defineCommand(campaignsApi.sendCampaign, startCampaign),
     defineCommand(campaignsApi.stopCampaign, stopCampaign),
+    defineCommand(campaignsApi.resumeCampaign, resumeCampaign),
     defineCommand(campaignsApi.retryCampaign, retryCampaign),
   ],
   createRouter: createUnsubscribeRouter,

@@ -1,7 +1,6 @@
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
-import { createConflictError } from '../../http/errors';
 import { lockCampaign, saveCampaignStatus } from './campaignChanges';
 import { enqueueCampaign } from './delivery/jobs';
 import type { Campaign } from './models';
@@ -42,21 +41,5 @@ export async function startCampaign(
     await saveCampaignStatus(context, campaign, 'sending');
   }
   if (campaign.status === 'sending') await enqueueCampaign(context, campaignId);
-  return {};
-}
-
-export async function retryCampaign(
-  context: CommandContext,
-  { campaignId }: { campaignId: string },
-) {
-  const campaign = await lockCampaign(context, campaignId);
-  if (campaign.failedCount === 0) {
-    throw createConflictError('nothing_to_retry', 'Esta campaña no tiene correos fallidos.');
-  }
-  campaign.failedCount = 0;
-  await saveCampaignStatus(context, campaign, 'sending');
-  await context.execute(sql`
-    UPDATE campaign_recipients SET status = 'pending' WHERE campaign_id = ${campaignId} AND status = 'failed'`);
-  await enqueueCampaign(context, campaignId);
   return {};
 }

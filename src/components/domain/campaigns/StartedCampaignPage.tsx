@@ -45,6 +45,32 @@ function StopButton({ campaignId }: { campaignId: string }) {
   );
 }
 
+function StoppedNotice({ campaign }: { campaign: CampaignDetail }) {
+  const { t } = useTranslation('campaigns');
+  const { id: campaignId, recipientCount, sentCount, failedCount, skippedCount } = campaign;
+  const total = recipientCount - skippedCount;
+  const pendingCount = total - sentCount - failedCount;
+  const resumeCampaign = useSendCommand(campaignsApi.resumeCampaign);
+  const confirmResume = useAction(async () => {
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await requestConfirmation({
+        title: t('resume.title', { count: pendingCount }),
+        message: t('resume.body'),
+        confirmLabel: t('resume.confirm'),
+      }));
+    if (isConfirmed) await resumeCampaign({ campaignId });
+  });
+  return (
+    <Notice
+      tone="caution"
+      icon="stop-circle"
+      message={t('stop.done', { sentCount, total })}
+      action={{ label: t('resume.action'), onPress: confirmResume.run }}
+    />
+  );
+}
+
 function DeliveryStatus({ campaign }: { campaign: CampaignDetail }) {
   const { t } = useTranslation('campaigns');
   const { id: campaignId, recipientCount, sentCount, failedCount, skippedCount } = campaign;
@@ -61,10 +87,7 @@ function DeliveryStatus({ campaign }: { campaign: CampaignDetail }) {
       </Panel>
     );
   }
-  if (campaign.status === 'stopped') {
-    const message = t('stop.done', { sentCount, total: recipientCount - skippedCount });
-    return <Notice tone="caution" icon="stop-circle" message={message} />;
-  }
+  if (campaign.status === 'stopped') return <StoppedNotice campaign={campaign} />;
   if (failedCount > 0) {
     return (
       <Notice

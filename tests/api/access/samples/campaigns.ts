@@ -42,14 +42,17 @@ export const sendCampaign = defineBusinessSample(async ({ shop }) => {
   return campaigns.createCampaign(shop);
 });
 
-/** Already stopped, because a campaign that is being sent could finish before the request. */
-export const stopCampaign = defineBranchSample(async ({ shop }) => {
+async function createStoppedCampaign({ shop }) {
   const key = await buildCampaignKey({ shop });
   await shop.server.pool.query("UPDATE campaigns SET status = 'stopped' WHERE id = $1", [
     key.campaignId,
   ]);
   return key;
-});
+}
+
+/** Already stopped, because a campaign that is being sent could finish before the request. */
+export const stopCampaign = defineBranchSample(createStoppedCampaign);
+export const resumeCampaign = defineBranchSample(createStoppedCampaign);
 
 export const retryCampaign = defineBusinessSample(async ({ shop }) => {
   const { mail } = shop.server.standIns.switches;

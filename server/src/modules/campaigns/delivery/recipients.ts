@@ -8,6 +8,11 @@ import { IS_REACHABLE } from '../segmentQuery';
 /** Longer than an SMTP exchange can last, so only a killed worker's claim expires. */
 const CLAIM_TIMEOUT_SECONDS = 120;
 
+/** A customer can take, after the campaign started, an address that it has already mailed. */
+const IS_NEW_ADDRESS = sql`NOT EXISTS (
+  SELECT FROM campaign_recipients earlier
+  WHERE earlier.campaign_id = r.campaign_id AND earlier.email = c.email AND earlier.status <> 'pending')`;
+
 export interface ClaimedRecipient {
   id: string;
   name: string;
@@ -20,7 +25,8 @@ export interface ClaimedRecipient {
 export async function claimRecipient(scope: Scope, campaignId: string) {
   const [recipient] = await scope.query<ClaimedRecipient>(sql`
     UPDATE campaign_recipients r
-    SET status = 'claimed', claimed_at = now(), email = CASE WHEN ${IS_REACHABLE} THEN c.email END,
+    SET status = 'claimed', claimed_at = now(),
+      email = CASE WHEN ${IS_REACHABLE} AND ${IS_NEW_ADDRESS} THEN c.email END,
       unsubscribe_token = coalesce(r.unsubscribe_token, gen_random_uuid())
     FROM customers c
     WHERE c.id = r.customer_id AND r.id = (
