@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { VAT_RATES } from '@persiana/domain/tax/vat';
 import { defineEndpoint } from './core/endpoint';
-import { centavosSchema, createTextSchema, idSchema, positiveAmountSchema } from './core/fields';
-import { periodSchema } from './core/period';
+import { createTextSchema, idSchema, positiveAmountSchema } from './core/fields';
 import { documentReferenceSchema } from './documentSchemas';
 
 const noteSchema = z.object({
@@ -30,15 +29,5 @@ export const documentNotesApi = {
     access: 'documents.manage',
     input: noteSchema.extend({ vatRate: z.enum(VAT_RATES) }),
     output: documentReferenceSchema,
-  }),
-
-  getAccountNoteTotals: defineEndpoint({
-    method: 'GET',
-    path: '/account-notes/totals',
-    summary: "What manual notes posted to customers' accounts in a period, VAT included",
-    access: 'reports.view',
-    input: periodSchema.safeExtend({ branchId: idSchema.optional() }),
-    output: z.object({ credited: centavosSchema, debited: centavosSchema }),
-    topics: ['documents', 'customers'],
   }),
 };

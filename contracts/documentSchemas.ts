@@ -47,6 +47,9 @@ const documentLineSchema = z.object({
   surcharge: centavosSchema,
   total: centavosSchema,
   vatRate: z.enum(VAT_RATES),
+  netAdjustment: centavosSchema
+    .optional()
+    .describe("Added to its rate's net and taken from the VAT"),
 });
 
 export const documentSummarySchema = z.object({

@@ -39,6 +39,13 @@ const salesReportSchema = z.object({
   previousPeriod: periodSchema,
   previousTotals: saleFiguresSchema,
   rows: z.array(salesRowSchema),
+  adjustments: z.object({
+    creditNotes: centavosSchema.describe('Manual ones, negative and with VAT. Not in the totals'),
+    debitNotes: centavosSchema.describe('With VAT. Not in the totals'),
+    exchangePayouts: centavosSchema.describe(
+      'The part of refunded that refused exchanges paid out',
+    ),
+  }),
 });
 
 const salesFiltersSchema = reportFiltersSchema.safeExtend({ groupBy: z.enum(SALE_GROUPINGS) });
@@ -51,6 +58,18 @@ const profitSchema = z.object({
   uncostedNet: centavosSchema.describe('The part of net that was sold with no cost on record'),
   cost: centavosSchema,
   profit: centavosSchema.describe('net − uncostedNet − cost'),
+});
+
+const profitBreakdownSchema = profitSchema.extend({
+  net: centavosSchema.describe('productNet + customNet + creditNoteNet + debitNoteNet'),
+  productNet: profitSchema.shape.net,
+  uncostedProductNet: centavosSchema.describe('The part of productNet that had no cost'),
+  customNet: centavosSchema.describe('Lines that are not in the catalog, which never have a cost'),
+  creditNoteNet: centavosSchema.describe('Manual credit notes, negative'),
+  debitNoteNet: centavosSchema,
+  shippingNet: centavosSchema.describe('In neither net nor profit'),
+  exchangePayouts: centavosSchema.describe('Paid out in exchanges whose return was refused'),
+  profit: centavosSchema.describe('net − uncostedNet − cost − exchangePayouts'),
 });
 
 export const PROFIT_ORDERS = ['mostProfit', 'leastProfit', 'mostSold', 'uncosted'] as const;
@@ -90,6 +109,7 @@ export type SalesFilters = z.infer<typeof salesFiltersSchema>;
 export type SalesReport = z.infer<typeof salesReportSchema>;
 export type SalesRow = z.infer<typeof salesRowSchema>;
 export type Profit = z.infer<typeof profitSchema>;
+export type ProfitBreakdown = z.infer<typeof profitBreakdownSchema>;
 export type ProductProfit = z.infer<typeof productProfitSchema>;
 export type ProfitOrder = (typeof PROFIT_ORDERS)[number];
 export type StockFilters = z.infer<typeof stockFiltersSchema>;
@@ -120,10 +140,13 @@ export const reportsApi = {
   getProfitability: defineEndpoint({
     method: 'GET',
     path: '/reports/profitability',
-    summary: 'Profit on products, in total and per branch, at the cost of the day of each sale',
+    summary: 'Profit, in total and per branch, at the cost of the day of each sale',
     access: 'reports.view',
     input: reportFiltersSchema,
-    output: z.object({ totals: profitSchema, branches: z.array(profitSchema.extend(recordShape)) }),
+    output: z.object({
+      totals: profitBreakdownSchema,
+      branches: z.array(profitBreakdownSchema.extend(recordShape)),
+    }),
     topics: ['sales'],
   }),
 

@@ -73,7 +73,10 @@ function hasWholeAmounts({ total, net, vat, exempt, vatRows }: FiscalDocument): 
 }
 
 function isInSequence({ number, date }: FiscalDocument, { previous }: Submission): boolean {
-  const distance = differenceInCalendarDays(parseISO(date), parseISO(argentineDate.format()));
+  const distance = differenceInCalendarDays(
+    parseISO(date),
+    parseISO(argentineDate.format(new Date())),
+  );
   return (
     number === (previous?.number ?? 0) + 1 &&
     date >= (previous?.date ?? '') &&

@@ -4,14 +4,14 @@ import { apportionAmount } from '../numbers/apportionAmount';
 import { formatMoney, type Centavos } from '../numbers/money';
 import { ONE_UNIT } from '../numbers/quantity';
 import { RuleViolation } from '../RuleViolation';
-import { sumGross, type TaxableLine } from '../tax/vat';
+import { isAcceptedNet, removeVat, sumGross, sumNet, type TaxableLine } from '../tax/vat';
 import type { DocumentHeader } from './document';
-import type { DocumentLine } from './documentLine';
+import { toDocumentLine, type DocumentLine } from './documentLine';
 
 export interface CreditedInvoice {
   lines: readonly DocumentLine[];
-  /** The lines of its credit notes so far. */
-  creditedLines: readonly TaxableLine[];
+  /** Its credit notes so far. */
+  creditNotes: readonly { lines: readonly TaxableLine[] }[];
 }
 
 export function buildAmountLine(name: string, { total, vatRate }: TaxableLine): DocumentLine {
@@ -19,10 +19,12 @@ export function buildAmountLine(name: string, { total, vatRate }: TaxableLine): 
   return { variantId: null, name, unit: 'unit', quantity: ONE_UNIT, vatRate, ...amounts };
 }
 
-function listBalances({ lines, creditedLines }: CreditedInvoice): TaxableLine[] {
+/** What is left to credit at each rate. */
+function listBalances({ lines, creditNotes }: CreditedInvoice) {
   return uniq(lines.map((line) => line.vatRate)).map((vatRate) => ({
     vatRate,
-    total: sumGross(lines, vatRate) - sumGross(creditedLines, vatRate),
+    total: sumGross(lines, vatRate) - sumBy(creditNotes, (note) => sumGross(note.lines, vatRate)),
+    net: sumNet(lines, vatRate) - sumBy(creditNotes, (note) => sumNet(note.lines, vatRate)),
   }));
 }
 
@@ -53,7 +55,7 @@ export function buildCreditLines(
     const message = `De esta factura quedan ${formatMoney(creditableAmount)} para acreditar.`;
     throw new RuleViolation('credit_exceeds_invoice', message, 'amount');
   }
-  if (amount === creditableAmount && invoice.creditedLines.length === 0) return [...invoice.lines];
+  if (amount === creditableAmount && invoice.creditNotes.length === 0) return [...invoice.lines];
 
   const balances = listBalances(invoice);
   const shares = apportionAmount(
@@ -72,16 +74,39 @@ export function capCreditLines(
   invoice: CreditedInvoice,
   returnedLines: readonly DocumentLine[],
 ): DocumentLine[] {
-  return listBalances(invoice).flatMap((balance) => {
-    const lines = returnedLines.filter((line) => line.vatRate === balance.vatRate);
+  const cappedLines = returnedLines.map((line) => ({ ...line }));
+  for (const balance of listBalances(invoice)) {
+    const lines = cappedLines.filter((line) => line.vatRate === balance.vatRate);
     const excess = Math.max(0, sumGross(lines, balance.vatRate) - balance.total);
     const reductions = apportionAmount(
       excess,
       lines.map((line) => line.total),
     );
-    return lines.map((line, index) => {
-      const reduction = reductions[index] ?? 0;
-      return { ...line, discount: line.discount + reduction, total: line.total - reduction };
+    lines.forEach((line, index) => {
+      line.discount += reductions[index] ?? 0;
+      line.total -= reductions[index] ?? 0;
     });
-  });
+  }
+  return cappedLines;
+}
+
+/**
+ * Rounds a credit note so that what is left of the invoice keeps its own correctly rounded net, and
+ * the last note leaves zero. The note's net moves by at most a centavo, and only if that is accepted.
+ */
+export function balanceCreditLines(
+  invoice: CreditedInvoice,
+  creditLines: readonly DocumentLine[],
+): DocumentLine[] {
+  const lines = creditLines.map(toDocumentLine);
+  for (const { vatRate, ...balance } of listBalances(invoice)) {
+    const gross = sumGross(lines, vatRate);
+    const net = removeVat(gross, vatRate);
+    const netAdjustment = Math.sign(balance.net - removeVat(balance.total - gross, vatRate) - net);
+    const firstLine = lines.find((line) => line.vatRate === vatRate);
+    if (firstLine && netAdjustment !== 0 && isAcceptedNet(net + netAdjustment, gross, vatRate)) {
+      firstLine.netAdjustment = netAdjustment;
+    }
+  }
+  return lines;
 }

@@ -6,6 +6,7 @@ import type { Centavos } from '../numbers/money';
 import { formatQuantityValue, multiplyByQuantity, type Quantity } from '../numbers/quantity';
 import type { PricedAmounts } from '../pricing/cart';
 import { RuleViolation } from '../RuleViolation';
+import type { SettledAmounts } from '../sales/settleLines';
 import type { LotAllocation } from '../stock/lots';
 
 export interface RefundableLine extends DocumentLine {
@@ -78,6 +79,18 @@ export function prorateAmount(lineAmount: Centavos, { line, quantity }: Returned
   const before = divideRounded([lineAmount, line.refundedQuantity], line.quantity);
   const after = divideRounded([lineAmount, line.refundedQuantity + quantity], line.quantity);
   return after - before;
+}
+
+export function prorateSettledAmounts(
+  part: ReturnedPart<RefundableLine & SettledAmounts>,
+): SettledAmounts {
+  const { net, chargesNet, cost, commission } = part.line;
+  return {
+    net: prorateAmount(net, part),
+    chargesNet: prorateAmount(chargesNet, part),
+    cost: cost === null ? null : prorateAmount(cost, part),
+    commission: prorateAmount(commission, part),
+  };
 }
 
 export function computeRefundTotal(

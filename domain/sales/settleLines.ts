@@ -6,7 +6,17 @@ import { sumDiscounts, type PricedLine } from '../pricing/cart';
 import { attachNetAmounts } from '../tax/vat';
 import type { SellerVatCondition } from '../tax/vatCondition';
 
+/** The figures of a sale line that reports read. */
+export interface SettledAmounts {
+  net: Centavos;
+  chargesNet: Centavos;
+  cost: Centavos | null;
+  commission: Centavos;
+}
+
 interface SoldLine extends PricedLine {
+  /** Of the goods that a swap takes back. They are copied, since rounding again could change them. */
+  inheritedAmounts?: SettledAmounts;
   isShipping?: boolean;
   unitCost: Centavos | null;
 }
@@ -35,6 +45,7 @@ export function settleLines<Line extends SoldLine>(
       cost: line.unitCost === null ? null : multiplyByQuantity(line.unitCost, line.quantity),
       commissionRate,
       commission: applyRate(net - chargesNet, commissionRate),
+      ...line.inheritedAmounts,
     };
   });
 }

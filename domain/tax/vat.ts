@@ -27,6 +27,8 @@ export interface TaxableLine {
   /** VAT included. */
   total: Centavos;
   vatRate: VatRate;
+  /** Centavos added to the net of its rate and taken from the VAT. See `balanceCreditLines`. */
+  netAdjustment?: Centavos;
 }
 
 export interface VatRow {
@@ -56,12 +58,26 @@ export function sumGross(lines: readonly TaxableLine[], vatRate: VatRate): Centa
   return sumBy(lines, (line) => (line.vatRate === vatRate ? line.total : 0));
 }
 
-/** Derives VAT from each rate's gross total. Adding per-line VAT would drift by centavos. */
+/** The net of one document at `vatRate`, from its gross total. Adding per-line nets would drift. */
+export function sumNet(lines: readonly TaxableLine[], vatRate: VatRate): Centavos {
+  const adjustment = sumBy(lines, (line) =>
+    line.vatRate === vatRate ? (line.netAdjustment ?? 0) : 0,
+  );
+  return removeVat(sumGross(lines, vatRate), vatRate) + adjustment;
+}
+
+/** Whether the authority accepts `net` as the base of `gross`: VAT is base × rate within a centavo. */
+export function isAcceptedNet(net: Centavos, gross: Centavos, vatRate: VatRate): boolean {
+  const vat = gross - net;
+  const error = BigInt(net) * BigInt(VAT_BASIS_POINTS[vatRate]) - BigInt(vat) * BigInt(FULL_RATE);
+  return net > 0 && vat >= 0 && Math.abs(Number(error)) <= FULL_RATE;
+}
+
 export function computeVatBreakdown(lines: readonly TaxableLine[]): VatBreakdown {
   const rows = TAXED_VAT_RATES.flatMap((vatRate) => {
     const gross = sumGross(lines, vatRate);
     if (gross === 0) return [];
-    const net = removeVat(gross, vatRate);
+    const net = sumNet(lines, vatRate);
     return [{ vatRate, net, vat: gross - net }];
   });
   return {
@@ -80,7 +96,7 @@ export function attachNetAmounts<Line extends TaxableLine>(
   for (const vatRate of new Set(lines.map((line) => line.vatRate))) {
     const linesAtRate = result.filter((line) => line.vatRate === vatRate);
     const shares = apportionAmount(
-      removeVat(sumGross(lines, vatRate), vatRate),
+      sumNet(lines, vatRate),
       linesAtRate.map((line) => line.total),
     );
     linesAtRate.forEach((line, index) => (line.net = shares[index] ?? 0));

@@ -53,6 +53,17 @@ test('a product with no cost is flagged instead of counted as profit', async () 
   await expect(getFigure(page, 'Ganancia')).not.toContainText('$');
 });
 
+test('a custom line is revenue that the profit leaves out, and says so', async () => {
+  const { shop } = await createShopWithSale({ cost: 60_000 });
+  await confirmSale(shop, [], {
+    lines: [{ variantId: null, name: 'Arreglo', quantity: 1000, unitPrice: 60_500, vatRate: '21' }],
+    payments: [{ method: 'cash', amount: 60_500 }],
+  });
+  const page = await browser.openApp(shop.admin, { route: '/reports?view=profitability' });
+  await expect(getText(page, '500,00 se vendieron como «Varios»')).toBeVisible();
+  await expect(getFigure(page, 'Margen')).toContainText('40');
+});
+
 test('the report on screen downloads as CSV', async () => {
   const { shop } = await createShopWithSale({ cost: 60_000 });
   const page = await browser.openApp(shop.admin, { route: '/reports', viewport: DESKTOP });

@@ -16,16 +16,17 @@ export async function returnGoods(shop, saleId, options = {}) {
   return shop.admin.call(refundsApi.returnGoods, await buildReturn(shop, saleId, options));
 }
 
-/** A black shirt in sizes S and M at $1000, with five of each at each branch. */
-export async function createShirts(shop, branchIds = [shop.branchId]) {
-  const price = 100_000;
-  const stock = branchIds.map((branchId) => ({ branchId, quantity: 5000 }));
-  const { variantIds } = await shop.admin.call(productsApi.createProduct, {
+/** A black shirt in sizes S and M, by default at $1000 and with five of each at each branch. */
+export async function createShirts(shop, branchIds = [shop.branchId], options = {}) {
+  const { price = 100_000, stock: quantity = 5000, ...product } = options;
+  const stock = branchIds.map((branchId) => ({ branchId, quantity }));
+  const { id, variantIds } = await shop.admin.call(productsApi.createProduct, {
     name: 'Remera',
+    ...product,
     variants: ['S', 'M'].map((size) => ({ attrs: { Talle: size, Color: 'Negro' }, price, stock })),
   });
   const [small, medium] = variantIds.map((variantId) => ({ variantId, price }));
-  return { small, medium };
+  return { id, small, medium };
 }
 
 /** The swap of one unit of the sale's first line for `replacement`. */

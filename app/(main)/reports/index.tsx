@@ -5,7 +5,6 @@ import { reportsApi, type ReportFilters, type StockFilters } from '@persiana/con
 import { getPresetPeriod, PERIOD_PRESETS } from '@persiana/domain/periods';
 import type { SaleGrouping } from '@persiana/domain/reports/groupings';
 import { suggestInterval } from '@persiana/domain/reports/intervals';
-import { AccountNotesNotice } from '@/components/domain/documents/AccountNotesNotice';
 import { ProfitabilityView } from '@/components/domain/reports/ProfitabilityView';
 import { ReportFilterBar } from '@/components/domain/reports/ReportFilterBar';
 import { SalesReportView } from '@/components/domain/reports/SalesReportView';
@@ -50,7 +49,6 @@ export default function ReportsScreen() {
         onChange={setFilters}
         hidesPeriod={view === 'stock'}
       />
-      {(view === 'sales' || view === 'profitability') && <AccountNotesNotice filters={filters} />}
       {view === 'sales' && (
         <SalesReportView filters={filters} groupBy={groupBy} onChangeGrouping={setChosenGrouping} />
       )}

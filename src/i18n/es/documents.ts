@@ -90,12 +90,7 @@ export const documents = {
       refund: 'Repone stock, devuelve la plata y emite la nota',
     },
     keepsSale:
-      'La venta sigue contando entera en reportes y comisiones. Si se deshizo, usá «Devolución de productos».',
-    report: {
-      excluded: 'Estas cifras no incluyen las notas cargadas en cuentas corrientes.',
-      credited: 'Bonificaste {{amount}} con notas de crédito.',
-      debited: 'Cargaste {{amount}} con notas de débito.',
-    },
+      'Baja la ganancia, pero no las ventas ni las comisiones. Si la venta se deshizo, usá «Devolución de productos».',
     movesNothing: 'La nota no mueve stock ni caja. Una vez autorizada, no se puede cambiar.',
     amount: 'Importe',
     creditHint: 'Con IVA incluido. Hasta {{amount}}.',

@@ -35,6 +35,12 @@ export const reports = {
     noComparison: 'Nada para comparar',
     quantity: 'Cantidad: {{quantity}}',
     basis: 'Con IVA. Una devolución resta el día en que se hace. Período anterior: {{period}}.',
+    creditNotes: 'Notas de crédito sin devolución: {{amount}}.',
+    debitNotes: 'Notas de débito: {{amount}}.',
+    notesBasis: 'No cambian estas ventas, pero sí la ganancia en Rentabilidad.',
+    exchangePayouts:
+      'Las devoluciones incluyen {{amount}} pagados en cambios sin conexión que después se rechazaron.',
+    showReviews: 'Ver cuáles',
   },
   profit: {
     profit: 'Ganancia',
@@ -47,6 +53,15 @@ export const reports = {
     uncosted:
       '{{amount}} se vendieron sin costo cargado, así que no entran en la ganancia ni en el margen.',
     showUncosted: 'Ver cuáles',
+    custom:
+      '{{amount}} se vendieron como «Varios», que no tiene costo: suman a la venta neta, pero no entran en la ganancia ni en el margen.',
+    showCustom: 'Ver ventas',
+    breakdown: {
+      title: 'Cómo se calcula',
+      products: 'Productos',
+      uncosted: 'Vendido sin costo',
+      shipping: 'Con {{amount}} de envíos, que van aparte, son {{total}}.',
+    },
     basis:
       'Al costo del día de cada venta. La venta neta descuenta promociones, devoluciones y, si sos responsable inscripto, el IVA. No incluye envíos.',
     orders: {
@@ -56,7 +71,8 @@ export const reports = {
       mostSold: 'Más vendidos',
       uncosted: 'Sin costo',
     },
-    allCosted: 'Todo lo vendido tiene su costo',
+    allCosted: 'Todos los productos vendidos tienen su costo',
+    noProducts: 'No se vendieron productos del catálogo',
   },
   stock: {
     costValue: 'Valor al costo',

@@ -2,6 +2,7 @@ import { createRandom } from '../../../dev/createRandom';
 import { createCustomer } from '../customers';
 import { createProduct } from '../products';
 import { createPromotion } from '../promotions';
+import { createShirts } from '../refunds';
 import { ensureRegister } from '../sales';
 import { addMember } from '../shop';
 import { createTwoBranchShop } from '../stock';
@@ -27,6 +28,9 @@ const PRODUCTS = [
   },
 ];
 
+/** Sold only by the operations that swap it. */
+const SHIRT = { name: 'Remera', category: 'Ropa', vatRate: '21', price: 1_000_010, cost: 400_003 };
+
 async function addSeller(shop, role, member) {
   const user = await addMember(shop, role, member);
   for (const branchId of member.branchIds) await ensureRegister(user, branchId, OPENING_FLOAT);
@@ -41,6 +45,9 @@ export async function createMonthShop(server) {
   for (const product of PRODUCTS) {
     products.push({ ...product, ...(await createProduct(shop, { ...product, lots })) });
   }
+  const stock = (1000 * OPENING_UNIT_COUNT) / 2;
+  const { id, small, medium } = await createShirts(shop, branchIds, { ...SHIRT, stock });
+  const shirt = { ...SHIRT, id, variantId: small.variantId, medium };
   const sellers = [
     await addSeller(shop, 'salesperson', { name: 'Carla', commissionRate: 350, branchIds }),
     await addSeller(shop, 'salesperson', {
@@ -65,10 +72,13 @@ export async function createMonthShop(server) {
     ...shop,
     branchIds,
     products,
+    shirt,
     sellers,
     customer,
     journal: createJournal(),
     random: createRandom('month'),
     refundableSales: [],
+    swappedSales: [],
+    discountedSales: [],
   };
 }

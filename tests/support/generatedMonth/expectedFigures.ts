@@ -1,6 +1,7 @@
 /** Each report's figures, from the lines and the money of a journal. */
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import { OPENING_UNIT_COUNT } from './createMonthShop';
+import { CUSTOM_ITEM } from './journal';
 
 const DAY_MS = 86_400_000;
 
@@ -48,7 +49,21 @@ export function computeProfit(lines) {
     net: sumField(lines, 'net'),
     uncostedNet: sumBy(lines, ({ net, cost }) => (cost === null ? net : 0)),
     cost: sumField(lines, 'cost'),
-    profit: sumBy(lines, ({ net, cost }) => (cost === null ? 0 : net - cost)),
+    profit: sumBy(lines, ({ net, cost, payout = 0 }) => (cost === null ? 0 : net - cost - payout)),
+  };
+}
+
+export function computeProfitBreakdown(rows) {
+  const sumNet = (isIncluded) => sumField(rows.filter(isIncluded), 'net');
+  return {
+    ...computeProfit(rows),
+    productNet: sumNet(({ product }) => product?.id),
+    uncostedProductNet: sumNet(({ product, cost }) => product?.id && cost === null),
+    customNet: sumNet(({ product }) => product === CUSTOM_ITEM),
+    creditNoteNet: sumNet(({ kind }) => kind === 'creditNote'),
+    debitNoteNet: sumNet(({ kind }) => kind === 'debitNote'),
+    shippingNet: 0,
+    exchangePayouts: sumField(rows, 'payout'),
   };
 }
 

@@ -3,6 +3,14 @@ import { sumBy } from 'es-toolkit';
 
 const ARGENTINA_OFFSET_MS = -3 * 3_600_000;
 
+export const CUSTOM_ITEM = {
+  name: 'Arreglo',
+  category: 'Envíos y varios',
+  vatRate: '21',
+  price: 350_011,
+  cost: null,
+};
+
 export function toArgentineTime(instant) {
   const wallClock = new Date(Number(instant) + ARGENTINA_OFFSET_MS);
   return { date: wallClock.toISOString().slice(0, 10), hour: wallClock.getUTCHours() };
@@ -30,16 +38,26 @@ function computeRefundedLine(line, unitCount) {
   };
 }
 
-/** `lines` and `money` are signed: a refund and an expense are negative. */
+/** `lines`, `notes` and `money` are signed: a refund, a credit and an expense are negative. */
 export function createJournal() {
-  const journal = { lines: [], money: [], addMoney, addSale, addReturn, addCancellation };
+  const journal = {
+    lines: [],
+    notes: [],
+    money: [],
+    addMoney,
+    addSale,
+    addReturn,
+    addCancellation,
+    addPayout,
+    addNote,
+  };
 
   function addMoney(movement) {
     journal.money.push({ date: toArgentineTime(Date.now()).date, ...movement });
   }
 
-  function addLines(sale, lines, { date, saleCount, concept }) {
-    const { branchId, method } = sale;
+  function addLines(sale, lines, { date, saleCount, concept, branchId = sale.branchId }) {
+    const { method } = sale;
     journal.lines.push(
       ...lines.map((line, index) => ({
         ...sale,
@@ -49,18 +67,18 @@ export function createJournal() {
       })),
     );
     const amount = sumBy(lines, (line) => line.total);
-    if (method !== 'account') addMoney({ date, branchId, method, concept, amount });
+    if (method !== 'account' && amount !== 0) addMoney({ date, branchId, method, concept, amount });
   }
 
   function addSale(sale) {
     addLines(sale, sale.lines, { date: sale.date, saleCount: 1, concept: 'Ventas' });
   }
 
-  /** One unit of the first line. */
-  function addReturn(sale) {
+  /** One unit of the first line. Its money leaves `branchId`. */
+  function addReturn(sale, branchId = sale.branchId) {
     const { date } = toArgentineTime(Date.now());
     const lines = [computeRefundedLine(sale.lines[0], 1)];
-    addLines(sale, lines, { date, saleCount: 0, concept: 'Devoluciones' });
+    addLines(sale, lines, { date, saleCount: 0, concept: 'Devoluciones', branchId });
   }
 
   function addCancellation(sale) {
@@ -71,6 +89,18 @@ export function createJournal() {
       saleCount: date === sale.date ? -1 : 0,
       concept: 'Devoluciones',
     });
+  }
+
+  /** Money given back with no goods returned and no credit note. */
+  function addPayout(sale, payout) {
+    const line = { product: CUSTOM_ITEM, total: -payout, net: 0, cost: 0, commission: 0, payout };
+    addLines(sale, [line], { date: sale.date, saleCount: 0, concept: 'Devoluciones' });
+  }
+
+  /** A note on a sale of one line. It is profit only if that line had a cost. */
+  function addNote({ branchId, lines: [{ cost }] }, kind, net) {
+    const { date } = toArgentineTime(Date.now());
+    journal.notes.push({ date, branchId, kind, net, cost: cost === null ? null : 0 });
   }
 
   return journal;

@@ -9,6 +9,7 @@ import { COUPON } from './createMonthShop';
 import { computeLine, toArgentineTime } from './journal';
 
 const OFFLINE_DELAY_MS = 50 * 3_600_000;
+const PAYMENT_METHODS = ['cash', 'terminal', 'transfer', 'account'];
 
 function pickLines({ random, products }, seller, coupon) {
   const candidates = products.filter((product) => !product.isUnsold);
@@ -22,24 +23,34 @@ function toItems(lines) {
   return lines.map(({ product, unitCount }) => ({ ...product, quantity: unitCount * 1000 }));
 }
 
-export async function simulateSale(shop, { coupon = null, delayMs = 0 } = {}) {
-  const seller = shop.random.pickItem(shop.sellers);
-  const branchId = shop.random.pickItem(seller.branchIds);
-  const method = shop.random.pickItem(['cash', 'terminal', 'transfer', 'account']);
-  const lines = pickLines(shop, seller, coupon);
+export function pickCounter({ random, sellers }) {
+  const seller = random.pickItem(sellers);
+  return { seller, branchId: random.pickItem(seller.branchIds) };
+}
+
+/** Sells `lines` at the counter. Other options go to the command. */
+export async function sellLines(shop, { seller, branchId }, lines, options = {}) {
+  const { delayMs = 0, method = shop.random.pickItem(PAYMENT_METHODS), ...overrides } = options;
   const soldAt = new Date(Date.now() - delayMs);
   const id = await confirmSale(shop, toItems(lines), {
     user: seller,
     branchId,
     customerId: shop.customer.id,
-    couponCode: coupon?.code,
     payments: [{ method, amount: sumBy(lines, (line) => line.total) }],
     soldAt: soldAt.toISOString(),
     isHandedOver: delayMs > 0,
     issuesInvoice: false,
+    ...overrides,
   });
   const sale = { id, ...toArgentineTime(soldAt), branchId, seller, method, channel: 'pos', lines };
   shop.journal.addSale(sale);
+  return sale;
+}
+
+export async function simulateSale(shop, { coupon = null, delayMs = 0 } = {}) {
+  const counter = pickCounter(shop);
+  const lines = pickLines(shop, counter.seller, coupon);
+  const sale = await sellLines(shop, counter, lines, { couponCode: coupon?.code, delayMs });
   shop.refundableSales.push(sale);
   return sale;
 }

@@ -1,6 +1,7 @@
 import { mock } from 'node:test';
 import { range } from 'es-toolkit';
 import { foldPendingTotals } from '@persiana/server/modules/reports/index';
+import { CORRECTIONS } from './corrections';
 import { createMonthShop } from './createMonthShop';
 import { OCCASIONAL_OPERATIONS, simulateSale } from './operations';
 
@@ -37,6 +38,7 @@ async function simulateDay(shop, dayIndex) {
     const operationIndex = dayIndex * HOUR_RANGES.length + slotIndex;
     await OCCASIONAL_OPERATIONS[operationIndex % OCCASIONAL_OPERATIONS.length](shop);
   }
+  await CORRECTIONS[dayIndex % CORRECTIONS.length](shop);
 }
 
 /** Simulates the month with a mocked clock, and resolves with the shop and its journal. */

@@ -26,3 +26,6 @@ export { m160SearchCost } from './160-searchCost';
 export { m170ExchangeCreditPayments } from './170-exchangeCreditPayments';
 export { m180MergedCustomers } from './180-mergedCustomers';
 export { m190CampaignAddresses } from './190-campaignAddresses';
+export { m191SwapOrigins } from './191-swapOrigins';
+export { m192NoteEntries } from './192-noteEntries';
+export { m193ExchangePayouts } from './193-exchangePayouts';

@@ -7,7 +7,7 @@ import { getBusinessDate, shiftDate, type IsoDate } from '@persiana/domain/time'
 import { sql } from '../../db/sql';
 import { isPermitted, type RequestContext } from '../../http/context';
 import type { Reply } from '../../http/route';
-import { selectSaleTotals } from '../reports';
+import { selectNoteEntries, selectSaleTotals } from '../reports';
 import { listAttention } from './listAttention';
 import { listPendingSteps } from './listPendingSteps';
 
@@ -19,10 +19,15 @@ type BranchState = Omit<Dashboard['branches'][number], keyof DailySales>;
 function listDailySales(context: RequestContext, period: DateRange) {
   const reportBranchIds = listPermittedBranchIds(context.branches, 'reports.view');
   return context.query<DailySales>(sql`
-    SELECT branch_id, date, sum(sold - refunded) AS sales_total, sum(sale_count) AS ticket_count,
+    SELECT branch_id, date, sum(total) AS sales_total, sum(sale_count) AS ticket_count,
       sum(profit) AS profit
-    FROM ${selectSaleTotals(context.branchIds, period)} t
-    WHERE branch_id = ANY (${reportBranchIds}::uuid[]) OR user_id = ${context.userId}
+    FROM (
+      SELECT branch_id, date, sold - refunded AS total, sale_count, profit
+      FROM ${selectSaleTotals(context.branchIds, period)} t
+      WHERE branch_id = ANY (${reportBranchIds}::uuid[]) OR user_id = ${context.userId}
+      UNION ALL
+      SELECT branch_id, date, 0, 0, net - uncosted_net FROM ${selectNoteEntries(reportBranchIds, period)} n
+    ) figures
     GROUP BY branch_id, date`);
 }
 

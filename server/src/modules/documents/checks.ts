@@ -1,5 +1,6 @@
 import { sql } from '../../db/sql';
 import type { IntegrityCheck } from '../../serverModule';
+import { selectUnpostedAmounts } from './notes/noteEntries';
 
 export const DOCUMENT_CHECKS: IntegrityCheck[] = [
   {
@@ -25,7 +26,8 @@ export const DOCUMENT_CHECKS: IntegrityCheck[] = [
     mismatches: sql`
       SELECT id, total FROM documents d
       WHERE total <> (SELECT sum(l.total) FROM jsonb_to_recordset(d.lines) AS l (total bigint))
-        OR total <> (amounts -> 'net')::bigint + (amounts -> 'vat')::bigint + (amounts -> 'exempt')::bigint`,
+        OR total <> (amounts -> 'net')::bigint + (amounts -> 'vat')::bigint + (amounts -> 'exempt')::bigint
+        OR total - (amounts -> 'vat')::bigint <> compute_document_net(letter, lines)`,
   },
   {
     name: 'credit notes do not exceed their invoice',
@@ -34,5 +36,14 @@ export const DOCUMENT_CHECKS: IntegrityCheck[] = [
       FROM documents n JOIN documents i ON i.id = n.related_id
       WHERE n.kind = 'creditNote' AND n.status <> 'voided'
       GROUP BY i.id HAVING sum(n.total) > i.total OR i.status = 'voided'`,
+  },
+  {
+    name: 'note entries equal what manual notes add to their sales',
+    mismatches: sql`
+      SELECT noted.sale_id, unposted.* FROM (
+        SELECT sale_id FROM documents WHERE related_id IS NOT NULL
+        UNION SELECT exchange_sale_id FROM refunds WHERE kind = 'swap'
+        UNION SELECT sale_id FROM note_entries
+      ) noted, LATERAL ${selectUnpostedAmounts(sql`noted.sale_id`)} unposted`,
   },
 ];

@@ -2,6 +2,7 @@ import { isVoidable } from '@persiana/domain/documents/document';
 import type { CommandContext } from '../../http/context';
 import { createConflictError } from '../../http/errors';
 import { lockDocument, lockSaleInvoice } from './lockInvoice';
+import { postNoteEntries } from './notes/noteEntries';
 import { reverseDiscardedNote } from './notes/reverseNoteEntries';
 import { voidDocument } from './voidDocument';
 
@@ -30,5 +31,6 @@ export async function discardDocument(
   }
   await voidDocument(context, documentId);
   await reverseDiscardedNote(context, documentId);
+  await postNoteEntries(context, document.saleId);
   return {};
 }

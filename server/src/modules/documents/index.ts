@@ -11,7 +11,6 @@ import { discardDocument } from './discardDocument';
 import { getDocument } from './getDocument';
 import { listDocuments } from './listDocuments';
 import { createCreditNote, createDebitNote } from './notes/createNote';
-import { getAccountNoteTotals } from './notes/getAccountNoteTotals';
 import { emailDocument, emailDocumentJob } from './printouts/emailDocument';
 import { getDocumentPdf, getDocumentPrintout } from './printouts/printDocument';
 import { retryDocument } from './retryDocument';
@@ -33,7 +32,9 @@ export { issueNumberedDocument } from './issueNumberedDocument';
 export { linkDocumentToSale } from './linkDocumentToSale';
 export { Document } from './models';
 export { issueCreditNote } from './notes/issueNote';
+export { postNoteEntries } from './notes/noteEntries';
 export { renderDocumentAttachment } from './printouts/printDocument';
+export { issueSwapInvoice } from './sale/issueSwapInvoice';
 export { voidInvoice } from './voidDocument';
 
 export const documentsModule: ServerModule = {
@@ -49,7 +50,6 @@ export const documentsModule: ServerModule = {
     defineCommand(documentsApi.invoiceSale, invoiceSale),
     defineCommand(documentNotesApi.createCreditNote, createCreditNote),
     defineCommand(documentNotesApi.createDebitNote, createDebitNote),
-    defineRoute(documentNotesApi.getAccountNoteTotals, getAccountNoteTotals),
     defineCommand(documentsApi.createSaleDeliveryNote, createSaleDeliveryNote),
     defineRoute(vatBookApi.getVatBookTotals, getVatBookTotals),
     defineRoute(vatBookApi.listVatBookEntries, listVatBookEntries),

@@ -9,7 +9,7 @@ import type { TransactionScope } from '../../db/scope';
 import { auditDocument } from './auditDocument';
 import { queueAuthorization } from './authorization/queueAuthorization';
 
-interface NewInvoice {
+export interface NewInvoice {
   business: BusinessProfile;
   branch: { id: string; posNumber: number };
   saleId: string;
@@ -27,7 +27,10 @@ export async function issueInvoice(scope: TransactionScope, invoice: NewInvoice)
   const letter = selectInvoiceLetter(business, buyer.vatCondition);
   const series = { kind: 'invoice', letter, posNumber: branch.posNumber } as const;
   const identity = { id: generateId(), branchId: branch.id, number: null, ...series };
-  const lines = invoice.lines.map(toDocumentLine);
+  const lines = invoice.lines.map((line) => ({
+    ...toDocumentLine(line),
+    netAdjustment: line.netAdjustment,
+  }));
   const total = sumBy(lines, (line) => line.total);
   const statusMessage = findInvoiceBlocker(business, { letter, buyer, total });
   const state = { status: statusMessage ? 'rejected' : 'pending', total };

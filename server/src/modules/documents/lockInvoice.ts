@@ -35,5 +35,5 @@ export async function loadCreditedInvoice(
     where: { businessId, relatedId: invoice.id, kind: 'creditNote', status: { [Op.ne]: 'voided' } },
     transaction,
   });
-  return { lines: invoice.lines, creditedLines: creditNotes.flatMap((note) => note.lines) };
+  return { lines: invoice.lines, creditNotes };
 }

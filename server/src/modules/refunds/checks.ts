@@ -57,5 +57,9 @@ export const REFUND_CHECKS: IntegrityCheck[] = [
       FROM refunds r LEFT JOIN sales s ON s.id = r.exchange_sale_id
       WHERE r.kind = 'swap' AND r.total IS DISTINCT FROM s.total`,
   },
+  {
+    name: 'refunds name the origin of their sales',
+    mismatches: sql`SELECT id FROM refunds WHERE origin_sale_id <> get_origin_sale_id(sale_id)`,
+  },
   buildDrawerCheck('refunds'),
 ];

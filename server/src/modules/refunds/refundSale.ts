@@ -5,6 +5,7 @@ import {
   listRemainingParts,
   listReturnedLots,
   prorateAmount,
+  prorateSettledAmounts,
   selectRequestedParts,
   toCreditLine,
   type RequestedLine,
@@ -15,7 +16,7 @@ import { formatSaleCode } from '@persiana/domain/sales/saleCode';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
-import { issueCreditNote, voidInvoice } from '../documents';
+import { issueCreditNote, postNoteEntries, voidInvoice } from '../documents';
 import { releaseCoupon } from '../promotions';
 import { lockSale, markSaleCancelled, type LockedSale, type StoredSaleLine } from '../sales';
 import { moveStock, type LotChange } from '../stock';
@@ -56,17 +57,13 @@ function listRestocks(branchId: string, part: Part): LotChange[] {
 }
 
 function buildRefundLine(refundId: string, part: Part) {
-  const { id: saleLineId, total, net, chargesNet, cost, commission } = part.line;
   return {
     id: generateId(),
     refundId,
-    saleLineId,
+    saleLineId: part.line.id,
     quantity: part.quantity,
-    total: prorateAmount(total, part),
-    net: prorateAmount(net, part),
-    chargesNet: prorateAmount(chargesNet, part),
-    cost: cost === null ? null : prorateAmount(cost, part),
-    commission: prorateAmount(commission, part),
+    total: prorateAmount(part.line.total, part),
+    ...prorateSettledAmounts(part),
   };
 }
 
@@ -96,12 +93,12 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     exchangeCredit,
   });
   const isInvoiceVoided = isCancellation && (await voidInvoice(scope, saleId));
-  const creditNoteId = isInvoiceVoided
+  const creditNote = isInvoiceVoided
     ? null
     : await issueCreditNote(scope, { saleId, reason, lines: parts.map(toCreditLine) });
 
   const refundedAt = new Date();
-  const origin = { branchId, registerId, userId: scope.userId, refundedAt };
+  const circumstances = { branchId, registerId, userId: scope.userId, refundedAt };
   const settlement = {
     total,
     payments,
@@ -110,7 +107,9 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     exchangeSaleId: exchangeSale?.id,
   };
   await Promise.all([
-    scope.insert('refunds', [{ id, saleId, kind, reason, ...origin, ...settlement }]),
+    scope.insert('refunds', [
+      { id, saleId, originSaleId: sale.origin.id, kind, reason, ...circumstances, ...settlement },
+    ]),
     scope.insert('refund_lines', lines),
     recordAudit(scope, [
       {
@@ -129,8 +128,10 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
       },
     ]),
   ]);
+  await postNoteEntries(scope, saleId);
   scope.publish('sales', branchId);
   scope.publish('sales', sale.branchId);
+  scope.publish('sales', sale.origin.branchId);
   return {
     total,
     payments,
@@ -138,6 +139,6 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     restocks,
     customerId: sale.customerId,
     refundedAt,
-    hasCreditNote: creditNoteId !== null,
+    creditNote,
   };
 }

@@ -1,10 +1,9 @@
 import { pick, zipWith } from 'es-toolkit';
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { refundsApi } from '@persiana/contracts/refunds';
-import { divideRounded } from '@persiana/domain/numbers/fixedPoint';
-import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import { sumPricedLines } from '@persiana/domain/pricing/sumPricedLines';
 import {
+  prorateSettledAmounts,
   selectRequestedParts,
   toPaidAmounts,
   type ReturnedPart,
@@ -13,7 +12,7 @@ import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { generateId } from '../../db/model';
 import { assertBranchAccess, type CommandContext } from '../../http/context';
 import { attachCatalogData, type CatalogLine } from '../catalog';
-import { getBuyer } from '../documents';
+import { getBuyer, issueSwapInvoice } from '../documents';
 import { verifyOverride } from '../overrides';
 import { lockSale, recordSale, type StoredSaleLine } from '../sales';
 import { listSwapOptions } from './listSwapOptions';
@@ -36,15 +35,14 @@ async function listReplacements(context: CommandContext, { saleId, branchId, lin
   return replacements;
 }
 
-/** The new variant at the price, discount, surcharge and cost of the one that comes back. */
+/** The new variant at the amounts of the one that comes back. */
 function buildSaleLine(replacement: Replacement, part: ReturnedPart<StoredSaleLine>) {
-  const { cost, quantity } = part.line;
   return {
     ...replacement,
     ...pick(part.line, ['unitPrice', 'vatRate']),
     ...toPaidAmounts(part),
     promotionId: null,
-    unitCost: cost === null ? null : divideRounded([cost, ONE_UNIT], quantity),
+    inheritedAmounts: prorateSettledAmounts(part),
   };
 }
 
@@ -57,7 +55,7 @@ export async function swapVariants(context: CommandContext, command: SwapCommand
   const parts = selectRequestedParts(sale.lines, command.lines);
   const replacements = await listReplacements(context, command);
   const cart = sumPricedLines(zipWith(replacements, parts, buildSaleLine));
-  const { refundedAt, hasCreditNote } = await refundSale(context, {
+  const { refundedAt, creditNote } = await refundSale(context, {
     id: generateId(),
     kind: 'swap',
     saleId,
@@ -68,11 +66,13 @@ export async function swapVariants(context: CommandContext, command: SwapCommand
     exchangeSale: { id: newSaleId, total: cart.total },
   });
 
+  const { business } = context;
+  const branch = assertBranchAccess(context, branchId);
   const commissionRate = sale.lines[0]?.commissionRate ?? 0;
   await recordSale(context, {
     id: newSaleId,
-    business: context.business,
-    branch: assertBranchAccess(context, branchId),
+    business,
+    branch,
     registerId: null,
     channel: sale.channel,
     customerId: sale.customerId,
@@ -82,8 +82,16 @@ export async function swapVariants(context: CommandContext, command: SwapCommand
     cart,
     payments: [],
     exchangeCredit: cart.total,
-    issuesInvoice: hasCreditNote,
-    allowsShortage: context.business.allowsNegativeStock,
+    issuesInvoice: false,
+    allowsShortage: business.allowsNegativeStock,
   });
+  if (creditNote) {
+    await issueSwapInvoice(context, creditNote, {
+      business,
+      branch,
+      saleId: newSaleId,
+      replacements,
+    });
+  }
   return { saleId: newSaleId };
 }

@@ -10,6 +10,7 @@ import { foldPendingTotalsJob } from './totals/foldPendingTotals';
 
 export { buildReportFile, listReportBranchIds, toMoneyCells } from './reportScope';
 export { buildFoldStatement, foldPendingTotals } from './totals/foldPendingTotals';
+export { selectNoteEntries } from './totals/selectAdjustments';
 export { selectSaleTotals } from './totals/selectTotals';
 
 export const reportsModule: ServerModule = {

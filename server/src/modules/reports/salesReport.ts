@@ -18,6 +18,7 @@ import { sql } from '../../db/sql';
 import type { RequestContext } from '../../http/context';
 import { listSaleGroups } from './listSaleGroups';
 import { buildReportFile, listReportBranchIds, toMoneyCells } from './reportScope';
+import { selectExchangePayouts, selectNoteEntries } from './totals/selectAdjustments';
 import { selectSaleTotals } from './totals/selectTotals';
 
 type DailySales = SalesReport['totals'] & { date: IsoDate };
@@ -27,6 +28,17 @@ function listDailySales(context: RequestContext, filters: ReportFilters) {
     SELECT date, sum(sale_count) AS sale_count, sum(sold) AS sold, sum(refunded) AS refunded,
       sum(sold - refunded) AS total
     FROM ${selectSaleTotals(listReportBranchIds(context, filters), filters)} t GROUP BY date`);
+}
+
+async function sumAdjustments(context: RequestContext, filters: ReportFilters) {
+  const branchIds = listReportBranchIds(context, filters);
+  const [adjustments] = await context.query<SalesReport['adjustments']>(sql`
+    SELECT coalesce(sum(total) FILTER (WHERE kind = 'creditNote'), 0) AS credit_notes,
+      coalesce(sum(total) FILTER (WHERE kind = 'debitNote'), 0) AS debit_notes,
+      (SELECT coalesce(sum(amount), 0) FROM ${selectExchangePayouts(branchIds, filters)} p) AS exchange_payouts
+    FROM ${selectNoteEntries(branchIds, filters)} n`);
+  if (!adjustments) throw new Error(`The adjustments from ${filters.from} returned no row`);
+  return adjustments;
 }
 
 function sumDays(days: DailySales[], range: DateRange) {
@@ -53,7 +65,9 @@ export async function getSalesReport(
       }))
     : await listSaleGroups(context, groupBy, filters, previousPeriod);
   const totals = sumDays(days, filters);
-  return { totals, previousPeriod, previousTotals: sumDays(days, previousPeriod), rows };
+  const previousTotals = sumDays(days, previousPeriod);
+  const adjustments = await sumAdjustments(context, filters);
+  return { totals, previousPeriod, previousTotals, rows, adjustments };
 }
 
 const FIGURE_TITLES = ['Vendido', 'Devoluciones', 'Total', 'Período anterior'];

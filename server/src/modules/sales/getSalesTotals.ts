@@ -9,7 +9,7 @@ type SalesTotals = OutputOf<typeof salesApi.getSalesTotals>;
 
 const NO_SALES: SalesTotals = { count: 0, total: 0, refundedTotal: 0 };
 
-/** As in the reports, a swap is neither a sale nor a refund. */
+/** As in the reports, a swap is neither a sale nor a refund, and a refund counts under its origin. */
 export async function getSalesTotals(context: RequestContext, filters: SaleFilters) {
   const branchIds = filters.branchId ? [filters.branchId] : context.branchIds;
   const reportBranchIds = listPermittedBranchIds(context.branches, 'reports.view');
@@ -24,8 +24,10 @@ export async function getSalesTotals(context: RequestContext, filters: SaleFilte
       WHERE r.business_id = ${context.businessId} AND r.kind = 'swap' AND ${isCounted})
     SELECT count(*) - (SELECT count FROM swaps) AS count,
       sum(s.total) - (SELECT total FROM swaps) AS total,
-      (SELECT coalesce(sum(r.total), 0) FROM refunds r JOIN sales s ON s.id = r.sale_id
+      (SELECT coalesce(sum(r.total), 0) FROM refunds r JOIN sales s ON s.id = r.origin_sale_id
         WHERE r.business_id = ${context.businessId} AND r.kind <> 'swap' AND ${isCounted}
+      ) + (SELECT coalesce(sum(p.amount), 0) FROM exchange_payouts p JOIN sales s ON s.id = p.sale_id
+        WHERE p.branch_id = ANY (${branchIds}::uuid[]) AND ${isCounted}
       ) AS refunded_total
     FROM sales s WHERE ${isCounted} HAVING count(*) > 0`);
   return totals;

@@ -28,6 +28,7 @@ import {
 } from '@/components/ui';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { NoSalesView } from './NoSalesView';
+import { ProfitBreakdownSection } from './ProfitBreakdownSection';
 import { buildMoneyColumn, formatOptionalMoney, NO_VALUE, openSales } from './reportParts';
 
 function formatMargin(figures: Profit): string {
@@ -56,7 +57,11 @@ function ProductProfitTable({ filters, order }: { filters: ReportFilters; order:
     <PagedTable<ProductProfit>
       query={query}
       empty={
-        <MessageView tone="good" icon="checkmark-circle-outline" title={t('profit.allCosted')} />
+        order === 'uncosted' ? (
+          <MessageView tone="good" icon="checkmark-circle-outline" title={t('profit.allCosted')} />
+        ) : (
+          <MessageView icon="cube-outline" title={t('profit.noProducts')} />
+        )
       }
       onPressItem={({ id }) => openSales({ ...filters, productId: id })}
       columns={[
@@ -110,14 +115,25 @@ export function ProfitabilityView({ filters }: { filters: ReportFilters }) {
             />
             <FigureTile label={t('profit.cost')} value={formatMoney(totals.cost)} />
           </Columns>
-          {totals.uncostedNet !== 0 && (
+          {totals.uncostedProductNet !== 0 && (
             <Notice
               tone="caution"
-              message={t('profit.uncosted', { amount: formatMoney(totals.uncostedNet) })}
+              message={t('profit.uncosted', { amount: formatMoney(totals.uncostedProductNet) })}
               action={{ label: t('profit.showUncosted'), onPress: () => setOrder('uncosted') }}
             />
           )}
+          {totals.customNet !== 0 && (
+            <Notice
+              tone="caution"
+              message={t('profit.custom', { amount: formatMoney(totals.customNet) })}
+              action={{
+                label: t('profit.showCustom'),
+                onPress: () => openSales({ ...filters, channel: 'pos', lineKind: 'offCatalog' }),
+              }}
+            />
+          )}
           <AppText variant="caption">{t('profit.basis')}</AppText>
+          <ProfitBreakdownSection totals={totals} />
           {branches.length > 1 && (
             <Section title={t('byBranch')}>
               <RowPanel>

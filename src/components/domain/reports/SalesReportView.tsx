@@ -3,6 +3,7 @@ import {
   reportsApi,
   type ReportFilters,
   type SalesFilters,
+  type SalesReport,
   type SalesRow,
 } from '@persiana/contracts/reports';
 import { formatAxisLabel } from '@persiana/domain/reports/dateLabels';
@@ -17,6 +18,7 @@ import { AppText, ChoiceChips, Panel, QueryView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { AmountChart } from './AmountChart';
 import { NoSalesView } from './NoSalesView';
+import { SalesAdjustments } from './SalesAdjustments';
 import { SalesTable } from './SalesTable';
 import { SalesTiles } from './SalesTiles';
 
@@ -65,16 +67,23 @@ function SalesBreakdown({ filters }: { filters: SalesFilters }) {
   );
 }
 
+function isEmpty({ totals, adjustments }: SalesReport): boolean {
+  return [totals.sold, totals.refunded, ...Object.values(adjustments)].every(
+    (amount) => amount === 0,
+  );
+}
+
 export function SalesReportView({ filters, groupBy, onChangeGrouping }: SalesReportViewProps) {
   const { t } = useTranslation('reports');
   // A read of their own keeps the tiles and the chips in place while another grouping loads.
   const query = useApiQuery(reportsApi.getSalesReport, { ...filters, groupBy: 'month' });
-  if (query.data?.totals.sold === 0 && query.data.totals.refunded === 0) return <NoSalesView />;
+  if (query.data && isEmpty(query.data)) return <NoSalesView />;
   return (
     <QueryView query={query}>
       {(report) => (
         <>
           <SalesTiles report={report} filters={filters} />
+          <SalesAdjustments adjustments={report.adjustments} />
           <ChoiceChips
             scrolls
             label={t('sales.groupBy')}

@@ -1,13 +1,18 @@
 /** Notes that a manager issues by hand. They move no stock and no cash. */
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { documentNotesApi } from '@persiana/contracts/documentNotes';
-import { buildAmountLine, buildCreditLines } from '@persiana/domain/documents/noteLines';
+import {
+  balanceCreditLines,
+  buildAmountLine,
+  buildCreditLines,
+} from '@persiana/domain/documents/noteLines';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import type { CommandContext } from '../../../http/context';
 import { postAccountEntry } from '../../customers';
 import { loadCreditedInvoice, lockDocument } from '../lockInvoice';
 import type { Document } from '../models';
 import { issueNote, type NewNote } from './issueNote';
+import { postNoteEntries } from './noteEntries';
 
 type NoteInput = ParsedInputOf<typeof documentNotesApi.createCreditNote>;
 
@@ -28,6 +33,7 @@ async function lockAuthorizedInvoice(
 async function createNote(context: CommandContext, invoice: Document, note: NewNote & NoteInput) {
   const { customerId, branchId, saleId } = invoice;
   const documentId = await issueNote(context, invoice, note);
+  await postNoteEntries(context, saleId);
   if (note.postsToAccount) {
     if (!customerId) {
       throw new RuleViolation(
@@ -52,10 +58,10 @@ async function createNote(context: CommandContext, invoice: Document, note: NewN
 
 export async function createCreditNote(context: CommandContext, input: NoteInput) {
   const invoice = await lockAuthorizedInvoice(context, input.invoiceId);
-  const lines = buildCreditLines(
-    await loadCreditedInvoice(context, invoice),
-    input.amount,
-    input.reason,
+  const creditedInvoice = await loadCreditedInvoice(context, invoice);
+  const lines = balanceCreditLines(
+    creditedInvoice,
+    buildCreditLines(creditedInvoice, input.amount, input.reason),
   );
   return createNote(context, invoice, { ...input, kind: 'creditNote', lines });
 }

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
-import { toDocumentLine, type DocumentLine } from '@persiana/domain/documents/documentLine';
-import { capCreditLines } from '@persiana/domain/documents/noteLines';
+import type { DocumentLine } from '@persiana/domain/documents/documentLine';
+import { balanceCreditLines, capCreditLines } from '@persiana/domain/documents/noteLines';
+import type { Centavos } from '@persiana/domain/numbers/money';
 import { generateId } from '../../../db/model';
 import type { TransactionScope } from '../../../db/scope';
 import { auditDocument } from '../auditDocument';
@@ -17,6 +18,14 @@ export interface NewNote {
   reason: string | null;
 }
 
+export interface ReturnCreditNote {
+  invoice: Document;
+  /** In the order of the returned lines. */
+  lines: readonly DocumentLine[];
+  /** How much of a manual note's credit was charged back to the customer's account. */
+  reversedCredit: Centavos;
+}
+
 /** Saves a note against a locked invoice, with its letter and its buyer, and queues it. */
 export async function issueNote(
   scope: TransactionScope,
@@ -27,7 +36,7 @@ export async function issueNote(
   const { posNumber } = await getIssuer(scope, branchId);
   const identity = { id: generateId(), branchId, kind, letter, posNumber, number: null };
   const state = { status: 'pending', total: sumBy(lines, (line) => line.total) };
-  const content = { buyer, lines: lines.map(toDocumentLine), note: reason };
+  const content = { buyer, lines, note: reason };
   await Promise.all([
     scope.insert('documents', [
       { ...identity, ...state, ...content, saleId, customerId, relatedId: invoice.id },
@@ -45,16 +54,18 @@ export async function issueNote(
 export async function issueCreditNote(
   scope: TransactionScope,
   refund: { saleId: string } & Omit<NewNote, 'kind'>,
-): Promise<string | null> {
+): Promise<ReturnCreditNote | null> {
   const invoice = await lockSaleInvoice(scope, refund.saleId);
   if (!invoice) return null;
-  const lines = capCreditLines(await loadCreditedInvoice(scope, invoice), refund.lines);
+  const creditedInvoice = await loadCreditedInvoice(scope, invoice);
+  const lines = balanceCreditLines(creditedInvoice, capCreditLines(creditedInvoice, refund.lines));
   // The refund pays the whole price, which includes what a manual note has already credited.
-  await reverseAccountCredit(scope, {
+  const reversedCredit = await reverseAccountCredit(scope, {
     invoiceId: invoice.id,
     maxAmount: sumBy(refund.lines, (line) => line.total) - sumBy(lines, (line) => line.total),
     note: 'Nota de crédito incluida en la devolución',
   });
   if (lines.every((line) => line.total === 0)) return null;
-  return issueNote(scope, invoice, { kind: 'creditNote', lines, reason: refund.reason });
+  await issueNote(scope, invoice, { kind: 'creditNote', lines, reason: refund.reason });
+  return { invoice, lines, reversedCredit };
 }

@@ -30,16 +30,20 @@ export async function reverseDiscardedNote(scope: TransactionScope, noteId: stri
   if (posted) await postReversal(scope, posted, 'Nota descartada');
 }
 
-/** Charges back up to `maxAmount` of what the locked invoice's credit notes posted to the account. */
+/**
+ * Charges back up to `maxAmount` of what the locked invoice's credit notes posted to the account, or
+ * of the credit that a swap carried over to it. Resolves with the amount.
+ */
 export async function reverseAccountCredit(
   scope: TransactionScope,
   { invoiceId, maxAmount, note }: { invoiceId: string; maxAmount: Centavos; note: string },
-): Promise<void> {
-  const isCreditNote = sql`d.related_id = ${invoiceId} AND d.kind = 'creditNote'`;
+): Promise<Centavos> {
+  const holdsCredit = sql`(d.id = ${invoiceId} OR (d.related_id = ${invoiceId} AND d.kind = 'creditNote'))`;
   let remainingAmount = maxAmount;
-  for (const posted of await listPostedNotes(scope, isCreditNote)) {
+  for (const posted of await listPostedNotes(scope, holdsCredit)) {
     const reversedAmount = Math.min(remainingAmount, -posted.amount);
     await postReversal(scope, { ...posted, amount: -reversedAmount }, note);
     remainingAmount -= reversedAmount;
   }
+  return maxAmount - remainingAmount;
 }

@@ -10,6 +10,7 @@ import { createConflictError } from '../../../http/errors';
 import { getBuyer } from '../getBuyer';
 import { issueInvoice } from '../issueInvoice';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
+import { postNoteEntries } from '../notes/noteEntries';
 import { reverseAccountCredit } from '../notes/reverseNoteEntries';
 import { lockSoldGoods } from './lockSoldGoods';
 
@@ -45,7 +46,7 @@ export async function invoiceSale(
       note: 'Compra facturada de nuevo',
     });
   }
-  return {
-    documentId: await issueInvoice(context, { ...sale, business, saleId, customerId, buyer }),
-  };
+  const documentId = await issueInvoice(context, { ...sale, business, saleId, customerId, buyer });
+  await postNoteEntries(context, saleId);
+  return { documentId };
 }

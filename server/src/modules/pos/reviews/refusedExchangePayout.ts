@@ -1,6 +1,6 @@
 /**
  * An exchange for cheaper goods gives the customer the difference. If its return is refused
- * afterwards, that money has still left the register, so the ledger records it under the new sale.
+ * afterwards, that money has still left the register, so it counts as a refund under the new sale.
  */
 import type { Exchange } from '@persiana/contracts/refunds';
 import { planRefundPayments } from '@persiana/domain/refunds/planRefundPayments';
@@ -16,13 +16,23 @@ interface HeldSale {
   registerId: string | null;
 }
 
-function subtractFromRegister(scope: TransactionScope, sale: HeldSale, amounts: MethodAmount[]) {
-  const { id: referenceId, branchId, registerId } = sale;
-  return moveMoney(
-    scope,
-    { kind: 'refund', referenceId, branchId, registerId },
-    amounts.map(({ method, amount }) => ({ method, amount: -amount })),
-  );
+async function writePayouts(
+  scope: TransactionScope,
+  { id: saleId, branchId, registerId }: HeldSale,
+  payouts: MethodAmount[],
+  occurredAt: Date,
+): Promise<void> {
+  await Promise.all([
+    scope.insert(
+      'exchange_payouts',
+      payouts.map((payout) => ({ ...payout, branchId, saleId, occurredAt })),
+    ),
+    moveMoney(
+      scope,
+      { kind: 'refund', referenceId: saleId, branchId, registerId, occurredAt },
+      payouts.map(({ method, amount }) => ({ method, amount: -amount })),
+    ),
+  ]);
 }
 
 /** Returns what the cashier paid out. Only the server can credit an account or an online payment. */
@@ -38,14 +48,14 @@ export async function recordExchangePayout(
   const payouts = planRefundPayments(surplus, exchange.method, { paid, refunded: [] }).filter(
     ({ method }) => method !== 'account' && method !== 'online',
   );
-  await subtractFromRegister(scope, { ...sale, branchId: sale.branch.id }, payouts);
+  await writePayouts(scope, { ...sale, branchId: sale.branch.id }, payouts, sale.soldAt);
   return payouts;
 }
 
 /** Does nothing for a sale that has no payout. */
 export async function reverseExchangePayout(scope: TransactionScope, sale: HeldSale) {
-  const movements = await scope.query<MethodAmount>(sql`
-    SELECT method, amount FROM money_movements
-    WHERE register_id = ${sale.registerId} AND reference_id = ${sale.id} AND kind = 'refund'`);
-  await subtractFromRegister(scope, sale, movements);
+  const reversals = await scope.query<MethodAmount>(sql`
+    SELECT method, -amount AS amount FROM exchange_payouts
+    WHERE branch_id = ${sale.branchId} AND sale_id = ${sale.id}`);
+  await writePayouts(scope, sale, reversals, new Date());
 }

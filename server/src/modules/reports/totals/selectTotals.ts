@@ -11,6 +11,7 @@ function selectTotals(table: TotalsTable, branchIds: string[], condition: Sql): 
     SELECT * FROM (
       SELECT ${columns} FROM ${raw(table.name)} WHERE ${isInBranches}
       UNION ALL ${table.selectRows(sql`(SELECT * FROM pending_totals WHERE ${isInBranches})`)}
+      UNION ALL SELECT ${columns} FROM (${table.payoutRows}) payouts WHERE ${isInBranches}
     ) totals WHERE ${condition})`;
 }
 
