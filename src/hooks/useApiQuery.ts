@@ -40,6 +40,8 @@ interface QueryOptions {
   enabled?: boolean;
   /** Whether the result is stored on the device. By default, see `isPersistedByDefault`. */
   isPersisted?: boolean;
+  /** For a screen that has no event stream. */
+  pollIntervalMs?: number;
 }
 
 /** Searches and single records are unbounded in number, so they are cached in memory only. */
@@ -50,13 +52,18 @@ function isPersistedByDefault(endpoint: Endpoint, input: Record<string, unknown>
 function useCommonOptions(
   endpoint: Endpoint,
   input: Record<string, unknown>,
-  { enabled = true, isPersisted = isPersistedByDefault(endpoint, input) }: QueryOptions,
+  {
+    enabled = true,
+    isPersisted = isPersistedByDefault(endpoint, input),
+    pollIntervalMs,
+  }: QueryOptions,
 ) {
   const userId = useSessionStore((state) => state.session?.user.id);
   return {
     queryKey: [userId, endpoint.path, input],
     meta: { topics: endpoint.topics ?? [], isPersisted },
     enabled: enabled && userId !== undefined,
+    refetchInterval: pollIntervalMs,
     subscribed: useIsFocused(),
   };
 }

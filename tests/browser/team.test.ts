@@ -33,16 +33,28 @@ test('an invited cashier joins from the setup screen', async () => {
   await signInThroughScreens(server, page, email);
   await getButton(page, 'Aceptar invitación').click();
   await expect(getText(page, 'Sucursal 1 · Luz')).toBeVisible();
+  await expect(getText(ownerPage, 'Invitaciones pendientes')).toBeHidden();
+});
+
+test('an invitation reaches an open setup screen, which keeps the typed text', async () => {
+  const shop = await createShop(server);
+  const invitee = await signIn(server);
+  const page = await browser.openApp(invitee);
+  await getField(page, 'CUIT').fill('30712');
+  await shop.admin.call(teamApi.inviteMember, buildInvitation(shop, { email: invitee.email }));
+  await getButton(page, 'Prefiero crear mi propio comercio').click();
+  await expect(getField(page, 'CUIT')).toHaveValue('30712');
 });
 
 test("an employee leaves a business created by mistake for their employer's", async () => {
   const employer = await createShop(server);
   const { admin: employee } = await createShop(server, { name: 'Comercio equivocado' });
+  const page = await browser.openApp(employee);
+  await getText(page, 'Comercio equivocado').waitFor();
   await employer.admin.call(
     teamApi.inviteMember,
     buildInvitation(employer, { email: employee.email }),
   );
-  const page = await browser.openApp(employee);
   await getButton(page, 'Aceptar invitación').click();
   await getButton(page, 'Dejarlo y aceptar').click();
   await expect(getText(page, 'Sucursal 1 · Luz Invitada')).toBeVisible();

@@ -34,6 +34,7 @@ export const auth = {
     title: 'Te invitaron a un equipo',
     body: 'Aceptá la invitación y empezá a trabajar. No hace falta cargar nada más.',
     accept: 'Aceptar invitación',
+    show: 'Volver a la invitación',
     createOwn: 'Prefiero crear mi propio comercio',
     offer: 'Te invitaron a {{inviting}} como {{role}}',
     offerHint: 'Un correo trabaja en un solo comercio. Si aceptás, dejás «{{current}}».',

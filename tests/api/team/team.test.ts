@@ -66,6 +66,43 @@ describe('invitations', () => {
       return { ownShop, invitee: ownShop.admin, employer: shop, key: { invitationId } };
     }
 
+    function waitForTeamEvent(stream) {
+      return waitUntil(() => stream.events.some(({ topic }) => topic === 'team'));
+    }
+
+    /** Opens the user's stream after the events of the test's setup have been delivered. */
+    async function openIdleStream(shop) {
+      const stream = await openEventStream(server, shop.admin);
+      server.runtime.events.publish(shop.businessId, [{ topic: 'finance', branchId: null }]);
+      await waitUntil(() => stream.events.some(({ topic }) => topic === 'finance'));
+      stream.events.length = 0;
+      return stream;
+    }
+
+    test('an invitation is announced on their event stream', async () => {
+      const ownShop = await createShop(server);
+      const stream = await openIdleStream(ownShop);
+      await sendInvitation({ email: ownShop.admin.email });
+      await waitForTeamEvent(stream);
+    });
+
+    test('its withdrawal is announced on their event stream', async () => {
+      const { ownShop, employer, key } = await inviteCreator();
+      const stream = await openIdleStream(ownShop);
+      await employer.admin.call(teamApi.cancelInvitation, key);
+      await waitForTeamEvent(stream);
+    });
+
+    test('accepting is announced to those whom the abandoned business had invited', async () => {
+      const { ownShop, invitee, key } = await inviteCreator();
+      const otherShop = await createShop(server);
+      const { email } = otherShop.admin;
+      await invitee.call(teamApi.inviteMember, buildInvitation(ownShop, { email }));
+      const stream = await openIdleStream(otherShop);
+      await invitee.call(teamApi.acceptInvitation, key);
+      await waitForTeamEvent(stream);
+    });
+
     test("accepting moves their session to the employer's business", async () => {
       const { invitee, employer, key } = await inviteCreator();
       await invitee.call(teamApi.acceptInvitation, key);

@@ -2,6 +2,7 @@ import { lockOwnedRow } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
 import { Invitation } from './models';
+import { notifyInvitees } from './notifyInvitees';
 
 export async function cancelInvitation(
   scope: TransactionScope,
@@ -20,5 +21,6 @@ export async function cancelInvitation(
     },
   ]);
   scope.publish('team');
+  await notifyInvitees(scope, [email]);
   return {};
 }

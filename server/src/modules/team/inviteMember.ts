@@ -10,6 +10,7 @@ import { enqueueJob, type JobHandler } from '../../jobs/job';
 import { recordAudit } from '../audit';
 import { User } from '../business';
 import { Invitation } from './models';
+import { notifyInvitees } from './notifyInvitees';
 
 const INVITATION_LIFETIME_DAYS = 14;
 const INVITATIONS_PER_BUSINESS: RateLimit = {
@@ -69,5 +70,6 @@ export async function inviteMember(
     },
   ]);
   context.publish('team');
+  await notifyInvitees(context, [email]);
   return { id: invitation.id };
 }

@@ -5,7 +5,7 @@ import { createConflictError } from '../../http/errors';
 import { recordAudit } from '../audit';
 import { reassignSession, revokeUserSessions } from '../auth';
 import { getBusinessProfile, User } from '../business';
-import { Invitation } from './models';
+import { notifyInvitees } from './notifyInvitees';
 
 const OTHER_ADDRESS_REMEDY = 'que te inviten con otro correo';
 
@@ -60,7 +60,13 @@ export async function leaveBusiness(
 ): Promise<User> {
   const { businessId, transaction } = scope;
   // Before the check, so that nobody can join between the check and the commit.
-  await Invitation.destroy({ where: { businessId }, transaction });
+  const withdrawnInvitations = await scope.query<{ email: string }>(
+    sql`DELETE FROM invitations WHERE business_id = ${businessId} RETURNING email`,
+  );
+  await notifyInvitees(
+    scope,
+    withdrawnInvitations.map(({ email }) => email),
+  );
   const refusal = await findLeaveRefusal(scope);
   if (refusal) throw createConflictError('business_in_use', refusal);
 
