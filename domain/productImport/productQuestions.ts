@@ -79,7 +79,7 @@ function askAboutSizeStock(table: Table<ProductField>) {
     id: 'sizeStock',
     text: `La fila ${record.rowNumber} tiene varios talles (${parseSizes(record.getText('size')).join(', ')}) y un solo stock (${record.getText('stock')}). ¿Qué es ese número?`,
     options: [
-      { value: 'total', label: 'El total (hay de cada talle)' },
+      { value: 'total', label: 'El total, sin talles agotados' },
       { value: 'perSize', label: 'El stock de cada talle' },
       { value: 'omit', label: 'No sé: no cargarlo' },
     ],

@@ -45,11 +45,12 @@ export const metrics = {
   controlHeight: 50,
   compactBreakpoint: 640,
   wideBreakpoint: 1000,
-  tableBreakpoint: { min: 680, perColumn: 120 },
+  tableBreakpoint: 680,
   sideMenuWidth: 236,
   formWidth: 768,
   footerActionsWidth: 340,
   pageWidth: 1400,
+  minFontSize: 12,
   maxFontScale: 1.5,
 } as const;
 

@@ -32,7 +32,7 @@ test('a cashier collects part of an overdue debt in cash', async () => {
 test('the tax lookup fills in a new customer', async () => {
   const shop = await createShop(server);
   const page = await browser.openApp(shop.admin, { route: '/customers' });
-  await getButton(page, 'Nuevo cliente').click();
+  await getButton(page, 'Agregar cliente').first().click();
   await getField(page, 'CUIT').fill(generateCuit());
   await getButton(page, 'Buscar en ARCA').click();
   await expect(getField(page, 'Nombre o razón social')).not.toBeEmpty();

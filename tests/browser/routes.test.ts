@@ -6,26 +6,32 @@ import { seedDemo } from '../../dev/demo/seedDemo';
 import { createAppNavigator, suspendEventStream } from '../support/appNavigator';
 import {
   DESKTOP,
+  expect,
   getText,
   setUpBrowser,
   signInThroughScreens,
   storeSession,
 } from '../support/browser';
+import { createProduct } from '../support/products';
 import { listRoutes, resolveRoutePath } from '../support/routes';
 import { ensureRegister } from '../support/sales';
 import {
   findAccessibilityViolations,
+  findCrampedScrollers,
   findHorizontalOverflow,
   findRawText,
-  findWrappedNumbers,
+  findSmallText,
+  findBrokenWords,
   injectAxe,
   readScreenText,
 } from '../support/screenDefects';
+import { createShop } from '../support/shop';
 import { setUpTestServer } from '../support/testServer';
 import { generateEmail, signIn } from '../support/users';
 
 const SMALL_PHONE = { width: 360, height: 740 };
 const TABLET = { width: 768, height: 1024 };
+const LANDSCAPE_PHONE = { width: 844, height: 390 };
 const ROLE_VIEWPORTS = {
   admin: SMALL_PHONE,
   manager: DESKTOP,
@@ -42,13 +48,18 @@ before(async () => {
   await seedDemo(server);
 });
 
+async function findLayoutDefects(page) {
+  return [
+    ...(await findHorizontalOverflow(page)),
+    ...(await findBrokenWords(page)),
+    ...(await findSmallText(page)),
+    ...(await findCrampedScrollers(page)),
+  ];
+}
+
 async function findDefects(page) {
   const lines = await readScreenText(page);
-  const defects = [
-    ...findRawText(lines),
-    ...(await findHorizontalOverflow(page)),
-    ...(await findWrappedNumbers(page)),
-  ];
+  const defects = [...findRawText(lines), ...(await findLayoutDefects(page))];
   if (lines.includes('No pudimos cargar esto')) defects.push('a read failed');
   if (lines.includes('¿Descartar los cambios?')) defects.push('an untouched form blocks leaving');
 
@@ -89,6 +100,29 @@ for (const [role, viewport] of Object.entries(ROLE_VIEWPORTS)) {
     assert.deepEqual(defects, []);
   });
 }
+
+async function findLayoutDefectsAt(user, route, viewport, expectedText) {
+  const page = await browser.openApp(user, { route, viewport });
+  await getText(page, expectedText).first().waitFor();
+  return findLayoutDefects(page);
+}
+
+test('the counter leaves room for its catalog on a phone on its side', async () => {
+  const cashier = await signIn(server, DEMO_LOGINS.cashier.email);
+  assert.deepEqual(await findLayoutDefectsAt(cashier, '/sell', LANDSCAPE_PHONE, /^Hay \d/), []);
+});
+
+test("the team's table breaks no word on a tablet", async () => {
+  const admin = await signIn(server, DEMO_LOGINS.admin.email);
+  assert.deepEqual(await findLayoutDefectsAt(admin, '/team', TABLET, 'Comisión'), []);
+});
+
+test("a nine-digit price stays legible in a tablet's table", async () => {
+  const shop = await createShop(server);
+  await createProduct(shop, { price: 12_345_678_900 });
+  const page = await browser.openApp(shop.admin, { route: '/products', viewport: TABLET });
+  await expect(getText(page, '$ 123.456.789,00')).toHaveCSS('font-size', '12px');
+});
 
 test('sign-in has no defects', async () => {
   const page = await browser.openApp(null, { viewport: SMALL_PHONE });

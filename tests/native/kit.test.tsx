@@ -5,7 +5,9 @@ import { Keyboard, Platform, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ScreenLayer } from '@/components/shell/ScreenLayer';
+import { AppText } from '@/components/ui/AppText';
 import { CalendarButton } from '@/components/ui/CalendarButton';
+import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import '@/i18n';
 import { space } from '@/theme';
@@ -83,4 +85,24 @@ test("the calendar reports the device's day, also late at night", () => {
   fireEvent.press(screen.getByLabelText('Calendario'));
   getCalendarProps().onValueChange({}, new Date(2027, 2, 5, 23, 30));
   expect(onChange).toHaveBeenCalledWith('2027-03-05');
+});
+
+test('a number stays on the line of its unit', () => {
+  render(<AppText>Yogur 1 l por 2 lunes</AppText>);
+  expect(screen.root.props.children).toBe('Yogur 1\u00A0l por 2 lunes');
+});
+
+const OUTER_READ_TIME = Date.parse('2027-01-10T15:00:00Z');
+
+test.each([
+  ['as old as', OUTER_READ_TIME, 1],
+  ['a day older than', OUTER_READ_TIME - 24 * 3_600_000, 2],
+])('a stale read %s the enclosing one sets the number of markers', (_age, innerTime, count) => {
+  const buildQuery = (staleSince) => ({ data: {}, error: null, staleSince });
+  renderOnPhone(
+    <QueryView query={buildQuery(OUTER_READ_TIME)}>
+      {() => <QueryView query={buildQuery(innerTime)}>{() => null}</QueryView>}
+    </QueryView>,
+  );
+  expect(screen.getAllByText(/Pueden estar desactualizados/)).toHaveLength(count);
 });

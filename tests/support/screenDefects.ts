@@ -45,19 +45,46 @@ export function findHorizontalOverflow(page) {
   });
 }
 
-/** Amounts, dates, CUITs and document numbers that are broken over two lines. */
-export function findWrappedNumbers(page) {
+/** Words, amounts, dates, CUITs and document numbers that are broken over two lines. */
+export function findBrokenWords(page) {
+  return page.evaluate(() => {
+    // An email address or a URL is not matched, since it may break anywhere.
+    const wordPattern =
+      /(?<!\S)(\p{L}+|−?\$\s[\d.,]*\d|\d{2}\/\d{2}\/\d{4}|\d+(-\d+)+)(?=[.,:]?(\s|$))/gu;
+    const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    const defects = [];
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent.matchAll(wordPattern)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lineCount = new Set(Array.from(range.getClientRects(), ({ top }) => top)).size;
+        if (lineCount > 1) defects.push(`broken word: ${word}`);
+      }
+    }
+    return defects;
+  });
+}
+
+/** Text under the 12 px that LOOK.md sets as the minimum. */
+export function findSmallText(page) {
   return page.evaluate(() =>
-    Array.from(document.querySelectorAll('#root :is([dir], [dir] span):not(:has(*))'))
-      .filter((element) =>
-        /^(−?\$\s[\d.,]+|\d{2}\/\d{2}\/\d{4}|\d+(-\d+)+)$/.test(element.textContent),
-      )
-      .filter((element) => {
-        const range = document.createRange();
-        range.selectNodeContents(element);
-        return new Set(Array.from(range.getClientRects(), ({ top }) => top)).size > 1;
-      })
-      .map((element) => `wrapped number: ${element.textContent}`),
+    Array.from(document.querySelectorAll('#root [dir]'))
+      .filter((element) => parseFloat(getComputedStyle(element).fontSize) < 12)
+      .filter((element) => element.checkVisibility())
+      .map((element) => `small text: ${element.textContent}`),
+  );
+}
+
+/** Scrolling areas that the fixed parts of their screen leave too little height to be used. */
+export function findCrampedScrollers(page) {
+  return page.evaluate(() =>
+    Array.from(document.querySelectorAll('#root div'))
+      .filter(({ clientHeight, scrollHeight }) => clientHeight < 120 && scrollHeight > 120)
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .map(
+        (element) => `${element.clientHeight} px to scroll: ${element.textContent.slice(0, 60)}`,
+      ),
   );
 }
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui';
 import { useUnreadOrderCount } from '@/hooks/orders/useUnreadOrderCount';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePermission } from '@/hooks/useWorkspace';
-import { palette, textStyles } from '@/theme';
+import { metrics, palette, textStyles } from '@/theme';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -20,6 +21,8 @@ const TABS = [
 export default function TabNavigator() {
   const { t } = useTranslation('navigation');
   const isWide = useIsWide();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const tabBarHeight = isPhoneLandscape ? metrics.touchTarget : TAB_BAR_HEIGHT;
   const insets = useSafeAreaInsets();
   const unreadOrderCount = useUnreadOrderCount();
   const canManageOrders = usePermission('orders.manage');
@@ -31,11 +34,11 @@ export default function TabNavigator() {
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: palette.brand,
         tabBarInactiveTintColor: palette.muted,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isPhoneLandscape ? 'beside-icon' : 'below-icon',
         // Five enlarged labels would be cut off in a bar of fixed height.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: textStyles.tag,
-        tabBarStyle: { borderTopColor: palette.line, height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { borderTopColor: palette.line, height: tabBarHeight + insets.bottom },
       }}
     >
       {TABS.map(({ route, key, icon }) => (

@@ -33,7 +33,7 @@ export default function OpportunityScreen() {
   return (
     <Page
       isNarrow
-      title={opportunity?.title ?? t('opportunity.title')}
+      title={t('opportunity.title')}
       parent="/crm"
       permission="crm.manage"
       actions={

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { productsApi, type ProductGroup } from '@persiana/contracts/products';
 import { RenameGroupSheet } from '@/components/domain/products/RenameGroupSheet';
-import { ChoiceChips, ListRow, MessageView, Page, QueryView, RowPanel } from '@/components/ui';
+import { ListRow, MessageView, Page, QueryView, RowPanel, TabStrip } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 const KINDS = ['category', 'brand'] as const;
@@ -40,7 +40,7 @@ export default function ProductGroupsScreen() {
       parent="/products"
       permission="products.edit"
     >
-      <ChoiceChips
+      <TabStrip
         label={t('groupNames.title')}
         options={KINDS.map((value) => ({ value, label: t(`groupNames.lists.${value}`) }))}
         value={kind}

@@ -34,7 +34,6 @@ export default function StockAlertsScreen() {
       <StockSplitView>
         {(selection) => (
           <>
-            {canManage && <NotificationOffer message={t('notifications.offer')} />}
             <TabStrip
               label={t('alerts.kind')}
               options={ALERT_KINDS.map((value) => ({ value, label: t(`alerts.${value}`) }))}
@@ -46,7 +45,13 @@ export default function StockAlertsScreen() {
               value={branchId}
               onChange={(value) => router.setParams({ branchId: value })}
             />
-            <AlertList branchId={branchId} {...selection} />
+            <AlertList
+              branchId={branchId}
+              header={
+                canManage ? <NotificationOffer message={t('notifications.offer')} /> : undefined
+              }
+              {...selection}
+            />
           </>
         )}
       </StockSplitView>

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import { LinkedVariantList } from '@/components/domain/wholesale/links/LinkedVariantList';
-import { PriceChangesNotice } from '@/components/domain/wholesale/links/PriceChangesNotice';
 import { SupplierOrderList } from '@/components/domain/wholesale/orders/SupplierOrderList';
 import { ProfileSheet } from '@/components/domain/wholesale/selling/ProfileSheet';
 import { ResellerList } from '@/components/domain/wholesale/selling/ResellerList';
@@ -53,6 +52,13 @@ export default function WholesaleScreen() {
     );
   }
 
+  const pendingNotice = pendingCount > 0 && (
+    <Notice
+      tone="info"
+      message={t('pendingRequests', { count: pendingCount })}
+      action={{ label: t('review'), onPress: () => router.setParams({ tab: 'resellers' }) }}
+    />
+  );
   return (
     <Page
       title={t('title')}
@@ -67,15 +73,9 @@ export default function WholesaleScreen() {
         value={tab}
         onChange={(value) => router.setParams({ tab: value })}
       />
-      {pendingCount > 0 && tab === 'suppliers' && (
-        <Notice
-          tone="info"
-          message={t('pendingRequests', { count: pendingCount })}
-          action={{ label: t('review'), onPress: () => router.setParams({ tab: 'resellers' }) }}
-        />
+      {tab === 'suppliers' && (
+        <AffiliatedSupplierList findAction={findAction} notice={pendingNotice} />
       )}
-      {(tab === 'suppliers' || tab === 'links') && <PriceChangesNotice />}
-      {tab === 'suppliers' && <AffiliatedSupplierList findAction={findAction} />}
       {tab === 'orders' && <SupplierOrderList />}
       {tab === 'links' && <LinkedVariantList />}
       {isSelling && <QueryView query={profileQuery}>{renderSellingTab}</QueryView>}

@@ -3,12 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { ListQuery } from '@/hooks/useApiQuery';
-import { useFitsTable } from '@/hooks/useFitsTable';
 import { cardSurface, radius, space } from '@/theme';
 import { Stack } from './layout';
 import { ListRow, type RowContent } from './ListRow';
 import { LoadingView, QueryView } from './QueryView';
-import { TableHeader, TableRow, type Column } from './TableRow';
+import type { Column } from './tableColumns';
+import { TableHeader, TableRow } from './TableRow';
+import { useTableLayout } from './useTableLayout';
 
 /** A browser would also blur the search box when new results move the scroll position. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -27,7 +28,7 @@ interface DataListProps<Item> {
 
 export function DataList<Item extends { id: string }>(props: DataListProps<Item>) {
   const { query, columns, describeItem, empty, header, onPressItem, selectedId } = props;
-  const { fitsTable, onLayout } = useFitsTable(columns.length);
+  const { sizedColumns, fitsTable, onLayout } = useTableLayout(columns, query.data ?? []);
 
   function renderItem(item: Item, isLast: boolean) {
     const interaction = {
@@ -36,7 +37,7 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
     };
     return fitsTable ? (
       <View style={[styles.surface, styles.tableRow, isLast && styles.tableEnd]}>
-        <TableRow item={item} columns={columns} {...interaction} />
+        <TableRow item={item} columns={sizedColumns} {...interaction} />
       </View>
     ) : (
       <View style={[styles.surface, styles.card]}>
@@ -62,18 +63,13 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
             ListEmptyComponent={empty}
             ListFooterComponent={query.hasMore && !query.error ? <LoadingView /> : null}
             ListHeaderComponent={
-              <>
-                {header && (
-                  <Stack gap="lg" style={styles.content}>
-                    {header}
-                  </Stack>
-                )}
-                {fitsTable && items.length > 0 && (
-                  <View style={[styles.surface, styles.tableStart]}>
-                    <TableHeader columns={columns} />
-                  </View>
-                )}
-              </>
+              <Stack gap="lg">
+                {header}
+                {/* Always present, so that the gap follows any header that renders something. */}
+                <View style={fitsTable && items.length > 0 && [styles.surface, styles.tableStart]}>
+                  {fitsTable && items.length > 0 && <TableHeader columns={sizedColumns} />}
+                </View>
+              </Stack>
             }
           />
         )}

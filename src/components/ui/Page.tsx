@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { hasPermission, type Permission } from '@persiana/domain/access/permissions';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { elevation, metrics, palette, space } from '@/theme';
@@ -17,6 +18,8 @@ import { PillButton } from './PillButton';
 export interface PageProps extends PageHeaderProps {
   children: ReactNode;
   footer?: ReactNode;
+  /** On a phone on its side, puts the footer beside a list that it would leave no height for. */
+  hasSideFooter?: boolean;
   /** False for a screen whose list scrolls by itself. */
   scrolls?: boolean;
   /** Keeps a form or a single record readable on a computer. */
@@ -43,6 +46,7 @@ function ForbiddenPage({ title, parent }: PageHeaderProps) {
 export function Page({
   children,
   footer,
+  hasSideFooter,
   scrolls = true,
   isNarrow,
   permission,
@@ -51,6 +55,7 @@ export function Page({
   const { branch } = useWorkspace();
   const isWide = useIsWide();
   const isCompact = useIsCompact();
+  const isFooterAtSide = useIsPhoneLandscape() && hasSideFooter === true;
   const bottomInset = useBottomInset();
   if (permission && !hasPermission(branch.role, permission)) return <ForbiddenPage {...header} />;
 
@@ -64,26 +69,28 @@ export function Page({
   // On a tab, the tab bar already clears the home indicator.
   const bottomPadding = { paddingBottom: header.parent || isWide ? bottomInset : 0 };
   return (
-    <View style={[styles.page, !footer && bottomPadding]}>
-      <View style={[column, isWide ? styles.wideHeader : styles.header]}>
-        <PageHeader {...header} hasPrimaryAction={!footer} />
+    <View style={[styles.page, isFooterAtSide && styles.row]}>
+      <View style={[styles.main, (!footer || isFooterAtSide) && bottomPadding]}>
+        <View style={[column, isWide ? styles.wideHeader : styles.header]}>
+          <PageHeader {...header} hasPrimaryAction={!footer} />
+        </View>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack fill style={column}>
+            {children}
+          </Stack>
+        )}
       </View>
-      {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <Stack fill style={column}>
-          {children}
-        </Stack>
-      )}
       {footer ? (
-        <View style={[styles.footer, bottomPadding]}>
+        <View style={[styles.footer, isFooterAtSide && styles.sideFooter, bottomPadding]}>
           <View style={[column, styles.header]}>
-            <Stack gap="sm" style={!isCompact && styles.trailingActions}>
+            <Stack gap="sm" style={!isCompact && !isFooterAtSide && styles.trailingActions}>
               {footer}
             </Stack>
           </View>
@@ -95,6 +102,8 @@ export function Page({
 
 const styles = StyleSheet.create({
   page: { backgroundColor: palette.page, flex: 1 },
+  row: { flexDirection: 'row' },
+  main: { flex: 1, minWidth: 0 },
   column: { alignSelf: 'center', width: '100%' },
   header: { paddingVertical: space.md },
   wideHeader: { paddingBottom: space.lg, paddingTop: 20 },
@@ -105,4 +114,5 @@ const styles = StyleSheet.create({
     minWidth: metrics.footerActionsWidth,
   },
   footer: { ...elevation.floating, backgroundColor: palette.card },
+  sideFooter: { justifyContent: 'flex-end', maxWidth: '45%', width: metrics.footerActionsWidth },
 });

@@ -1,7 +1,7 @@
 /** Shows a cached read: loading, failed, forbidden, or its data with a stale marker. */
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { formatDateTime } from '@persiana/domain/time';
 import type { ApiQuery } from '@/hooks/useApiQuery';
@@ -10,6 +10,12 @@ import { space } from '@/theme';
 import { MessageView } from './MessageView';
 import { Notice } from './Notice';
 import { PillButton } from './PillButton';
+
+/** The time in the stale marker of an enclosing `QueryView`, if it shows one. */
+const MarkedTimeContext = createContext<number | null>(null);
+
+/** A read that is older than the enclosing marker by more than this gets a marker of its own. */
+const MARKER_TOLERANCE_MS = 10 * 60_000;
 
 export function LoadingView() {
   const { t } = useTranslation();
@@ -44,12 +50,21 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const { data, error, staleSince, refetch } = query;
+  const markedTime = useContext(MarkedTimeContext);
   if (data === undefined) {
-    return error ? <FailureView error={error} onRetry={refetch} /> : <LoadingView />;
+    if (!error) return <LoadingView />;
+    // In place of a list, nothing else would scroll to the retry button.
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <FailureView error={error} onRetry={refetch} />
+      </ScrollView>
+    );
   }
+  const showsMarker =
+    staleSince !== null && (markedTime === null || staleSince < markedTime - MARKER_TOLERANCE_MS);
   return (
-    <>
-      {staleSince !== null && (
+    <MarkedTimeContext value={showsMarker ? staleSince : markedTime}>
+      {showsMarker && (
         <Notice
           tone="neutral"
           icon="time-outline"
@@ -57,7 +72,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
         />
       )}
       {children(data)}
-    </>
+    </MarkedTimeContext>
   );
 }
 

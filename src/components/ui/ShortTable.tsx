@@ -1,9 +1,10 @@
 /** A few rows inside a scrolling page: a table where it fits and list rows elsewhere. */
 import { View } from 'react-native';
-import { useFitsTable } from '@/hooks/useFitsTable';
 import { ListRow, type RowContent } from './ListRow';
 import { RowPanel } from './Panel';
-import { TableHeader, TableRow, type Column } from './TableRow';
+import type { Column } from './tableColumns';
+import { TableHeader, TableRow } from './TableRow';
+import { useTableLayout } from './useTableLayout';
 
 interface ShortTableProps<Item> {
   items: readonly Item[];
@@ -18,15 +19,15 @@ export function ShortTable<Item>({
   describeItem,
   onPressItem,
 }: ShortTableProps<Item>) {
-  const { fitsTable, onLayout } = useFitsTable(columns.length);
+  const { sizedColumns, fitsTable, onLayout } = useTableLayout(columns, items);
   return (
     <View onLayout={onLayout}>
       <RowPanel>
-        {fitsTable && <TableHeader columns={columns} />}
+        {fitsTable && <TableHeader columns={sizedColumns} />}
         {items.map((item, index) => {
           const onPress = onPressItem && (() => onPressItem(item));
           return fitsTable ? (
-            <TableRow key={index} item={item} columns={columns} onPress={onPress} />
+            <TableRow key={index} item={item} columns={sizedColumns} onPress={onPress} />
           ) : (
             <ListRow key={index} {...describeItem(item)} onPress={onPress} />
           );

@@ -6,37 +6,32 @@ import { metrics, palette, space, type TextVariant } from '@/theme';
 import { AppText } from './AppText';
 import { FittedAmount } from './FittedAmount';
 import { Row } from './layout';
-
-export interface Column<Item> {
-  title: string;
-  /** A string is styled for its column; any other node is shown as it is. */
-  render(item: Item): ReactNode;
-  flex?: number;
-  /** Right-aligned, in the monospaced font. */
-  isNumeric?: boolean;
-  /** Wide enough for a status tag, a CUIT or a document number to stay on one line. */
-  noWrap?: boolean;
-}
+import type { SizedColumn } from './tableColumns';
 
 interface CellProps {
-  column: Pick<Column<never>, 'flex' | 'isNumeric' | 'noWrap'>;
+  column: SizedColumn<never>;
   variant: TextVariant;
   children: ReactNode;
 }
 
-function Cell({ column: { flex = 1, isNumeric, noWrap }, variant, children }: CellProps) {
-  if (variant === 'number' && typeof children === 'string') {
+function Cell({ column, variant, children }: CellProps) {
+  const { flex = 1, minWidth, isNumeric, numberLength } = column;
+  const isText = typeof children === 'string' || typeof children === 'number';
+  if (variant === 'number' && isText) {
     return (
-      <View style={[styles.cell, { flex }]}>
-        <FittedAmount variant="number" align="right" value={children} />
+      <View style={{ flex, minWidth }}>
+        <FittedAmount
+          variant="number"
+          align="right"
+          value={String(children)}
+          minLength={numberLength}
+        />
       </View>
     );
   }
   return (
-    <View
-      style={[styles.cell, { flex }, isNumeric && styles.numericCell, noWrap && styles.noWrapCell]}
-    >
-      {typeof children === 'string' || typeof children === 'number' ? (
+    <View style={[{ flex, minWidth }, isNumeric && styles.numericCell]}>
+      {isText ? (
         <AppText variant={variant} align={isNumeric ? 'right' : 'left'} numberOfLines={2}>
           {children}
         </AppText>
@@ -47,7 +42,7 @@ function Cell({ column: { flex = 1, isNumeric, noWrap }, variant, children }: Ce
   );
 }
 
-export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }) {
+export function TableHeader<Item>({ columns }: { columns: SizedColumn<Item>[] }) {
   return (
     <Row gap="md" style={[styles.row, styles.header]}>
       {columns.map((column) => (
@@ -61,7 +56,7 @@ export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }) {
 
 interface TableRowProps<Item> {
   item: Item;
-  columns: Column<Item>[];
+  columns: SizedColumn<Item>[];
   onPress?(): unknown;
   isSelected?: boolean;
 }
@@ -94,9 +89,6 @@ export function TableRow<Item>({ item, columns, onPress, isSelected }: TableRowP
 const styles = StyleSheet.create({
   row: { minHeight: metrics.controlHeight, paddingHorizontal: space.lg, paddingVertical: space.sm },
   header: { minHeight: 42 },
-  // Fits a date, which must not break.
-  cell: { minWidth: 96 },
-  noWrapCell: { minWidth: 136 },
   numericCell: { alignItems: 'flex-end' },
   selected: { backgroundColor: palette.tint },
 });

@@ -31,6 +31,6 @@ export { ShortTable } from './ShortTable';
 export { SplitView } from './SplitView';
 export { StatusTag } from './StatusTag';
 export { SwitchRow } from './SwitchRow';
-export type { Column } from './TableRow';
+export type { Column } from './tableColumns';
 export { TabStrip } from './TabStrip';
 export { TextBox } from './TextBox';

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
+import { MEASURE_PATTERN } from './measurePattern';
 
-/** Android and iOS follow Unicode's line breaking, which keeps a hyphen with the digit after it. */
+/**
+ * Keeps a number with its unit. Android and iOS follow Unicode's line breaking, which already keeps
+ * a hyphen with the digit after it.
+ */
 export function preventNumberBreaks(content: ReactNode): ReactNode {
-  return content;
+  if (typeof content !== 'string') return content;
+  return content.replace(MEASURE_PATTERN, (measure) => measure.replace(' ', '\u00A0'));
 }

@@ -1,22 +1,31 @@
 import { createElement, type ReactNode } from 'react';
+import { MEASURE_PATTERN } from './measurePattern';
 
 /** Includes the hexadecimal digits of a sale's code. */
 const HYPHENATED_NUMBER = /(\b[\dA-F]+(?:-[\dA-F]+)+\b)/;
+const MEASURE = new RegExp(`(${MEASURE_PATTERN.source})`, MEASURE_PATTERN.flags);
 
 /** Moves to the next line whole, and breaks only if it is wider than a line. */
 const UNBROKEN_STYLE = { display: 'inline-block' };
+const MEASURE_STYLE = { whiteSpace: 'nowrap' };
+
+/** `pattern` has one capturing group, so its matches are at the odd indexes of the split text. */
+function wrapMatches(text: string, pattern: RegExp, style: object): ReactNode {
+  const parts = text.split(pattern);
+  if (parts.length === 1) return text;
+  return parts.map((part, index) =>
+    index % 2 === 1 ? createElement('span', { key: index, style }, part) : part,
+  );
+}
 
 /**
- * A browser breaks a CUIT or a document number at its hyphens. Non-breaking hyphens would end up in
- * the text that people copy, and would not match a search of the page.
+ * A browser breaks a CUIT or a document number at its hyphens, and a number from its unit.
+ * Non-breaking characters would end up in the text that people copy, and would not match a search
+ * of the page.
  */
 export function preventNumberBreaks(content: ReactNode): ReactNode {
-  if (typeof content !== 'string' || !HYPHENATED_NUMBER.test(content)) return content;
-  return content
-    .split(HYPHENATED_NUMBER)
-    .map((part, index) =>
-      HYPHENATED_NUMBER.test(part)
-        ? createElement('span', { key: index, style: UNBROKEN_STYLE }, part)
-        : part,
-    );
+  if (typeof content !== 'string') return content;
+  return HYPHENATED_NUMBER.test(content)
+    ? wrapMatches(content, HYPHENATED_NUMBER, UNBROKEN_STYLE)
+    : wrapMatches(content, MEASURE, MEASURE_STYLE);
 }

@@ -29,6 +29,7 @@ export default function StockCountScreen() {
       parent="/stock/counts"
       permission="stock.count"
       scrolls={false}
+      hasSideFooter
       accessory={
         <>
           {data && <CountStatusTag status={data.status} />}

@@ -22,9 +22,11 @@ export function DebtAgingPanel() {
             <AppText variant="caption" color="onBrandMuted">
               {t(`debtors.ages.${age}`)}
             </AppText>
-            <AppText variant="amount" color="onBrand">
-              {formatMoney(summary.amounts[age] ?? 0)}
-            </AppText>
+            <FittedAmount
+              variant="amount"
+              color="onBrand"
+              value={formatMoney(summary.amounts[age] ?? 0)}
+            />
           </Stack>
         ))}
       </Columns>

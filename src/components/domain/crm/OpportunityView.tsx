@@ -16,6 +16,7 @@ export function OpportunityView({ opportunity }: { opportunity: OpportunityDetai
   return (
     <>
       <Panel>
+        <AppText variant="heading">{opportunity.title}</AppText>
         <DetailRow
           label={t('opportunity.amount')}
           variant="figure"

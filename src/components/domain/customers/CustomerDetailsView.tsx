@@ -32,7 +32,7 @@ function ArchiveButton({ customer: { id, name, isArchived } }: { customer: Custo
   });
   return (
     <PillButton
-      variant="text"
+      variant={isArchived ? 'secondary' : 'danger'}
       icon="archive-outline"
       label={t(isArchived ? 'profile.restore' : 'profile.archive')}
       onPress={toggleArchived.run}

@@ -83,7 +83,7 @@ export function CustomerList({ selection, onAdd }: CustomerListProps) {
             <NoResultsView />
           ) : (
             <MessageView icon="people-outline" title={t('empty.title')} body={t('empty.body')}>
-              <PillButton icon="add" label={t('picker.create')} onPress={onAdd} />
+              <PillButton icon="add" label={t('add')} onPress={onAdd} />
               {canImport && (
                 <PillButton
                   variant="secondary"

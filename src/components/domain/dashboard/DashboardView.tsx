@@ -23,9 +23,9 @@ export function DashboardView({ dashboard }: { dashboard: Dashboard }) {
         <Stack gap="lg">
           <BranchesSection dashboard={dashboard} />
           <AttentionSection items={dashboard.attention} />
-          <DueTasksSection />
         </Stack>
         <Stack gap="lg">
+          <DueTasksSection />
           <RecentDaysSection dashboard={dashboard} />
           <RegistersSection dashboard={dashboard} />
         </Stack>

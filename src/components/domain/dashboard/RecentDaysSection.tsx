@@ -18,6 +18,7 @@ export function RecentDaysSection({
       <Panel>
         <AmountChart
           height={180}
+          showsEveryLabel
           label={recentDays
             .map((day) => `${formatDate(day.date)}: ${formatMoney(day.salesTotal)}`)
             .join(', ')}

@@ -95,8 +95,12 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
               <Row>
                 <ChannelBadge channel={order.channel} isUnread={order.isUnread} />
                 <Stack fill gap="none">
-                  <AppText variant="strong">{formatName(order)}</AppText>
-                  <AppText variant="caption">{describeOrigin(order)}</AppText>
+                  <AppText variant="strong" numberOfLines={2}>
+                    {formatName(order)}
+                  </AppText>
+                  <AppText variant="caption" numberOfLines={2}>
+                    {describeOrigin(order)}
+                  </AppText>
                 </Stack>
               </Row>
             ),

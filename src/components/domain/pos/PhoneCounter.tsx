@@ -83,7 +83,7 @@ export function PhoneCounter(props: CounterLayoutProps) {
   );
 
   return (
-    <Page {...header} scrolls={false} footer={receipt ? <NewSaleButton /> : totalBar}>
+    <Page {...header} scrolls={false} hasSideFooter footer={receipt ? <NewSaleButton /> : totalBar}>
       <ProductFinder {...catalogProps} onPick={(result) => addProduct(result, false)}>
         {!receipt && (isBrowsing || !hasLines) ? (
           <CatalogBrowser {...catalogProps} onPick={(result) => addProduct(result, true)} />

@@ -50,7 +50,12 @@ export function SupplierList({ addAction }: { addAction: MenuAction }) {
             render: ({ cuit }) => cuit && formatCuit(cuit),
           },
           { title: t('suppliers.phone'), render: (supplier) => supplier.phone },
-          { title: t('suppliers.email'), flex: 1.4, render: (supplier) => supplier.email },
+          {
+            title: t('suppliers.email'),
+            flex: 1.4,
+            noWrap: true,
+            render: (supplier) => supplier.email,
+          },
           {
             title: t('stock:note'),
             flex: 1.4,

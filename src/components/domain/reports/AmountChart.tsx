@@ -29,6 +29,8 @@ interface AmountChartProps<Item> {
   getAxisLabel(item: Item): string;
   series: { label: string; color: ColorName; getAmount(item: Item): Centavos }[];
   height?: number;
+  /** For a few short labels, of which the chart would skip every other one on a phone. */
+  showsEveryLabel?: boolean;
 }
 
 export function AmountChart<Item>({
@@ -37,6 +39,7 @@ export function AmountChart<Item>({
   getAxisLabel,
   series,
   height = 220,
+  showsEveryLabel,
 }: AmountChartProps<Item>) {
   const [width, setWidth] = useState(0);
   const axisLabels = items.map(getAxisLabel);
@@ -61,6 +64,7 @@ export function AmountChart<Item>({
           height={height}
           theme={CHART_THEME}
           legend={series.length > 1}
+          labelStrategy={showsEveryLabel ? 'show' : 'auto'}
           showHorizontalGridLines
           yTickCount={3}
           formatXLabel={(index) => axisLabels[Number(index)] ?? ''}

@@ -6,7 +6,7 @@ import { StatusTag } from '@/components/ui';
 /** "+12,5 %", or null when there is nothing to compare with. */
 export function formatChange(current: number, previous: number): string | null {
   const rate = computeShare(current - previous, previous);
-  return rate === null ? null : `${rate < 0 ? '−' : '+'}${formatRate(Math.abs(rate))}`;
+  return rate === null ? null : `${current < previous ? '−' : '+'}${formatRate(Math.abs(rate))}`;
 }
 
 export function ChangeTag({ current, previous }: { current: number; previous: number }) {

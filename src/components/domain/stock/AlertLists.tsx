@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stockApi, type ExpiryAlert, type LowStockAlert } from '@persiana/contracts/stock';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
@@ -14,15 +15,16 @@ import { joinDetails } from './stockText';
 
 interface AlertListProps extends VariantSelection {
   branchId: string | undefined;
+  header?: ReactElement;
 }
 
-export function LowStockList({ branchId, ...selection }: AlertListProps) {
+export function LowStockList({ branchId, ...listProps }: AlertListProps) {
   const { t } = useTranslation(['stock', 'common']);
   const query = usePagedQuery(stockApi.listLowStockAlerts, { branchId });
   return (
     <DataList<LowStockAlert>
       query={query}
-      {...selection}
+      {...listProps}
       empty={
         <MessageView
           tone="good"
@@ -65,13 +67,13 @@ export function LowStockList({ branchId, ...selection }: AlertListProps) {
   );
 }
 
-export function ExpiryList({ branchId, ...selection }: AlertListProps) {
+export function ExpiryList({ branchId, ...listProps }: AlertListProps) {
   const { t } = useTranslation(['stock', 'common']);
   const query = usePagedQuery(stockApi.listExpiryAlerts, { branchId });
   return (
     <DataList<ExpiryAlert>
       query={query}
-      {...selection}
+      {...listProps}
       empty={
         <MessageView
           tone="good"

@@ -40,7 +40,9 @@ export function MemberTable({
           flex: 2,
           render: ({ name, email }) => (
             <>
-              <AppText variant="strong">{name}</AppText>
+              <AppText variant="strong" numberOfLines={2}>
+                {name}
+              </AppText>
               <AppText variant="caption">{email}</AppText>
             </>
           ),

@@ -35,14 +35,16 @@ function CatalogRow({ item, control }: { item: SupplierItem; control: ReactNode 
   return (
     <View style={styles.card}>
       <Columns gap="sm">
-        <Row gap="md">
+        <Row gap="md" style={styles.half}>
           <Thumbnail imageId={item.imageId} />
           <Stack fill gap="none">
-            <AppText variant="strong">{item.name}</AppText>
+            <AppText variant="strong" numberOfLines={3}>
+              {item.name}
+            </AppText>
             {details ? <AppText variant="caption">{details}</AppText> : null}
           </Stack>
         </Row>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.half}>
           <Stack fill gap="none">
             <FittedAmount variant="amount" value={formatMoney(item.unitPrice)} />
             <AppText variant="caption" color={item.available > 0 ? 'muted' : 'caution'}>
@@ -107,6 +109,7 @@ export function SupplierCatalogList({ catalog, renderControl }: SupplierCatalogL
 }
 
 const styles = StyleSheet.create({
+  half: { flexGrow: 1 },
   card: {
     ...cardSurface,
     borderRadius: radius.tile,

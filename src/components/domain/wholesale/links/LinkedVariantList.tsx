@@ -17,6 +17,7 @@ import {
 import { SEARCH_DEBOUNCE_MS, usePagedQuery } from '@/hooks/useApiQuery';
 import { Thumbnail } from '../../images/Thumbnail';
 import { LinkedVariantSheet } from './LinkedVariantSheet';
+import { PriceChangesNotice } from './PriceChangesNotice';
 
 export function LinkedVariantList() {
   const { t } = useTranslation('wholesale');
@@ -30,6 +31,7 @@ export function LinkedVariantList() {
       <SearchBox label={t('searchProducts')} value={searchText} onChangeText={setSearchText} />
       <DataList
         query={query}
+        header={<PriceChangesNotice />}
         onPressItem={(link) => setOpenLink(link)}
         empty={
           search ? (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wholesaleApi } from '@persiana/contracts/wholesale';
 import type { AffiliatedSupplier } from '@persiana/contracts/wholesaleSchemas';
@@ -7,6 +7,7 @@ import { formatMoney } from '@persiana/domain/numbers/money';
 import { DataList, MessageView, PillButton, type MenuAction } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useEndAffiliation } from '@/hooks/wholesale/useEndAffiliation';
+import { PriceChangesNotice } from '../links/PriceChangesNotice';
 import { AffiliationTag } from '../statusTags';
 import { describeTerms } from '../wholesaleText';
 import { OrphanedProductsNotice } from './OrphanedProductsNotice';
@@ -14,7 +15,13 @@ import { RequestSheet } from './RequestSheet';
 
 const AMOUNT_COLUMNS = ['minimumOrder', 'creditLimit', 'balance'] as const;
 
-export function AffiliatedSupplierList({ findAction }: { findAction: MenuAction }) {
+interface AffiliatedSupplierListProps {
+  findAction: MenuAction;
+  /** Shown above the list's own notices. */
+  notice: ReactNode;
+}
+
+export function AffiliatedSupplierList({ findAction, notice }: AffiliatedSupplierListProps) {
   const { t } = useTranslation('wholesale');
   const query = usePagedQuery(wholesaleApi.listAffiliatedSuppliers, {});
   const [closedSupplier, setClosedSupplier] = useState<AffiliatedSupplier>();
@@ -27,13 +34,19 @@ export function AffiliatedSupplierList({ findAction }: { findAction: MenuAction 
 
   return (
     <>
-      {query.data
-        ?.filter(({ orphanedProductCount }) => orphanedProductCount > 0)
-        .map((supplier) => (
-          <OrphanedProductsNotice key={supplier.id} supplier={supplier} />
-        ))}
       <DataList
         query={query}
+        header={
+          <>
+            {notice}
+            <PriceChangesNotice />
+            {query.data
+              ?.filter(({ orphanedProductCount }) => orphanedProductCount > 0)
+              .map((supplier) => (
+                <OrphanedProductsNotice key={supplier.id} supplier={supplier} />
+              ))}
+          </>
+        }
         onPressItem={openSupplier}
         empty={
           <MessageView
