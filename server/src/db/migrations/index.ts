@@ -29,3 +29,4 @@ export { m190CampaignAddresses } from './190-campaignAddresses';
 export { m191SwapOrigins } from './191-swapOrigins';
 export { m192NoteEntries } from './192-noteEntries';
 export { m193ExchangePayouts } from './193-exchangePayouts';
+export { m200RareFilterIndexes } from './200-rareFilterIndexes';
