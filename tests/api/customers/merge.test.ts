@@ -15,7 +15,12 @@ import { unsubscribeCustomer } from '@persiana/server/modules/customers/index';
 import { createOpportunity } from '../../support/crm';
 import { createCustomer, getBalance, getProfile, postEntry } from '../../support/customers';
 import { buildNote } from '../../support/documentNotes';
-import { createAuthorizedInvoice, createQuote, getDocument } from '../../support/documents';
+import {
+  createAuthorizedInvoice,
+  createQuote,
+  getDocument,
+  waitForDocument,
+} from '../../support/documents';
 import { createOrder, getOrder } from '../../support/orders';
 import { getSurroundingDays } from '../../support/finance';
 import { createProduct } from '../../support/products';
@@ -109,6 +114,21 @@ describe('the account', () => {
     await merge();
     await returnGoods(shop, invoice.saleId);
     await returnGoods(shop, invoice.saleId);
+    assert.equal(await getBalance(shop, survivor), 0);
+  });
+
+  test('discarding a note that a return already reversed reverses nothing more', async (context) => {
+    const { survivor, duplicate, merge } = await createPair();
+    const sale = { price: 1000, customerId: duplicate.id, ...ON_ACCOUNT };
+    const invoice = await createAuthorizedInvoice(shop, sale);
+    server.standIns.tax.rejection = { code: 10015, message: 'Receptor no válido.' };
+    context.after(() => (server.standIns.tax.rejection = null));
+    const note = buildNote(invoice, 300, { postsToAccount: true });
+    const { documentId } = await shop.admin.call(documentNotesApi.createCreditNote, note);
+    await waitForDocument(shop, documentId, 'rejected');
+    await merge();
+    await returnGoods(shop, invoice.saleId);
+    await shop.admin.call(documentsApi.discardDocument, { documentId });
     assert.equal(await getBalance(shop, survivor), 0);
   });
 });

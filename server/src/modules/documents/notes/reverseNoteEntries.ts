@@ -12,11 +12,13 @@ interface PostedNote {
   amount: Centavos;
 }
 
+/** After a merge of customers, a note's entries can be on more than one account. */
 function listPostedNotes(scope: TransactionScope, condition: Sql) {
   return scope.query<PostedNote>(sql`
     SELECT d.id AS reference_id, d.customer_id, d.branch_id, d.sale_id, sum(e.amount) AS amount
-    FROM documents d JOIN account_entries e ON e.customer_id = d.customer_id AND e.reference_id = d.id
+    FROM documents d JOIN account_entries e ON e.reference_id = d.id
     WHERE d.business_id = ${scope.businessId} AND ${condition}
+      AND e.reason IN ('creditNote', 'debitNote', 'adjustment')
     GROUP BY d.id ORDER BY d.id`);
 }
 
