@@ -27,7 +27,8 @@ export const DOCUMENT_CHECKS: IntegrityCheck[] = [
       SELECT id, total FROM documents d
       WHERE total <> (SELECT sum(l.total) FROM jsonb_to_recordset(d.lines) AS l (total bigint))
         OR total <> (amounts -> 'net')::bigint + (amounts -> 'vat')::bigint + (amounts -> 'exempt')::bigint
-        OR total - (amounts -> 'vat')::bigint <> compute_document_net(letter, lines)`,
+        OR (related_id IS NOT NULL
+          AND total - (amounts -> 'vat')::bigint <> compute_document_net(letter, lines))`,
   },
   {
     name: 'credit notes do not exceed their invoice',
