@@ -6,7 +6,7 @@ import { DEBT_AGES, type DebtAge } from '@persiana/domain/accounts/debtAges';
 import { formatAmount, formatMoney } from '@persiana/domain/numbers/money';
 import { DebtAgingPanel } from '@/components/domain/accounts/DebtAgingPanel';
 import { CustomerSplitView } from '@/components/domain/customers/CustomerSplitView';
-import { AppText, ChoiceChips, DataList, MessageView, Page, StatusTag } from '@/components/ui';
+import { ChoiceChips, DataList, MessageView, Page, StatusTag } from '@/components/ui';
 import { useCustomerSelection } from '@/hooks/customers/useCustomerSelection';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 
@@ -57,7 +57,8 @@ export default function DebtorsScreen() {
               title: t('columns.balance'),
               flex: 1.3,
               isNumeric: true,
-              render: ({ balance }) => <AppText variant="amount">{formatMoney(balance)}</AppText>,
+              isBold: true,
+              render: ({ balance }) => formatMoney(balance),
             },
           ]}
           describeItem={({ name, phone, balance, overdueDays }) => ({

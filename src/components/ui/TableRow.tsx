@@ -17,11 +17,11 @@ interface CellProps {
 function Cell({ column, variant, children }: CellProps) {
   const { flex = 1, minWidth, isNumeric, numberLength } = column;
   const isText = typeof children === 'string' || typeof children === 'number';
-  if (variant === 'number' && isText) {
+  if ((variant === 'number' || variant === 'amount') && isText) {
     return (
       <View style={{ flex, minWidth }}>
         <FittedAmount
-          variant="number"
+          variant={variant}
           align="right"
           value={String(children)}
           minLength={numberLength}
@@ -66,11 +66,12 @@ export function TableRow<Item>({ item, columns, onPress, isSelected }: TableRowP
     <Row gap="md" style={[styles.row, isSelected && styles.selected]}>
       {columns.map((column, index) => {
         const textVariant = index === 0 ? 'strong' : 'body';
+        const numberVariant = column.isBold ? 'amount' : 'number';
         return (
           <Cell
             key={column.title}
             column={column}
-            variant={column.isNumeric ? 'number' : textVariant}
+            variant={column.isNumeric ? numberVariant : textVariant}
           >
             {column.render(item)}
           </Cell>

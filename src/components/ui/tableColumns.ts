@@ -17,6 +17,8 @@ export interface Column<Item> {
   flex?: number;
   /** Right-aligned, in the monospaced font. */
   isNumeric?: boolean;
+  /** Of a numeric column: the figure that the row is read for. */
+  isBold?: boolean;
   /** Wide enough for a status tag, a CUIT or a document number to stay on one line. */
   noWrap?: boolean;
 }
@@ -35,7 +37,7 @@ function measureNumbers<Item>(column: Column<Item>, items: readonly Item[]) {
   );
   const hasElements = cells.some((cell) => typeof cell === 'object' && cell !== null);
   const minWidth = Math.max(
-    getLegibleAmountWidth('number', numberLength),
+    getLegibleAmountWidth(column.isBold ? 'amount' : 'number', numberLength),
     hasElements ? MIN_WIDTHS.text : 0,
     ...column.title.split(' ').map((word) => word.length * TITLE_CHARACTER_WIDTH),
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatQuantityWithUnit } from '@persiana/domain/catalog/units';
 import { formatQuantityValue } from '@persiana/domain/numbers/quantity';
-import { AppText, ShortTable } from '@/components/ui';
+import { ShortTable } from '@/components/ui';
 import { joinDetails } from '../stock/stockText';
 import type { RestockLine } from './restockLines';
 
@@ -33,9 +33,8 @@ export function RestockTable({ lines }: { lines: RestockLine[] }) {
         {
           title: t('restock.suggested'),
           isNumeric: true,
-          render: (line) => (
-            <AppText variant="amount">{formatQuantityWithUnit(line.quantity, line.unit)}</AppText>
-          ),
+          isBold: true,
+          render: (line) => formatQuantityWithUnit(line.quantity, line.unit),
         },
       ]}
       describeItem={(line) => ({
