@@ -92,6 +92,11 @@ test('a number stays on the line of its unit', () => {
   expect(screen.root.props.children).toBe('Yogur 1\u00A0l por 2 lunes');
 });
 
+test('an amount in a sentence stays on the line of its minus sign', () => {
+  render(<AppText>Incluye −$ 800,00</AppText>);
+  expect(screen.root.props.children).toBe('Incluye −\u2060$ 800,00');
+});
+
 const OUTER_READ_TIME = Date.parse('2027-01-10T15:00:00Z');
 
 test.each([
