@@ -25,7 +25,11 @@ export function buildAnyId(ids: readonly string[]): Sql {
 
 const getStatementName = memoize((text: string) => hash('sha256', text, 'base64url'));
 
+type QueryCallback = (error: Error | null, result?: unknown) => void;
+
 class PreparingClient extends pg.Client {
+  private abortCause: Error | null = null;
+
   constructor(config: pg.ClientConfig) {
     // Sequelize does not pass `pipeline` on. With it, PostgreSQL starts a statement as the previous one ends.
     super({ ...config, pipeline: true });
@@ -34,7 +38,23 @@ class PreparingClient extends pg.Client {
   override query(text: unknown, ...otherArguments: unknown[]) {
     const isNamed = typeof text === 'string' && text.startsWith(PREPARED_PREFIX);
     const config = isNamed ? { name: getStatementName(text), text } : text;
-    return Reflect.apply(super.query, this, [config, ...otherArguments]);
+    const forwardedArguments = otherArguments.map((argument) =>
+      typeof argument === 'function' ? this.reportAbortCause(argument as QueryCallback) : argument,
+    );
+    return Reflect.apply(super.query, this, [config, ...forwardedArguments]);
+  }
+
+  /**
+   * Statements pipelined behind a failed one fail too, and `Promise.all` may reject with any of them.
+   * Each gets the first one's error, so that a deadlock is still retried and a duplicate is still a 409.
+   */
+  private reportAbortCause(callback: QueryCallback): QueryCallback {
+    return (error, result) => {
+      if (!(error instanceof pg.DatabaseError)) return callback(error, result);
+      // The status is the one in which this statement started; 'E' is an aborted transaction.
+      if (this.getTransactionStatus() !== 'E') this.abortCause = error;
+      return callback(this.abortCause ?? error);
+    };
   }
 }
 

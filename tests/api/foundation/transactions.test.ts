@@ -2,13 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
 import { posApi } from '@persiana/contracts/pos';
+import { markPrepared } from '@persiana/server/db/preparedStatements';
 import { runTransaction } from '@persiana/server/db/runTransaction';
 import { createScope } from '@persiana/server/db/scope';
+import { sql } from '@persiana/server/db/sql';
+import { getSqlState } from '@persiana/server/db/sqlState';
 import { recordAudit } from '@persiana/server/modules/audit/index';
 import { createProduct } from '../../support/products';
 import { buildSaleCommand } from '../../support/sales';
 import { createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
+
+const DIVISION_BY_ZERO = '22012';
 
 const server = setUpTestServer();
 
@@ -48,6 +53,21 @@ test('a rolled-back run discards only its own deferred writes', async () => {
     });
   });
   assert.deepEqual(labels, ['before']);
+});
+
+test('statements sent behind a failed one fail with its error', async () => {
+  const { businessId } = await createShop(server);
+  const preparedStatement = markPrepared(sql`SELECT ${1}::integer`);
+  const statements = [sql`SELECT 1 / 0`, preparedStatement, preparedStatement];
+
+  const outcomes = await runTransaction(createScope(server.runtime, businessId), (scope) =>
+    Promise.allSettled(statements.map((statement) => scope.query(statement))),
+  );
+
+  assert.deepEqual(
+    outcomes.map(({ reason }) => getSqlState(reason)),
+    [DIVISION_BY_ZERO, DIVISION_BY_ZERO, DIVISION_BY_ZERO],
+  );
 });
 
 for (const lineCount of [1, 8]) {
