@@ -9,13 +9,14 @@ import { assertCashWasAvailable } from './assertCashWasAvailable';
 import { refundSale } from './refundSale';
 
 async function refundReturnedGoods(scope: TransactionScope, exchange: Exchange, newSale: NewSale) {
+  const { id, cart, soldAt } = newSale;
   const { total, payments, creditPayments, restocks, customerId } = await refundSale(scope, {
     ...exchange,
     id: generateId(),
     kind: 'exchange',
     branchId: newSale.branch.id,
     registerId: newSale.registerId,
-    exchangeSale: { id: newSale.id, total: newSale.cart.total, soldAt: newSale.soldAt },
+    exchangeSale: { id, total: cart.total, lines: cart.lines, soldAt },
   });
   if (total !== exchange.credit) {
     const message = `Lo que se devuelve vale ${formatMoney(total)}. Empezá el cambio de nuevo.`;

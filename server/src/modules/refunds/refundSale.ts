@@ -13,13 +13,14 @@ import {
 } from '@persiana/domain/refunds/refundLines';
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import type { StockDemand } from '@persiana/domain/stock/allocateLines';
 import { generateId } from '../../db/model';
 import type { TransactionScope } from '../../db/scope';
 import { recordAudit } from '../audit';
 import { issueCreditNote, postNoteEntries, voidInvoice } from '../documents';
 import { releaseCoupon } from '../promotions';
 import { lockSale, markSaleCancelled, type LockedSale, type StoredSaleLine } from '../sales';
-import { moveStock, type LotChange } from '../stock';
+import { lockLots, moveStock, type LotChange } from '../stock';
 import { payRefund, type RefundPayout } from './payRefund';
 
 export interface NewRefund extends RefundPayout {
@@ -29,7 +30,7 @@ export interface NewRefund extends RefundPayout {
   lines?: readonly RequestedLine[];
   reason: string | null;
   /** The new sale of an exchange. The refund pays for it first. */
-  exchangeSale?: { id: string; total: Centavos; soldAt?: Date };
+  exchangeSale?: { id: string; total: Centavos; lines: readonly StockDemand[]; soldAt?: Date };
 }
 
 type Part = ReturnedPart<StoredSaleLine>;
@@ -83,6 +84,11 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     await markSaleCancelled(scope, saleId);
   }
   const restocks = parts.flatMap((part) => listRestocks(branchId, part));
+  if (exchangeSale) {
+    // Locking the returned lots and then the new ones could deadlock with a sale of both.
+    const variantIds = [...restocks, ...exchangeSale.lines].flatMap((line) => line.variantId ?? []);
+    await lockLots(scope, branchId, variantIds);
+  }
   await moveStock(
     scope,
     { reason: 'return', referenceId: saleId, note: reason, occurredAt: exchangeSale?.soldAt },

@@ -63,7 +63,7 @@ export async function swapVariants(context: CommandContext, command: SwapCommand
     reason: null,
     branchId,
     registerId: null,
-    exchangeSale: { id: newSaleId, total: cart.total },
+    exchangeSale: { id: newSaleId, total: cart.total, lines: cart.lines },
   });
 
   const { business } = context;
