@@ -12,18 +12,20 @@ export interface TextEdit {
 const MAX_RANKED_PAUSE_MS = 500;
 /** No person sustains this pace. It is a mean because a render can delay any single key. */
 const MAX_MEAN_KEY_INTERVAL_MS = 80;
+/** A typist can reach the pace above for a few digits, but not this one. */
+const MAX_BURST_KEY_INTERVAL_MS = 30;
 const MIN_CODE_LENGTH = 5;
 /** Nobody types a product's code of this length by chance, at any pace. */
 const LONG_CODE_LENGTH = 8;
 
 /** What each kind of field takes for a scan even though no product has that code. */
 const UNKNOWN_CODE_PATTERNS = {
-  cartQuantity: { atScannerPace: /^[^.,]+$/, atAnyPace: /^\d{8,}$/ },
-  number: { atScannerPace: /^[^.,]{8,}$/, atAnyPace: /^\d{12,}$/ },
+  cartQuantity: { inBurst: null, atScannerPace: /^[^.,]+$/, atAnyPace: /^\d{8,}$/ },
+  number: { inBurst: /^[^.,]{8,}$/, atScannerPace: /^[^.,]{12,}$/, atAnyPace: /^\d{12,}$/ },
   // A pasted transfer number or a typed CUIT is as long as a barcode.
-  text: { atScannerPace: /^\d{8,}$/, atAnyPace: null },
+  text: { inBurst: /^\d{8,}$/, atScannerPace: /^\d{12,}$/, atAnyPace: null },
   // The field is meant for codes that can be scanned, such as coupons.
-  code: { atScannerPace: null, atAnyPace: null },
+  code: { inBurst: null, atScannerPace: null, atAnyPace: null },
 };
 
 export type ScanFieldKind = keyof typeof UNKNOWN_CODE_PATTERNS;
@@ -59,7 +61,7 @@ export function findScan<Edit extends TextEdit>(
 ): { code: string; firstEdit: Edit } | null {
   const lastEdit = edits.at(-1);
   if (!lastEdit) return null;
-  const { atScannerPace, atAnyPace } = UNKNOWN_CODE_PATTERNS[kind];
+  const { inBurst, atScannerPace, atAnyPace } = UNKNOWN_CODE_PATTERNS[kind];
 
   const candidates = edits.flatMap((firstEdit, index) => {
     const editCount = edits.length - index;
@@ -70,6 +72,7 @@ export function findScan<Edit extends TextEdit>(
 
     const duration = lastEdit.time - firstEdit.time;
     const isScannerPace = editCount > 1 && duration <= editCount * MAX_MEAN_KEY_INTERVAL_MS;
+    const isBurst = editCount > 1 && duration <= editCount * MAX_BURST_KEY_INTERVAL_MS;
     const previousTime = edits[index - 1]?.time ?? -Infinity;
     const pause = Math.min(firstEdit.time - previousTime, MAX_RANKED_PAUSE_MS);
     // The catalog ignores leading zeros, so only the pace tells that the zero of "10" was typed.
@@ -82,6 +85,7 @@ export function findScan<Edit extends TextEdit>(
         const isScan =
           isLongProductCode ||
           atAnyPace?.test(code) ||
+          (isBurst && inBurst?.test(code)) ||
           (isScannerPace && (atScannerPace?.test(code) || isProductCode(code)));
         return isScan ? [{ code, firstEdit, isLongProductCode, pause }] : [];
       });

@@ -80,6 +80,25 @@ test('a round amount typed as fast as a scanner is not a scan', () => {
   assert.equal(readScan(typeKeys([], '200000', SCANNER_INTERVAL_MS), 'number'), null);
 });
 
+test("a fast typist's voucher number, CUIT or amount is never a scan", () => {
+  const fieldKinds = fc.constantFrom<ScanFieldKind>('text', 'number');
+  const numbers = fc.stringMatching(/^\d{8,11}$/);
+  const intervals = fc.integer({ min: 40, max: 100 });
+  assertProperty(
+    fc.property(fieldKinds, numbers, intervals, (kind, number, intervalMs) => {
+      assert.equal(readScan(typeKeys([], number, intervalMs), kind), null);
+    }),
+  );
+});
+
+test('an unknown eight-digit barcode is taken out of a voucher number', () => {
+  assert.equal(readScan(typeKeys([], '77912342', SCANNER_INTERVAL_MS), 'text')?.code, '77912342');
+});
+
+test('an unknown barcode from a slow scanner is taken out of a voucher number', () => {
+  assert.equal(readScan(typeKeys([], UNKNOWN_BARCODE, 70), 'text')?.code, UNKNOWN_BARCODE);
+});
+
 test('a scan that replaces the selected text keeps that text', () => {
   const edits = typeKeys([], BARCODE, SCANNER_INTERVAL_MS, { textBefore: '24', prefix: '' });
   assert.deepEqual(readScan(edits, 'number'), { code: BARCODE, keptText: '24' });
