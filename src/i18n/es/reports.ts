@@ -60,6 +60,7 @@ export const reports = {
       title: 'Cómo se calcula',
       products: 'Productos',
       uncosted: 'Vendido sin costo',
+      uncostedNotes: 'Notas sobre ventas sin costo',
       shipping: 'Con {{amount}} de envíos, que van aparte, son {{total}}.',
     },
     basis:

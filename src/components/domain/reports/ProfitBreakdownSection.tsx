@@ -18,6 +18,8 @@ export function ProfitBreakdownSection({ totals }: { totals: ProfitBreakdown }) 
   const { net, customNet, creditNoteNet, debitNoteNet, shippingNet, exchangePayouts } = totals;
   const otherAmounts = [customNet, creditNoteNet, debitNoteNet, shippingNet, exchangePayouts];
   if (otherAmounts.every((amount) => amount === 0)) return null;
+  const uncostedSalesNet = totals.uncostedProductNet + customNet;
+  const uncostedNoteNet = totals.uncostedNet - uncostedSalesNet;
   return (
     <Section title={t('profit.breakdown.title')}>
       <Columns minWidth={320}>
@@ -38,7 +40,8 @@ export function ProfitBreakdownSection({ totals }: { totals: ProfitBreakdown }) 
         </Panel>
         <Panel gap="sm">
           <AmountRow label={t('net')} amount={net} />
-          <AmountRow label={t('profit.breakdown.uncosted')} amount={-totals.uncostedNet} />
+          <AmountRow label={t('profit.breakdown.uncosted')} amount={-uncostedSalesNet} />
+          <AmountRow label={t('profit.breakdown.uncostedNotes')} amount={-uncostedNoteNet} />
           <AmountRow label={t('profit.cost')} amount={-totals.cost} />
           <AmountRow label={PROFIT_LINE_LABELS.exchangePayout} amount={-exchangePayouts} />
           <DetailRow
