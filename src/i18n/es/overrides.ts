@@ -7,7 +7,7 @@ export const overrides = {
     offline:
       'El PIN se comprueba en el servidor, así que necesitás conexión para autorizar. Esperá a que vuelva, o cerrá esta ventana: no se pierde lo que cargaste.',
     noManagers: {
-      title: 'Nadie tiene un PIN todavía',
+      title: 'Ningún encargado de esta sucursal tiene PIN',
       body: 'Pedile a un encargado que cree el suyo en Ajustes, PIN de autorización.',
     },
   },
