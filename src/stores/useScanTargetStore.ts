@@ -7,5 +7,5 @@ export interface ScanTarget {
   onScan(code: string, kind: ScanFieldKind): void;
 }
 
-/** `target` is set while the counter is the screen in front. */
+/** `target` is set while the counter or a stock count is the screen in front. */
 export const useScanTargetStore = create<{ target: ScanTarget | null }>(() => ({ target: null }));

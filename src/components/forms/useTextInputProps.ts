@@ -9,7 +9,7 @@ interface TextInputOptions {
   onSubmit?(): unknown;
 }
 
-/** Binds a text input so that, at the counter, a scan neither stays in it nor submits it. */
+/** Binds a text input so that, on a screen that takes scans, a scan neither stays in it nor submits it. */
 export function useTextInputProps({ scanKind, text, onChangeText, onSubmit }: TextInputOptions) {
   const guard = useScanGuard(scanKind);
   return {

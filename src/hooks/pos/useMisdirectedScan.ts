@@ -9,12 +9,15 @@ export function useMisdirectedScan(target: ScanTarget): void {
   const reportScan = useEffectEvent(target.onScan);
   useEffect(() => {
     if (!isFocused) return;
-    useScanTargetStore.setState({
-      target: {
-        isProductCode: (code) => isProductCode(code),
-        onScan: (code, kind) => reportScan(code, kind),
-      },
-    });
-    return () => useScanTargetStore.setState({ target: null });
+    const ownTarget: ScanTarget = {
+      isProductCode: (code) => isProductCode(code),
+      onScan: (code, kind) => reportScan(code, kind),
+    };
+    useScanTargetStore.setState({ target: ownTarget });
+    return () => {
+      // The next screen can register before this one loses the focus.
+      const isRegistered = useScanTargetStore.getState().target === ownTarget;
+      if (isRegistered) useScanTargetStore.setState({ target: null });
+    };
   }, [isFocused]);
 }

@@ -9,7 +9,7 @@ interface UndoableEdit extends TextEdit {
   undo(textBefore: string): void;
 }
 
-/** Takes a scan out of a field at the counter, and reports it. On other screens it does nothing. */
+/** Takes a scan out of a field and reports it. It does nothing on a screen with no `ScanTarget`. */
 export function useScanGuard(kind: ScanFieldKind) {
   const target = useScanTargetStore((state) => state.target);
   const editsRef = useRef<UndoableEdit[]>([]);

@@ -17,6 +17,10 @@ export const stockCounts = {
   unknownCodes_one: 'No se contó «{{code}}»: ningún producto tiene ese código.',
   unknownCodes_other:
     'No se contaron {{count}} lecturas con códigos desconocidos. La última: «{{code}}».',
+  skippedScans_one: 'No se contó «{{name}}»: había una ventana abierta. Escanealo de nuevo.',
+  skippedScans_other:
+    'No se contaron {{count}} lecturas hechas con una ventana abierta. La última: «{{name}}». Escanealas de nuevo.',
+  countedInSheet: 'Sumamos {{quantity}} de «{{name}}» al recuento.',
   noLines: {
     title: 'Escaneá el primer producto',
     body: 'Cada lectura suma una unidad, o el peso de la etiqueta de balanza. Si son muchas, buscá el producto y escribí la cantidad.',

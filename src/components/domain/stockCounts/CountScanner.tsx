@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, type TextInput } from 'react-native';
 import { posApi } from '@persiana/contracts/pos';
 import type { StockItem } from '@persiana/contracts/stock';
-import { formatVariantName } from '@persiana/domain/catalog/variantName';
-import { ONE_UNIT } from '@persiana/domain/numbers/quantity';
 import type { ScaleFormat } from '@persiana/domain/pos/scaleLabel';
 import { ListRow, MessageView, Notice, QueryView, RowPanel } from '@/components/ui';
 import { useSearchedText } from '@/hooks/pos/useSearchedText';
+import { toStockItem, useCountScans } from '@/hooks/stockCounts/useCountScans';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { announceChanges } from '@/services/live/changeListeners';
 import type { CatalogIndex, LocalVariant } from '@/services/pos/catalogIndex';
-import { queueCountEntry } from '@/services/stockCounts/deviceCountQueue';
 import { useCatalogStore } from '@/stores/useCatalogStore';
 import { ScanField } from '../scanner/ScanField';
 import { CountEntrySheet } from './CountEntrySheet';
@@ -23,10 +21,6 @@ const MAX_LISTED_MATCHES = 40;
 interface CountScannerProps {
   countId: string;
   children: ReactNode;
-}
-
-function toStockItem({ variantId, productName, attrs, unit }: LocalVariant): StockItem {
-  return { variantId, name: formatVariantName(productName, attrs), unit };
 }
 
 function MatchList({
@@ -57,13 +51,13 @@ function LoadedScanner(
 ) {
   const { countId, catalog, scaleFormat, children } = props;
   const { t } = useTranslation('stockCounts');
-  const { user } = useWorkspace();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  // Kept until dismissed, because whoever scans a shelf is not looking at the screen.
-  const [unknownCodes, setUnknownCodes] = useState<string[]>([]);
   const [itemToMeasure, setItemToMeasure] = useState<StockItem | null>(null);
+  const scans = useCountScans(countId, (code) => catalog.findByCode(code, scaleFormat));
+  const { unknownCodes, skippedNames } = scans;
   const lastUnknownCode = unknownCodes.at(-1);
+  const lastSkippedName = skippedNames.at(-1);
   const searchedText = useSearchedText(text).trim();
 
   function askForQuantity(item: StockItem): void {
@@ -76,12 +70,8 @@ function LoadedScanner(
     const needsChoice = result ? result.variants.length > 1 : catalog.search(code).length > 0;
     setText(needsChoice ? code : '');
     if (needsChoice || code.trim() === '') return;
-    if (!result) return setUnknownCodes((codes) => [...codes, code]);
-
-    const item = toStockItem(result.variants[0]);
-    const quantity = result.quantity ?? (item.unit === 'unit' ? ONE_UNIT : 0);
-    if (quantity === 0) askForQuantity(item);
-    else void queueCountEntry(user.id, item, { countId, mode: 'add', quantity });
+    if (!result) return scans.addUnknownCode(code);
+    if (scans.countResult(result) === null) askForQuantity(toStockItem(result.variants[0]));
   }
 
   return (
@@ -93,12 +83,20 @@ function LoadedScanner(
         onChangeText={setText}
         onSubmit={submitCode}
         onScan={submitCode}
+        onScanInSheet={scans.submitScanInSheet}
       />
       {lastUnknownCode !== undefined && (
         <Notice
           tone="bad"
           message={t('unknownCodes', { count: unknownCodes.length, code: lastUnknownCode })}
-          action={{ label: t('dismiss'), onPress: () => setUnknownCodes([]) }}
+          action={{ label: t('dismiss'), onPress: scans.dismissUnknownCodes }}
+        />
+      )}
+      {lastSkippedName !== undefined && (
+        <Notice
+          tone="bad"
+          message={t('skippedScans', { count: skippedNames.length, name: lastSkippedName })}
+          action={{ label: t('dismiss'), onPress: scans.dismissSkippedNames }}
         />
       )}
       {searchedText ? (
