@@ -1,6 +1,7 @@
 import { RuleViolation } from '@persiana/domain/RuleViolation';
 import { isConnectionFailure } from '../db/isConnectionFailure';
 import {
+  DEADLOCK_DETECTED,
   FOREIGN_KEY_VIOLATION,
   getSqlState,
   NUMERIC_VALUE_OUT_OF_RANGE,
@@ -24,6 +25,8 @@ function convertDatabaseError(error: unknown): HttpError | null {
     return new HttpError(503, 'unavailable', message);
   }
   switch (getSqlState(error)) {
+    case DEADLOCK_DETECTED:
+      return new HttpError(503, 'busy', 'Otra operación está usando estos datos. Probá de nuevo.');
     case FOREIGN_KEY_VIOLATION:
       return new HttpError(422, 'unknown_reference', 'Uno de los datos elegidos ya no existe.');
     case UNIQUE_VIOLATION:

@@ -7,6 +7,7 @@ import { runTransaction } from '@persiana/server/db/runTransaction';
 import { createScope } from '@persiana/server/db/scope';
 import { sql } from '@persiana/server/db/sql';
 import { getSqlState } from '@persiana/server/db/sqlState';
+import { toHttpError } from '@persiana/server/http/toHttpError';
 import { recordAudit } from '@persiana/server/modules/audit/index';
 import { createProduct } from '../../support/products';
 import { buildSaleCommand } from '../../support/sales';
@@ -68,6 +69,19 @@ test('statements sent behind a failed one fail with its error', async () => {
     outcomes.map(({ reason }) => getSqlState(reason)),
     [DIVISION_BY_ZERO, DIVISION_BY_ZERO, DIVISION_BY_ZERO],
   );
+});
+
+test('a deadlock on each of three attempts is a 503, which a till retries', async () => {
+  const { businessId } = await createShop(server);
+  let attemptCount = 0;
+
+  const transaction = runTransaction(createScope(server.runtime, businessId), (scope) => {
+    attemptCount += 1;
+    return scope.query(sql`DO 'BEGIN RAISE deadlock_detected; END'`);
+  });
+
+  await assert.rejects(transaction, (error) => toHttpError(error).status === 503);
+  assert.equal(attemptCount, 3);
 });
 
 for (const lineCount of [1, 8]) {

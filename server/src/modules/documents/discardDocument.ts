@@ -3,7 +3,7 @@ import type { CommandContext } from '../../http/context';
 import { createConflictError } from '../../http/errors';
 import { lockDocument, lockSaleInvoice } from './lockInvoice';
 import { postNoteEntries } from './notes/noteEntries';
-import { reverseDiscardedNote } from './notes/reverseNoteEntries';
+import { reverseDiscardedNote } from './notes/reverseAccountEntries';
 import { voidDocument } from './voidDocument';
 
 /** Without its credit note, an invoice that was replaced would be in force beside its replacement. */

@@ -28,8 +28,8 @@ export async function issueInvoice(scope: TransactionScope, invoice: NewInvoice)
   const series = { kind: 'invoice', letter, posNumber: branch.posNumber } as const;
   const identity = { id: generateId(), branchId: branch.id, number: null, ...series };
   const lines = invoice.lines.map((line) => ({
-    ...toDocumentLine(line),
     netAdjustment: line.netAdjustment,
+    ...toDocumentLine(line),
   }));
   const total = sumBy(lines, (line) => line.total);
   const statusMessage = findInvoiceBlocker(business, { letter, buyer, total });

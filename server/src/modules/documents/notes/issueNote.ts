@@ -10,7 +10,7 @@ import { getSeries } from '../authorization/series';
 import { getIssuer } from '../getIssuer';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
 import type { Document } from '../models';
-import { reverseAccountCredit } from './reverseNoteEntries';
+import { reverseAccountCredit } from './reverseAccountEntries';
 
 export interface NewNote {
   kind: 'creditNote' | 'debitNote';

@@ -11,7 +11,7 @@ import { getBuyer } from '../getBuyer';
 import { issueInvoice } from '../issueInvoice';
 import { loadCreditedInvoice, lockSaleInvoice } from '../lockInvoice';
 import { postNoteEntries } from '../notes/noteEntries';
-import { reverseAccountCredit } from '../notes/reverseNoteEntries';
+import { reverseAccountCredit } from '../notes/reverseAccountEntries';
 import { lockSoldGoods } from './lockSoldGoods';
 
 export async function invoiceSale(
