@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
-import { expect, getButton, getField, getFigure, getText, setUpBrowser } from '../support/browser';
+import {
+  DESKTOP,
+  PHONE,
+  expect,
+  getButton,
+  getField,
+  getFigure,
+  getText,
+  setUpBrowser,
+} from '../support/browser';
 import { createProduct } from '../support/products';
 import { confirmSale } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
@@ -152,6 +161,29 @@ test('goods received at a higher cost lead to new prices', async () => {
   await getButton(page, 'Actualizar precios').click();
   await expect(getText(page, 'Precios actualizados')).toBeVisible();
 });
+
+for (const { route, fieldName, viewport } of [
+  { route: '/purchasing/receive', fieldName: 'Cantidad', viewport: DESKTOP },
+  { route: '/transfers/new', fieldName: 'Cantidad de Yerba 1 kg', viewport: PHONE },
+]) {
+  test(`a scan into a typed quantity at ${route} adds its product and keeps the quantity`, async () => {
+    const shop = await createTwoBranchShop(server);
+    await createProduct(shop);
+    await createProduct(shop, { name: 'Azúcar', barcode: BARCODE });
+    const page = await browser.openApp(shop.admin, { route, viewport, branchId: shop.branchId });
+    await getButton(page, 'Agregar producto').click();
+    await page.getByRole('dialog').getByText('Yerba 1 kg').click();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await getField(page, fieldName).fill('3');
+    // A scan is recognized by its timing, which a slow machine must not change.
+    await page.clock.setFixedTime(Date.now() + 1000);
+
+    await page.keyboard.type(`${BARCODE}\n`);
+
+    await expect(getText(page, /^Azúcar$/)).toBeVisible();
+    await expect(getField(page, fieldName).first()).toHaveValue('3');
+  });
+}
 
 test("the restock list fills in a supplier's goods receipt", async () => {
   const shop = await createShop(server);

@@ -54,7 +54,13 @@ function SupplierSection({ form }: { form: ReceiptForm }) {
               ...suppliers.map(({ id, name }) => ({ value: id, label: name })),
             ]}
           />
-          <TextField form={form} name="reference" label={t('receipt.reference')} isOptional />
+          <TextField
+            form={form}
+            name="reference"
+            label={t('receipt.reference')}
+            scanKind="code"
+            isOptional
+          />
         </Columns>
       </Panel>
       {isAddingSupplier && (

@@ -60,7 +60,12 @@ export function ReceiptLineFields({ form, index, item, onRemove }: ReceiptLineFi
       </Columns>
       {showsLot && (
         <Columns minWidth={150}>
-          <TextField form={form} name={`lines.${index}.batchCode`} label={t('stock:batchCode')} />
+          <TextField
+            form={form}
+            name={`lines.${index}.batchCode`}
+            label={t('stock:batchCode')}
+            scanKind="code"
+          />
           <DateField form={form} name={`lines.${index}.expiry`} label={t('stock:expiry.label')} />
         </Columns>
       )}

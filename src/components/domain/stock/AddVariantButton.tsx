@@ -4,7 +4,8 @@ import { productsApi, type VariantMatch } from '@persiana/contracts/products';
 import { getBarcodeKey } from '@persiana/domain/catalog/barcode';
 import { formatAttributes } from '@persiana/domain/catalog/variantName';
 import { PillButton, Row } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { useMisdirectedScan } from '@/hooks/pos/useMisdirectedScan';
+import { describeError } from '@/services/api/ApiError';
 import { callApi } from '@/services/api/callApi';
 import { showToast } from '@/stores/useFeedbackStore';
 import { VariantSearchSheet } from '../products/VariantSearchSheet';
@@ -19,14 +20,24 @@ interface AddVariantButtonProps {
 export function AddVariantButton({ branchId, onPick }: AddVariantButtonProps) {
   const { t } = useTranslation('stock');
   const [isSearching, setIsSearching] = useState(false);
-  const pickScanned = useAction(async (barcode: string) => {
+
+  async function pickByBarcode(barcode: string): Promise<void> {
     const { items } = await callApi(productsApi.searchVariants, { branchId, search: barcode });
     const variant = items.find(
       (item) => getBarcodeKey(item.barcode ?? '') === getBarcodeKey(barcode),
     );
-    if (variant) onPick(variant);
-    else showToast(t('lines.unknownBarcode', { barcode }));
-  });
+    if (!variant) return showToast(t('lines.unknownBarcode', { barcode }));
+    onPick(variant);
+    showToast(t('lines.added', { name: variant.name }));
+  }
+
+  // Not `useAction`, which would drop a scan made while the previous one is being looked up.
+  function submitScan(barcode: string): void {
+    pickByBarcode(barcode).catch((error) => showToast(describeError(error)));
+  }
+
+  // Only the server knows these codes, so a scan is told from typing by its length and pace.
+  useMisdirectedScan({ isProductCode: () => false, onScan: submitScan });
 
   function pickSearched(variant: VariantMatch): void {
     onPick(variant);
@@ -44,7 +55,7 @@ export function AddVariantButton({ branchId, onPick }: AddVariantButtonProps) {
         label={t('lines.add')}
         onPress={() => setIsSearching(true)}
       />
-      <ScanButton onScan={pickScanned.run} />
+      <ScanButton onScan={submitScan} />
       {isSearching && (
         <VariantSearchSheet
           branchId={branchId}

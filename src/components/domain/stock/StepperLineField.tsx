@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormField, type FieldBinding } from '@/components/forms';
 import { AppText, ListRow, QuantityControl } from '@/components/ui';
+import { useScanGuard } from '@/hooks/pos/useScanGuard';
 import { space } from '@/theme';
 
 interface StepperLineFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
@@ -15,6 +16,7 @@ interface StepperLineFieldProps<Values extends FieldValues> extends FieldBinding
 export function StepperLineField<Values extends FieldValues>(props: StepperLineFieldProps<Values>) {
   const { form, name, title, subtitle, onRemove } = props;
   const { value, onChange, error } = useFormField({ form, name });
+  const guard = useScanGuard('number');
   return (
     <>
       <ListRow
@@ -26,6 +28,10 @@ export function StepperLineField<Values extends FieldValues>(props: StepperLineF
             name={title}
             value={value}
             onChange={(quantity) => (quantity === 0 && onRemove ? onRemove() : onChange(quantity))}
+            onEditText={(text, renderedText) =>
+              guard.recordEdit(text, renderedText, () => onChange(value))
+            }
+            onEnter={guard.handleEnter}
           />
         }
       />

@@ -54,8 +54,8 @@ export function TransferForm({
 
   function addVariant({ variantId, name, unit, available }: VariantMatch): void {
     const stock = { branchId: searchBranchId, available };
-    setItems({ ...items, [variantId]: { variantId, name, unit, stock } });
-    const index = lines.fields.findIndex((line) => line.variantId === variantId);
+    setItems((current) => ({ ...current, [variantId]: { variantId, name, unit, stock } }));
+    const index = form.getValues('lines').findIndex((line) => line.variantId === variantId);
     if (index < 0) return lines.append({ variantId, quantity: ONE_UNIT });
     const field = `lines.${index}.quantity` as const;
     form.setValue(field, form.getValues(field) + ONE_UNIT, { shouldDirty: true });
