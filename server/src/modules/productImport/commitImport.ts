@@ -1,5 +1,6 @@
 import type { ParsedInputOf } from '@persiana/contracts/core/endpoint';
 import type { ImportTotals, productImportApi } from '@persiana/contracts/productImport';
+import { readAhead } from '../../db/readAhead';
 import { sql } from '../../db/sql';
 import type { CommandContext } from '../../http/context';
 import { applyPlan } from './applyPlan';
@@ -13,7 +14,7 @@ import { addToTotals, createTotals } from './totals';
 const CONCURRENT_BATCH_COUNT = 3;
 
 async function consumeConcurrently<Item>(
-  items: AsyncGenerator<Item>,
+  items: AsyncIterableIterator<Item>,
   consume: (item: Item) => Promise<void>,
 ) {
   const consumers = Array.from({ length: CONCURRENT_BATCH_COUNT }, async () => {
@@ -41,7 +42,8 @@ export async function commitImport(
   const totals = createTotals();
   const resolvePriceListId = createPriceListResolver(context);
   let appliedBatchCount = 0;
-  await consumeConcurrently(planBatches(context, productImport, acceptsRenames), async (plan) => {
+  const plans = readAhead(planBatches(context, productImport, acceptsRenames));
+  await consumeConcurrently(plans, async (plan) => {
     addToTotals(totals, plan);
     await applyPlan(context, productImport, plan, resolvePriceListId);
     appliedBatchCount += 1;
