@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { range } from 'es-toolkit';
+import { PAGE_SIZE } from '@persiana/contracts/core/paging';
 import { stockCountsApi } from '@persiana/contracts/stockCounts';
 import {
   DESKTOP,
@@ -197,6 +199,19 @@ test("the restock list fills in a supplier's goods receipt", async () => {
 
   await expect(getFigure(page, 'Proveedor')).toContainText('Molino Sur');
   await expect(getFigure(page, 'Total al costo')).toContainText('2.500,00');
+});
+
+test('a long restock list shows its rows a page at a time', async () => {
+  const shop = await createShop(server);
+  for (const index of range(PAGE_SIZE + 2)) {
+    await createProduct(shop, { name: `Yerba ${index}`, stock: 1000, minimum: 3000 });
+  }
+  const page = await browser.openApp(shop.admin, { route: '/purchasing' });
+  await expect(getText(page, /^Yerba \d+$/)).toHaveCount(PAGE_SIZE);
+
+  await getButton(page, 'Ver más (2 sin mostrar)').click();
+
+  await expect(getText(page, /^Yerba \d+$/)).toHaveCount(PAGE_SIZE + 2);
 });
 
 test('the restock list drafts a transfer, which can be edited', async () => {

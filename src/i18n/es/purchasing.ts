@@ -58,6 +58,7 @@ export const purchasing = {
     buyFrom: 'Comprar a {{supplier}}',
     buy: 'Comprar',
     receive: 'Ingresar',
+    showMore: 'Ver más ({{remaining, number}} sin mostrar)',
     suggested: 'Sugerido',
     figures: { available: 'Hay', incoming: 'Por llegar', minimum: 'Mínimo', sold: 'Vendido' },
     order: {
