@@ -61,6 +61,10 @@ module.exports = defineConfig([
           message:
             'A string outside a text component crashes React Native, though a browser renders it.',
         },
+        {
+          selector: 'JSXAttribute[name.name="selectTextOnFocus"]',
+          message: 'In a browser, selectTextOnFocus can drop typed keys. Use selectOnFocusProps.',
+        },
       ],
     },
   },

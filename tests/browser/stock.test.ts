@@ -13,6 +13,7 @@ import {
   getText,
   setUpBrowser,
 } from '../support/browser';
+import { typeAsScanner } from '../support/counter';
 import { createProduct } from '../support/products';
 import { confirmSale } from '../support/sales';
 import { addMember, createShop } from '../support/shop';
@@ -177,10 +178,8 @@ for (const { route, fieldName, viewport } of [
     await page.getByRole('dialog').getByText('Yerba 1 kg').click();
     await page.getByRole('dialog').waitFor({ state: 'detached' });
     await getField(page, fieldName).fill('3');
-    // A scan is recognized by its timing, which a slow machine must not change.
-    await page.clock.setFixedTime(Date.now() + 1000);
 
-    await page.keyboard.type(`${BARCODE}\n`);
+    await typeAsScanner(page, BARCODE);
 
     await expect(getText(page, /^Azúcar$/)).toBeVisible();
     await expect(getField(page, fieldName).first()).toHaveValue('3');

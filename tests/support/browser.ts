@@ -74,6 +74,12 @@ export function getFigure(scope, name) {
   return scope.getByRole('group', { name, exact: true });
 }
 
+/** Stops the page's clock and timers, so that a slow machine cannot change the outcome. */
+export async function pauseClock(page) {
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+}
+
 export async function signInThroughScreens(server, page, email) {
   await getField(page, 'Correo electrónico').fill(email);
   await getButton(page, 'Enviar código').click();

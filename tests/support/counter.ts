@@ -1,6 +1,20 @@
 /** Steps at the counter that browser tests of several areas share. */
 import { getButton, getField } from './browser';
+import { createProduct } from './products';
 import { ensureRegister } from './sales';
+import { createShop } from './shop';
+
+export const YERBA = { name: 'Yerba', barcode: '7790336060924', price: 750_000 };
+export const SUGAR = { name: 'Azúcar', barcode: '0711719814153', price: 100_000 };
+export const CHEESE = { name: 'Queso', barcode: '00123', price: 250_000, unit: 'kg' };
+
+export async function createShopWith(server, ...productDefinitions) {
+  const shop = await createShop(server);
+  const products = await Promise.all(
+    productDefinitions.map((definition) => createProduct(shop, definition)),
+  );
+  return { shop, products };
+}
 
 export function getSearchField(page) {
   return getField(page, 'Buscá o escaneá un producto');
@@ -32,6 +46,13 @@ export async function scanBarcode(page, barcode) {
   const field = getSearchField(page);
   await field.fill(barcode);
   await field.press('Enter');
+}
+
+/** Types into the focused element. A scan is recognized by its timing, so the page's time is fixed. */
+export async function typeAsScanner(page, barcode) {
+  const pauseBeforeScanMs = 1000;
+  await page.clock.setFixedTime(Date.now() + pauseBeforeScanMs);
+  await page.keyboard.type(`${barcode}\n`);
 }
 
 /** Charges the cart in cash and waits for the receipt. */

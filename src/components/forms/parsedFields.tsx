@@ -15,6 +15,7 @@ import { parseRate, RATE_SCALE } from '@persiana/domain/numbers/rate';
 import { formatDate, insertDateSeparators, parseDate } from '@persiana/domain/time';
 import { i18n } from '@/i18n';
 import { CalendarButton } from '../ui/CalendarButton';
+import { selectOnFocusProps } from '../ui/selectOnFocusProps';
 import { TextBox, type TextBoxProps } from '../ui/TextBox';
 import type { TextFieldProps } from './TextField';
 import { useFormField } from './useFormField';
@@ -66,7 +67,7 @@ function createParsedField<Value>({ Picker, ...notation }: Notation<Value>) {
       <TextBox
         ref={registerInput}
         isNumeric
-        selectTextOnFocus
+        {...selectOnFocusProps}
         autoComplete="off"
         {...inputProps}
         onBlur={finishEditing}

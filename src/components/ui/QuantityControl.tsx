@@ -14,6 +14,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { metrics, palette, radius, textStyles } from '@/theme';
 import { IconAction } from './IconAction';
 import { Row } from './layout';
+import { selectOnFocusProps } from './selectOnFocusProps';
 
 /** Fits "12,345" at the default text size. */
 const INPUT_WIDTH = 54;
@@ -75,7 +76,7 @@ export function QuantityControl({
       <TextInput
         aria-label={t('quantityOf', { name })}
         inputMode="decimal"
-        selectTextOnFocus
+        {...selectOnFocusProps}
         maxFontSizeMultiplier={metrics.maxFontScale}
         value={renderedText}
         // This field never groups thousands, so a dot can only be the keypad's decimal key.

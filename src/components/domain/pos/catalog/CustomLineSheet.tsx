@@ -6,6 +6,7 @@ import type { ProductQuery } from '@persiana/domain/pos/parseProductQuery';
 import { DEFAULT_VAT_RATE, VAT_OPTIONS } from '@persiana/domain/tax/vat';
 import { FormSheet, MoneyField, SelectField, TextField } from '@/components/forms';
 import { Notice } from '@/components/ui';
+import { selectOnFocusProps } from '@/components/ui/selectOnFocusProps';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { usePermission, useWorkspace } from '@/hooks/useWorkspace';
 import { generateId } from '@/services/generateId';
@@ -49,7 +50,7 @@ export function CustomLineSheet({ query, onClose }: CustomLineSheetProps) {
         form={form}
         name="name"
         label={t('customLine.name')}
-        selectTextOnFocus
+        {...selectOnFocusProps}
         submitsOnEnter
       />
       {vatCondition === 'RI' && (
