@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import { getImagePath } from '@persiana/contracts/images';
 import { formatQuantityWithUnit, UNIT_SYMBOLS } from '@persiana/domain/catalog/units';
 import { formatAttributes } from '@persiana/domain/catalog/variantName';
