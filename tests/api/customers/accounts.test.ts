@@ -13,11 +13,13 @@ import {
 } from '../../support/accounts';
 import { createCustomer, getBalance, getProfile, postEntry } from '../../support/customers';
 import { grantOverride } from '../../support/overrides';
-import { cancelSale } from '../../support/refunds';
-import { ensureRegister, getExpectedCash, waitForInvoice } from '../../support/sales';
+import { createProduct } from '../../support/products';
+import { cancelSale, returnGoods } from '../../support/refunds';
+import { confirmSale, ensureRegister, getExpectedCash, waitForInvoice } from '../../support/sales';
 import { addMember, createShop } from '../../support/shop';
 import { setUpTestServer } from '../../support/testServer';
 import { generateEmail } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
 
@@ -256,6 +258,27 @@ describe('a statement', () => {
       to: getDateFromToday(1),
     });
     assert.deepEqual(entries[0].document, { kind: 'invoice', letter: 'B', posNumber, number });
+  });
+
+  test('names the credit note of each return of a sale', async () => {
+    const shop = await createShop(server);
+    const customer = await createCustomer(shop, { creditLimit: 100_000 });
+    const product = await createProduct(shop, { price: 25_000 });
+    const saleId = await confirmSale(shop, [{ ...product, quantity: 2000 }], {
+      customerId: customer.id,
+      payments: [{ method: 'account', amount: 50_000 }],
+    });
+    await returnGoods(shop, saleId);
+    await returnGoods(shop, saleId);
+    await waitUntil(async () =>
+      (await listEntries(shop, customer)).every((entry) => entry.document),
+    );
+    assert.deepEqual(
+      (await listEntries(shop, customer)).map(
+        ({ document }) => `${document.kind} ${document.number}`,
+      ),
+      ['creditNote 2', 'creditNote 1', 'invoice 1'],
+    );
   });
 
   test('opens and closes with the balances of its period', async () => {

@@ -30,3 +30,4 @@ export { m191SwapOrigins } from './191-swapOrigins';
 export { m192NoteEntries } from './192-noteEntries';
 export { m193ExchangePayouts } from './193-exchangePayouts';
 export { m200RareFilterIndexes } from './200-rareFilterIndexes';
+export { m210RefundCreditNotes } from './210-refundCreditNotes';

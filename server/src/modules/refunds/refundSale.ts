@@ -111,6 +111,7 @@ export async function refundSale(scope: TransactionScope, refund: NewRefund) {
     exchangeCredit,
     creditPayments,
     exchangeSaleId: exchangeSale?.id,
+    creditNoteId: creditNote?.id,
   };
   await Promise.all([
     scope.insert('refunds', [

@@ -19,6 +19,7 @@ export interface NewNote {
 }
 
 export interface ReturnCreditNote {
+  id: string;
   invoice: Document;
   /** In the order of the returned lines. */
   lines: readonly DocumentLine[];
@@ -66,6 +67,6 @@ export async function issueCreditNote(
     note: 'Nota de crédito incluida en la devolución',
   });
   if (lines.every((line) => line.total === 0)) return null;
-  await issueNote(scope, invoice, { kind: 'creditNote', lines, reason: refund.reason });
-  return { invoice, lines, reversedCredit };
+  const id = await issueNote(scope, invoice, { kind: 'creditNote', lines, reason: refund.reason });
+  return { id, invoice, lines, reversedCredit };
 }
