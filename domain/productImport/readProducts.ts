@@ -3,7 +3,7 @@ import { MAX_TEXT_LENGTHS } from '../catalog/productLimits';
 import { MAX_VARIANT_COUNT } from '../catalog/variantGrid';
 import { getAttributesKey } from '../catalog/variantName';
 import { isBlankCell } from '../spreadsheets/cells';
-import { RowError, type RowIssue } from '../spreadsheets/rowIssues';
+import { describeRow, RowError, type RowIssue } from '../spreadsheets/rowIssues';
 import { createRecord } from '../spreadsheets/table';
 import type { WorksheetRow } from '../spreadsheets/worksheet';
 import { DEFAULT_VAT_RATE } from '../tax/vat';
@@ -140,7 +140,11 @@ export function readProducts(table: ProductTable): ProductReading {
     const rawName =
       record.getText('name') || group.product?.name || group.firstRecord.getText('name');
     const name = rawName.replace(/[^\S ]+/g, ' ');
-    const createIssue = (reason: string) => ({ row: row.rowNumber, name, reason });
+    const createIssue = (reason: string) => ({
+      row: row.rowNumber,
+      name: name || describeRow(row),
+      reason,
+    });
     try {
       if (isTotalsRow(row, record)) warnings.push('Es una fila de totales, no un producto.');
       else if (isSectionHeading(row)) warnings.push('Parece un título de sección. No se importa.');

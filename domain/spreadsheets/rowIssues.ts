@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit';
 import { buildCsvFile } from '../text/csv';
+import type { WorksheetRow } from './worksheet';
 
 const MAX_QUOTED_LENGTH = 60;
 
 /** Why a row is skipped (an error), or what is left out of a row that is imported (a warning). */
 export interface RowIssue {
   row: number;
-  /** How the user knows the row, such as the product's name. May be empty. */
+  /** How the user knows the row, such as the product's name. */
   name: string;
   reason: string;
 }
@@ -20,6 +21,11 @@ export function shortenText(text: string): string {
   return characters.length > MAX_QUOTED_LENGTH
     ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`
     : text;
+}
+
+/** Identifies a row that has no name, such as a section heading in the code column. */
+export function describeRow({ cells }: WorksheetRow): string {
+  return shortenText(cells.filter((cell) => cell !== '').join(' · '));
 }
 
 /** A cell's value for the reason of an issue. */

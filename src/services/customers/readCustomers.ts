@@ -8,6 +8,7 @@ import { CUSTOMER_FIELDS, type CustomerField } from '@persiana/domain/customers/
 import { MONEY_SCALE } from '@persiana/domain/numbers/money';
 import { isBlankCell } from '@persiana/domain/spreadsheets/cells';
 import {
+  describeRow,
   quoteValue,
   RowError,
   shortenText,
@@ -146,7 +147,8 @@ export function readCustomers(table: Table<CustomerField>): CustomerReading {
   const index = createCustomerIndex<ImportedCustomer>();
   for (const row of table.rows.filter(({ cells }) => compact(cells).length > 0)) {
     const record = createRecord(table, row);
-    const issue = { row: row.rowNumber, name: shortenText(record.getText('name')) };
+    const name = shortenText(record.getText('name')) || describeRow(row);
+    const issue = { row: row.rowNumber, name };
     const warnings: RowIssue[] = [];
     try {
       const customer = readCustomer(record, (reason) => warnings.push({ ...issue, reason }));

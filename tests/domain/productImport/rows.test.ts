@@ -23,6 +23,11 @@ for (const heading of ['BULONERÍA;;', ';;** PINTURAS **', 'Pinturas:;;', 'Rubro
   });
 }
 
+test('a skipped row with no name is listed by its other cells', () => {
+  const { errors } = readFileProducts(['Nombre;Precio;Código', 'Mate;100;A1', ';250;B2']);
+  assert.equal(errors[0].name, '250 · B2');
+});
+
 const INVALID_ROWS = {
   ';100;': /Falta el nombre/,
   'Mate;;': /Falta el precio/,
