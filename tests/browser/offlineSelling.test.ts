@@ -193,6 +193,14 @@ test('a register cannot be opened while the server is unreachable', async () => 
   await expect(page.getByRole('alert')).toContainText('conexión');
 });
 
+test('a dashboard with no cached data leads back to the counter', async () => {
+  const page = await openCounter(browser, (await setUpShop()).shop);
+  await page.context().setOffline(true);
+  await page.getByText('Inicio', { exact: true }).click();
+  await getButton(page, 'Ir a vender').click();
+  await expect(page).toHaveURL(/\/sell$/);
+});
+
 test('a manager sends the queue of a cashier who signed out', async () => {
   const { shop } = await setUpShop();
   const cashier = await addMember(shop, 'cashier');

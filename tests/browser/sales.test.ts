@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { posApi } from '@persiana/contracts/pos';
 import { salesApi } from '@persiana/contracts/sales';
 import { formatSaleCode } from '@persiana/domain/sales/saleCode';
+import { buildAccountSale } from '../support/accounts';
 import {
   DESKTOP,
   expect,
@@ -12,6 +14,7 @@ import {
   setUpBrowser,
 } from '../support/browser';
 import { payInCash, scanBarcode } from '../support/counter';
+import { createCustomer } from '../support/customers';
 import { TEST_PIN } from '../support/overrides';
 import { createProduct } from '../support/products';
 import { createShirts } from '../support/refunds';
@@ -42,6 +45,14 @@ test("the history applies a link's valid filters until they are removed", async 
 
   await getButton(page, 'Termo').click();
   await expect(getFigure(page, 'Vendido')).toContainText('$ 9.000,00');
+});
+
+test('a sale on account is not shown as paid', async () => {
+  const shop = await createShop(server);
+  const customer = await createCustomer(shop, { creditLimit: 100_000 });
+  await shop.admin.call(posApi.confirmSale, await buildAccountSale(shop, customer, 50_000));
+  const page = await browser.openApp(shop.admin, { route: '/sales' });
+  await expect(page.getByRole('button', { name: customer.name })).toContainText('En cuenta');
 });
 
 test('a receipt is reprinted with its CAE within a 58 mm roll', async () => {

@@ -3,7 +3,7 @@ export const audit = {
   subtitle: 'Quién hizo qué, y cuándo',
   detail: 'Detalle',
   activeFilters_one: '{{count}} filtro activo',
-  activeFilters_other: '{{count}} filtros activos',
+  activeFilters_other: '{{count, number}} filtros activos',
   showResults: 'Ver resultados',
   any: 'Sin filtrar',
   user: 'Usuario',

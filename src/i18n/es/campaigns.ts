@@ -39,7 +39,7 @@ export const campaigns = {
     },
     days: 'días',
     dayCount_one: '1 día',
-    dayCount_other: '{{count}} días',
+    dayCount_other: '{{count, number}} días',
     pickProduct: 'Elegir producto',
     balances: {
       owes: 'Debe',

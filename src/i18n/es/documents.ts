@@ -136,9 +136,10 @@ export const documents = {
     rate: 'IVA {{rate}}',
     rateBase: 'Sobre un neto de {{amount}}',
     documentCount_one: '{{count}} comprobante',
-    documentCount_other: '{{count}} comprobantes',
+    documentCount_other: '{{count, number}} comprobantes',
     unsettled_one: 'Hay {{count}} comprobante sin autorizar, que no figura en el libro.',
-    unsettled_other: 'Hay {{count}} comprobantes sin autorizar, que no figuran en el libro.',
+    unsettled_other:
+      'Hay {{count, number}} comprobantes sin autorizar, que no figuran en el libro.',
     review: 'Revisar',
     emptyTitle: 'Sin comprobantes este mes',
     emptyBody: 'Las facturas y notas entran al libro cuando ARCA las autoriza. Probá con otro mes.',

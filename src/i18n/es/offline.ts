@@ -1,7 +1,7 @@
 export const offline = {
   unsynced: 'Sin sincronizar',
   unsyncedCount_one: '{{count}} venta sin sincronizar',
-  unsyncedCount_other: '{{count}} ventas sin sincronizar',
+  unsyncedCount_other: '{{count, number}} ventas sin sincronizar',
   failedCount: '{{total}} con error',
   queue: {
     title: 'Sincronización',
@@ -12,7 +12,7 @@ export const offline = {
     send: 'Enviar ahora',
     sent: 'Se enviaron todas las ventas.',
     stillQueued_one: 'Queda {{count}} venta sin enviar.',
-    stillQueued_other: 'Quedan {{count}} ventas sin enviar.',
+    stillQueued_other: 'Quedan {{count, number}} ventas sin enviar.',
     failed: 'Con error',
     refusal: 'El servidor todavía no la registró. {{reason}}',
     advice: {
@@ -24,12 +24,12 @@ export const offline = {
     },
     warning: 'No borres los datos de la app ni del navegador hasta que se envíen.',
     others_one:
-      'Hay {{count}} venta de otra persona. Se envía cuando ingrese en este dispositivo, o la envía un encargado de su sucursal.',
+      'Hay {{count, number}} venta de otra persona. Se envía cuando ingrese en este dispositivo, o la envía un encargado de su sucursal.',
     others_other:
-      'Hay {{count}} ventas de otras personas. Se envían cuando ingresen en este dispositivo, o las envía un encargado de su sucursal.',
+      'Hay {{count, number}} ventas de otras personas. Se envían cuando ingresen en este dispositivo, o las envía un encargado de su sucursal.',
     unreadable_one: 'Hay {{count}} registro dañado que no se puede enviar. Avisale a un encargado.',
     unreadable_other:
-      'Hay {{count}} registros dañados que no se pueden enviar. Avisale a un encargado.',
+      'Hay {{count, number}} registros dañados que no se pueden enviar. Avisale a un encargado.',
     empty: {
       title: 'Está todo sincronizado',
       body: 'Si se corta la conexión, seguí vendiendo: las ventas esperan acá y se envían solas.',

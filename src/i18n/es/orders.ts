@@ -12,10 +12,10 @@ export const orders = {
     allStatuses: 'Todos',
     channel: 'Canal',
     allChannels: 'Todos los canales',
-    withUnread: '{{label}} ({{count}})',
+    withUnread: '{{label}} ({{count, number}})',
   },
   unread: 'Sin leer',
-  unreadCount: '{{count}} sin leer',
+  unreadCount: '{{count, number}} sin leer',
   columns: {
     order: 'Pedido',
     date: 'Fecha',

@@ -15,7 +15,7 @@ export const products = {
   columns: { name: 'Producto', sku: 'Código', stock: 'Stock', price: 'Precio' },
   stock: 'Stock: {{quantity}}',
   variantCount_one: '{{count}} variante',
-  variantCount_other: '{{count}} variantes',
+  variantCount_other: '{{count, number}} variantes',
   groups: { category: 'Categoría', brand: 'Marca', supplier: 'Proveedor' },
   anyGroup: { category: 'Todas', brand: 'Todas', supplier: 'Todos' },
   groupNames: {
@@ -182,10 +182,10 @@ export const products = {
     truncated:
       'Se agregaron los primeros 1.000. Imprimí el resto por categoría, marca o proveedor.',
     missingBarcodes_one: 'Hay 1 producto sin código de barras.',
-    missingBarcodes_other: 'Hay {{count}} productos sin código de barras.',
+    missingBarcodes_other: 'Hay {{count, number}} productos sin código de barras.',
     generateBarcodes: 'Generar códigos',
     print_one: 'Imprimir 1 etiqueta',
-    print_other: 'Imprimir {{count}} etiquetas',
+    print_other: 'Imprimir {{count, number}} etiquetas',
     share: 'Compartir las etiquetas',
   },
 } as const;

@@ -16,7 +16,7 @@ export const promotions = {
   },
   couponCode: 'Cupón {{code}}',
   useCount_one: '1 uso',
-  useCount_other: '{{count}} usos',
+  useCount_other: '{{count, number}} usos',
   limitedUseCount: 'Usos: {{used}} de {{maximum}}',
   statuses: {
     current: 'Vigente',

@@ -39,7 +39,7 @@ export const purchasing = {
   },
   reprice: {
     offer_one: 'Cambió el costo de un producto.',
-    offer_other: 'Cambió el costo de {{count}} productos.',
+    offer_other: 'Cambió el costo de {{count, number}} productos.',
     title: 'Revisar precios',
     body: 'Estos precios minoristas mantienen tu margen. Podés cambiarlos antes de guardar.',
     hint: 'Hoy {{price}}. El costo pasó de {{previousCost}} a {{cost}}.',
@@ -51,7 +51,7 @@ export const purchasing = {
     intro:
       'Lo que {{branch}} necesita para al menos {{coverageDays}} días, según tus mínimos y lo vendido en los últimos {{salesDays}}.',
     truncated:
-      'Estos son los {{count}} productos con menos stock. Los demás aparecen al elegir un proveedor o a medida que repongas.',
+      'Estos son los {{count, number}} productos con menos stock. Los demás aparecen al elegir un proveedor o a medida que repongas.',
     anySupplier: 'Todos los proveedores',
     transferFrom: 'Traer de {{branch}}',
     transfer: 'Transferir',

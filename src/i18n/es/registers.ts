@@ -23,7 +23,7 @@ export const registers = {
   offsetting: 'Se compensa',
   sales: {
     count_one: '{{count}} venta de mostrador por {{amount}}',
-    count_other: '{{count}} ventas de mostrador por {{amount}}',
+    count_other: '{{count, number}} ventas de mostrador por {{amount}}',
     onAccount: '{{amount}} a cuenta corriente',
   },
   cash: {
@@ -51,7 +51,7 @@ export const registers = {
     countRequired: 'Escribí cuánto contaste. Si no hay nada, poné 0.',
     unsent: {
       title_one: 'Queda {{count}} venta sin sincronizar',
-      title_other: 'Quedan {{count}} ventas sin sincronizar',
+      title_other: 'Quedan {{count, number}} ventas sin sincronizar',
       body: 'Todavía no cuentan en lo esperado. Si cerrás ahora, el cierre se recalcula cuando lleguen.',
       confirm: 'Cerrar igual',
     },
@@ -64,7 +64,8 @@ export const registers = {
     submit: 'Usar este total',
   },
   lateSales_one: 'Llegó {{count}} venta después del cierre y recalculamos lo esperado.',
-  lateSales_other: 'Llegaron {{count}} ventas después del cierre y recalculamos lo esperado.',
+  lateSales_other:
+    'Llegaron {{count, number}} ventas después del cierre y recalculamos lo esperado.',
   approve: 'Aprobar cierre',
   awaitingApproval: 'Hay cierres de caja que esperan tu aprobación.',
   review: 'Revisar',

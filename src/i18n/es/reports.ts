@@ -13,7 +13,7 @@ export const reports = {
   byBranch: 'Por sucursal',
   byProduct: 'Por producto',
   saleCount_one: '{{count}} venta',
-  saleCount_other: '{{count}} ventas',
+  saleCount_other: '{{count, number}} ventas',
   net: 'Venta neta',
   noSales: {
     title: 'No hay ventas en este período',
@@ -80,10 +80,11 @@ export const reports = {
     retailValue: 'Valor de venta',
     costAmount: 'Costo {{amount}}',
     productCount_one: '{{count}} producto',
-    productCount_other: '{{count}} productos',
+    productCount_other: '{{count, number}} productos',
     retailBasis: 'Con IVA',
     uncosted_one: '{{count}} producto no tiene costo cargado y no suma al valor al costo.',
-    uncosted_other: '{{count}} productos no tienen costo cargado y no suman al valor al costo.',
+    uncosted_other:
+      '{{count, number}} productos no tienen costo cargado y no suman al valor al costo.',
     all: {
       basis: 'El stock de hoy, incluido el que está en tránsito, a los costos y precios de hoy.',
       emptyTitle: 'No hay stock para valorizar',

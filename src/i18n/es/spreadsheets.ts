@@ -26,7 +26,7 @@ export const spreadsheets = {
     notImported: 'No importar',
     unassigned: 'Sin elegir',
     unlisted_one: 'Y 1 columna más.',
-    unlisted_other: 'Y {{count}} columnas más.',
+    unlisted_other: 'Y {{count, number}} columnas más.',
     emptyColumn: 'Está vacía',
     required: 'Elegí una columna.',
     done: 'Listo',

@@ -15,7 +15,7 @@ export const stock = {
   receiveGoods: 'Ingresar mercadería',
   transfer: 'Transferir a otra sucursal',
   productCount_one: '{{count}} producto',
-  productCount_other: '{{count}} productos',
+  productCount_other: '{{count, number}} productos',
   figures: {
     onHand: 'Físico',
     reserved: 'Reservado',
@@ -28,7 +28,7 @@ export const stock = {
     expired: 'Vencido',
     today: 'Vence hoy',
     inDays_one: 'Vence mañana',
-    inDays_other: 'Vence en {{count}} días',
+    inDays_other: 'Vence en {{count, number}} días',
   },
   minimum: {
     label: 'Stock mínimo',
@@ -80,10 +80,10 @@ export const stock = {
     enable: 'Activar avisos',
     lowStock: '{{name}}: hay {{quantity}} en {{branch}}.',
     severalLow_one: '{{name}} y otro producto llegaron al mínimo.',
-    severalLow_other: '{{name}} y otros {{count}} productos llegaron al mínimo.',
-    manyLow: '{{name}} y al menos otros {{count}} productos llegaron al mínimo.',
+    severalLow_other: '{{name}} y otros {{count, number}} productos llegaron al mínimo.',
+    manyLow: '{{name}} y al menos otros {{count, number}} productos llegaron al mínimo.',
     expiry_one: 'Tenés un lote vencido o por vencer.',
-    expiry_other: 'Tenés {{count}} lotes vencidos o por vencer.',
+    expiry_other: 'Tenés {{count, number}} lotes vencidos o por vencer.',
   },
   lines: {
     title: 'Productos',

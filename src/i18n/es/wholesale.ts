@@ -20,7 +20,7 @@ export const wholesale = {
   searchProducts: 'Buscar producto',
   review: 'Revisar',
   pendingRequests_one: 'Un comercio quiere revender tus productos.',
-  pendingRequests_other: '{{count}} comercios quieren revender tus productos.',
+  pendingRequests_other: '{{count, number}} comercios quieren revender tus productos.',
   closing: {
     end: {
       label: 'Terminar afiliación',
@@ -78,10 +78,10 @@ export const wholesale = {
     link: 'Sumar a mi catálogo',
     reviewOrder: 'Revisar pedido',
     selection_one: '{{count}} producto',
-    selection_other: '{{count}} productos',
+    selection_other: '{{count, number}} productos',
     belowMinimum: 'Te faltan {{amount}} para el pedido mínimo.',
     dropped_one: 'Un producto del pedido anterior ya no se ofrece.',
-    dropped_other: '{{count}} productos del pedido anterior ya no se ofrecen.',
+    dropped_other: '{{count, number}} productos del pedido anterior ya no se ofrecen.',
     empty: {
       title: 'Todavía no hay productos',
       body: 'Pedile a tu proveedor que publique su lista mayorista.',
@@ -146,7 +146,7 @@ export const wholesale = {
     deselect: 'Quitar {{name}}',
     linked: 'Vinculado',
     addSelected_one: 'Sumar 1 producto',
-    addSelected_other: 'Sumar {{count}} productos',
+    addSelected_other: 'Sumar {{count, number}} productos',
     addListed_zero: 'Sumar productos',
     addListed_one: 'Sumar 1 producto',
     addListed_other: 'Sumar los {{count, number}} productos',

@@ -31,7 +31,7 @@ function PaymentsPanel({ sale }: { sale: SaleDetail }) {
     <Panel>
       <Row wrap justify="space-between" role="group" aria-label={t('total')}>
         <AppText variant="figure">{formatMoney(sale.total)}</AppText>
-        <SaleStatusTag sale={sale} />
+        <SaleStatusTag sale={sale} methods={sale.payments.map(({ method }) => method)} />
       </Row>
       {sale.exchangeCredit > 0 && (
         <MoneyRow label={t('exchangeCredit')} amount={sale.exchangeCredit} />

@@ -45,7 +45,7 @@ export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
           title: t('filters.status'),
           flex: 1.4,
           noWrap: true,
-          render: (sale) => <SaleStatusTag sale={sale} />,
+          render: (sale) => <SaleStatusTag sale={sale} methods={sale.methods} />,
         },
         {
           title: t('total'),
@@ -62,7 +62,7 @@ export function SaleList({ filters, selectedId, onSelect }: SaleListProps) {
           sale.channel !== 'pos' && SALE_CHANNEL_LABELS[sale.channel],
         ]).join(' · '),
         value: formatMoney(sale.total),
-        status: <SaleStatusTag sale={sale} />,
+        status: <SaleStatusTag sale={sale} methods={sale.methods} />,
       })}
     />
   );
