@@ -19,5 +19,6 @@ export function formatMoney(amount: Centavos): string {
 }
 
 export function parseMoney(text: string): Centavos | null {
-  return parseFixedPoint(text.replace('$', ''), MONEY_SCALE);
+  // A dot before a decimal comma only groups thousands, even after an edit such as "3.000.00,00".
+  return parseFixedPoint(text.replace('$', '').replace(/\.(?=.*,)/g, ''), MONEY_SCALE);
 }

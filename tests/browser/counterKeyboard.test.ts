@@ -120,6 +120,13 @@ test('a quantity typed right after a click replaces the previous one whole', asy
   await expect(getField(page, 'Cantidad de Yerba')).toHaveValue('15');
 });
 
+test('a quantity of units typed as "1.000" is a thousand', async () => {
+  const page = await openCounterWithPausedClock();
+  await getField(page, 'Cantidad de Yerba').click();
+  await page.keyboard.type('1.000');
+  await expect(getFigure(page, 'Total')).toContainText('$ 7.500.000,00');
+});
+
 test('an amount typed as the payment sheet opens keeps its first digit', async () => {
   const page = await openCounterWithPausedClock();
   await page.keyboard.press('F9');

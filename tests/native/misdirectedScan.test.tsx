@@ -19,7 +19,7 @@ const onScan = jest.fn();
 function CartQuantityField() {
   const quantity = useCartStore(({ cart }) => getCartQuantity(cart, VARIANT_ID));
   useMisdirectedScan({ isProductCode: (code) => code === BARCODE, onScan: (code) => onScan(code) });
-  return <CartQuantityControl lineId={VARIANT_ID} name="Yerba" quantity={quantity} />;
+  return <CartQuantityControl lineId={VARIANT_ID} name="Yerba" quantity={quantity} unit="kg" />;
 }
 
 function getInput() {

@@ -52,6 +52,7 @@ export default function LabelsScreen() {
     <QuantityControl
       name={name}
       value={copyCount * ONE_UNIT}
+      unit="unit"
       max={MAX_LABEL_COUNT * ONE_UNIT}
       onChange={(quantity) => list.setCopyCount(id, Math.ceil(quantity / ONE_UNIT))}
     />

@@ -4,10 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import {
+  normalizeQuantityText,
+  parseQuantityInUnit,
+  type Unit,
+} from '@persiana/domain/catalog/units';
+import {
   formatQuantityInput,
   MAX_QUANTITY,
   ONE_UNIT,
-  parseQuantity,
   type Quantity,
 } from '@persiana/domain/numbers/quantity';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -23,6 +27,7 @@ interface QuantityControlProps {
   /** What is being counted, for the controls' labels. */
   name: string;
   value: Quantity;
+  unit: Unit;
   onChange(quantity: Quantity): void;
   max?: Quantity;
   /** Applies a typed zero at once. For a line that stays on screen at zero. */
@@ -35,6 +40,7 @@ interface QuantityControlProps {
 export function QuantityControl({
   name,
   value,
+  unit,
   onChange,
   max = MAX_QUANTITY,
   allowsZero,
@@ -55,12 +61,12 @@ export function QuantityControl({
   function editDraft(text: string): void {
     onEditText?.(text, renderedText);
     setDraft(text);
-    const quantity = parseQuantity(text);
+    const quantity = parseQuantityInUnit(text, unit);
     if (quantity !== null && (quantity > 0 || allowsZero)) onChange(clamp(quantity, 0, max));
   }
 
   function finishEditing(): void {
-    if (draft !== null && parseQuantity(draft) === 0) onChange(0);
+    if (draft !== null && parseQuantityInUnit(draft, unit) === 0) onChange(0);
     setDraft(null);
   }
 
@@ -79,8 +85,7 @@ export function QuantityControl({
         {...selectOnFocusProps}
         maxFontSizeMultiplier={metrics.maxFontScale}
         value={renderedText}
-        // This field never groups thousands, so a dot can only be the keypad's decimal key.
-        onChangeText={(text) => editDraft(text.replace('.', ','))}
+        onChangeText={(text) => editDraft(normalizeQuantityText(text, unit))}
         onBlur={finishEditing}
         onSubmitEditing={() => onEnter?.()}
         style={[styles.input, { width: INPUT_WIDTH * fontScale }]}

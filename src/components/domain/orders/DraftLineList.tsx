@@ -98,6 +98,7 @@ function DraftLineCard({ line: { variant, proposal }, onChange }: DraftLineCardP
         <QuantityControl
           name={name}
           value={quantity}
+          unit={unit}
           onChange={(value) => onChange({ ...variant, quantity: value })}
         />
       </Row>

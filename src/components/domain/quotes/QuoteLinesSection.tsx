@@ -53,6 +53,7 @@ export function QuoteLinesSection({ lines, priceListId, onChange }: QuoteLinesSe
             <QuantityControl
               name={name}
               value={quantity}
+              unit={unit}
               onChange={(value) => setQuantity(variantId, value)}
             />
           </Row>

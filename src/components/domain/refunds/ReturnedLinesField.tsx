@@ -46,6 +46,7 @@ export function ReturnedLinesField({ remainingParts, value, onChange }: Returned
               <QuantityControl
                 allowsZero
                 name={line.name}
+                unit={line.unit}
                 max={quantity}
                 value={value.find(({ saleLineId }) => saleLineId === line.id)?.quantity ?? 0}
                 onChange={(nextQuantity) => setQuantity(line.id, nextQuantity)}

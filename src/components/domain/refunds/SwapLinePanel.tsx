@@ -49,6 +49,7 @@ export function SwapLinePanel({ part, options, value, onChange }: SwapLinePanelP
           </AppText>
           <QuantityControl
             name={name}
+            unit={unit}
             max={part.quantity}
             value={value.quantity}
             onChange={(quantity) => changeLine(value.variantId, quantity)}

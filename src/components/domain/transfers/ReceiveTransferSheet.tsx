@@ -42,6 +42,7 @@ export function ReceiveTransferSheet({ transfer, onClose }: ReceiveTransferSheet
             form={form}
             name={`lines.${index}.received`}
             title={line.name}
+            unit={line.unit}
             subtitle={joinDetails([
               t('lines.sent', { quantity: formatQuantityWithUnit(line.quantity, line.unit) }),
               formatLot(line),

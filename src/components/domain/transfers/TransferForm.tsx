@@ -97,6 +97,7 @@ export function TransferForm({
                 form={form}
                 name={`lines.${index}.quantity`}
                 title={items[variantId]?.name ?? ''}
+                unit={items[variantId]?.unit ?? 'unit'}
                 subtitle={describeStock(items[variantId])}
                 onRemove={() => lines.remove(index)}
               />

@@ -48,7 +48,7 @@ const CartLineRow = memo(function CartLineRow({
           {quantity > sellableStock && <StatusTag tone="caution" label={stockLabel} />}
         </Row>
       </Stack>
-      <CartQuantityControl lineId={id} name={name} quantity={quantity} />
+      <CartQuantityControl lineId={id} name={name} quantity={quantity} unit={unit} />
     </Row>
   );
 }, isEqual);

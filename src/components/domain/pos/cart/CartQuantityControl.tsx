@@ -1,3 +1,4 @@
+import type { Unit } from '@persiana/domain/catalog/units';
 import type { Quantity } from '@persiana/domain/numbers/quantity';
 import { QuantityControl } from '@/components/ui/QuantityControl';
 import { useScanGuard } from '@/hooks/pos/useScanGuard';
@@ -7,9 +8,10 @@ interface CartQuantityControlProps {
   lineId: string;
   name: string;
   quantity: Quantity;
+  unit: Unit;
 }
 
-export function CartQuantityControl({ lineId, name, quantity }: CartQuantityControlProps) {
+export function CartQuantityControl({ lineId, name, quantity, unit }: CartQuantityControlProps) {
   const guard = useScanGuard('cartQuantity');
 
   // The lines are restored instead of the text, because a line sold by amount loses it on any edit.
@@ -22,6 +24,7 @@ export function CartQuantityControl({ lineId, name, quantity }: CartQuantityCont
     <QuantityControl
       name={name}
       value={quantity}
+      unit={unit}
       onChange={(next) => setCartQuantity(lineId, next)}
       onEditText={recordEdit}
       onEnter={guard.handleEnter}

@@ -103,6 +103,7 @@ export function OrderFormPage({
           <QuantityControl
             key={item.id}
             name={item.name}
+            unit={item.unit}
             value={draft.find((line) => line.id === item.id)?.quantity ?? 0}
             onChange={(quantity) => setQuantity(item, quantity)}
           />
